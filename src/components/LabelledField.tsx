@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { FieldFrame } from './FieldFrame';
+import { FieldHeading } from './FieldHeading';
+import { FieldInput, type FieldInputProps } from './FieldInput';
+import { Remark } from './Remark';
+
+interface Props extends FieldInputProps {
+  label: string;
+  counter?: string;
+  hint?: string;
+  error?: string | null;
+  accessory?: ReactNode;
+}
+
+export function LabelledField({
+  label,
+  counter,
+  hint,
+  error,
+  accessory,
+  ...input
+}: Props) {
+  return (
+    <View>
+      <FieldHeading label={label} aside={counter} />
+      <FieldFrame invalid={!!error}>
+        <FieldInput aria-label={label} {...input} />
+        {accessory}
+      </FieldFrame>
+      {error ? (
+        <Remark
+          role="alert"
+          icon="alert-circle"
+          tone="danger"
+          text={error}
+          className="px-1 pt-1.5"
+        />
+      ) : (
+        hint && <Remark text={hint} className="px-1 pt-1.5" />
+      )}
+    </View>
+  );
+}

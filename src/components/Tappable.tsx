@@ -1,0 +1,36 @@
+import { clsx } from 'clsx';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+} from 'react-native';
+import { useTapShieldStore } from './tapShieldStore';
+
+export interface TappableProps extends Omit<PressableProps, 'onPress'> {
+  onPress?: () => void;
+  /** Lets a quick second tap through. For controls that stay put and do no harm twice. */
+  repeatable?: boolean;
+}
+
+export function Tappable({
+  onPress,
+  repeatable,
+  className,
+  ...rest
+}: TappableProps) {
+  function press(event?: GestureResponderEvent) {
+    // A key press has no position.
+    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+    if (!repeatable && x && y) useTapShieldStore.setState({ point: { x, y } });
+    onPress?.();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      className={clsx('min-h-11 min-w-11 active:opacity-70', className)}
+      onPress={press}
+      {...rest}
+    />
+  );
+}

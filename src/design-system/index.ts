@@ -1,0 +1,3 @@
+export { categoryColor, categoryPalette, theme } from './palette';
+export type { CategoryColor, ThemeColor } from './palette';
+export { useTypefaces } from './useTypefaces';

@@ -1,0 +1,7 @@
+export type StorageProblem = 'unwritable' | 'newer';
+
+export class StorageError extends Error {
+  constructor(readonly problem: StorageProblem) {
+    super(`Storage is ${problem}`);
+  }
+}

@@ -1,0 +1,3 @@
+export function declareLanguage(language: string): void {
+  document.documentElement.lang = language;
+}
