@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { ColorDot } from '@/components/ColorDot';
+import { Icon } from '@/components/Icon';
+import { SwipeToDelete, type RowAction } from '@/components/SwipeToDelete';
+import { Tappable } from '@/components/Tappable';
+import { categoryColor } from '@/design-system';
+import { t } from '@/strings';
+import type { Category } from '../domain/categoryShelf';
+import { FormattedName } from './FormattedName';
+
+interface Props {
+  category: Category;
+  moves: RowAction[];
+  onOpen: () => void;
+  onDelete: () => void;
+  onDrag: () => void;
+}
+
+export function CategoryCard({
+  category,
+  moves,
+  onOpen,
+  onDelete,
+  onDrag,
+}: Props) {
+  const { name, template, colorIndex } = category;
+  const { strong, tint, border } = categoryColor(colorIndex);
+  return (
+    <View className="mx-4 mb-2.5 overflow-hidden rounded-card border border-rule">
+      <SwipeToDelete
+        testID="category-row"
+        className="flex-1 flex-row"
+        otherActions={moves}
+        onPress={onOpen}
+        onDelete={onDelete}
+        trailing={
+          <Tappable
+            repeatable
+            aria-label={t.categories.reorder(name)}
+            className="w-13 items-center justify-center web:touch-none"
+            onPressIn={onDrag}
+          >
+            <Icon name="reorder-two-outline" size={22} />
+          </Tappable>
+        }
+      >
+        <View
+          className="w-12 items-center justify-center border-r"
+          style={{ backgroundColor: tint, borderColor: border }}
+        >
+          <ColorDot color={strong} size={16} />
+        </View>
+        <View className="flex-1 gap-0.5 py-3 pl-3.5">
+          <AppText variant="rowTitle">{name}</AppText>
+          <AppText variant="note" tone="inkMuted">
+            {template}
+          </AppText>
+          <FormattedName
+            variant="control"
+            template={template}
+            colorIndex={colorIndex}
+          />
+        </View>
+      </SwipeToDelete>
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { categoryColor } from '@/design-system';
+
+interface Props {
+  title: string;
+  colorIndex: number;
+  badges?: ReactNode;
+  children: ReactNode;
+}
+
+export function ResultPanel({ title, colorIndex, badges, children }: Props) {
+  const { strong, tint, border } = categoryColor(colorIndex);
+  return (
+    <View
+      className="overflow-hidden rounded-panel border bg-card"
+      style={{ borderColor: border }}
+    >
+      <View
+        className="min-h-8 flex-row flex-wrap items-center gap-1.5 border-b py-1 pl-4 pr-3"
+        style={{ backgroundColor: tint, borderColor: border }}
+      >
+        <AppText variant="eyebrow" className="grow" style={{ color: strong }}>
+          {title}
+        </AppText>
+        {badges}
+      </View>
+      {/* Long text scrolls in here, so it never pushes the buttons below it away. */}
+      <ScrollView
+        tabIndex={0}
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        className="max-h-19"
+        contentContainerClassName="min-h-15 justify-center px-4 py-1"
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { cleanText, countCharacters } from '@/lib/domain/cleanText';
+
+export const PLACEHOLDER = '{name}';
+export const MAX_TEMPLATE_LENGTH = 60;
+
+const ANY_PLACEHOLDER = /[{｛] ?(?:name|이름) ?[}｝]/gi;
+const LINE_BREAK = /[\n\v\f\r\u0085\u2028\u2029]/;
+
+export type TemplateProblem =
+  'lineBreak' | 'placeholderCount' | 'noLabel' | 'templateTooLong';
+
+export interface TemplateLabel {
+  prefix: string;
+  suffix: string;
+}
+
+export function cleanTemplate(template: string): string {
+  return cleanText(template).replace(ANY_PLACEHOLDER, PLACEHOLDER);
+}
+
+/** The text on each side of the name, or null unless there is exactly one placeholder. */
+export function splitTemplate(template: string): TemplateLabel | null {
+  const [prefix = '', suffix, ...more] =
+    cleanTemplate(template).split(PLACEHOLDER);
+  return suffix === undefined || more.length > 0 ? null : { prefix, suffix };
+}
+
+export function findTemplateProblem(template: string): TemplateProblem | null {
+  // A line break that merely came along at the end of a paste is trimmed like a space.
+  if (LINE_BREAK.test(template.trim())) return 'lineBreak';
+  const label = splitTemplate(template);
+  if (!label) return 'placeholderCount';
+  if (!cleanText(label.prefix + label.suffix)) return 'noLabel';
+  return countCharacters(cleanTemplate(template)) > MAX_TEMPLATE_LENGTH
+    ? 'templateTooLong'
+    : null;
+}

@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+import { storedCategories } from '../api';
+import type { Category } from '../domain/categoryShelf';
+
+const NONE: Category[] = [];
+
+export function useCategories(): Category[] {
+  return useQuery(storedCategories.query).data?.value.categories ?? NONE;
+}
+
+export function useCategoriesLoaded(): boolean {
+  return useQuery(storedCategories.query).isSuccess;
+}

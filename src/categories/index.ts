@@ -1,0 +1,11 @@
+export { CategoryChips } from './components/CategoryChips';
+export { CategoryForm } from './components/CategoryForm';
+export { CategoryList } from './components/CategoryList';
+export { CategoryStrip } from './components/CategoryStrip';
+export { FormattedName } from './components/FormattedName';
+export { NewCategoryButton } from './components/NewCategoryButton';
+export { ResultPanel } from './components/ResultPanel';
+export type { Category } from './domain/categoryShelf';
+export { useCategories, useCategoriesLoaded } from './hooks/useCategories';
+export { useDeleteCategory } from './hooks/useDeleteCategory';
+export { useTemplates } from './hooks/useTemplates';

@@ -1,0 +1,5 @@
+// expo-clipboard answers true on the web even when its fallback failed, so ask the browser itself.
+export async function writeClipboard(text: string): Promise<boolean> {
+  await navigator.clipboard.writeText(text);
+  return true;
+}

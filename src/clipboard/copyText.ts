@@ -1,0 +1,16 @@
+import { showFailure, showToast } from '@/components/toast/toastStore';
+import { lightTap } from '@/lib/lightTap';
+import { t } from '@/strings';
+import { writeClipboard } from './api';
+
+/** Copies, and tells the user how it went. */
+export async function copyText(text: string): Promise<boolean> {
+  const copied = await writeClipboard(text).catch(() => false);
+  if (copied) {
+    showToast({ message: t.clipboard.copied });
+    lightTap();
+  } else {
+    showFailure(t.clipboard.failed);
+  }
+  return copied;
+}

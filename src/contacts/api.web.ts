@@ -1,0 +1,1 @@
+export { sampleAddressBook as addressBook } from './sample/sampleAddressBook';

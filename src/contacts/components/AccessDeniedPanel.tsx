@@ -1,0 +1,17 @@
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { StatePanel } from '@/components/StatePanel';
+import { t } from '@/strings';
+import { openSystemSettings } from '../access';
+
+export function AccessDeniedPanel() {
+  return (
+    <StatePanel
+      picture={<IconTile name="people-outline" />}
+      title={t.contacts.deniedTitle}
+      body={t.contacts.deniedBody}
+    >
+      <Button label={t.contacts.openSettings} onPress={openSystemSettings} />
+    </StatePanel>
+  );
+}

@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { t } from '@/strings';
+import type { ContactSummary } from '../domain/addressBook';
+import { NumberEnding } from './NumberEnding';
+
+interface Props {
+  contact: ContactSummary;
+  hasNamesake: boolean;
+}
+
+export function ContactName({ contact, hasNamesake }: Props) {
+  return (
+    <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+      <AppText variant="rowTitle" className="max-w-full">
+        {contact.displayName || t.contacts.noName}
+      </AppText>
+      {hasNamesake && <NumberEnding contactId={contact.id} />}
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import { IconTile } from '@/components/IconTile';
+import { StatePanel } from '@/components/StatePanel';
+import { t } from '@/strings';
+
+export function NoMatchPanel() {
+  return (
+    <StatePanel
+      picture={<IconTile name="search" />}
+      title={t.contacts.noMatch}
+      body={t.contacts.noMatchBody}
+    />
+  );
+}

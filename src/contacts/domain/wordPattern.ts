@@ -1,0 +1,57 @@
+import {
+  canBeChoseong,
+  combineCharacter,
+  disassemble,
+  disassembleCompleteCharacter,
+} from 'es-hangul';
+
+// Unicode puts the vowels and finals that a letter can still grow into right after it.
+const LAST_VOWEL: Record<string, string> = {
+  ㅗ: 'ㅗㅣ',
+  ㅜ: 'ㅜㅣ',
+  ㅡ: 'ㅡㅣ',
+};
+const LAST_FINAL: Record<string, string> = {
+  ㄱ: 'ㄱㅅ',
+  ㄴ: 'ㄴㅎ',
+  ㄹ: 'ㄹㅎ',
+  ㅂ: 'ㅂㅅ',
+};
+
+function startingWith(consonant: string): string {
+  return `[${consonant}${combineCharacter(consonant, 'ㅏ')}-${combineCharacter(consonant, 'ㅣ', 'ㅎ')}]`;
+}
+
+function finished(character: string): string {
+  if (canBeChoseong(character)) return startingWith(character);
+  // Keyboards join two initials such as ㅂ and ㅅ into one letter.
+  if (/[ㄱ-ㅎ]/.test(character))
+    return [...disassemble(character)].map(startingWith).join('');
+  return character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
+}
+
+/** 미 may yet become 민, and the ㅈ of 믽 may move on to start 지. */
+function halfTyped(character: string): string {
+  const letters =
+    /[가-힣]/.test(character) && disassembleCompleteCharacter(character);
+  if (!letters) return finished(character);
+  const { choseong, jungseong, jongseong } = letters;
+  if (!jongseong)
+    return `[${character}-${combineCharacter(choseong, LAST_VOWEL[jungseong] ?? jungseong, 'ㅎ')}]`;
+
+  const grown = `[${character}-${combineCharacter(choseong, jungseong, LAST_FINAL[jongseong] ?? jongseong)}]`;
+  const movedOn =
+    combineCharacter(choseong, jungseong, jongseong.slice(0, -1)) +
+    startingWith(jongseong.slice(-1));
+  return `(?:${grown}|${movedOn})`;
+}
+
+/** The Hangul rules live in the query's pattern, so names need no taking apart. */
+export function wordPattern(word: string, isBeingTyped: boolean): RegExp {
+  const characters = [...word];
+  const last = characters.pop() ?? '';
+  return new RegExp(
+    characters.map(finished).join('') +
+      (isBeingTyped ? halfTyped(last) : finished(last)),
+  );
+}

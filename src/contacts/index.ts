@@ -1,0 +1,20 @@
+export { openSystemSettings } from './access';
+export { AccessDeniedPanel } from './components/AccessDeniedPanel';
+export { ContactName } from './components/ContactName';
+export { ContactSearchField } from './components/ContactSearchField';
+export { LimitedAccessNotice } from './components/LimitedAccessNotice';
+export { NoMatchPanel } from './components/NoMatchPanel';
+
+export { UndoLastRename } from './components/UndoLastRename';
+export { contactListQuery } from './contactListQuery';
+export type { ContactSummary } from './domain/addressBook';
+export { useContactList } from './hooks/useContactList';
+export { useContactSearch } from './hooks/useContactSearch';
+export { useForgetRenames } from './hooks/useForgetRenames';
+export { useLastRenames } from './hooks/useLastRenames';
+export { useUndoRenames } from './hooks/useUndoRenames';
+export { pickContact } from './pickContact';
+export { reportFailure } from './reportFailure';
+export { runRenames } from './runRenames';
+export { SampleNotice } from './sample/SampleNotice';
+export { SamplePickerHost } from './sample/SamplePickerHost';

@@ -1,0 +1,13 @@
+import { Remark } from '@/components/Remark';
+import { t } from '@/strings';
+
+export function SampleNotice() {
+  return (
+    <Remark
+      icon="flask-outline"
+      tone="brass"
+      text={t.contacts.sampleNotice}
+      className="px-1 pb-2"
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { FlatList, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { Sheet } from '@/components/Sheet';
+import { Tappable } from '@/components/Tappable';
+import { t } from '@/strings';
+import { ContactName } from '../components/ContactName';
+import { ContactSearchField } from '../components/ContactSearchField';
+import { NoMatchPanel } from '../components/NoMatchPanel';
+import { useContactList } from '../hooks/useContactList';
+import { useContactSearch } from '../hooks/useContactSearch';
+import { SampleNotice } from './SampleNotice';
+
+export function SamplePicker({
+  onChoose,
+}: {
+  onChoose: (id: string | null) => void;
+}) {
+  const { data } = useContactList();
+  const { query, setQuery, shown, namesakes } = useContactSearch(
+    data?.contacts,
+  );
+
+  return (
+    <Sheet label={t.contacts.sampleTitle} onClose={() => onChoose(null)}>
+      <View className="h-screen shrink px-4">
+        <View className="flex-row items-center">
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="screenTitle"
+            className="flex-1 px-1"
+          >
+            {t.contacts.sampleTitle}
+          </AppText>
+          <IconButton
+            icon="close"
+            label={t.common.close}
+            onPress={() => onChoose(null)}
+          />
+        </View>
+        <SampleNotice />
+        <ContactSearchField query={query} onChange={setQuery} />
+        <FlatList
+          data={shown}
+          initialNumToRender={60}
+          keyboardShouldPersistTaps="handled"
+          ListEmptyComponent={data && <NoMatchPanel />}
+          renderItem={({ item }) => (
+            <Tappable
+              testID="contact-row"
+              className="flex-row border-b border-rule px-1 py-3"
+              onPress={() => onChoose(item.id)}
+            >
+              <ContactName
+                contact={item}
+                hasNamesake={namesakes.has(item.displayName)}
+              />
+            </Tappable>
+          )}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,12 @@
+import pLimit from 'p-limit';
+import { createStoredDocument } from '@/lib/storage/createStoredDocument';
+import { renameLogSchema } from './domain/renameLog';
+
+export const storedRenames = createStoredDocument({
+  key: 'renames',
+  version: 1,
+  schema: renameLogSchema,
+});
+
+/** Renames and undos never interleave. */
+export const inRenameTurn = pLimit(1);

@@ -1,0 +1,81 @@
+import type { AiMode } from '@/settings/domain/settings';
+import { checkAnswer } from './aiRules';
+import type { Extraction } from './extractName';
+
+export interface NameModel {
+  /** Null when it has no answer. Rejects when it cannot be reached. */
+  extract(name: string, signal?: AbortSignal): Promise<string | null>;
+}
+
+export interface AssistantAnswer {
+  extraction: Extraction | null;
+  cloudUnavailable: boolean;
+}
+
+export type NameAssistant = (
+  name: string,
+  signal: AbortSignal,
+) => Promise<AssistantAnswer>;
+
+const DEVICE_LIMIT_MS = 5_000;
+const CLOUD_LIMIT_MS = 10_000;
+const MAX_TIMEOUTS_IN_A_ROW = 3;
+
+/** Gives a model its time limit, and stops asking one that keeps missing it. */
+function withTimeLimit(model: NameModel | null, limitMs: number) {
+  let timeoutsInARow = 0;
+
+  return async (
+    name: string,
+    signal: AbortSignal,
+  ): Promise<{ text: string | null } | 'unavailable'> => {
+    if (!model || signal.aborted || timeoutsInARow >= MAX_TIMEOUTS_IN_A_ROW)
+      return 'unavailable';
+    const call = new AbortController();
+    const abort = () => call.abort();
+    const aborted = new Promise<null>((resolve) =>
+      call.signal.addEventListener('abort', () => resolve(null)),
+    );
+    const timer = setTimeout(abort, limitMs);
+    signal.addEventListener('abort', abort);
+    try {
+      return {
+        text: await Promise.race([aborted, model.extract(name, call.signal)]),
+      };
+    } catch {
+      return 'unavailable';
+    } finally {
+      timeoutsInARow = call.signal.aborted ? timeoutsInARow + 1 : 0;
+      clearTimeout(timer);
+      signal.removeEventListener('abort', abort);
+    }
+  };
+}
+
+/** Null when the mode leaves no model to ask. */
+export function createNameAssistant(
+  mode: AiMode,
+  device: NameModel | null,
+  cloud: NameModel | null,
+): NameAssistant | null {
+  if (mode === 'off' || (mode === 'device' && !device)) return null;
+  const sources = [
+    { method: 'device_ai', ask: withTimeLimit(device, DEVICE_LIMIT_MS) },
+    { method: 'cloud_ai', ask: withTimeLimit(cloud, CLOUD_LIMIT_MS) },
+  ] as const;
+
+  return async (name, signal) => {
+    let cloudUnavailable = false;
+    for (const { method, ask } of mode === 'cloud' ? sources : [sources[0]]) {
+      const reply = await ask(name, signal);
+      if (reply === 'unavailable') {
+        cloudUnavailable = method === 'cloud_ai';
+        continue;
+      }
+      const checked = checkAnswer(name, reply.text ?? '');
+      if (checked)
+        return { extraction: { ...checked, method }, cloudUnavailable: false };
+    }
+    return { extraction: null, cloudUnavailable };
+  };
+}

@@ -1,0 +1,8 @@
+import { createStoredDocument } from '@/lib/storage/createStoredDocument';
+import { historyLogSchema } from './domain/historyLog';
+
+export const storedHistory = createStoredDocument({
+  key: 'history',
+  version: 1,
+  schema: historyLogSchema,
+});

@@ -1,0 +1,28 @@
+import type { Category } from '@/categories';
+import { newId } from '@/lib/newId';
+import { useOperation } from '@/lib/useOperation';
+import { storedHistory } from '../api';
+import { addEntries, type HistoryEntry } from '../domain/historyLog';
+
+interface Conversions {
+  category: Category;
+  action: HistoryEntry['action'];
+  names: Pick<HistoryEntry, 'inputName' | 'result' | 'contactId'>[];
+}
+
+function addHistory({ category, action, names }: Conversions) {
+  const createdAt = new Date().toISOString();
+  const added = names.map((name) => ({
+    id: newId(),
+    ...name,
+    categoryId: category.id,
+    categoryColorIndex: category.colorIndex,
+    action,
+    createdAt,
+  }));
+  return storedHistory.update((log) => addEntries(log, added));
+}
+
+export function useAddHistory() {
+  return useOperation(addHistory);
+}

@@ -1,0 +1,11 @@
+import { useOperation } from '@/lib/useOperation';
+import { storedHistory } from '../api';
+
+const deleteEntry = (id: string) =>
+  storedHistory.update(({ entries }) => ({
+    entries: entries.filter((entry) => entry.id !== id),
+  }));
+
+export function useDeleteEntry() {
+  return useOperation(deleteEntry);
+}

@@ -1,0 +1,8 @@
+import { createStoredDocument } from '@/lib/storage/createStoredDocument';
+import { settingsSchema } from './domain/settings';
+
+export const storedSettings = createStoredDocument({
+  key: 'settings',
+  version: 1,
+  schema: settingsSchema,
+});
