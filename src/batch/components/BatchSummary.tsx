@@ -1,0 +1,119 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, SectionList, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { SectionLabel } from '@/components/SectionLabel';
+import { StickyFooter } from '@/components/StickyFooter';
+import { TextButton } from '@/components/TextButton';
+import { openSystemSettings, useLastRenames, useUndoRenames } from '@/contacts';
+import { t } from '@/strings';
+import { groupByStatus, type RowResult } from '../domain/batchResult';
+import type { BatchRun } from '../hooks/useBatchRun';
+import { ResultRow } from './ResultRow';
+import { TallyCard } from './TallyCard';
+
+const CONTENT_PADDING = { padding: 16, paddingTop: 12 };
+
+interface Props {
+  run: BatchRun;
+  onDone: () => void;
+}
+
+export function BatchSummary({ run, onDone }: Props) {
+  const { confirmUndo, isUndoing } = useUndoRenames();
+  const canUndo = useLastRenames(run.groupId).length > 0;
+  const groups = groupByStatus(run.results);
+  const { saved, failed, pending } = groups;
+  const savedText = t.batch.savedCount(saved.length);
+  const failedText = t.batch.failedCount(failed.length);
+  const applyAgain = (results: RowResult[]) =>
+    run.apply(results.map(({ row }) => row));
+
+  useEffect(
+    () =>
+      AccessibilityInfo.announceForAccessibility(`${savedText}, ${failedText}`),
+    [savedText, failedText],
+  );
+
+  const header = (
+    <View className="gap-1">
+      <TallyCard
+        good={saved.length}
+        failed={failed.length}
+        remaining={pending.length}
+      >
+        {`${savedText}, `}
+        <AppText variant="result" tone={failed.length > 0 ? 'danger' : 'ink'}>
+          {failedText}
+        </AppText>
+      </TallyCard>
+      {failed.some(({ outcome }) => outcome === 'denied') && (
+        <TextButton
+          icon="settings-outline"
+          label={t.contacts.openSettings}
+          onPress={openSystemSettings}
+        />
+      )}
+      {pending.length > 0 && (
+        <TextButton
+          icon="play-outline"
+          label={t.batch.resume(pending.length)}
+          disabled={isUndoing}
+          onPress={() => applyAgain(pending)}
+        />
+      )}
+      {canUndo && (
+        <TextButton
+          icon="arrow-undo-outline"
+          label={isUndoing ? t.undo.running : t.common.undo}
+          disabled={isUndoing}
+          onPress={async () => (await confirmUndo(run.groupId)) && onDone()}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <SectionList
+        tabIndex={0}
+        sections={(['failed', 'pending', 'saved'] as const)
+          .map((key) => ({ key, data: groups[key] }))
+          .filter(({ data }) => data.length > 0)}
+        keyExtractor={({ row }) => row.contact.id}
+        windowSize={7}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={CONTENT_PADDING}
+        ListHeaderComponent={header}
+        renderSectionHeader={({ section }) => (
+          <SectionLabel text={t.batch.sections[section.key]} />
+        )}
+        renderItem={({ item, index, section }) => (
+          <ResultRow
+            result={item}
+            first={index === 0}
+            last={index === section.data.length - 1}
+          />
+        )}
+      />
+      <StickyFooter>
+        {failed.length > 0 && (
+          <Button
+            look="outlined"
+            icon="refresh"
+            className="max-w-full grow"
+            label={t.batch.retry}
+            disabled={isUndoing}
+            onPress={() => applyAgain(failed)}
+          />
+        )}
+        <Button
+          className="min-w-28 grow"
+          label={t.batch.done}
+          disabled={isUndoing}
+          onPress={onDone}
+        />
+      </StickyFooter>
+    </>
+  );
+}

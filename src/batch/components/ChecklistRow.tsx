@@ -1,0 +1,51 @@
+import { clsx } from 'clsx';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { GroupedRow, type RowPlace } from '@/components/GroupedRow';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { ContactName, type ContactSummary } from '@/contacts';
+import type { Selection } from '../hooks/useSelection';
+
+interface Props extends RowPlace {
+  contact: ContactSummary;
+  hasNamesake: boolean;
+  selection: Selection;
+}
+
+export const ChecklistRow = memo(function ChecklistRow({
+  contact,
+  hasNamesake,
+  selection,
+  ...place
+}: Props) {
+  const ticked = useStore(selection.store, ({ selected }) =>
+    selected.has(contact.id),
+  );
+  return (
+    <GroupedRow {...place}>
+      <Tappable
+        repeatable
+        testID="contact-row"
+        role="checkbox"
+        aria-checked={ticked}
+        className={clsx(
+          'flex-row items-center gap-3 p-3.5',
+          ticked && 'bg-brassTint',
+        )}
+        onPress={() => selection.toggle(contact.id)}
+      >
+        <View
+          className={clsx(
+            'h-6 w-6 items-center justify-center rounded-lg border',
+            ticked ? 'border-ink bg-ink' : 'border-outline',
+          )}
+        >
+          {ticked && <Icon name="checkmark" size={18} tone="card" />}
+        </View>
+        <ContactName contact={contact} hasNamesake={hasNamesake} />
+      </Tappable>
+    </GroupedRow>
+  );
+});

@@ -1,0 +1,50 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { FieldFrame } from '@/components/FieldFrame';
+import { IconButton } from '@/components/IconButton';
+import { selectRange } from '@/components/selectRange';
+import { t } from '@/strings';
+import { withText } from '../domain/draft';
+import { useConversion, useConverter } from '../hooks/useConverter';
+import { useCopyResult } from '../hooks/useCopyResult';
+import { NameEntry } from './NameEntry';
+
+export function NameField() {
+  const { drafts } = useConverter();
+  const hasText = useConversion((_, draft) => draft.text !== '');
+  const copy = useCopyResult();
+  const input = useRef<TextInput>(null);
+  const type = (text: string) =>
+    drafts.setState((draft) => withText(draft, text));
+
+  function copyAndSelect(text = drafts.getState().text) {
+    // In mid-syllable, Return can arrive before the change that finishes the name.
+    if (text !== drafts.getState().text) type(text);
+    void copy();
+    selectRange(input.current, 0, text.length);
+  }
+
+  function clear() {
+    type('');
+    input.current?.focus();
+  }
+
+  return (
+    <FieldFrame className="min-w-40 flex-1">
+      <NameEntry
+        ref={input}
+        onChangeText={type}
+        onSubmitEditing={(event) => copyAndSelect(event?.nativeEvent.text)}
+      />
+      {hasText && (
+        <IconButton
+          repeatable
+          icon="close-circle"
+          size={18}
+          label={t.convert.clear}
+          onPress={clear}
+        />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { IconButton } from '@/components/IconButton';
+import { Remark } from '@/components/Remark';
+import { AiStatus } from '@/extraction';
+import { t } from '@/strings';
+import { useConversion, useConverter } from '../hooks/useConverter';
+
+export function SaveTarget() {
+  const { drafts } = useConverter();
+  const pick = useConversion((_, draft) => draft.pick);
+  if (!pick) return null;
+
+  return (
+    <View className="gap-2 pt-2.5">
+      <View className="flex-row items-center rounded-field border border-brassEdge bg-brassTint pl-3">
+        <Remark
+          icon="person-circle"
+          tone="ink"
+          text={t.convert.savesTo(
+            pick.contact.displayName || t.contacts.noName,
+          )}
+          className="flex-1 py-2"
+        />
+        <IconButton
+          icon="close"
+          size={18}
+          label={t.convert.release}
+          onPress={() => drafts.setState({ pick: null })}
+        />
+      </View>
+      <AiStatus reading={pick.reading} />
+    </View>
+  );
+}

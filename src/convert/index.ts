@@ -1,0 +1,3 @@
+export { ConvertForm } from './components/ConvertForm';
+export { FirstFormatPanel } from './components/FirstFormatPanel';
+export { useSelectedCategory } from './hooks/useSelectedCategory';

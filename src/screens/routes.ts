@@ -1,0 +1,25 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Category } from '@/categories';
+
+export type TabRoutes = {
+  Convert: undefined;
+  Categories: undefined;
+  History: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CategoryEditor: { category: Category } | undefined;
+  BatchSelect: { category: Category };
+  BatchPreview: { category: Category; contactIds: string[] };
+  Settings: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+/** A tab only ever opens screens of the stack around it. */
+export interface TabScreenProps {
+  navigation: Pick<StackScreenProps<'Tabs'>['navigation'], 'navigate'>;
+}
