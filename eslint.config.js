@@ -1,0 +1,75 @@
+const expo = require('eslint-config-expo/flat');
+
+// A folder imports only from the lines below its own.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['convert', 'batch'],
+  ['extraction', 'history'],
+  ['categories', 'contacts', 'settings', 'clipboard'],
+  ['components'],
+  ['design-system', 'strings', 'lib'],
+];
+const zones = LAYERS.flatMap((layer, depth) =>
+  layer.flatMap((folder) =>
+    LAYERS.slice(0, depth + 1)
+      .flat()
+      .filter((other) => other !== folder)
+      .map((other) => ({ target: `src/${folder}`, from: `src/${other}` })),
+  ),
+);
+const MISSING_IN_HERMES = 'Hermes lacks this.';
+
+module.exports = [
+  { ignores: ['dist/', 'dist-*/', '.expo/'] },
+  ...expo,
+  { settings: { 'import/resolver': { typescript: true } } },
+  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'expo-contacts/legacy',
+          message: 'Its update damages contacts.',
+        },
+        {
+          name: 'expo-contacts',
+          allowImportNames: [
+            'Contact',
+            'ContactField',
+            'ContactsPermissionResponse',
+            'getPermissionsAsync',
+            'requestPermissionsAsync',
+          ],
+          message: 'The older functions throw in this SDK.',
+        },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: MISSING_IN_HERMES },
+        { property: 'groupBy', message: MISSING_IN_HERMES },
+        ...['Segmenter', 'RelativeTimeFormat', 'PluralRules'].map(
+          (property) => ({
+            object: 'Intl',
+            property,
+            message: MISSING_IN_HERMES,
+          }),
+        ),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message: MISSING_IN_HERMES },
+        {
+          selector:
+            "MemberExpression[property.name='update']:not([object.name=/^(log|stored[A-Z].*)$/])",
+          message:
+            'Only stored documents have update(). On a contact it replaces everything: use patch().',
+        },
+      ],
+    },
+  },
+];

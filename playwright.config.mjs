@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { executablePath } from './scripts/chromium.mjs';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  reporter: 'list',
+  use: {
+    baseURL: 'http://127.0.0.1:8137',
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    actionTimeout: 8000,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    launchOptions: { executablePath },
+  },
+  webServer: {
+    command: 'npx sirv dist --host 127.0.0.1 --port 8137 --quiet',
+    port: 8137,
+  },
+});
