@@ -14,7 +14,7 @@ export default defineConfig({
     launchOptions: { executablePath },
   },
   webServer: {
-    command: 'npx sirv dist --host 127.0.0.1 --port 8137 --quiet',
+    command: 'npx sirv dist-test --host 127.0.0.1 --port 8137 --quiet',
     port: 8137,
   },
 });

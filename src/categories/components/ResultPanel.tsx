@@ -31,7 +31,7 @@ export function ResultPanel({ title, colorIndex, badges, children }: Props) {
         tabIndex={0}
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
-        className="max-h-19"
+        className="max-h-19 web:h-[3.75rem] web:[contain:strict]"
         contentContainerClassName="min-h-15 justify-center px-4 py-1"
       >
         {children}
