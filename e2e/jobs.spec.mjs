@@ -72,3 +72,73 @@ test('a touch drag reorders the categories', async ({ page }) => {
     )
     .toEqual(['Work', 'Club']);
 });
+
+test('risky rows start off, also when taking the offers makes two names the same', async ({
+  page,
+}) => {
+  const contacts = [
+    person('컴공 23 김민지'),
+    person('[동아리] 김민지'),
+    person('#권오성'),
+    person('', { id: 'shop', company: 'Daon' }),
+    person('Ara'),
+  ];
+  await open(page, { contacts });
+  await tap(page, 'batch-convert', 'select-all', 'preview');
+  await page.getByRole('button', { name: 'Use all suggested names' }).click();
+  await expect(
+    page.getByText('Another contact would have the same name.'),
+  ).toHaveCount(2);
+  await tap(page, 'apply');
+  await expect(page.getByText('1 saved, 0 failed')).toBeVisible();
+  expect(await givenNames(page)).toEqual([
+    '컴공 23 김민지',
+    '[동아리] 김민지',
+    '#권오성',
+    '',
+    'Club/Ara',
+  ]);
+});
+
+test('a name edited after picking is saved only once confirmed', async ({
+  page,
+}) => {
+  await open(page, { contacts: [person('Ara')] });
+  await tap(page, 'pick-contact', 'contact-row');
+  await page.getByTestId('name-field').fill('Bomi');
+  await tap(page, 'save');
+  await expect(page.getByText("'Ara' will become 'Club/Bomi'.")).toBeVisible();
+  expect(await givenNames(page)).toEqual(['Ara']);
+  await tap(page, 'confirm');
+  await expect.poll(() => givenNames(page)).toEqual(['Club/Bomi']);
+});
+
+test('with storage full, a copy still succeeds and nothing is renamed', async ({
+  page,
+}) => {
+  await open(page, { contacts: [person('Ara')] });
+  await tap(page, 'pick-contact', 'contact-row');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Full');
+    };
+  });
+  await tap(page, 'copy');
+  await expect(page.getByText('Could not store this change')).toBeVisible();
+  await expect(page.getByText('Copied')).toBeVisible();
+  await tap(page, 'save');
+  await expect(page.getByText('Could not store the undo record')).toBeVisible();
+  expect(await givenNames(page)).toEqual(['Ara']);
+});
+
+test('a long result is flagged and leaves Copy above the keyboard of a small phone', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await open(page);
+  await page.getByTestId('name-field').fill('김'.repeat(900));
+  await expect(page.getByText('Over 100 characters')).toBeVisible();
+  const { y, height } = await page.getByTestId('copy').boundingBox();
+  const [statusBar, keyboard] = [20, 260];
+  expect(y + height).toBeLessThan(667 - statusBar - keyboard);
+});
