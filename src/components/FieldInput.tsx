@@ -4,7 +4,8 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { theme } from '@/design-system';
 
 const VARIANTS = {
-  entry: 'min-h-12 font-serif-500 text-entry web:h-[3rem] web:[contain:strict]',
+  entry:
+    'min-h-12 font-serif-500 text-entry web:block web:h-[3rem] web:w-full web:[contain:strict]',
   rowTitle: 'min-h-11 font-serif-500 text-rowTitle',
   prose: 'min-h-11 font-sans-400 text-prose',
 };

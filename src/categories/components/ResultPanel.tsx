@@ -14,7 +14,7 @@ export function ResultPanel({ title, colorIndex, badges, children }: Props) {
   const { strong, tint, border } = categoryColor(colorIndex);
   return (
     <View
-      className="overflow-hidden rounded-panel border bg-card"
+      className="overflow-hidden rounded-panel border bg-card web:block"
       style={{ borderColor: border }}
     >
       <View

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { FieldFrame } from '@/components/FieldFrame';
 import { IconButton } from '@/components/IconButton';
 import { selectRange } from '@/components/selectRange';
@@ -31,11 +31,14 @@ export function NameField() {
 
   return (
     <FieldFrame className="min-w-40 flex-1">
-      <NameEntry
-        ref={input}
-        onChangeText={type}
-        onSubmitEditing={(event) => copyAndSelect(event?.nativeEvent.text)}
-      />
+      {/* In a browser, a contained block is laid out alone, and a flex item with the whole page. */}
+      <View className="flex-1 flex-row web:block">
+        <NameEntry
+          ref={input}
+          onChangeText={type}
+          onSubmitEditing={(event) => copyAndSelect(event?.nativeEvent.text)}
+        />
+      </View>
       {hasText && (
         <IconButton
           repeatable
