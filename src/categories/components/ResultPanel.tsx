@@ -18,7 +18,7 @@ export function ResultPanel({ title, colorIndex, badges, children }: Props) {
       style={{ borderColor: border }}
     >
       <View
-        className="min-h-8 flex-row flex-wrap items-center gap-1.5 border-b py-1 pl-4 pr-3"
+        className="min-h-8 flex-row flex-wrap content-center items-center gap-1.5 border-b py-1 pl-4 pr-3"
         style={{ backgroundColor: tint, borderColor: border }}
       >
         <AppText variant="eyebrow" className="grow" style={{ color: strong }}>
