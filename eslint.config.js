@@ -1,4 +1,5 @@
 const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
 
 // A folder imports only from the lines below its own.
 const LAYERS = [
@@ -26,7 +27,7 @@ module.exports = [
   { settings: { 'import/resolver': { typescript: true } } },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
-    files: ['src/**/*.{ts,tsx}'],
+    files: ['*.{ts,tsx}', 'src/**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       'import/no-restricted-paths': ['error', { zones }],
@@ -62,7 +63,11 @@ module.exports = [
       ],
       'no-restricted-syntax': [
         'error',
-        { selector: 'Literal[regex.flags=/v/]', message: MISSING_IN_HERMES },
+        {
+          selector:
+            "Literal[regex.flags=/v/], [callee.name='RegExp'][arguments.1.value=/v/]",
+          message: MISSING_IN_HERMES,
+        },
         {
           selector:
             "MemberExpression[property.name='update']:not([object.name=/^(log|stored[A-Z].*)$/])",
@@ -72,4 +77,18 @@ module.exports = [
       ],
     },
   },
+  {
+    files: ['src/*/domain/**/*.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^@?(react|expo)', message: 'Rules are pure TypeScript.' },
+          ],
+        },
+      ],
+    },
+  },
+  { files: ['test/**/*.js'], languageOptions: { globals: globals.jest } },
 ];

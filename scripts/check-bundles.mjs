@@ -1,16 +1,43 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
+
+const MAX_BYTECODE_MB = 4.5;
+const MAX_FONTS_MB = 7.5;
+
+const megabytesOf = (paths) =>
+  paths.reduce((sum, path) => sum + statSync(`dist-phone/${path}`).size, 0) /
+  1e6;
 
 const { fileMetadata } = JSON.parse(
   readFileSync('dist-phone/metadata.json', 'utf8'),
 );
+
 for (const platform of ['ios', 'android']) {
-  const bundle = readFileSync(`dist-phone/${fileMetadata[platform].bundle}`);
+  const { bundle, assets } = fileMetadata[platform];
+  const bytecode = megabytesOf([bundle]);
+  const fonts = megabytesOf(
+    assets
+      .filter(({ ext }) => ['ttf', 'otf'].includes(ext))
+      .map(({ path }) => path),
+  );
   console.log(
-    `${platform}: ${(bundle.length / 1e6).toFixed(2)} MB of bytecode`,
+    `${platform}: ${bytecode.toFixed(2)} MB of bytecode, ${fonts.toFixed(2)} MB of fonts`,
+  );
+
+  assert(
+    bundle.endsWith('.hbc'),
+    `The ${platform} bundle is not Hermes bytecode`,
   );
   assert(
-    !bundle.includes('sampleContacts'),
+    bytecode <= MAX_BYTECODE_MB,
+    `The ${platform} bundle is over ${MAX_BYTECODE_MB} MB`,
+  );
+  assert(
+    fonts > 0 && fonts <= MAX_FONTS_MB,
+    `The ${platform} fonts are missing or over ${MAX_FONTS_MB} MB`,
+  );
+  assert(
+    !readFileSync(`dist-phone/${bundle}`).includes('sampleContacts'),
     `The sample address book is in the ${platform} bundle`,
   );
 }

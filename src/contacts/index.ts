@@ -4,7 +4,6 @@ export { ContactName } from './components/ContactName';
 export { ContactSearchField } from './components/ContactSearchField';
 export { LimitedAccessNotice } from './components/LimitedAccessNotice';
 export { NoMatchPanel } from './components/NoMatchPanel';
-
 export { UndoLastRename } from './components/UndoLastRename';
 export { contactListQuery } from './contactListQuery';
 export type { ContactSummary } from './domain/addressBook';
@@ -13,6 +12,7 @@ export { useContactSearch } from './hooks/useContactSearch';
 export { useForgetRenames } from './hooks/useForgetRenames';
 export { useLastRenames } from './hooks/useLastRenames';
 export { useUndoRenames } from './hooks/useUndoRenames';
+export { nameToShow } from './nameToShow';
 export { pickContact } from './pickContact';
 export { reportFailure } from './reportFailure';
 export { runRenames } from './runRenames';

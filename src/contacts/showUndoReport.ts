@@ -2,6 +2,7 @@ import { askUser } from '@/components/dialog/dialogStore';
 import { showToast } from '@/components/toast/toastStore';
 import { t } from '@/strings';
 import type { UndoReport } from './domain/undoRenames';
+import { nameToShow } from './nameToShow';
 
 export function showUndoReport(
   { restored, leftAlone, canRetry }: UndoReport,
@@ -17,7 +18,7 @@ export function showUndoReport(
     title: t.undo.leftAlone(leftAlone.length),
     body: t.undo.restored(restored),
     details: leftAlone.map(({ oldName, reason }) => ({
-      title: oldName || t.contacts.noName,
+      title: nameToShow(oldName),
       note:
         reason === 'changed'
           ? t.undo.changedElsewhere

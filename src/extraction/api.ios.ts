@@ -1,7 +1,7 @@
 import type { AppleFoundationModels } from '@react-native-ai/apple';
 import pLimit from 'p-limit';
 import { TurboModuleRegistry } from 'react-native';
-import { EXTRACTION_INSTRUCTION } from './domain/aiRules';
+import { promptFor } from './domain/aiRules';
 import type { NameModel } from './domain/createNameAssistant';
 
 // A call cannot be cancelled, so one that timed out still has to finish before the next.
@@ -17,13 +17,10 @@ export function findDeviceModel(): NameModel | null {
     extract: (name, signal) =>
       oneAtATime(async () => {
         if (signal?.aborted) return null;
-        const parts = await apple.generateText(
-          [
-            { role: 'system', content: EXTRACTION_INSTRUCTION },
-            { role: 'user', content: name },
-          ],
-          { temperature: 0, maxTokens: 64 },
-        );
+        const parts = await apple.generateText(promptFor(name), {
+          temperature: 0,
+          maxTokens: 64,
+        });
         return parts.find((part) => part.type === 'text')?.text ?? null;
       }),
   };

@@ -8,6 +8,7 @@ import { FieldInput } from '@/components/FieldInput';
 import { Icon } from '@/components/Icon';
 import { Remark } from '@/components/Remark';
 import { Toggle } from '@/components/Toggle';
+import { nameToShow } from '@/contacts';
 import { AiStatus, MethodBadge, OfferButton } from '@/extraction';
 import { t } from '@/strings';
 import { isIncluded, risksOf } from '../domain/batchRow';
@@ -27,7 +28,7 @@ export const PreviewCard = memo(function PreviewCard({
   const row = useStore(preview.store, ({ rows }) => rows[index]);
   if (!row) return null;
   const { contact, reading, blocker } = row;
-  const originalName = contact.displayName || t.contacts.noName;
+  const originalName = nameToShow(contact.displayName);
   const included = isIncluded(row);
   const isInvalid = blocker !== null && blocker !== 'unchanged';
 

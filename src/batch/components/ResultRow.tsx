@@ -2,11 +2,12 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { GroupedRow, type RowPlace } from '@/components/GroupedRow';
 import { Icon } from '@/components/Icon';
+import { nameToShow } from '@/contacts';
 import { t } from '@/strings';
 import type { RowResult } from '../domain/batchResult';
 
 function describe({ row, outcome }: RowResult) {
-  const oldName = row.contact.displayName || t.contacts.noName;
+  const oldName = nameToShow(row.contact.displayName);
   if (!outcome)
     return {
       icon: 'ellipse-outline',

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { t } from '@/strings';
 import type { ContactSummary } from '../domain/addressBook';
 import { NumberEnding } from './NumberEnding';
+import { nameToShow } from '../nameToShow';
 
 interface Props {
   contact: ContactSummary;
@@ -13,7 +13,7 @@ export function ContactName({ contact, hasNamesake }: Props) {
   return (
     <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
       <AppText variant="rowTitle" className="max-w-full">
-        {contact.displayName || t.contacts.noName}
+        {nameToShow(contact.displayName)}
       </AppText>
       {hasNamesake && <NumberEnding contactId={contact.id} />}
     </View>

@@ -13,6 +13,7 @@ import { undoRenames } from '../domain/undoRenames';
 import { showUndoReport } from '../showUndoReport';
 import { inRenameTurn, storedRenames } from '../storedRenames';
 import { useForgetRenames } from './useForgetRenames';
+import { nameToShow } from '../nameToShow';
 
 const mutationKey = ['undo'];
 
@@ -46,10 +47,7 @@ export function useUndoRenames() {
       body:
         others.length > 0
           ? t.undo.confirmMany(others.length + 1)
-          : t.undo.confirmOne(
-              first.newName,
-              first.before.fullName || t.contacts.noName,
-            ),
+          : t.undo.confirmOne(first.newName, nameToShow(first.before.fullName)),
       confirmLabel: t.common.undo,
     });
     return confirmed && undo(groupId);

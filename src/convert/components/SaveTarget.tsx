@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Remark } from '@/components/Remark';
+import { nameToShow } from '@/contacts';
 import { AiStatus } from '@/extraction';
 import { t } from '@/strings';
 import { useConversion, useConverter } from '../hooks/useConverter';
@@ -16,9 +17,7 @@ export function SaveTarget() {
         <Remark
           icon="person-circle"
           tone="ink"
-          text={t.convert.savesTo(
-            pick.contact.displayName || t.contacts.noName,
-          )}
+          text={t.convert.savesTo(nameToShow(pick.contact.displayName))}
           className="flex-1 py-2"
         />
         <IconButton

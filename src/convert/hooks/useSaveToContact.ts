@@ -1,6 +1,11 @@
 import { askUser } from '@/components/dialog/dialogStore';
 import { showToast } from '@/components/toast/toastStore';
-import { reportFailure, runRenames, useUndoRenames } from '@/contacts';
+import {
+  nameToShow,
+  reportFailure,
+  runRenames,
+  useUndoRenames,
+} from '@/contacts';
 import { useAddHistory } from '@/history';
 import { lightTap } from '@/lib/lightTap';
 import { newId } from '@/lib/newId';
@@ -12,7 +17,7 @@ import { useConverter } from './useConverter';
 const confirmRename = (originalName: string, newName: string) =>
   askUser({
     title: t.convert.confirmTitle,
-    body: t.convert.confirmBody(originalName || t.contacts.noName, newName),
+    body: t.convert.confirmBody(nameToShow(originalName), newName),
     confirmLabel: t.convert.rename,
   });
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { EXTRACTION_INSTRUCTION } from '../domain/aiRules';
+import { promptFor } from '../domain/aiRules';
 import type { NameModel } from '../domain/createNameAssistant';
 import type { CloudSettings } from './cloudSettings';
 
@@ -27,13 +27,7 @@ export function createCloudModel(
           Authorization: `Bearer ${key}`,
           'Content-Type': 'application/json',
         },
-        body: JSON.stringify({
-          model,
-          messages: [
-            { role: 'system', content: EXTRACTION_INSTRUCTION },
-            { role: 'user', content: name },
-          ],
-        }),
+        body: JSON.stringify({ model, messages: promptFor(name) }),
         credentials: 'omit',
         // The name goes to the endpoint that Settings shows, and nowhere else.
         redirect: 'error',

@@ -1,0 +1,39 @@
+import { assemble, disassemble } from 'es-hangul';
+import * as fc from 'fast-check';
+import cases from '../../../test/cases/search.json';
+import { createContactSearch } from './createContactSearch';
+
+const finds = (query, displayName) =>
+  createContactSearch([{ id: '1', displayName }])(query).length === 1;
+
+test.each(cases)('$query in $name: $found', ({ query, name, found }) => {
+  expect(finds(query, name)).toBe(found);
+});
+
+test('a name stays found at every key on the way to typing it', () => {
+  const syllable = fc
+    .integer({ min: 0xac00, max: 0xd7a3 })
+    .map((code) => String.fromCharCode(code));
+  fc.assert(
+    fc.property(
+      fc.string({ unit: syllable, minLength: 1, maxLength: 4 }),
+      (name) => {
+        const keys = [...disassemble(name)];
+        const typed = keys.map((_, index) =>
+          assemble(keys.slice(0, index + 1)),
+        );
+        expect(typed.filter((query) => !finds(query, name))).toEqual([]);
+      },
+    ),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test('any text finds itself, so none of it is read as a pattern', () => {
+  fc.assert(
+    fc.property(fc.string(), (text) => {
+      expect(finds(text, `x${text}`)).toBe(true);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});

@@ -1,0 +1,54 @@
+import { execSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+
+const config = JSON.parse(
+  execSync('npx expo config --type introspect --json', { encoding: 'utf8' }),
+);
+const { ios, android } = config._internal.modResults;
+
+test('Android asks only for contacts, internet and vibration, and has no backup', () => {
+  const { application, 'uses-permission': permissions } =
+    android.manifest.manifest;
+  const asked = permissions
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].split('.').pop());
+
+  expect(asked.sort()).toEqual([
+    'INTERNET',
+    'READ_CONTACTS',
+    'VIBRATE',
+    'WRITE_CONTACTS',
+  ]);
+  expect(application[0].$['android:allowBackup']).toBe('false');
+});
+
+test('iOS explains only contacts, in English and Korean', () => {
+  const explanationIn = (language) =>
+    JSON.parse(readFileSync(config.locales[language], 'utf8')).ios
+      .NSContactsUsageDescription;
+
+  expect(
+    Object.keys(ios.infoPlist).filter((key) =>
+      key.endsWith('UsageDescription'),
+    ),
+  ).toEqual(['NSContactsUsageDescription']);
+  expect(ios.infoPlist.NSContactsUsageDescription).toBe(explanationIn('en'));
+  expect(explanationIn('en')).toContain('names of the contacts');
+  expect(explanationIn('ko')).toContain('연락처의 이름');
+});
+
+test('the app has its own name, ids, icons and splash', () => {
+  const [, splash] = config.plugins.find(
+    ([name]) => name === 'expo-splash-screen',
+  );
+  const { foregroundImage, monochromeImage } = config.android.adaptiveIcon;
+
+  expect(ios.infoPlist.CFBundleDisplayName).toBe('Contact Name Formatter');
+  expect(config.ios.bundleIdentifier).toBe('app.contactnameformatter');
+  expect(config.android.package).toBe('app.contactnameformatter');
+  expect(
+    [config.icon, foregroundImage, monochromeImage, splash.image].filter(
+      existsSync,
+    ),
+  ).toHaveLength(4);
+});
