@@ -26,6 +26,9 @@ const TONES = {
   assist: 'text-assist',
 };
 
+/** Bars stay on screen, so on a phone their text grows less, which leaves room for the content. */
+export const MAX_BAR_TEXT_SCALE = 1.5;
+
 export type TextVariant = keyof typeof VARIANTS;
 export type Tone = keyof typeof TONES;
 

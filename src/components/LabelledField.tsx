@@ -24,8 +24,10 @@ export function LabelledField({
   return (
     <View>
       <FieldHeading label={label} aside={counter} />
-      <FieldFrame invalid={!!error}>
-        <FieldInput aria-label={label} {...input} />
+      <FieldFrame invalid={!!error} className="flex-wrap justify-end">
+        <View className="min-w-44 flex-1 flex-row">
+          <FieldInput aria-label={label} {...input} />
+        </View>
         {accessory}
       </FieldFrame>
       {error ? (

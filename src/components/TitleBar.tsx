@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { t } from '@/strings';
-import { AppText } from './AppText';
+import { AppText, MAX_BAR_TEXT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 
 export interface TitleBarProps {
@@ -30,11 +30,20 @@ export function TitleBar({ title, subtitle, onBack, actions }: TitleBarProps) {
               onPress={onBack}
             />
           )}
-          <View className="flex-1">
-            <AppText role="heading" aria-level={1} variant="screenTitle">
+          <View className="flex-1 web:min-w-min">
+            <AppText
+              role="heading"
+              aria-level={1}
+              variant="screenTitle"
+              maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            >
               {title}
             </AppText>
-            <AppText variant="note" tone="inkMuted">
+            <AppText
+              variant="note"
+              tone="inkMuted"
+              maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+            >
               {subtitle}
             </AppText>
           </View>

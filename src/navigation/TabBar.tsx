@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
-import { AppText } from '@/components/AppText';
+import { AppText, MAX_BAR_TEXT_SCALE } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
@@ -37,7 +37,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 size={24}
                 tone={tone}
               />
-              <AppText variant="pill" tone={tone} className="text-center">
+              <AppText
+                variant="pill"
+                tone={tone}
+                maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+                className="text-center"
+              >
                 {label}
               </AppText>
             </Tappable>

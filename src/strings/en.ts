@@ -82,8 +82,7 @@ export const en = {
     name: 'Name',
     namePlaceholder: 'e.g. Club',
     template: 'Template',
-    templatePlaceholder: 'e.g. Club/{name}',
-    templateHint: '{name} or {이름} marks where the name goes.',
+    templateHint: '{name} or {이름} marks the name, as in Club/{name}.',
     insert: 'Insert {name}',
     color: 'Colour',
     colors: [

@@ -28,7 +28,7 @@ export const ko: Catalogue = {
     name: '이름',
     clear: '이름 지우기',
     contacts: '연락처',
-    pick: '연락처에서 고르기',
+    pick: '연락처 고르기',
     pickHint: '연락처를 고르면 결과를 저장할 수 있어요.',
     pickedHint: '결과를 확인하고 저장하세요.',
     result: '결과',
@@ -78,8 +78,8 @@ export const ko: Catalogue = {
     name: '이름',
     namePlaceholder: '예: 밴드부',
     template: '템플릿',
-    templatePlaceholder: '예: 밴드부/{이름}',
-    templateHint: '{name} 또는 {이름} 자리에 이름이 들어가요.',
+    templateHint:
+      '{name} 또는 {이름} 자리에 이름이 들어가요. 예: 밴드부/{이름}',
     insert: '{name} 넣기',
     color: '색상',
     colors: [

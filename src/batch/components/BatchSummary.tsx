@@ -43,33 +43,39 @@ export function BatchSummary({ run, onDone }: Props) {
         remaining={pending.length}
       >
         {`${savedText}, `}
-        <AppText variant="result" tone={failed.length > 0 ? 'danger' : 'ink'}>
+        <AppText
+          variant="result"
+          className="web:whitespace-nowrap"
+          tone={failed.length > 0 ? 'danger' : 'ink'}
+        >
           {failedText}
         </AppText>
       </TallyCard>
-      {failed.some(({ outcome }) => outcome === 'denied') && (
-        <TextButton
-          icon="settings-outline"
-          label={t.contacts.openSettings}
-          onPress={openSystemSettings}
-        />
-      )}
-      {pending.length > 0 && (
-        <TextButton
-          icon="play-outline"
-          label={t.batch.resume(pending.length)}
-          disabled={isUndoing}
-          onPress={() => applyAgain(pending)}
-        />
-      )}
-      {canUndo && (
-        <TextButton
-          icon="arrow-undo-outline"
-          label={isUndoing ? t.undo.running : t.common.undo}
-          disabled={isUndoing}
-          onPress={async () => (await confirmUndo(run.groupId)) && onDone()}
-        />
-      )}
+      <View className="flex-row flex-wrap justify-center gap-x-6">
+        {failed.some(({ outcome }) => outcome === 'denied') && (
+          <TextButton
+            icon="settings-outline"
+            label={t.contacts.openSettings}
+            onPress={openSystemSettings}
+          />
+        )}
+        {pending.length > 0 && (
+          <TextButton
+            icon="play-outline"
+            label={t.batch.resume(pending.length)}
+            disabled={isUndoing}
+            onPress={() => applyAgain(pending)}
+          />
+        )}
+        {canUndo && (
+          <TextButton
+            icon="arrow-undo-outline"
+            label={isUndoing ? t.undo.running : t.common.undo}
+            disabled={isUndoing}
+            onPress={async () => (await confirmUndo(run.groupId)) && onDone()}
+          />
+        )}{' '}
+      </View>
     </View>
   );
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { categoryColor } from '@/design-system';
+import { ResultBody } from './ResultBody';
 
 interface Props {
   title: string;
@@ -26,16 +27,7 @@ export function ResultPanel({ title, colorIndex, badges, children }: Props) {
         </AppText>
         {badges}
       </View>
-      {/* Long text scrolls in here, so it never pushes the buttons below it away. */}
-      <ScrollView
-        tabIndex={0}
-        nestedScrollEnabled
-        keyboardShouldPersistTaps="handled"
-        className="max-h-19 web:h-[3.75rem] web:[contain:strict]"
-        contentContainerClassName="min-h-15 justify-center px-4 py-1"
-      >
-        {children}
-      </ScrollView>
+      <ResultBody>{children}</ResultBody>
     </View>
   );
 }

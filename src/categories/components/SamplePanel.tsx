@@ -1,8 +1,8 @@
-import { AppText } from '@/components/AppText';
 import { t } from '@/strings';
 import { findTemplateProblem } from '../domain/template';
-import { FormattedName } from './FormattedName';
+import { ResultMessage } from './ResultMessage';
 import { ResultPanel } from './ResultPanel';
+import { SampleName } from './SampleName';
 
 interface Props {
   template: string;
@@ -13,15 +13,9 @@ export function SamplePanel({ template, colorIndex }: Props) {
   return (
     <ResultPanel title={t.editor.sample} colorIndex={colorIndex}>
       {findTemplateProblem(template) ? (
-        <AppText variant="prose" tone="inkMuted">
-          {t.editor.sampleHint}
-        </AppText>
+        <ResultMessage text={t.editor.sampleHint} />
       ) : (
-        <FormattedName
-          variant="result"
-          template={template}
-          colorIndex={colorIndex}
-        />
+        <SampleName template={template} colorIndex={colorIndex} />
       )}
     </ResultPanel>
   );

@@ -46,7 +46,6 @@ export function TemplateField({ inputRef, template, error, onChange }: Props) {
       ref={inputRef}
       testID="category-template"
       label={t.editor.template}
-      placeholder={t.editor.templatePlaceholder}
       counter={`${countCharacters(cleaned)}/${MAX_TEMPLATE_LENGTH}`}
       hint={t.editor.templateHint}
       error={error}

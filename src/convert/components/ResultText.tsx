@@ -1,34 +1,22 @@
-import { FormattedName } from '@/categories';
-import { AppText } from '@/components/AppText';
+import { FormattedName, ResultMessage, useResultSize } from '@/categories';
 import { t } from '@/strings';
 import { MAX_INPUT_LENGTH } from '../domain/convertDraft';
 import { useConversion, useConverter } from '../hooks/useConverter';
 
-// About what two lines of the large type hold.
-const LARGE_TYPE_LIMIT = 28;
-
 export function ResultText() {
   const { template, colorIndex } = useConverter().category;
   const { name, result, problem } = useConversion((conversion) => conversion);
+  const size = useResultSize(result, 'name');
 
-  if (problem === 'inputTooLong') {
+  if (problem === 'inputTooLong')
     return (
-      <AppText role="alert" variant="prose" tone="danger">
-        {t.convert.inputTooLong(MAX_INPUT_LENGTH)}
-      </AppText>
+      <ResultMessage isError text={t.convert.inputTooLong(MAX_INPUT_LENGTH)} />
     );
-  }
-  if (!result) {
-    return (
-      <AppText variant="prose" tone="inkMuted">
-        {t.convert.resultHint}
-      </AppText>
-    );
-  }
+  if (!result) return <ResultMessage text={t.convert.resultHint} />;
   return (
     <FormattedName
       testID="result"
-      variant={result.length > LARGE_TYPE_LIMIT ? 'rowTitle' : 'result'}
+      variant={size}
       template={template}
       colorIndex={colorIndex}
       name={name}

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { askUser } from '@/components/dialog/dialogStore';
 import { TextButton } from '@/components/TextButton';
 import { useForgetRenames, useLastRenames } from '@/contacts';
@@ -25,11 +26,12 @@ export function ClearHistoryButton() {
   }
 
   return (
-    <TextButton
-      tone="danger"
-      className="max-w-24"
-      label={t.history.clearAll}
-      onPress={confirmClear}
-    />
+    <View className="max-w-24">
+      <TextButton
+        tone="danger"
+        label={t.history.clearAll}
+        onPress={confirmClear}
+      />
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { executablePath } from './scripts/chromium.mjs';
+import { executablePath } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',

@@ -14,9 +14,9 @@ const BLOCKS = [
   [0x2010, 0x203b], // punctuation
   [0x3000, 0x301f], // CJK punctuation
   [0x3131, 0x3163], // Hangul letters, shown while a syllable is typed
-];
+] as const;
 
-const range = (first, last) =>
+const range = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, step) => first + step);
 
 // Rows B0 to C8 of EUC-KR are the 2,350 common syllables of KS X 1001.

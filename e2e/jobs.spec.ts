@@ -1,13 +1,5 @@
 import { expect, test } from '@playwright/test';
-import {
-  clipboard,
-  givenNames,
-  open,
-  person,
-  slide,
-  stored,
-  tap,
-} from './app.mjs';
+import { clipboard, givenNames, open, person, slide, stored, tap } from './app';
 
 test('Return copies and selects, and a pasted result is not wrapped twice', async ({
   page,

@@ -9,7 +9,7 @@ import {
   slide,
   stored,
   tap,
-} from './app.mjs';
+} from './app';
 
 async function saveCategory(page, template) {
   await open(page, { categories: [] });

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { open, person, tap } from './app.mjs';
+import { open, person, tap } from './app';
 
 // The test build has a cloud endpoint, and the key is set, so only the mode holds a request back.
 for (const [mode, expected] of [

@@ -1,6 +1,27 @@
+import type { Locator, Page } from '@playwright/test';
+import type { Category } from '@/categories/domain/categoryShelf';
+import type { ContactsAccess } from '@/contacts/domain/addressBook';
+import type { RenameRecord } from '@/contacts/domain/renameLog';
+import type { SampleContact } from '@/contacts/sample/sampleContacts';
+import type { HistoryEntry } from '@/history/domain/historyLog';
+import type { AiMode } from '@/settings/domain/settings';
+
+export interface StoredData {
+  categories?: Category[];
+  entries?: HistoryEntry[];
+  renames?: RenameRecord[];
+  contacts?: SampleContact[];
+  access?: ContactsAccess;
+  aiMode?: AiMode;
+}
+
 const createdAt = '2027-01-05T09:00:00.000Z';
 
-export const category = (name, template, colorIndex = 6) => ({
+export const category = (
+  name: string,
+  template: string,
+  colorIndex = 6,
+): Category => ({
   id: name,
   name,
   template,
@@ -11,7 +32,7 @@ export const category = (name, template, colorIndex = 6) => ({
 });
 export const CLUB = category('Club', 'Club/{name}');
 export const WORK = category('Work', '{name} (Work)', 1);
-export const entry = (result) => ({
+export const entry = (result: string): HistoryEntry => ({
   id: result,
   inputName: result,
   result,
@@ -21,7 +42,10 @@ export const entry = (result) => ({
   action: 'copy',
   createdAt,
 });
-export const person = (givenName, parts) => ({
+export const person = (
+  givenName: string,
+  parts?: Partial<SampleContact>,
+): SampleContact => ({
   id: givenName,
   prefix: '',
   givenName,
@@ -33,18 +57,20 @@ export const person = (givenName, parts) => ({
 
 /** Opens the app on this stored data. A reload keeps what the app has written since. */
 export async function open(
-  page,
+  page: Page,
   {
     categories = [CLUB, WORK],
     entries = [],
+    renames = [],
     contacts,
     access = 'granted',
     aiMode = 'device',
-  } = {},
+  }: StoredData = {},
 ) {
   const seed = {
     categories: { version: 1, categories, formerTemplates: [] },
     history: { version: 1, entries },
+    renames: { version: 1, renames },
     settings: {
       version: 1,
       aiMode,
@@ -61,22 +87,35 @@ export async function open(
   await page.goto('/');
 }
 
-export const stored = (page, key) =>
-  page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
-export const givenNames = async (page) =>
-  (await stored(page, 'sampleContacts')).contacts.map(
-    ({ givenName }) => givenName,
+export const stored = (page: Page, key: string) =>
+  page.evaluate(
+    (name) => JSON.parse(localStorage.getItem(name) ?? 'null'),
+    key,
   );
-export const clipboard = (page) =>
+export const givenNames = async (page: Page): Promise<string[]> =>
+  (await stored(page, 'sampleContacts')).contacts.map(
+    ({ givenName }: SampleContact) => givenName,
+  );
+export const clipboard = (page: Page) =>
   page.evaluate(() => navigator.clipboard.readText());
 
-export async function tap(page, ...testIds) {
+export async function tap(page: Page, ...testIds: string[]) {
   for (const testId of testIds) await page.getByTestId(testId).first().click();
 }
 
+export const press = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).first().click();
+
 /** Moves a finger from the middle of an element. */
-export async function slide(page, locator, dx, dy) {
-  const box = await locator.boundingBox();
+export async function slide(
+  page: Page,
+  locator: Locator,
+  dx: number,
+  dy: number,
+) {
+  const box = await locator.evaluate((element): DOMRect =>
+    element.getBoundingClientRect().toJSON(),
+  );
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= 12; step += 1) {
     const point = {

@@ -1,13 +1,11 @@
 // Redraws assets/icons: a name tag with a label, a slash and a name.
 import { chromium } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
-import { executablePath } from './chromium.mjs';
+import tokens from '../src/design-system/tokens.json';
+import { executablePath } from './chromium';
 
-const { theme } = JSON.parse(
-  await readFile('src/design-system/tokens.json', 'utf8'),
-);
+const { theme } = tokens;
 
-const tag = (body, label, name) => `
+const tag = (body: string, label: string, name: string) => `
   <g transform="rotate(-12)" stroke-linecap="round" stroke-linejoin="round">
     <path d="M-17-14H24V14H-17L-27 0Z" fill="${body}" stroke="${body}" stroke-width="6"/>
     <circle cx="-20" r="2.4" fill="${name}"/>
@@ -24,7 +22,7 @@ for (const [name, size, drawing] of [
   ['favicon', 48, onPaper],
   ['mark', 1024, `<g transform="scale(.95)">${mark}</g>`],
   ['monochrome', 1024, `<g transform="scale(.95)">${cutOut}</g>`],
-]) {
+] as const) {
   const page = await browser.newPage({
     viewport: { width: size, height: size },
   });

@@ -4,15 +4,22 @@ import { readFileSync, statSync } from 'node:fs';
 const MAX_BYTECODE_MB = 4.5;
 const MAX_FONTS_MB = 7.5;
 
-const megabytesOf = (paths) =>
+interface ExportMetadata {
+  fileMetadata: Record<
+    'ios' | 'android',
+    { bundle: string; assets: { path: string; ext: string }[] }
+  >;
+}
+
+const megabytesOf = (paths: string[]) =>
   paths.reduce((sum, path) => sum + statSync(`dist-phone/${path}`).size, 0) /
   1e6;
 
-const { fileMetadata } = JSON.parse(
+const { fileMetadata }: ExportMetadata = JSON.parse(
   readFileSync('dist-phone/metadata.json', 'utf8'),
 );
 
-for (const platform of ['ios', 'android']) {
+for (const platform of ['ios', 'android'] as const) {
   const { bundle, assets } = fileMetadata[platform];
   const bytecode = megabytesOf([bundle]);
   const fonts = megabytesOf(

@@ -1,0 +1,96 @@
+/** Runs in the page. Lists controls that are small or have no role, and text that cannot be read whole. */
+export function findLayoutFaults() {
+  const MIN_TARGET = 44;
+  const MAX_RESULT_LENGTH = 100;
+  const SLACK = 1.5;
+  const faults = [];
+  const layer = document.querySelector('[aria-modal=true]') ?? document.body;
+  const shown = (selector) =>
+    [...layer.querySelectorAll(selector)].filter(
+      (element) =>
+        element.checkVisibility({ visibilityProperty: true }) &&
+        !element.closest('[aria-hidden=true]'),
+    );
+  const report = (fault, element) =>
+    faults.push(
+      `${fault}: ${element.ariaLabel ?? element.textContent.slice(0, 40)}`,
+    );
+  const scrolls = (element, axis) =>
+    /auto|scroll/.test(getComputedStyle(element)[`overflow${axis}`]);
+
+  for (const control of shown(
+    'button, input, [tabindex="0"], [role=checkbox], [role=radio], [role=switch]',
+  )) {
+    if (scrolls(control, 'Y')) continue;
+    const { width, height } = control.getBoundingClientRect();
+    if (Math.min(width, height) < MIN_TARGET - 0.1)
+      report('small target', control);
+    if (!control.role && !control.matches('button, input'))
+      report('no role', control);
+  }
+
+  for (const list of shown('*').filter((element) => scrolls(element, 'Y'))) {
+    if (list.scrollHeight <= list.clientHeight + SLACK) continue;
+    if (list.clientHeight < MIN_TARGET) report('no room to scroll', list);
+    const isPanel = getComputedStyle(list).contain === 'strict';
+    if (isPanel && list.textContent.length <= MAX_RESULT_LENGTH)
+      report('cut off', list);
+  }
+
+  function isClipped(box, element, axis) {
+    const [start, end] = axis === 'X' ? ['left', 'right'] : ['top', 'bottom'];
+    const sticksOutOf = (outer) =>
+      box[start] < outer[start] - SLACK || box[end] > outer[end] + SLACK;
+    if (!element)
+      return sticksOutOf(new DOMRect(0, 0, innerWidth, innerHeight));
+    const outer = element.getBoundingClientRect();
+    if (scrolls(element, axis))
+      return isClipped(outer, element.parentElement, axis);
+    const confines =
+      element.matches('button') ||
+      getComputedStyle(element)[`overflow${axis}`] !== 'visible';
+    return (
+      (confines && sticksOutOf(outer)) ||
+      isClipped(box, element.parentElement, axis)
+    );
+  }
+
+  for (const text of shown('[dir=auto]:not(input)')) {
+    const box = text.getBoundingClientRect();
+    const overflows = text.scrollWidth > text.clientWidth + SLACK;
+    const isClamped =
+      getComputedStyle(text).overflowY !== 'visible' &&
+      text.scrollHeight > text.clientHeight + SLACK;
+    if (
+      overflows ||
+      isClamped ||
+      ['X', 'Y'].some((axis) => isClipped(box, text.parentElement, axis))
+    )
+      report('cut off', text);
+
+    for (const node of [...text.childNodes].filter(({ data }) => data)) {
+      for (const { 0: word, index } of node.data.matchAll(/[A-Za-z]+/g)) {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        if (range.getClientRects().length > 1)
+          report(`"${word}" is split`, text);
+      }
+    }
+  }
+
+  const ruler = document.createElement('canvas').getContext('2d');
+  for (const field of shown('input')) {
+    const { font, fontSize, paddingLeft } = getComputedStyle(field);
+    ruler.font = font;
+    const room = field.clientWidth - 2 * parseFloat(paddingLeft);
+    const hint =
+      field.value || field.type === 'password' ? '' : field.placeholder;
+    if (
+      ruler.measureText(hint).width > room + SLACK ||
+      parseFloat(fontSize) * 1.2 > field.clientHeight
+    )
+      report('cut off', field);
+  }
+  return faults;
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import {
+  ScrollView,
+  useWindowDimensions,
+  type LayoutChangeEvent,
+} from 'react-native';
+import { ResultRoomContext } from '../hooks/useResultSize';
+
+const HEIGHT = 72;
+const SIDE_PADDING = 16;
+
+/** Keeps one height, so text never moves the buttons below. What no type size can fit scrolls. */
+export function ResultBody({ children }: { children: ReactNode }) {
+  const { width, fontScale } = useWindowDimensions();
+  const [room, setRoom] = useState({
+    width: width - 4 * SIDE_PADDING,
+    height: HEIGHT,
+  });
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen that is covered measures as nothing.
+    if (layout.height === 0) return;
+    // The height follows the user's text size on phones and in browsers alike.
+    const textScale = layout.height / HEIGHT;
+    setRoom({
+      width: (layout.width - 2 * SIDE_PADDING) / textScale,
+      height: HEIGHT,
+    });
+  }
+
+  return (
+    <ScrollView
+      tabIndex={0}
+      nestedScrollEnabled
+      keyboardShouldPersistTaps="handled"
+      className="grow-0 web:!h-[4.5rem] web:[contain:strict]"
+      style={{ height: HEIGHT * fontScale }}
+      contentContainerClassName="grow justify-center px-4"
+      onLayout={measure}
+    >
+      <ResultRoomContext value={room}>{children}</ResultRoomContext>
+    </ScrollView>
+  );
+}
