@@ -106,6 +106,18 @@ export async function tap(page: Page, ...testIds: string[]) {
 export const press = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).first().click();
 
+/** From any screen that has the New category button. Ends on Categories. */
+export async function createCategory(
+  page: Page,
+  name: string,
+  template: string,
+) {
+  await page.getByTestId('new-category').filter({ visible: true }).click();
+  await page.getByTestId('category-name').fill(name);
+  await page.getByTestId('category-template').fill(template);
+  await tap(page, 'category-save');
+}
+
 /** Moves a finger from the middle of an element. */
 export async function slide(
   page: Page,
