@@ -1,8 +1,17 @@
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '\\.css$': '<rootDir>/test/noStyles.js',
+    '^expo-contacts$': '<rootDir>/test/fakeExpoContacts.js',
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+  },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@?expo|nativewind|p-limit|yocto-queue))',
+    'node_modules/(?!(@?react-native|@react-navigation|@?expo|@shopify|nativewind|p-limit|yocto-queue))',
   ],
+  // The first screen test compiles React Native.
+  testTimeout: 60_000,
 };

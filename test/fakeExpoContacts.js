@@ -16,6 +16,13 @@ function fullNameOf({ rows, company, shownRow = 0 }) {
 }
 
 class Contact {
+  static presentPicker = async () => new Contact(phone.picked);
+  static presentAccessPicker = async () => [];
+  static getAllDetails = () =>
+    Promise.all(
+      [...phone.people.keys()].map((id) => new Contact(id).getDetails()),
+    );
+
   constructor(id) {
     this.id = id;
   }
@@ -55,14 +62,17 @@ for (const part of PARTS) {
   };
 }
 
+const readPermission = async () => ({
+  granted: phone.access !== 'none',
+  accessPrivileges: phone.access,
+});
+
 module.exports = {
   phone,
   partsOf,
   fullNameOf,
   Contact,
   ContactField: {},
-  getPermissionsAsync: async () => ({
-    granted: phone.access !== 'none',
-    accessPrivileges: phone.access,
-  }),
+  getPermissionsAsync: readPermission,
+  requestPermissionsAsync: readPermission,
 };

@@ -5,10 +5,6 @@ import { addressBook } from './api';
 import { renameContacts } from './domain/renameContacts';
 import { undoRenames } from './domain/undoRenames';
 
-jest.mock('expo-contacts', () =>
-  jest.requireActual('../../test/fakeExpoContacts'),
-);
-
 const KIM = { familyName: '김', givenName: '하린' };
 const NORA = {
   prefix: 'Dr.',
