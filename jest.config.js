@@ -7,6 +7,9 @@ module.exports = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '\\.css$': '<rootDir>/test/noStyles.js',
     '^expo-contacts$': '<rootDir>/test/fakeExpoContacts.js',
+    // As on a phone, these two come from source, where their gestures compile to worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
   },
   transformIgnorePatterns: [

@@ -1,23 +1,38 @@
 import { clsx } from 'clsx';
-import { useState } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface Props {
+  invalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  className?: string;
+  /** The input. */
+  children: ReactNode;
+}
 
 export function FieldFrame({
   invalid,
+  leading,
+  trailing,
   className,
-  ...rest
-}: ViewProps & { invalid?: boolean }) {
+  children,
+}: Props) {
   const [focused, setFocused] = useState(false);
   return (
     <View
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       className={clsx(
-        'flex-row items-center rounded-field border bg-card',
+        'flex-row flex-wrap items-center justify-end rounded-field border bg-card',
         invalid ? 'border-danger' : focused ? 'border-brass' : 'border-outline',
         className,
       )}
-      {...rest}
-    />
+    >
+      {leading}
+      {/* In a browser, a contained block is laid out alone, and a flex item with the whole page. */}
+      <View className="min-w-28 flex-1 flex-row web:block">{children}</View>
+      {trailing}
+    </View>
   );
 }

@@ -4,10 +4,9 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { theme } from '@/design-system';
 
 const VARIANTS = {
-  entry:
-    'min-h-12 font-serif-500 text-entry web:block web:h-[3rem] web:w-full web:[contain:strict]',
-  rowTitle: 'min-h-11 font-serif-500 text-rowTitle',
-  prose: 'min-h-11 font-sans-400 text-prose',
+  entry: 'min-h-12 font-serif-500 text-entry web:h-[2rem]',
+  rowTitle: 'min-h-11 font-serif-500 text-rowTitle web:h-[1.75rem]',
+  prose: 'min-h-11 font-sans-400 text-prose web:h-[1.75rem]',
 };
 
 export interface FieldInputProps extends TextInputProps {
@@ -25,7 +24,7 @@ export function FieldInput({ variant = 'entry', ...rest }: FieldInputProps) {
       spellCheck={false}
       placeholderTextColor={theme.inkMuted}
       className={clsx(
-        'min-w-0 flex-1 px-3.5 py-0 text-ink web:outline-none',
+        'min-w-0 flex-1 px-3.5 py-0 text-ink web:block web:w-full web:outline-none web:[contain:strict]',
         VARIANTS[variant],
       )}
       {...rest}

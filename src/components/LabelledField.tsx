@@ -24,11 +24,8 @@ export function LabelledField({
   return (
     <View>
       <FieldHeading label={label} aside={counter} />
-      <FieldFrame invalid={!!error} className="flex-wrap justify-end">
-        <View className="min-w-44 flex-1 flex-row">
-          <FieldInput aria-label={label} {...input} />
-        </View>
-        {accessory}
+      <FieldFrame invalid={!!error} trailing={accessory}>
+        <FieldInput aria-label={label} {...input} />
       </FieldFrame>
       {error ? (
         <Remark

@@ -26,7 +26,8 @@ interface Props {
 }
 
 export function ContactChecklist({ contacts, isLimited, selection }: Props) {
-  const { query, setQuery, shown, namesakes } = useContactSearch(contacts);
+  const { typed, query, shown, namesakes, findMatches } =
+    useContactSearch(contacts);
   const list = useRef<FlashListRef<ContactSummary>>(null);
 
   // The list is read again on each return to the app, and someone ticked may be gone.
@@ -35,10 +36,10 @@ export function ContactChecklist({ contacts, isLimited, selection }: Props) {
     [contacts, selection],
   );
 
-  function search(text: string) {
-    setQuery(text);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [query],
+  );
 
   const nobody =
     contacts.length === 0 ? (
@@ -64,14 +65,14 @@ export function ContactChecklist({ contacts, isLimited, selection }: Props) {
         <View className="pt-3">
           <SampleNotice />
           {isLimited && <LimitedAccessNotice />}
-          <ContactSearchField query={query} onChange={search} />
+          <ContactSearchField typed={typed} />
           <View className="flex-row flex-wrap justify-between gap-x-3">
             <TextButton
               repeatable
               testID="select-all"
               label={t.batch.selectAll}
               disabled={shown.length === 0}
-              onPress={() => selection.add(shown)}
+              onPress={() => selection.add(findMatches())}
             />
             <TextButton
               repeatable

@@ -1,18 +1,17 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { FieldFrame } from '@/components/FieldFrame';
-import { FieldInput } from '@/components/FieldInput';
 import { Icon } from '@/components/Icon';
 import { Remark } from '@/components/Remark';
 import { Toggle } from '@/components/Toggle';
 import { nameToShow } from '@/contacts';
 import { AiStatus, MethodBadge, OfferButton } from '@/extraction';
 import { t } from '@/strings';
-import { isIncluded, risksOf } from '../domain/batchRow';
 import type { Preview } from '../domain/createPreview';
+import { useRowStatus } from '../hooks/useRowStatus';
+import { NewNameInput } from './NewNameInput';
 
 interface Props {
   preview: Preview;
@@ -25,11 +24,10 @@ export const PreviewCard = memo(function PreviewCard({
   index,
   onEditing,
 }: Props) {
-  const row = useStore(preview.store, ({ rows }) => rows[index]);
-  if (!row) return null;
-  const { contact, reading, blocker } = row;
+  const status = useRowStatus(preview, index);
+  if (!status) return null;
+  const { contact, reading, blocker, included, risks } = status;
   const originalName = nameToShow(contact.displayName);
-  const included = isIncluded(row);
   const isInvalid = blocker !== null && blocker !== 'unchanged';
 
   return (
@@ -59,18 +57,20 @@ export const PreviewCard = memo(function PreviewCard({
           onPress={() => preview.choose(index, !included)}
         />
       </View>
-      <FieldFrame invalid={isInvalid} className="pr-3">
-        <FieldInput
-          testID="new-name"
-          variant="rowTitle"
+      <FieldFrame
+        invalid={isInvalid}
+        className="pr-3"
+        trailing={<Icon name="pencil" size={16} />}
+      >
+        {' '}
+        <NewNameInput
+          preview={preview}
+          index={index}
           aria-label={t.batch.newNameFor(originalName)}
-          enterKeyHint="done"
-          value={row.typed ?? row.newName}
-          onChangeText={(text) => preview.edit(index, text)}
+
           onFocus={() => onEditing(index)}
           onBlur={() => onEditing(null)}
         />
-        <Icon name="pencil" size={16} />
       </FieldFrame>
       {blocker ? (
         <Remark
@@ -78,7 +78,7 @@ export const PreviewCard = memo(function PreviewCard({
           text={t.batch.blockers[blocker]}
         />
       ) : (
-        risksOf(row).map((risk) => (
+        risks.map((risk) => (
           <Remark
             key={risk}
             icon="warning-outline"

@@ -62,7 +62,9 @@ export function withReading(
 }
 
 export function withHandEdit(row: BatchRow, typed: string): BatchRow {
-  const reading = { ...withoutWaiting(row.reading), offer: null };
+  const reading = withoutWaiting(
+    row.reading.offer ? { ...row.reading, offer: null } : row.reading,
+  );
   return { ...row, reading, typed, ...named(row.contact, cleanText(typed)) };
 }
 

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { ScrollView, type TextInput } from 'react-native';
 import { Button } from '@/components/Button';
 import { LabelledField } from '@/components/LabelledField';
@@ -20,6 +20,10 @@ interface Props {
 export function CategoryForm({ existing, onSaved }: Props) {
   const { draft, change, errorOf, submit } = useCategoryForm(existing, onSaved);
   const templateInput = useRef<TextInput>(null);
+  const selectColor = useCallback(
+    (colorIndex: number) => change({ colorIndex }),
+    [change],
+  );
 
   return (
     <>
@@ -46,10 +50,7 @@ export function CategoryForm({ existing, onSaved }: Props) {
           error={errorOf('template')}
           onChange={(template) => change({ template })}
         />
-        <ColorPicker
-          selected={draft.colorIndex}
-          onSelect={(colorIndex) => change({ colorIndex })}
-        />
+        <ColorPicker selected={draft.colorIndex} onSelect={selectColor} />
       </ScrollView>
       <StickyFooter>
         <Button

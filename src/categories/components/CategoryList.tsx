@@ -66,6 +66,7 @@ export function CategoryList({ onCreate, onOpen, onDelete }: Props) {
       <DraggableFlatList
         data={categories}
         keyExtractor={({ id }) => id}
+        windowSize={5}
         activationDistance={DRAG_DISTANCE}
         containerStyle={{ flex: 1 }}
         onDragEnd={({ data, from, to }) =>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { t } from '@/strings';
 import { findTemplateProblem } from '../domain/template';
 import { ResultMessage } from './ResultMessage';
@@ -9,7 +10,10 @@ interface Props {
   colorIndex: number;
 }
 
-export function SamplePanel({ template, colorIndex }: Props) {
+export const SamplePanel = memo(function SamplePanel({
+  template,
+  colorIndex,
+}: Props) {
   return (
     <ResultPanel title={t.editor.sample} colorIndex={colorIndex}>
       {findTemplateProblem(template) ? (
@@ -19,4 +23,4 @@ export function SamplePanel({ template, colorIndex }: Props) {
       )}
     </ResultPanel>
   );
-}
+});

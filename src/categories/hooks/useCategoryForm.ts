@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { discardQuestion } from '@/components/dialog/discardQuestion';
 import { useLeaveQuestion } from '@/components/dialog/useLeaveQuestion';
 import { t } from '@/strings';
@@ -28,7 +28,10 @@ export function useCategoryForm(
         colorIndex: nextColorIndex(categories),
       },
   );
-  const [draft, setDraft] = useState(initial);
+  const [draft, change] = useReducer(
+    (old, fields: Partial<CategoryDraft>) => ({ ...old, ...fields }),
+    initial,
+  );
   const [triedSaving, setTriedSaving] = useState(false);
 
   const problems = findDraftProblems(
@@ -49,8 +52,7 @@ export function useCategoryForm(
 
   return {
     draft,
-    change: (fields: Partial<CategoryDraft>) =>
-      setDraft((old) => ({ ...old, ...fields })),
+    change,
     errorOf(field: keyof typeof problems): string | null {
       const problem = problems[field];
       return problem && (triedSaving || !UNFINISHED.includes(problem))

@@ -17,9 +17,7 @@ export function SamplePicker({
   onChoose: (id: string | null) => void;
 }) {
   const { data } = useContactList();
-  const { query, setQuery, shown, namesakes } = useContactSearch(
-    data?.contacts,
-  );
+  const { typed, shown, namesakes } = useContactSearch(data?.contacts);
 
   return (
     <Sheet label={t.contacts.sampleTitle} onClose={() => onChoose(null)}>
@@ -40,7 +38,7 @@ export function SamplePicker({
           />
         </View>
         <SampleNotice />
-        <ContactSearchField query={query} onChange={setQuery} />
+        <ContactSearchField typed={typed} />
         <FlatList
           data={shown}
           initialNumToRender={60}

@@ -1,42 +1,12 @@
-import {
-  ContactNotFoundError,
-  type AddressBook,
-  type ContactsAccess,
-} from '../domain/addressBook';
+import { ContactNotFoundError, type AddressBook } from '../domain/addressBook';
 import { summarize, toNameParts } from '../domain/storedName';
 import { composeFullName } from './composeFullName';
-import { seedSampleContacts, type SampleContact } from './sampleContacts';
+import type { SampleContact } from './sampleContacts';
 import { openSamplePicker } from './samplePickerStore';
-
-const KEY = 'sampleContacts';
-
-interface SampleBook {
-  access: ContactsAccess;
-  contacts: SampleContact[];
-}
-
-// Parsed again only when something else has changed the stored text.
-let last: { text: string; book: SampleBook } | null = null;
-
-function store(book: SampleBook): SampleBook {
-  const text = JSON.stringify(book);
-  localStorage.setItem(KEY, text);
-  last = { text, book };
-  return book;
-}
-
-function load(): SampleBook {
-  const text = localStorage.getItem(KEY);
-  if (text === null)
-    return store({ access: 'granted', contacts: seedSampleContacts() });
-  last = { text, book: last?.text === text ? last.book : JSON.parse(text) };
-  return last.book;
-}
+import { grantAccess, readBook, readContact, storeName } from './sampleStorage';
 
 function find(id: string): SampleContact {
-  const { access, contacts } = load();
-  const contact =
-    access !== 'denied' && contacts.find((candidate) => candidate.id === id);
+  const contact = readBook().access !== 'denied' && readContact(id);
   if (!contact) throw new ContactNotFoundError();
   return contact;
 }
@@ -46,12 +16,12 @@ const fullNameOf = (contact: SampleContact) =>
   (contact.company ?? contact.phone ?? '');
 
 export const sampleAddressBook: AddressBook = {
-  getAccess: async () => load().access,
-  requestAccess: async () => load().access,
-  shareMore: async () => void store({ ...load(), access: 'granted' }),
+  getAccess: async () => readBook().access,
+  requestAccess: async () => readBook().access,
+  shareMore: async () => grantAccess(),
   pick: openSamplePicker,
   list: async () =>
-    load().contacts.map((contact) =>
+    readBook().contacts.map((contact) =>
       summarize(contact.id, fullNameOf(contact), contact),
     ),
   readPhone: async (id) => find(id).phone ?? null,
@@ -65,16 +35,5 @@ export const sampleAddressBook: AddressBook = {
     };
   },
 
-  async writeName(id, parts) {
-    const old = find(id);
-    const book = load();
-    store({
-      ...book,
-      contacts: book.contacts.map((contact) =>
-        contact === old ? { ...old, ...parts } : contact,
-      ),
-    });
-    // A phone's write takes a turn of the event loop, which lets progress show and Stop be pressed.
-    await new Promise((resolve) => setTimeout(resolve));
-  },
+  writeName: async (id, parts) => storeName(find(id), parts),
 };

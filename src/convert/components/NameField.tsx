@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { FieldFrame } from '@/components/FieldFrame';
 import { IconButton } from '@/components/IconButton';
 import { selectRange } from '@/components/selectRange';
@@ -30,24 +30,25 @@ export function NameField() {
   }
 
   return (
-    <FieldFrame className="min-w-40 flex-1">
-      {/* In a browser, a contained block is laid out alone, and a flex item with the whole page. */}
-      <View className="flex-1 flex-row web:block">
-        <NameEntry
-          ref={input}
-          onChangeText={type}
-          onSubmitEditing={(event) => copyAndSelect(event?.nativeEvent.text)}
-        />
-      </View>
-      {hasText && (
-        <IconButton
-          repeatable
-          icon="close-circle"
-          size={18}
-          label={t.convert.clear}
-          onPress={clear}
-        />
-      )}
+    <FieldFrame
+      className="min-w-40 flex-1"
+      trailing={
+        hasText && (
+          <IconButton
+            repeatable
+            icon="close-circle"
+            size={18}
+            label={t.convert.clear}
+            onPress={clear}
+          />
+        )
+      }
+    >
+      <NameEntry
+        ref={input}
+        onChangeText={type}
+        onSubmitEditing={(event) => copyAndSelect(event?.nativeEvent.text)}
+      />
     </FieldFrame>
   );
 }

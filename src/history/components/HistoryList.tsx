@@ -38,6 +38,7 @@ export function HistoryList() {
   return (
     <SectionList
       sections={groupByDay(entries, new Date())}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={CONTENT_PADDING}
       renderSectionHeader={({ section }) => (

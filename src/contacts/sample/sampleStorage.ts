@@ -1,0 +1,85 @@
+import type { ContactsAccess } from '../domain/addressBook';
+import type { NameParts } from '../domain/storedName';
+import { seedSampleContacts, type SampleContact } from './sampleContacts';
+
+const KEY = 'sampleContacts';
+// Storing rewrites the whole book, so a run of renames in a large one is stored in groups.
+const CONTACTS_STORED_PER_RENAME = 500;
+
+interface SampleBook {
+  access: ContactsAccess;
+  contacts: SampleContact[];
+}
+
+let last: {
+  text: string;
+  book: SampleBook;
+  byId: Map<string, SampleContact>;
+} | null = null;
+const unstored = new Map<string, NameParts>();
+let renamesInRun = 0;
+/** Fires right after a rename, unless the next one has begun. */
+let pause: ReturnType<typeof setTimeout> | undefined;
+
+/** Parses again only when something else has changed the stored text. */
+function load() {
+  if (localStorage.getItem(KEY) === null)
+    localStorage.setItem(
+      KEY,
+      JSON.stringify({ access: 'granted', contacts: seedSampleContacts() }),
+    );
+  const text = localStorage.getItem(KEY) ?? '';
+  if (last?.text !== text) {
+    const book: SampleBook = JSON.parse(text);
+    last = {
+      text,
+      book,
+      byId: new Map(book.contacts.map((contact) => [contact.id, contact])),
+    };
+    for (const [id, parts] of unstored)
+      Object.assign(last.byId.get(id) ?? {}, parts);
+  }
+  last.text = text;
+  return last;
+}
+
+function store(): void {
+  const loaded = load();
+  unstored.clear();
+  // If storing fails, the next read starts over from the stored text.
+  last = null;
+  const text = JSON.stringify(loaded.book);
+  localStorage.setItem(KEY, text);
+  last = { ...loaded, text };
+}
+
+export const readBook = (): Readonly<SampleBook> => load().book;
+export const readContact = (id: string) => load().byId.get(id);
+
+export function grantAccess(): void {
+  load().book.access = 'granted';
+  store();
+}
+
+function endRun(): void {
+  renamesInRun = 0;
+  if (unstored.size > 0) store();
+}
+
+export async function storeName(
+  contact: SampleContact,
+  parts: NameParts,
+): Promise<void> {
+  clearTimeout(pause);
+  Object.assign(contact, parts);
+  unstored.set(contact.id, parts);
+  const groupSize =
+    Math.floor(readBook().contacts.length / CONTACTS_STORED_PER_RENAME) || 1;
+  if (renamesInRun % groupSize === 0) store();
+  renamesInRun += 1;
+
+  // A phone's write takes a turn of the event loop, which lets progress show and Stop be pressed.
+  const written = new Promise((resolve) => setTimeout(resolve));
+  pause = setTimeout(endRun);
+  await written;
+}
