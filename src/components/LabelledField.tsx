@@ -5,7 +5,7 @@ import { FieldHeading } from './FieldHeading';
 import { FieldInput, type FieldInputProps } from './FieldInput';
 import { Remark } from './Remark';
 
-interface Props extends FieldInputProps {
+interface Props<State> extends FieldInputProps<State> {
   label: string;
   counter?: string;
   hint?: string;
@@ -13,14 +13,14 @@ interface Props extends FieldInputProps {
   accessory?: ReactNode;
 }
 
-export function LabelledField({
+export function LabelledField<State>({
   label,
   counter,
   hint,
   error,
   accessory,
   ...input
-}: Props) {
+}: Props<State>) {
   return (
     <View>
       <FieldHeading label={label} aside={counter} />

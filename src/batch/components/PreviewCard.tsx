@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FieldFrame } from '@/components/FieldFrame';
+import { FieldInput } from '@/components/FieldInput';
 import { Icon } from '@/components/Icon';
 import { Remark } from '@/components/Remark';
 import { Toggle } from '@/components/Toggle';
@@ -11,7 +12,6 @@ import { AiStatus, MethodBadge, OfferButton } from '@/extraction';
 import { t } from '@/strings';
 import type { Preview } from '../domain/createPreview';
 import { useRowStatus } from '../hooks/useRowStatus';
-import { NewNameInput } from './NewNameInput';
 
 interface Props {
   preview: Preview;
@@ -63,9 +63,15 @@ export const PreviewCard = memo(function PreviewCard({
         trailing={<Icon name="pencil" size={16} />}
       >
         {' '}
-        <NewNameInput
-          preview={preview}
-          index={index}
+        <FieldInput
+          testID="new-name"
+          variant="rowTitle"
+          enterKeyHint="done"
+          store={preview.store}
+          textOf={({ rows }) =>
+            rows[index]?.typed ?? rows[index]?.newName ?? ''
+          }
+          onChangeText={(text) => preview.edit(index, text)}
           aria-label={t.batch.newNameFor(originalName)}
 
           onFocus={() => onEditing(index)}

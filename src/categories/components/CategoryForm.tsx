@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { ScrollView, type TextInput } from 'react-native';
 import { Button } from '@/components/Button';
 import { LabelledField } from '@/components/LabelledField';
@@ -18,12 +18,9 @@ interface Props {
 }
 
 export function CategoryForm({ existing, onSaved }: Props) {
-  const { draft, change, errorOf, submit } = useCategoryForm(existing, onSaved);
+  const form = useCategoryForm(existing, onSaved);
+  const { typed, draft, errorOf, submit } = form;
   const templateInput = useRef<TextInput>(null);
-  const selectColor = useCallback(
-    (colorIndex: number) => change({ colorIndex }),
-    [change],
-  );
 
   return (
     <>
@@ -38,19 +35,18 @@ export function CategoryForm({ existing, onSaved }: Props) {
           placeholder={t.editor.namePlaceholder}
           counter={`${countCharacters(cleanText(draft.name))}/${MAX_CATEGORY_NAME_LENGTH}`}
           error={errorOf('name')}
-          value={draft.name}
-          onChangeText={(name) => change({ name })}
+          store={typed}
+          textOf={({ name }) => name}
+          onChangeText={(name) => typed.setState({ name })}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => templateInput.current?.focus()}
         />
-        <TemplateField
-          inputRef={templateInput}
-          template={draft.template}
-          error={errorOf('template')}
-          onChange={(template) => change({ template })}
+        <TemplateField inputRef={templateInput} form={form} />
+        <ColorPicker
+          selected={draft.colorIndex}
+          onSelect={(colorIndex) => typed.setState({ colorIndex })}
         />
-        <ColorPicker selected={draft.colorIndex} onSelect={selectColor} />
       </ScrollView>
       <StickyFooter>
         <Button

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { FieldHeading } from '@/components/FieldHeading';
 import { Icon } from '@/components/Icon';
@@ -11,10 +10,7 @@ interface Props {
   onSelect: (colorIndex: number) => void;
 }
 
-export const ColorPicker = memo(function ColorPicker({
-  selected,
-  onSelect,
-}: Props) {
+export function ColorPicker({ selected, onSelect }: Props) {
   return (
     <>
       <FieldHeading label={t.editor.color} aside={t.editor.colors[selected]} />
@@ -51,4 +47,4 @@ export const ColorPicker = memo(function ColorPicker({
       </View>
     </>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { t } from '@/strings';
 import { findTemplateProblem } from '../domain/template';
 import { ResultMessage } from './ResultMessage';
@@ -10,10 +9,7 @@ interface Props {
   colorIndex: number;
 }
 
-export const SamplePanel = memo(function SamplePanel({
-  template,
-  colorIndex,
-}: Props) {
+export function SamplePanel({ template, colorIndex }: Props) {
   return (
     <ResultPanel title={t.editor.sample} colorIndex={colorIndex}>
       {findTemplateProblem(template) ? (
@@ -23,4 +19,4 @@ export const SamplePanel = memo(function SamplePanel({
       )}
     </ResultPanel>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { LabelledField } from '@/components/LabelledField';
 import { Pill } from '@/components/Pill';
@@ -11,34 +11,35 @@ import {
   MAX_TEMPLATE_LENGTH,
   PLACEHOLDER,
 } from '../domain/template';
+import type { CategoryFormState } from '../hooks/useCategoryForm';
 
 interface Props {
   inputRef: RefObject<TextInput | null>;
-  template: string;
-  error: string | null;
-  onChange: (template: string) => void;
+  form: CategoryFormState;
 }
 
-export function TemplateField({ inputRef, template, error, onChange }: Props) {
+export function TemplateField({ inputRef, form }: Props) {
+  const { typed, draft, errorOf } = form;
   const selection = useRef<{ start: number; end: number } | null>(null);
-  const cursorAfterInsert = useRef<number | null>(null);
-  const cleaned = cleanTemplate(template);
+  const [insertion, setInsertion] = useState<{ end: number } | null>(null);
+  const cleaned = cleanTemplate(draft.template);
 
   useEffect(() => {
-    const cursor = cursorAfterInsert.current;
-    if (cursor === null) return;
-    cursorAfterInsert.current = null;
+    if (!insertion) return;
     inputRef.current?.focus();
-    selectRange(inputRef.current, cursor, cursor);
-  }, [template, inputRef]);
+    selectRange(inputRef.current, insertion.end, insertion.end);
+  }, [insertion, inputRef]);
 
   function insertPlaceholder() {
+    const { template } = typed.getState();
     const { start, end } = selection.current ?? {
       start: template.length,
       end: template.length,
     };
-    cursorAfterInsert.current = start + PLACEHOLDER.length;
-    onChange(template.slice(0, start) + PLACEHOLDER + template.slice(end));
+    typed.setState({
+      template: template.slice(0, start) + PLACEHOLDER + template.slice(end),
+    });
+    setInsertion({ end: start + PLACEHOLDER.length });
   }
 
   return (
@@ -48,9 +49,10 @@ export function TemplateField({ inputRef, template, error, onChange }: Props) {
       label={t.editor.template}
       counter={`${countCharacters(cleaned)}/${MAX_TEMPLATE_LENGTH}`}
       hint={t.editor.templateHint}
-      error={error}
-      value={template}
-      onChangeText={onChange}
+      error={errorOf('template')}
+      store={typed}
+      textOf={({ template }) => template}
+      onChangeText={(template) => typed.setState({ template })}
       onSelectionChange={({ nativeEvent }) =>
         (selection.current = nativeEvent.selection)
       }

@@ -1,6 +1,7 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { discardQuestion } from '@/components/dialog/discardQuestion';
 import { useLeaveQuestion } from '@/components/dialog/useLeaveQuestion';
+import { useTrailingState } from '@/lib/useTrailingState';
 import { t } from '@/strings';
 import {
   findDraftProblems,
@@ -13,6 +14,8 @@ import { useSaveCategory } from './useSaveCategory';
 
 // A half-typed field has these too, so they wait for Save.
 const UNFINISHED = ['nameEmpty', 'nameTaken', 'placeholderCount', 'noLabel'];
+
+export type CategoryFormState = ReturnType<typeof useCategoryForm>;
 
 export function useCategoryForm(
   existing: Category | undefined,
@@ -28,16 +31,11 @@ export function useCategoryForm(
         colorIndex: nextColorIndex(categories),
       },
   );
-  const [draft, change] = useReducer(
-    (old, fields: Partial<CategoryDraft>) => ({ ...old, ...fields }),
-    initial,
-  );
+  const [typed, draft] = useTrailingState(initial);
   const [triedSaving, setTriedSaving] = useState(false);
 
-  const problems = findDraftProblems(
-    draft,
-    categories.filter((category) => category.id !== id),
-  );
+  const others = categories.filter((category) => category.id !== id);
+  const problems = findDraftProblems(draft, others);
   const isChanged =
     draft.name !== initial.name ||
     draft.template !== initial.template ||
@@ -51,8 +49,8 @@ export function useCategoryForm(
   }, [isSaved, onSaved]);
 
   return {
+    typed,
     draft,
-    change,
     errorOf(field: keyof typeof problems): string | null {
       const problem = problems[field];
       return problem && (triedSaving || !UNFINISHED.includes(problem))
@@ -61,7 +59,10 @@ export function useCategoryForm(
     },
     submit() {
       setTriedSaving(true);
-      if (!problems.name && !problems.template) save(draft);
+      // Not `draft`, which may be a key behind.
+      const latest = typed.getState();
+      const { name, template } = findDraftProblems(latest, others);
+      if (!name && !template) save(latest);
     },
   };
 }

@@ -1,16 +1,15 @@
 import { memo } from 'react';
-import { useStore } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 import { FieldFrame } from '@/components/FieldFrame';
+import { FieldInput } from '@/components/FieldInput';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { t } from '@/strings';
-import type { QueryStore } from '../hooks/useContactSearch';
-import { ContactSearchInput } from './ContactSearchInput';
 
 export const ContactSearchField = memo(function ContactSearchField({
   typed,
 }: {
-  typed: QueryStore;
+  typed: StoreApi<string>;
 }) {
   const hasText = useStore(typed, (text) => text !== '');
   return (
@@ -28,7 +27,16 @@ export const ContactSearchField = memo(function ContactSearchField({
         )
       }
     >
-      <ContactSearchInput typed={typed} />
+      <FieldInput
+        testID="contact-search"
+        variant="prose"
+        aria-label={t.contacts.search}
+        placeholder={t.contacts.search}
+        enterKeyHint="search"
+        store={typed}
+        textOf={(text) => text}
+        onChangeText={(text) => typed.setState(text)}
+      />
     </FieldFrame>
   );
 });

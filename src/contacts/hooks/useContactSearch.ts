@@ -1,27 +1,13 @@
-import {
-  startTransition,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
-import { createStore, type StoreApi } from 'zustand';
+import { useDeferredValue, useMemo } from 'react';
+import { useTrailingState } from '@/lib/useTrailingState';
 import type { ContactSummary } from '../domain/addressBook';
 import { createContactSearch } from '../domain/createContactSearch';
 import { findNamesakes } from '../domain/findNamesakes';
 
-export type QueryStore = StoreApi<string>;
-
 const NOBODY: readonly ContactSummary[] = [];
 
 export function useContactSearch(contacts = NOBODY) {
-  // A key shows in the field at once, and the list follows without holding up the next key.
-  const [typed] = useState(() => createStore(() => ''));
-  const [query, setQuery] = useState('');
-  useEffect(
-    () => typed.subscribe((text) => startTransition(() => setQuery(text))),
-    [typed],
-  );
+  const [typed, query] = useTrailingState('');
 
   // Deferred, so the list is painted before it is indexed.
   const indexed = useDeferredValue(contacts, NOBODY);

@@ -39,7 +39,6 @@ function load() {
     for (const [id, parts] of unstored)
       Object.assign(last.byId.get(id) ?? {}, parts);
   }
-  last.text = text;
   return last;
 }
 

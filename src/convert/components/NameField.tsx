@@ -1,13 +1,13 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { FieldFrame } from '@/components/FieldFrame';
+import { FieldInput } from '@/components/FieldInput';
 import { IconButton } from '@/components/IconButton';
 import { selectRange } from '@/components/selectRange';
 import { t } from '@/strings';
 import { withText } from '../domain/draft';
 import { useConversion, useConverter } from '../hooks/useConverter';
 import { useCopyResult } from '../hooks/useCopyResult';
-import { NameEntry } from './NameEntry';
 
 export function NameField() {
   const { drafts } = useConverter();
@@ -44,8 +44,17 @@ export function NameField() {
         )
       }
     >
-      <NameEntry
+      <FieldInput
         ref={input}
+        testID="name-field"
+        aria-label={t.convert.name}
+        placeholder={t.convert.name}
+        enterKeyHint="done"
+        // Phones read the first of these and browsers the second; both keep the keyboard up.
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        store={drafts}
+        textOf={({ text }) => text}
         onChangeText={type}
         onSubmitEditing={(event) => copyAndSelect(event?.nativeEvent.text)}
       />

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { LabelledField } from '@/components/LabelledField';
 import { Pill } from '@/components/Pill';
 import { TextButton } from '@/components/TextButton';
+import { useTrailingState } from '@/lib/useTrailingState';
 import { t } from '@/strings';
 import { parseCloudKey } from '../domain/cloudKey';
 import { useSaveCloudKey } from '../hooks/useSaveCloudKey';
@@ -11,13 +11,13 @@ import { useSettings } from '../hooks/useSettings';
 export function CloudKeyField() {
   const { cloudKeyPresent } = useSettings();
   const { mutate: saveKey, isError } = useSaveCloudKey();
-  const [text, setText] = useState('');
+  const [typed, text] = useTrailingState('');
   const storeError = isError ? t.settings.keyFailed : null;
   const error =
     parseCloudKey(text) === null ? t.settings.keyInvalid : storeError;
 
   function change(nextText: string) {
-    setText(nextText);
+    typed.setState(nextText);
     const key = parseCloudKey(nextText);
     if (key !== null) saveKey(key);
   }
@@ -31,7 +31,8 @@ export function CloudKeyField() {
         hint={t.settings.keyHint}
         error={error}
         placeholder={cloudKeyPresent ? '••••••••••••' : undefined}
-        value={text}
+        store={typed}
+        textOf={(key) => key}
         onChangeText={change}
         accessory={
           cloudKeyPresent &&
