@@ -9,5 +9,5 @@ export { ResultPanel } from './components/ResultPanel';
 export type { Category } from './domain/categoryShelf';
 export { useCategories, useCategoriesLoaded } from './hooks/useCategories';
 export { useDeleteCategory } from './hooks/useDeleteCategory';
-export { useResultSize } from './hooks/useResultSize';
+export { useResultSizing } from './hooks/useResultSizing';
 export { useTemplates } from './hooks/useTemplates';

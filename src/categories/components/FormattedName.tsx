@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { AppText, type TextVariant } from '@/components/AppText';
 import { categoryColor } from '@/design-system';
 import { t } from '@/strings';
@@ -8,38 +8,35 @@ interface Props {
   template: string;
   colorIndex: number;
   /** Already cleaned. The sample name if left out. */
-  name?: string;
+  name?: ReactNode;
   variant: TextVariant;
   testID?: string;
 }
 
 /** A name in a format, with the label in the category's colour. */
-export const FormattedName = memo(function FormattedName({
+export function FormattedName({
   template,
   colorIndex,
   name = t.categories.sampleName,
   variant,
   testID,
 }: Props) {
-  // The same elements each time, so a keystroke does not render the label again.
-  const [prefix, suffix] = useMemo(() => {
-    const label = splitTemplate(template);
-    const style = { color: categoryColor(colorIndex).strong };
-    return [label?.prefix, label?.suffix].map(
-      (text, side) =>
-        text && (
-          <AppText key={side} variant={variant} style={style}>
-            {text}
-          </AppText>
-        ),
+  const label = splitTemplate(template);
+  const coloured = (text?: string) =>
+    text && (
+      <AppText
+        variant={variant}
+        style={{ color: categoryColor(colorIndex).strong }}
+      >
+        {text}
+      </AppText>
     );
-  }, [template, colorIndex, variant]);
 
   return (
     <AppText testID={testID} variant={variant}>
-      {prefix}
+      {coloured(label?.prefix)}
       {name}
-      {suffix}
+      {coloured(label?.suffix)}
     </AppText>
   );
-});
+}

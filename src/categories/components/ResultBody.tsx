@@ -4,7 +4,7 @@ import {
   useWindowDimensions,
   type LayoutChangeEvent,
 } from 'react-native';
-import { ResultRoomContext } from '../hooks/useResultSize';
+import { ResultRoomContext } from '../hooks/useResultSizing';
 
 const HEIGHT = 72;
 const SIDE_PADDING = 16;

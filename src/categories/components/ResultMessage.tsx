@@ -1,5 +1,5 @@
 import { AppText } from '@/components/AppText';
-import { useResultSize } from '../hooks/useResultSize';
+import { useResultSizing } from '../hooks/useResultSizing';
 
 interface Props {
   text: string;
@@ -8,10 +8,11 @@ interface Props {
 
 /** What the result panel says while it has no name to show. */
 export function ResultMessage({ text, isError }: Props) {
+  const sizeOf = useResultSizing('message');
   return (
     <AppText
       role={isError ? 'alert' : undefined}
-      variant={useResultSize(text, 'message')}
+      variant={sizeOf(text)}
       tone={isError ? 'danger' : 'inkMuted'}
     >
       {text}

@@ -1,6 +1,6 @@
 import { t } from '@/strings';
 import { formatName } from '../domain/formatName';
-import { useResultSize } from '../hooks/useResultSize';
+import { useResultSizing } from '../hooks/useResultSizing';
 import { FormattedName } from './FormattedName';
 
 interface Props {
@@ -9,9 +9,7 @@ interface Props {
 }
 
 export function SampleName(format: Props) {
-  const size = useResultSize(
-    formatName(format.template, t.categories.sampleName),
-    'name',
-  );
-  return <FormattedName variant={size} {...format} />;
+  const sizeOf = useResultSizing('name');
+  const sample = formatName(format.template, t.categories.sampleName);
+  return <FormattedName variant={sizeOf(sample)} {...format} />;
 }

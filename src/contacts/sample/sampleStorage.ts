@@ -21,6 +21,8 @@ let renamesInRun = 0;
 /** Fires right after a rename, unless the next one has begun. */
 let pause: ReturnType<typeof setTimeout> | undefined;
 
+const readText = () => localStorage.getItem(KEY) ?? '';
+
 /** Parses again only when something else has changed the stored text. */
 function load() {
   if (localStorage.getItem(KEY) === null)
@@ -28,7 +30,7 @@ function load() {
       KEY,
       JSON.stringify({ access: 'granted', contacts: seedSampleContacts() }),
     );
-  const text = localStorage.getItem(KEY) ?? '';
+  const text = readText();
   if (last?.text !== text) {
     const book: SampleBook = JSON.parse(text);
     last = {
@@ -47,9 +49,9 @@ function store(): void {
   unstored.clear();
   // If storing fails, the next read starts over from the stored text.
   last = null;
-  const text = JSON.stringify(loaded.book);
-  localStorage.setItem(KEY, text);
-  last = { ...loaded, text };
+  localStorage.setItem(KEY, JSON.stringify(loaded.book));
+  // Storage's own copy of the text, so that a second one is not kept.
+  last = { ...loaded, text: readText() };
 }
 
 export const readBook = (): Readonly<SampleBook> => load().book;

@@ -8,7 +8,8 @@ const SIZES = {
 
 export const ResultRoomContext = createContext<Room>({ width: 0, height: 0 });
 
-/** The largest type in which the result panel shows this text whole. */
-export function useResultSize(text: string, kind: keyof typeof SIZES) {
-  return fitType(text, SIZES[kind], useContext(ResultRoomContext)) ?? 'note';
+/** Gives the largest type in which the result panel shows a text whole. */
+export function useResultSizing(kind: keyof typeof SIZES) {
+  const room = useContext(ResultRoomContext);
+  return (text: string) => fitType(text, SIZES[kind], room) ?? 'note';
 }
