@@ -17,7 +17,7 @@ async function applyUntilSecondWrite(page) {
 async function undoAfterRestart(page) {
   await page.reload();
   await tap(page, 'tab-history', 'undo-rename', 'confirm');
-  await expect(page.getByTestId('undo-rename')).toBeHidden();
+  await expect(page.getByTestId('undo-rename')).toBeHidden({ timeout: 20_000 });
 }
 
 test('access withdrawn in mid-batch fails the rest with the reason, and Retry finishes', async ({
@@ -103,6 +103,34 @@ test('contacts edited or deleted in mid-batch fail alone', async ({ page }) => {
   await expect(page.getByText('Changed since the preview')).toBeVisible();
   await expect(page.getByText('Contact no longer exists')).toBeVisible();
   expect(await givenNames(page)).toEqual(['Club/Ara', 'Club/Bomi', 'Chanmi']);
+});
+
+test('a full batch in a large address book is stored whole, and undone whole', async ({
+  page,
+}) => {
+  const names = Array.from({ length: 3500 }, (_, index) => `Person ${index}`);
+  await open(page, { contacts: names.map((name) => person(name)) });
+  await tap(page, 'batch-convert', 'select-all', 'preview', 'apply');
+  await expect(page.getByText('200 saved, 0 failed')).toBeVisible({
+    timeout: 20_000,
+  });
+  expect(await givenNames(page)).toEqual(
+    names.map((name, index) => (index < 200 ? `Club/${name}` : name)),
+  );
+  await undoAfterRestart(page);
+  expect(await givenNames(page)).toEqual(names);
+});
+
+test('Select all shown takes the matches of the very last key', async ({
+  page,
+}) => {
+  await open(page, { contacts: NAMES.map((name) => person(name)) });
+  await tap(page, 'batch-convert', 'contact-search');
+  await page.getByTestId('select-all').evaluate((button) => {
+    document.execCommand('insertText', false, 'Bomi');
+    button.click();
+  });
+  await expect(page.getByText('1 selected')).toBeVisible();
 });
 
 test('risky rows start off, also when taking the offers makes two names the same', async ({

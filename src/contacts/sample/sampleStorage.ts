@@ -17,7 +17,6 @@ let last: {
   byId: Map<string, SampleContact>;
 } | null = null;
 const unstored = new Map<string, NameParts>();
-let renamesInRun = 0;
 /** Fires right after a rename, unless the next one has begun. */
 let pause: ReturnType<typeof setTimeout> | undefined;
 
@@ -62,11 +61,6 @@ export function grantAccess(): void {
   store();
 }
 
-function endRun(): void {
-  renamesInRun = 0;
-  if (unstored.size > 0) store();
-}
-
 export async function storeName(
   contact: SampleContact,
   parts: NameParts,
@@ -74,13 +68,13 @@ export async function storeName(
   clearTimeout(pause);
   Object.assign(contact, parts);
   unstored.set(contact.id, parts);
-  const groupSize =
-    Math.floor(readBook().contacts.length / CONTACTS_STORED_PER_RENAME) || 1;
-  if (renamesInRun % groupSize === 0) store();
-  renamesInRun += 1;
+  const groupSize = Math.floor(
+    readBook().contacts.length / CONTACTS_STORED_PER_RENAME,
+  );
+  if (unstored.size >= groupSize) store();
 
   // A phone's write takes a turn of the event loop, which lets progress show and Stop be pressed.
   const written = new Promise((resolve) => setTimeout(resolve));
-  pause = setTimeout(endRun);
+  if (unstored.size > 0) pause = setTimeout(store);
   await written;
 }
