@@ -65,6 +65,12 @@ module.exports = [
         'error',
         {
           selector:
+            ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal, JSXText[value=/\\S|^ +$/]',
+          message:
+            'Words belong in the catalogue, and a stray space outside Text is an error on a phone.',
+        },
+        {
+          selector:
             "Literal[regex.flags=/v/], [callee.name='RegExp'][arguments.1.value=/v/]",
           message: MISSING_IN_HERMES,
         },

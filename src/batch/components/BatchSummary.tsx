@@ -74,7 +74,7 @@ export function BatchSummary({ run, onDone }: Props) {
             disabled={isUndoing}
             onPress={async () => (await confirmUndo(run.groupId)) && onDone()}
           />
-        )}{' '}
+        )}
       </View>
     </View>
   );

@@ -62,7 +62,6 @@ export const PreviewCard = memo(function PreviewCard({
         className="pr-3"
         trailing={<Icon name="pencil" size={16} />}
       >
-        {' '}
         <FieldInput
           testID="new-name"
           variant="rowTitle"
