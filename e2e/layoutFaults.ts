@@ -81,13 +81,17 @@ export function findLayoutFaults() {
 
   const ruler = document.createElement('canvas').getContext('2d');
   for (const field of shown('input')) {
-    const { font, fontSize, paddingLeft } = getComputedStyle(field);
+    const { font, fontSize, paddingLeft, paddingRight } =
+      getComputedStyle(field);
     ruler.font = font;
-    const room = field.clientWidth - 2 * parseFloat(paddingLeft);
-    const hint =
-      field.value || field.type === 'password' ? '' : field.placeholder;
+    const room =
+      field.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    const text = field.value || field.placeholder;
+    // Longer text scrolls in its field.
+    const mustFit =
+      field.type !== 'password' && /^[ -~]{0,10}$/.test(field.value);
     if (
-      ruler.measureText(hint).width > room + SLACK ||
+      (mustFit && ruler.measureText(text).width > room + SLACK) ||
       parseFloat(fontSize) * 1.2 > field.clientHeight
     )
       report('cut off', field);

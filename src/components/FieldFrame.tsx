@@ -1,12 +1,11 @@
 import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
-interface Props {
+interface Props extends ViewProps {
   invalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
-  className?: string;
   /** The input. */
   children: ReactNode;
 }
@@ -17,6 +16,7 @@ export function FieldFrame({
   trailing,
   className,
   children,
+  ...rest
 }: Props) {
   const [focused, setFocused] = useState(false);
   return (
@@ -28,6 +28,7 @@ export function FieldFrame({
         invalid ? 'border-danger' : focused ? 'border-brass' : 'border-outline',
         className,
       )}
+      {...rest}
     >
       {leading}
       {/* In a browser, a contained block is laid out alone, and a flex item with the whole page. */}

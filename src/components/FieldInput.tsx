@@ -34,7 +34,7 @@ export function FieldInput<State>({
       spellCheck={false}
       placeholderTextColor={theme.inkMuted}
       className={clsx(
-        'min-w-0 flex-1 px-3.5 py-0 text-ink web:block web:w-full web:outline-none web:[contain:strict]',
+        'min-w-0 flex-1 py-0 pl-3.5 pr-1 text-ink web:block web:w-full web:outline-none web:[contain:strict]',
         VARIANTS[variant],
       )}
       {...rest}

@@ -38,7 +38,7 @@ export const ChecklistRow = memo(function ChecklistRow({
       >
         <View
           className={clsx(
-            'h-6 w-6 items-center justify-center rounded-lg border',
+            'h-6 w-6 items-center justify-center rounded-[8px] border',
             ticked ? 'border-ink bg-ink' : 'border-outline',
           )}
         >

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { useWindowDimensions, type TextInput } from 'react-native';
 import { FieldFrame } from '@/components/FieldFrame';
 import { FieldInput } from '@/components/FieldInput';
 import { IconButton } from '@/components/IconButton';
@@ -9,7 +9,11 @@ import { withText } from '../domain/draft';
 import { useConversion, useConverter } from '../hooks/useConverter';
 import { useCopyResult } from '../hooks/useCopyResult';
 
+// Room for a name. It grows with the text size, until the Contacts button moves to a line of its own.
+const LEAST_WIDTH = 160;
+
 export function NameField() {
+  const { fontScale } = useWindowDimensions();
   const { drafts } = useConverter();
   const hasText = useConversion((_, draft) => draft.text !== '');
   const copy = useCopyResult();
@@ -31,7 +35,8 @@ export function NameField() {
 
   return (
     <FieldFrame
-      className="min-w-40 flex-1"
+      className="shrink grow web:!basis-[10rem]"
+      style={{ flexBasis: LEAST_WIDTH * fontScale }}
       trailing={
         hasText && (
           <IconButton
