@@ -1,3 +1,4 @@
+// @ts-check
 // Rebuilds assets/fonts from the full Noto KR fonts. Other characters fall back to the system font.
 import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
 import subsetFont from 'subset-font';
@@ -8,15 +9,17 @@ const FONTS = {
   'NotoSansKR-Regular': 'noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf',
   'NotoSansKR-Medium': 'noto-sans-kr/500Medium/NotoSansKR_500Medium.ttf',
 };
+/** @type {[number, number][]} */
 const BLOCKS = [
   [0x20, 0x24f], // Latin
   [0x1ea0, 0x1ef9], // Vietnamese
   [0x2010, 0x203b], // punctuation
   [0x3000, 0x301f], // CJK punctuation
   [0x3131, 0x3163], // Hangul letters, shown while a syllable is typed
-] as const;
+];
 
-const range = (first: number, last: number) =>
+/** @type {(first: number, last: number) => number[]} */
+const range = (first, last) =>
   Array.from({ length: last - first + 1 }, (_, step) => first + step);
 
 // Rows B0 to C8 of EUC-KR are the 2,350 common syllables of KS X 1001.
