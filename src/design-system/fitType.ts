@@ -11,17 +11,14 @@ export interface Room {
 const SPACE_EMS = 0.3;
 
 // Generous averages: measuring for real would cost a second layout on each keystroke.
-function emsOf(word: string): number {
-  let ems = 0;
-  for (const character of word)
-    ems +=
-      character > '\u024f'
-        ? 1
-        : character >= 'A' && character <= 'Z'
-          ? 0.8
-          : 0.6;
-  return ems;
+function widthOf(character: string): number {
+  const isLatin = character <= '\u024f';
+  if (!isLatin) return 1;
+  return character >= 'A' && character <= 'Z' ? 0.8 : 0.6;
 }
+
+const emsOf = (word: string) =>
+  [...word].reduce((ems, character) => ems + widthOf(character), 0);
 
 function countLines(words: readonly number[], emsInLine: number): number {
   let lines = 0;

@@ -36,10 +36,9 @@ export function ContactChecklist({ contacts, isLimited, selection }: Props) {
     [contacts, selection],
   );
 
-  useEffect(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [query],
-  );
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   const nobody =
     contacts.length === 0 ? (
