@@ -1,12 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { executablePath } from './scripts/chromium';
+import { TEST_PORT } from './scripts/port';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   reporter: 'list',
   use: {
-    baseURL: 'http://127.0.0.1:8137',
+    baseURL: `http://127.0.0.1:${TEST_PORT}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     actionTimeout: 8000,
@@ -14,7 +15,7 @@ export default defineConfig({
     launchOptions: { executablePath },
   },
   webServer: {
-    command: 'npx sirv dist-test --host 127.0.0.1 --port 8137 --quiet',
-    port: 8137,
+    command: `npx sirv dist-test --host 127.0.0.1 --port ${TEST_PORT} --quiet`,
+    port: TEST_PORT,
   },
 });

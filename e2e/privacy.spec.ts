@@ -7,10 +7,10 @@ for (const [mode, expected] of [
   ['On-device only', 0],
   ['Allow cloud', 1],
 ]) {
-  test(`${mode} sends ${expected} requests`, async ({ page }) => {
+  test(`${mode} sends ${expected} requests`, async ({ page, baseURL }) => {
     const sent = [];
     await page.route(
-      (url) => url.origin !== 'http://127.0.0.1:8137',
+      (url) => url.origin !== baseURL,
       (route) => {
         sent.push(route.request().url());
         return route.abort();

@@ -1,0 +1,66 @@
+import { press, tap } from '../app';
+import { changeBook, restartWith } from '../mishaps';
+import { applyAndHold, TO_PREVIEW } from './steps';
+
+export const BATCH_PLACES = {
+  Select: {
+    taps: ['batch-convert', 'contact-row'],
+    shows: (t) => t.batch.selected(1),
+  },
+  'Select with no match': {
+    taps: ['batch-convert'],
+    reach: (page) => page.getByTestId('contact-search').fill('zz'),
+    shows: (t) => t.contacts.noMatch,
+  },
+  'Select with no contacts': {
+    data: { contacts: [] },
+    taps: ['batch-convert'],
+    shows: (t) => t.batch.empty,
+  },
+  'Select with access off': {
+    data: { access: 'denied' },
+    taps: ['batch-convert'],
+    shows: (t) => t.contacts.deniedTitle,
+  },
+  'Select with limited access': {
+    data: { access: 'limited' },
+    taps: ['batch-convert'],
+    shows: (t) => t.contacts.limitedTitle,
+  },
+  'Select after a failed read': {
+    async reach(page) {
+      await restartWith(page, { sampleContacts: '{' });
+      await tap(page, 'batch-convert');
+    },
+    shows: (t) => t.batch.loadFailed,
+  },
+  Preview: {
+    data: { aiMode: 'cloud' },
+    taps: TO_PREVIEW,
+    shows: (t) => t.batch.previewStep,
+  },
+  progress: { reach: applyAndHold, shows: (t) => t.batch.applyingStep },
+  'the leave dialog': {
+    async reach(page, t) {
+      await applyAndHold(page);
+      await press(page, t.common.back);
+    },
+    shows: (t) => t.batch.leaveTitle,
+  },
+  'Summary after Stop': {
+    async reach(page, t) {
+      const write = await applyAndHold(page);
+      await press(page, t.batch.stop);
+      await write.letGo();
+    },
+    shows: (t) => t.batch.stopped,
+  },
+  'Summary with failures': {
+    async reach(page) {
+      const write = await applyAndHold(page);
+      await changeBook(page, { access: 'denied' });
+      await write.letGo();
+    },
+    shows: (t) => t.batch.retry,
+  },
+};

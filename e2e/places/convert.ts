@@ -1,0 +1,65 @@
+import { tap } from '../app';
+import { fillStorage } from '../mishaps';
+import { pick, save, type } from './steps';
+import { LONG } from './usualData';
+
+export const CONVERT_PLACES = {
+  'first run': { data: { categories: [] }, shows: (t) => t.convert.emptyTitle },
+  Convert: { shows: (t) => t.convert.resultHint },
+  'Convert after a copy': {
+    async reach(page) {
+      await type(page, 'Jisoo Park');
+      await tap(page, 'copy');
+    },
+    shows: (t) => t.clipboard.copied,
+  },
+  'Convert with a long label': {
+    async reach(page) {
+      await page.getByRole('radio', { name: LONG.name }).click();
+      await type(page, '남궁민수');
+    },
+    shows: () => '| 남궁민수',
+  },
+  'Convert with a pick': {
+    reach: (page) => pick(page),
+    shows: (t) => t.convert.useOriginal,
+  },
+  'Convert with an offer': {
+    reach: (page) => pick(page, '동아리'),
+    shows: (t) => t.extraction.use('김민지'),
+  },
+  'Convert with a long result': {
+    reach: (page) => type(page, '김민지 '.repeat(30)),
+    shows: (t) => t.common.tooLong(100),
+  },
+  'Convert with too much text': {
+    reach: (page) => type(page, '김'.repeat(1001)),
+    shows: (t) => t.convert.inputTooLong(1000),
+  },
+  'Convert after a save': { reach: save, shows: (t) => t.convert.saved },
+  'the storage warning': {
+    async reach(page) {
+      await type(page, 'Ara');
+      await fillStorage(page);
+      await tap(page, 'copy');
+    },
+    shows: (t) => t.storage.unwritable,
+  },
+  'the picker': {
+    taps: ['pick-contact'],
+    shows: (t) => t.contacts.sampleTitle,
+  },
+  'the access dialog': {
+    data: { access: 'denied' },
+    taps: ['pick-contact'],
+    shows: (t) => t.contacts.deniedTitle,
+  },
+  'the rename dialog': {
+    async reach(page) {
+      await pick(page);
+      await type(page, 'Chan');
+      await tap(page, 'save');
+    },
+    shows: (t) => t.convert.confirmTitle,
+  },
+};

@@ -1,0 +1,1 @@
+export const clipboard = { copied: 'Copied', failed: 'Copy failed' };

@@ -1,0 +1,13 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  save: 'Save',
+  undo: 'Undo',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  discardTitle: 'Discard your changes?',
+  discardBody: 'What you typed here has not been saved.',
+  tooLong: (limit: number) => `Over ${limit} characters`,
+};

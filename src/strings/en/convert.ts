@@ -1,0 +1,36 @@
+export const convert = {
+  title: 'Convert',
+  subtitle: 'One name, any format',
+  category: 'Category',
+  name: 'Name',
+  clear: 'Clear name',
+  contacts: 'Contacts',
+  pick: 'Pick from contacts',
+  pickHint: 'Pick a contact to save the result to it.',
+  pickedHint: 'Check the result, then save it.',
+  result: 'Result',
+  resultHint: 'Type a name or pick a contact',
+  inputTooLong: (limit: number) =>
+    `This text is over ${limit.toLocaleString('en')} characters. Enter one name.`,
+  copy: 'Copy',
+  extractedFrom: (original: string) => `Extracted from '${original}'`,
+  useOriginal: 'Use original',
+  labelKept: 'The old label is kept.',
+  removeLabel: 'Take it off',
+  savesTo: (name: string) => `Saves to ${name}`,
+  release: 'Let go of this contact',
+  confirmTitle: 'Rename this contact?',
+  confirmBody: (before: string, after: string) =>
+    `'${before}' will become '${after}'.`,
+  rename: 'Rename',
+  saved: 'Saved to contact',
+  alreadyNamed: 'The contact already has this name, so nothing was changed.',
+  manyAtOnce: 'Many at once',
+  batch: 'Batch convert',
+  batchHint: (limit: number, category: string) =>
+    `Rename up to ${limit} contacts to ${category}, with a preview first.`,
+  emptyTitle: 'Create your first format',
+  emptyBody:
+    'Save how each group writes its names, then turn any name into that format.',
+  exampleTemplates: ['Club/{name}', '{name} (Work)', 'SNU 27_{name}'],
+};

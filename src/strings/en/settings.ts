@@ -1,0 +1,29 @@
+export const settings = {
+  title: 'Settings',
+  subtitle: 'Extraction and privacy',
+  aiExtraction: 'AI extraction',
+  modes: {
+    off: { title: 'Off', detail: 'Use your category formats only' },
+    device: {
+      title: 'On-device only',
+      detail: 'Also use this phone’s model, if it has one',
+    },
+    cloud: {
+      title: 'Allow cloud',
+      detail: 'Ask the cloud when those find nothing',
+    },
+  },
+  noModel: 'This device has no on-device model.',
+  noEndpoint: 'This build has no cloud endpoint, so nothing is sent.',
+  sendsTo: (host: string) => `Names are sent to ${host}.`,
+  key: 'Cloud API key',
+  keyHint: 'Kept on this device only.',
+  keySaved: 'Saved',
+  keyRemove: 'Remove key',
+  keyInvalid:
+    'A key has only Latin letters, digits and symbols, with no spaces',
+  keyFailed: 'Could not store the key',
+  privacy: 'Privacy',
+  privacyNote:
+    'This app collects no data. Nothing leaves your phone unless you allow cloud, and then only the name is sent. Renamed contacts sync to your accounts like any other edit.',
+};

@@ -1,0 +1,37 @@
+import type { Catalogue } from '../en';
+
+export const editor: Catalogue['editor'] = {
+  editTitle: '카테고리 수정',
+  subtitle: '이름, 템플릿, 색상',
+  sample: '예시',
+  sampleHint: '{name}을 넣으면 예시가 보여요',
+  name: '이름',
+  namePlaceholder: '예: 밴드부',
+  template: '템플릿',
+  templateHint: '{name} 또는 {이름} 자리에 이름이 들어가요. 예: 밴드부/{이름}',
+  insert: '{name} 넣기',
+  color: '색상',
+  colors: [
+    '장미',
+    '벽돌',
+    '황토',
+    '올리브',
+    '풀잎',
+    '솔잎',
+    '호수',
+    '남색',
+    '붓꽃',
+    '자주',
+    '밤색',
+    '회색',
+  ],
+  problems: {
+    nameEmpty: '카테고리 이름을 입력해 주세요',
+    nameTooLong: '이름은 30자까지 쓸 수 있어요',
+    nameTaken: '같은 이름의 카테고리가 있어요',
+    placeholderCount: '템플릿에는 {name}이 하나 있어야 해요',
+    noLabel: '{name} 말고도 글자가 있어야 해요',
+    lineBreak: '템플릿에는 줄바꿈을 넣을 수 없어요',
+    templateTooLong: '템플릿은 60자까지 쓸 수 있어요',
+  },
+};

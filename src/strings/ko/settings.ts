@@ -1,0 +1,30 @@
+import type { Catalogue } from '../en';
+
+export const settings: Catalogue['settings'] = {
+  title: '설정',
+  subtitle: '이름 추출과 개인정보',
+  aiExtraction: 'AI 추출',
+  modes: {
+    off: { title: '끄기', detail: '카테고리 형식만 사용해요' },
+    device: {
+      title: '기기 내에서만',
+      detail: '휴대폰에 모델이 있으면 함께 사용해요',
+    },
+    cloud: {
+      title: '클라우드 허용',
+      detail: '그래도 못 찾으면 클라우드에 물어봐요',
+    },
+  },
+  noModel: '이 기기에는 기기 내 모델이 없어요.',
+  noEndpoint: '이 빌드에는 클라우드 주소가 없어 아무것도 보내지 않아요.',
+  sendsTo: (host) => `이름을 보내는 곳: ${host}`,
+  key: '클라우드 API 키',
+  keyHint: '이 기기에만 보관해요.',
+  keySaved: '저장됨',
+  keyRemove: '키 삭제',
+  keyInvalid: '키에는 공백 없이 영문, 숫자, 기호만 쓸 수 있어요',
+  keyFailed: '키를 보관하지 못했어요',
+  privacy: '개인정보',
+  privacyNote:
+    '이 앱은 어떤 데이터도 수집하지 않아요. 클라우드를 허용하지 않으면 아무것도 휴대폰 밖으로 나가지 않고, 허용해도 이름만 보내요. 이름을 바꾼 연락처는 다른 수정과 똑같이 계정에 동기화돼요.',
+};
