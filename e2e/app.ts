@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import type { Category } from '@/categories/domain/categoryShelf';
+import type { Category } from '@/categories/domain/category';
 import type { ContactsAccess } from '@/contacts/domain/addressBook';
 import type { RenameRecord } from '@/contacts/domain/renameLog';
 import type { SampleContact } from '@/contacts/sample/sampleContacts';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { storedCategories } from '@/categories/api';
+import { storedCategories } from '@/categories/storedCategories';
 import { storedRenames } from '@/contacts/storedRenames';
-import { storedHistory } from '@/history/api';
+import { storedHistory } from '@/history/storedHistory';
 import { storedSettings } from '@/settings/storedSettings';
 import released from './stored/version1.json';
 

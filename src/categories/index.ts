@@ -6,7 +6,7 @@ export { FormattedName } from './components/FormattedName';
 export { NewCategoryButton } from './components/NewCategoryButton';
 export { ResultMessage } from './components/ResultMessage';
 export { ResultPanel } from './components/ResultPanel';
-export type { Category } from './domain/categoryShelf';
+export type { Category } from './domain/category';
 export { useCategories, useCategoriesLoaded } from './hooks/useCategories';
 export { useDeleteCategory } from './hooks/useDeleteCategory';
 export { useResultSizing } from './hooks/useResultSizing';

@@ -6,7 +6,7 @@ import { SwipeToDelete, type RowAction } from '@/components/SwipeToDelete';
 import { Tappable } from '@/components/Tappable';
 import { categoryColor } from '@/design-system';
 import { t } from '@/strings';
-import type { Category } from '../domain/categoryShelf';
+import type { Category } from '../domain/category';
 import { FormattedName } from './FormattedName';
 
 interface Props {

@@ -5,7 +5,7 @@ import { ColorDot } from '@/components/ColorDot';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { categoryColor, theme } from '@/design-system';
-import type { Category } from '../domain/categoryShelf';
+import type { Category } from '../domain/category';
 
 interface Props {
   category: Category;

@@ -6,7 +6,7 @@ import { StickyFooter } from '@/components/StickyFooter';
 import { cleanText, countCharacters } from '@/lib/domain/cleanText';
 import { t } from '@/strings';
 import { MAX_CATEGORY_NAME_LENGTH } from '../domain/categoryDraft';
-import type { Category } from '../domain/categoryShelf';
+import type { Category } from '../domain/category';
 import { useCategoryForm } from '../hooks/useCategoryForm';
 import { ColorPicker } from './ColorPicker';
 import { SamplePanel } from './SamplePanel';

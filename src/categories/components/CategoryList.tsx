@@ -4,7 +4,7 @@ import { askUser } from '@/components/dialog/dialogStore';
 import { IconTile } from '@/components/IconTile';
 import { StatePanel } from '@/components/StatePanel';
 import { t } from '@/strings';
-import type { Category } from '../domain/categoryShelf';
+import type { Category } from '../domain/category';
 import { useCategories } from '../hooks/useCategories';
 import { useMoveCategory } from '../hooks/useMoveCategory';
 import { CategoryCard } from './CategoryCard';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ColorDot } from '@/components/ColorDot';
 import { categoryColor } from '@/design-system';
-import type { Category } from '../domain/categoryShelf';
+import type { Category } from '../domain/category';
 
 export function CategoryStrip({ category }: { category: Category }) {
   const { strong, tint, border } = categoryColor(category.colorIndex);

@@ -1,5 +1,5 @@
 import { cleanText, countCharacters } from '@/lib/domain/cleanText';
-import { COLOR_COUNT, type Category } from './categoryShelf';
+import { COLOR_COUNT, type Category } from './category';
 import { findTemplateProblem } from './template';
 
 export const MAX_CATEGORY_NAME_LENGTH = 30;

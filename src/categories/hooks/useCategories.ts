@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { storedCategories } from '../api';
-import type { Category } from '../domain/categoryShelf';
+import { storedCategories } from '../storedCategories';
+import type { Category } from '../domain/category';
 
 const NONE: Category[] = [];
 

@@ -8,7 +8,7 @@ import {
   nextColorIndex,
   type CategoryDraft,
 } from '../domain/categoryDraft';
-import type { Category } from '../domain/categoryShelf';
+import type { Category } from '../domain/category';
 import { useCategories } from './useCategories';
 import { useSaveCategory } from './useSaveCategory';
 

@@ -1,9 +1,9 @@
 import { useOperation } from '@/lib/useOperation';
-import { storedCategories } from '../api';
-import { removeCategory } from '../domain/categoryShelf';
+import { storedCategories } from '../storedCategories';
+import { removeCategory } from '../domain/savedCategories';
 
 const deleteCategory = (id: string) =>
-  storedCategories.update((shelf) => removeCategory(shelf, id));
+  storedCategories.update((saved) => removeCategory(saved, id));
 
 export function useDeleteCategory() {
   return useOperation(deleteCategory);

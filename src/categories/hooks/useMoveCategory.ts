@@ -1,9 +1,9 @@
 import { useOperation } from '@/lib/useOperation';
-import { storedCategories } from '../api';
-import { moveCategory } from '../domain/categoryShelf';
+import { storedCategories } from '../storedCategories';
+import { moveCategory } from '../domain/savedCategories';
 
 const move = ({ id, to }: { id: string; to: number }) =>
-  storedCategories.update((shelf) => moveCategory(shelf, id, to));
+  storedCategories.update((saved) => moveCategory(saved, id, to));
 
 export function useMoveCategory() {
   return useOperation(move);

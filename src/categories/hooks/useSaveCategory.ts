@@ -2,9 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { cleanText } from '@/lib/domain/cleanText';
 import { newId } from '@/lib/newId';
-import { storedCategories } from '../api';
+import { storedCategories } from '../storedCategories';
 import type { CategoryDraft } from '../domain/categoryDraft';
-import { putCategory, type Category } from '../domain/categoryShelf';
+import type { Category } from '../domain/category';
+import { putCategory } from '../domain/savedCategories';
 import { cleanTemplate } from '../domain/template';
 
 export function useSaveCategory(existing: Category | undefined) {
@@ -22,7 +23,7 @@ export function useSaveCategory(existing: Category | undefined) {
         createdAt: existing?.createdAt ?? now,
         updatedAt: now,
       };
-      return storedCategories.update((shelf) => putCategory(shelf, category));
+      return storedCategories.update((saved) => putCategory(saved, category));
     },
   });
   return { id, save: mutate, isSaved: !isIdle };

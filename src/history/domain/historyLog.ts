@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { colorIndexSchema } from '@/categories/domain/categoryShelf';
+import { colorIndexSchema } from '@/categories/domain/category';
 import { lenientList } from '@/lib/domain/lenientList';
 import { timestampSchema } from '@/lib/domain/timestampSchema';
 

@@ -1,7 +1,7 @@
 import type { Category } from '@/categories';
 import { newId } from '@/lib/newId';
 import { useOperation } from '@/lib/useOperation';
-import { storedHistory } from '../api';
+import { storedHistory } from '../storedHistory';
 import { addEntries, type HistoryEntry } from '../domain/historyLog';
 
 interface Conversions {

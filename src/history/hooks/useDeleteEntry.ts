@@ -1,5 +1,5 @@
 import { useOperation } from '@/lib/useOperation';
-import { storedHistory } from '../api';
+import { storedHistory } from '../storedHistory';
 
 const deleteEntry = (id: string) =>
   storedHistory.update(({ entries }) => ({

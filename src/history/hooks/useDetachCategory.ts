@@ -1,5 +1,5 @@
 import { useOperation } from '@/lib/useOperation';
-import { storedHistory } from '../api';
+import { storedHistory } from '../storedHistory';
 import { detachCategory } from '../domain/historyLog';
 
 const detach = (categoryId: string) =>

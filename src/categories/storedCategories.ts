@@ -1,8 +1,8 @@
 import { createStoredDocument } from '@/lib/storage/createStoredDocument';
-import { categoryShelfSchema } from './domain/categoryShelf';
+import { savedCategoriesSchema } from './domain/savedCategories';
 
 export const storedCategories = createStoredDocument({
   key: 'categories',
   version: 1,
-  schema: categoryShelfSchema,
+  schema: savedCategoriesSchema,
 });
