@@ -104,7 +104,7 @@ test('data from a newer version is explained, used and never overwritten', async
   for (const key of KEYS)
     newer[key] = JSON.stringify({
       ...(await stored(page, key)),
-      version: 2,
+      version: 99,
       added: true,
     });
   await restartWith(page, newer);

@@ -21,6 +21,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 }));
 jest.mock('expo-clipboard', () => ({
   setStringAsync: async (text) => mockDevice.copy(text),
+  getStringAsync: async () => mockDevice.paste(),
 }));
 jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: {},
@@ -28,6 +29,8 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async () => mockDevice.cloudKey ?? null,
+  setItemAsync: async (_, key) => void (mockDevice.cloudKey = key),
+  deleteItemAsync: async () => void delete mockDevice.cloudKey,
 }));
 jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,

@@ -1,3 +1,4 @@
+import { showStorageProblem } from '@/components/toast/showStorageProblem';
 import { createStoredDocument } from '@/lib/storage/createStoredDocument';
 import { savedCategoriesSchema } from './domain/savedCategories';
 
@@ -5,4 +6,5 @@ export const storedCategories = createStoredDocument({
   key: 'categories',
   version: 1,
   schema: savedCategoriesSchema,
+  report: showStorageProblem,
 });

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { showStorageProblem } from '@/components/toast/showStorageProblem';
 import { createStoredDocument } from '@/lib/storage/createStoredDocument';
 import { renameLogSchema } from './domain/renameLog';
 
@@ -6,6 +7,7 @@ export const storedRenames = createStoredDocument({
   key: 'renames',
   version: 1,
   schema: renameLogSchema,
+  report: showStorageProblem,
 });
 
 /** Renames and undos never interleave. */

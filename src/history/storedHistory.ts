@@ -1,3 +1,4 @@
+import { showStorageProblem } from '@/components/toast/showStorageProblem';
 import { createStoredDocument } from '@/lib/storage/createStoredDocument';
 import { historyLogSchema } from './domain/historyLog';
 
@@ -5,4 +6,5 @@ export const storedHistory = createStoredDocument({
   key: 'history',
   version: 1,
   schema: historyLogSchema,
+  report: showStorageProblem,
 });

@@ -4,11 +4,19 @@ import {
   QueryClient,
 } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { StorageError } from './storage/StorageError';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: { networkMode: 'always', retry: false, gcTime: 0 },
-    mutations: { networkMode: 'always', gcTime: 0 },
+    mutations: {
+      networkMode: 'always',
+      gcTime: 0,
+      // `mutate` would hide a fault. Thrown here, it becomes an unhandled rejection.
+      onError(error) {
+        if (!(error instanceof StorageError)) throw error;
+      },
+    },
   },
 });
 

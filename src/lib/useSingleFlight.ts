@@ -1,13 +1,13 @@
 import { useRef } from 'react';
 
 /** Ignores calls made while an earlier one is still running. */
-export function useSingleFlight(
-  task: () => Promise<void>,
-): () => Promise<void> {
+export function useSingleFlight<Inputs extends unknown[], Result>(
+  task: (...inputs: Inputs) => Promise<Result>,
+): (...inputs: Inputs) => Promise<Result | undefined> {
   const isRunning = useRef(false);
-  return async () => {
+  return async (...inputs) => {
     if (isRunning.current) return;
     isRunning.current = true;
-    await task().finally(() => (isRunning.current = false));
+    return task(...inputs).finally(() => (isRunning.current = false));
   };
 }

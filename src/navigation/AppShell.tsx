@@ -7,13 +7,11 @@ import { SamplePickerHost } from '@/contacts';
 import { useTypefaces } from '@/design-system';
 import { useSettingsLoaded, useSyncKeyPresence } from '@/settings';
 import { MainStack } from './MainStack';
-import { useStorageAlerts } from './useStorageAlerts';
 
 export function AppShell() {
   // All that the name field needs. History, the undo record and contacts are read when first used.
   const loaded = [useTypefaces(), useCategoriesLoaded(), useSettingsLoaded()];
   const syncKeyPresence = useSyncKeyPresence();
-  useStorageAlerts();
   useEffect(() => syncKeyPresence(), [syncKeyPresence]);
 
   if (!loaded.every(Boolean)) return null;

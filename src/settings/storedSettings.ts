@@ -1,3 +1,4 @@
+import { showStorageProblem } from '@/components/toast/showStorageProblem';
 import { createStoredDocument } from '@/lib/storage/createStoredDocument';
 import { settingsSchema } from './domain/settings';
 
@@ -5,4 +6,5 @@ export const storedSettings = createStoredDocument({
   key: 'settings',
   version: 1,
   schema: settingsSchema,
+  report: showStorageProblem,
 });

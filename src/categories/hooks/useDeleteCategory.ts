@@ -1,4 +1,4 @@
-import { useOperation } from '@/lib/useOperation';
+import { useMutation } from '@tanstack/react-query';
 import { storedCategories } from '../storedCategories';
 import { removeCategory } from '../domain/savedCategories';
 
@@ -6,5 +6,5 @@ const deleteCategory = (id: string) =>
   storedCategories.update((saved) => removeCategory(saved, id));
 
 export function useDeleteCategory() {
-  return useOperation(deleteCategory);
+  return useMutation({ mutationFn: deleteCategory }).mutate;
 }

@@ -1,4 +1,4 @@
-import { useOperation } from '@/lib/useOperation';
+import { useMutation } from '@tanstack/react-query';
 import { storedCategories } from '../storedCategories';
 import { moveCategory } from '../domain/savedCategories';
 
@@ -6,5 +6,5 @@ const move = ({ id, to }: { id: string; to: number }) =>
   storedCategories.update((saved) => moveCategory(saved, id, to));
 
 export function useMoveCategory() {
-  return useOperation(move);
+  return useMutation({ mutationFn: move }).mutate;
 }

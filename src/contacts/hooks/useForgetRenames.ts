@@ -1,4 +1,4 @@
-import { useOperation } from '@/lib/useOperation';
+import { useMutation } from '@tanstack/react-query';
 import { inRenameTurn, storedRenames } from '../storedRenames';
 
 const forgetRenames = (only: { groupId: string } | void) =>
@@ -11,5 +11,5 @@ const forgetRenames = (only: { groupId: string } | void) =>
   );
 
 export function useForgetRenames() {
-  return useOperation(forgetRenames);
+  return useMutation({ mutationFn: forgetRenames }).mutate;
 }

@@ -1,6 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import type { Category } from '@/categories';
 import { newId } from '@/lib/newId';
-import { useOperation } from '@/lib/useOperation';
 import { storedHistory } from '../storedHistory';
 import { addEntries, type HistoryEntry } from '../domain/historyLog';
 
@@ -24,5 +24,5 @@ function addHistory({ category, action, names }: Conversions) {
 }
 
 export function useAddHistory() {
-  return useOperation(addHistory);
+  return useMutation({ mutationFn: addHistory }).mutate;
 }

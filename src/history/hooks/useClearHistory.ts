@@ -1,8 +1,8 @@
-import { useOperation } from '@/lib/useOperation';
+import { useMutation } from '@tanstack/react-query';
 import { storedHistory } from '../storedHistory';
 
 const clearHistory = () => storedHistory.update(() => ({ entries: [] }));
 
 export function useClearHistory() {
-  return useOperation(clearHistory);
+  return useMutation({ mutationFn: clearHistory }).mutate;
 }

@@ -1,4 +1,4 @@
-import { useOperation } from '@/lib/useOperation';
+import { useMutation } from '@tanstack/react-query';
 import { storedHistory } from '../storedHistory';
 
 const deleteEntry = (id: string) =>
@@ -7,5 +7,5 @@ const deleteEntry = (id: string) =>
   }));
 
 export function useDeleteEntry() {
-  return useOperation(deleteEntry);
+  return useMutation({ mutationFn: deleteEntry }).mutate;
 }

@@ -1,4 +1,4 @@
-import { useOperation } from '@/lib/useOperation';
+import { useMutation } from '@tanstack/react-query';
 import { storedHistory } from '../storedHistory';
 import { detachCategory } from '../domain/historyLog';
 
@@ -6,5 +6,5 @@ const detach = (categoryId: string) =>
   storedHistory.update((log) => detachCategory(log, categoryId));
 
 export function useDetachCategory() {
-  return useOperation(detach);
+  return useMutation({ mutationFn: detach }).mutate;
 }

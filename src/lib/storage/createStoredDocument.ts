@@ -5,26 +5,40 @@ import { queryClient } from '../queryClient';
 import {
   readDocument,
   type DocumentFormat,
-  type Reading,
+  type LoadedDocument,
 } from './readDocument';
-import { StorageError } from './StorageError';
+import {
+  StorageError,
+  type StorageProblem,
+  type WriteProblem,
+} from './StorageError';
 
 type Change<Value> = (value: Value) => Value;
 
-interface Cached<Value> extends Reading<Value> {
+interface Options<Value> extends DocumentFormat<Value> {
+  /** Hears of a troubled first read, and of each write that fails. */
+  report: (problem: StorageProblem) => void;
+}
+
+interface Cached<Value> extends LoadedDocument<Value> {
   /** Changes made while the key was locked, to replay on what a later read finds. */
   unmerged?: Change<Value>[];
 }
 
 /** One storage key. The query cache holds its value, and the disk follows. */
-export function createStoredDocument<Value extends object>(
-  format: DocumentFormat<Value>,
-) {
+export function createStoredDocument<Value extends object>({
+  report,
+  ...format
+}: Options<Value>) {
   const { key, version } = format;
   const inTurn = pLimit(1);
   const query = queryOptions({
     queryKey: ['stored', key],
-    queryFn: (): Promise<Cached<Value>> => readDocument(format),
+    async queryFn(): Promise<Cached<Value>> {
+      const loaded = await readDocument(format);
+      if (loaded.problem) report(loaded.problem);
+      return loaded;
+    },
     staleTime: Infinity,
     gcTime: Infinity,
     structuralSharing: false,
@@ -37,12 +51,17 @@ export function createStoredDocument<Value extends object>(
       (cached) => cached && change(cached),
     );
 
+  function fail(problem: WriteProblem): never {
+    report(problem);
+    throw new StorageError(problem);
+  }
+
   async function unlock() {
-    const reading = await readDocument(format);
-    if (reading.lock) throw new StorageError(reading.lock);
+    const loaded = await readDocument(format);
+    if (loaded.lock) fail(loaded.lock);
     edit(({ unmerged = [] }) => ({
-      ...reading,
-      value: unmerged.reduce((value, change) => change(value), reading.value),
+      ...loaded,
+      value: unmerged.reduce((value, change) => change(value), loaded.value),
     }));
   }
 
@@ -56,7 +75,7 @@ export function createStoredDocument<Value extends object>(
       }
       await AsyncStorage.setItem(key, JSON.stringify({ version, ...value }));
     } catch {
-      throw new StorageError('unwritable');
+      fail('unwritable');
     }
   }
 

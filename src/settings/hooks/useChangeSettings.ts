@@ -1,4 +1,4 @@
-import { useOperation } from '@/lib/useOperation';
+import { useMutation } from '@tanstack/react-query';
 import type { Settings } from '../domain/settings';
 import { storedSettings } from '../storedSettings';
 
@@ -6,5 +6,5 @@ const changeSettings = (fields: Partial<Settings>) =>
   storedSettings.update((settings) => ({ ...settings, ...fields }));
 
 export function useChangeSettings() {
-  return useOperation(changeSettings);
+  return useMutation({ mutationFn: changeSettings }).mutate;
 }

@@ -1,4 +1,4 @@
-import { useOperation } from '@/lib/useOperation';
+import { useMutation } from '@tanstack/react-query';
 import { readCloudKey } from '../api';
 import { storedSettings } from '../storedSettings';
 
@@ -10,5 +10,5 @@ async function syncKeyPresence() {
 
 /** The secure store has the last word: iOS keeps a key across a reinstall, and settings are lost. */
 export function useSyncKeyPresence() {
-  return useOperation(syncKeyPresence);
+  return useMutation({ mutationFn: syncKeyPresence }).mutate;
 }
