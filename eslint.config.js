@@ -19,6 +19,19 @@ const zones = LAYERS.flatMap((layer, depth) =>
       .map((other) => ({ target: `src/${folder}`, from: `src/${other}` })),
   ),
 );
+// Rules import only other rules and these libraries.
+const RULE_LIBRARIES = [
+  'es-hangul',
+  'libphonenumber-js/min',
+  'papaparse',
+  'valibot',
+];
+const ruleZone = {
+  target: 'src',
+  from: 'src',
+  except: LAYERS.flat().map((folder) => `./${folder}/domain`),
+  message: 'Rules import only other rules.',
+};
 const MISSING_IN_HERMES = 'Hermes lacks this.';
 
 module.exports = [
@@ -85,12 +98,17 @@ module.exports = [
   },
   {
     files: ['src/*/domain/**/*.ts'],
+    ignores: ['**/*.test.ts'],
     rules: {
+      'import/no-restricted-paths': ['error', { zones: [...zones, ruleZone] }],
       'no-restricted-imports': [
         'error',
         {
           patterns: [
-            { regex: '^@?(react|expo)', message: 'Rules are pure TypeScript.' },
+            {
+              regex: `^(?!\\.|@/|(${RULE_LIBRARIES.join('|')})$)`,
+              message: 'Rules are pure TypeScript.',
+            },
           ],
         },
       ],

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Category } from '@/categories/domain/category';
-import type { ContactsAccess } from '@/contacts/domain/addressBook';
-import type { RenameRecord } from '@/contacts/domain/renameLog';
+import type { ContactsAccess } from '@/contacts/domain/book/addressBook';
+import type { RenameRecord } from '@/contacts/domain/writing/renameLog';
 import type { SampleContact } from '@/contacts/sample/sampleContacts';
 import type { HistoryEntry } from '@/history/domain/historyLog';
 import type { AiMode } from '@/settings/domain/settings';

@@ -44,14 +44,20 @@ test('lint rejects harmful contact calls, upward imports and what Hermes lacks',
   );
 });
 
-test('lint keeps React and Expo out of the rules', () => {
+test('lint lets rules import only other rules and the listed libraries', () => {
   const banned = [
     "import { useState } from 'react';",
     "import { Platform } from 'react-native';",
     "import { Contact } from 'expo-contacts';",
+    "import { createStore } from 'zustand/vanilla';",
+    "import { queryOptions } from '@tanstack/react-query';",
+    "import { addressBook } from '../api';",
+    "import { queryClient } from '@/lib/queryClient';",
   ];
   expect(
     rejected('src/contacts/domain/example.ts', [
+      "import { cleanText } from '@/lib/domain/cleanText';",
+      "import { undoRenames } from './undoRenames';",
       "import * as v from 'valibot';",
       ...banned,
     ]),

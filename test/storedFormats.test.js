@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { storedCategories } from '@/categories/storedCategories';
-import { storedRenames } from '@/contacts/storedRenames';
+import { storedRenames } from '@/contacts/writing/storedRenames';
 import { storedHistory } from '@/history/storedHistory';
 import { storedSettings } from '@/settings/storedSettings';
 import released from './stored/version1.json';

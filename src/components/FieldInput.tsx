@@ -1,7 +1,6 @@
 import { clsx } from 'clsx';
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useStore, type StoreApi } from 'zustand';
 import { theme } from '@/design-system';
 
 const VARIANTS = {
@@ -10,24 +9,15 @@ const VARIANTS = {
   prose: 'min-h-11 font-sans-400 text-prose web:h-[1.75rem]',
 };
 
-export interface FieldInputProps<State> extends Omit<TextInputProps, 'value'> {
-  /** The input follows its text by itself, so a keystroke need not render its parent. */
-  store: StoreApi<State>;
-  textOf: (state: State) => string;
+export interface FieldInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   variant?: keyof typeof VARIANTS;
 }
 
 /** Holds exactly what was typed: any correction or length cap would break Hangul composition. */
-export function FieldInput<State>({
-  store,
-  textOf,
-  variant = 'entry',
-  ...rest
-}: FieldInputProps<State>) {
+export function FieldInput({ variant = 'entry', ...rest }: FieldInputProps) {
   return (
     <TextInput
-      value={useStore(store, textOf)}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

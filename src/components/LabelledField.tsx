@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FieldFrame } from './FieldFrame';
 import { FieldHeading } from './FieldHeading';
-import { FieldInput, type FieldInputProps } from './FieldInput';
+import { StoreInput, type StoreInputProps } from './StoreInput';
 import { Remark } from './Remark';
 
-interface Props<State> extends FieldInputProps<State> {
+interface Props<State> extends StoreInputProps<State> {
   label: string;
   counter?: string;
   hint?: string;
@@ -25,7 +25,7 @@ export function LabelledField<State>({
     <View>
       <FieldHeading label={label} aside={counter} />
       <FieldFrame invalid={!!error} trailing={accessory}>
-        <FieldInput aria-label={label} {...input} />
+        <StoreInput aria-label={label} {...input} />
       </FieldFrame>
       {error ? (
         <Remark

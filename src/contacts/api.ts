@@ -10,8 +10,12 @@ import {
   ContactNotFoundError,
   type AddressBook,
   type ContactsAccess,
-} from './domain/addressBook';
-import { summarize, toNameParts, type NameParts } from './domain/storedName';
+} from './domain/book/addressBook';
+import {
+  summarize,
+  toNameParts,
+  type NameParts,
+} from './domain/book/storedName';
 
 const NAME_FIELDS = [
   ContactField.FULL_NAME,

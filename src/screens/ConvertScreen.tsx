@@ -24,7 +24,9 @@ export function ConvertScreen({ navigation }: TabScreenProps) {
         </ConvertForm>
       ) : (
         <FirstFormatPanel
-          onCreate={() => navigation.navigate('CategoryEditor')}
+          onCreate={(example) =>
+            navigation.navigate('CategoryEditor', { example })
+          }
         />
       )}
     </ScreenFrame>

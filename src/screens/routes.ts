@@ -10,7 +10,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  CategoryEditor: { category: Category } | undefined;
+  /** `example` is the index of the welcome example that was tapped. */
+  CategoryEditor: { category?: Category; example?: number } | undefined;
   BatchSelect: { category: Category };
   BatchPreview: { category: Category; contactIds: string[] };
   Settings: undefined;

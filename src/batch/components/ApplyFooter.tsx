@@ -4,7 +4,7 @@ import { Remark } from '@/components/Remark';
 import { TextButton } from '@/components/TextButton';
 import { t } from '@/strings';
 import { isIncluded, type BatchRow } from '../domain/batchRow';
-import type { Preview } from '../domain/createPreview';
+import type { Preview } from '../createPreview';
 import { CountFooter } from './CountFooter';
 
 interface Props {

@@ -3,14 +3,14 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FieldFrame } from '@/components/FieldFrame';
-import { FieldInput } from '@/components/FieldInput';
+import { StoreInput } from '@/components/StoreInput';
 import { Icon } from '@/components/Icon';
 import { Remark } from '@/components/Remark';
 import { Toggle } from '@/components/Toggle';
 import { nameToShow } from '@/contacts';
 import { AiStatus, MethodBadge, OfferButton } from '@/extraction';
 import { t } from '@/strings';
-import type { Preview } from '../domain/createPreview';
+import type { Preview } from '../createPreview';
 import { useRowStatus } from '../hooks/useRowStatus';
 
 interface Props {
@@ -62,7 +62,7 @@ export const PreviewCard = memo(function PreviewCard({
         className="pr-3"
         trailing={<Icon name="pencil" size={16} />}
       >
-        <FieldInput
+        <StoreInput
           testID="new-name"
           variant="rowTitle"
           enterKeyHint="done"

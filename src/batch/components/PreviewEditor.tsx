@@ -1,7 +1,7 @@
 import { useCallback, useRef } from 'react';
 import { FlatList } from 'react-native';
 import type { BatchRow } from '../domain/batchRow';
-import type { Preview } from '../domain/createPreview';
+import type { Preview } from '../createPreview';
 import { ApplyFooter } from './ApplyFooter';
 import { PreviewCard } from './PreviewCard';
 import { PreviewShortcuts } from './PreviewShortcuts';

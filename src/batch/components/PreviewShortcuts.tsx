@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { t } from '@/strings';
-import type { Preview } from '../domain/createPreview';
+import type { Preview } from '../createPreview';
 
 export function PreviewShortcuts({ preview }: { preview: Preview }) {
   const offers = useStore(

@@ -1,4 +1,4 @@
-import type { RenameOutcome } from '@/contacts/domain/renameOne';
+import type { RenameOutcome } from '@/contacts/domain/writing/renameOne';
 import type { BatchRow } from './batchRow';
 
 export interface RowResult {

@@ -1,5 +1,5 @@
 import { formatName, isResultTooLong } from '@/categories/domain/formatName';
-import type { ContactSummary } from '@/contacts/domain/addressBook';
+import type { ContactSummary } from '@/contacts/domain/book/addressBook';
 import {
   withoutWaiting,
   type NameReading,

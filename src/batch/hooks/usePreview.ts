@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTemplates } from '@/categories';
 import { contactListQuery } from '@/contacts';
 import { useNameAssistant } from '@/extraction';
-import { createPreview, type Preview } from '../domain/createPreview';
+import { createPreview, type Preview } from '../createPreview';
 
 /** Built once, from the list that the contacts were selected in. */
 export function usePreview(

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { isIncluded, risksOf } from '../domain/batchRow';
-import type { Preview } from '../domain/createPreview';
+import type { Preview } from '../createPreview';
 
 /** All that a row shows but its new name, so typing renders the caller only if one of these changes. */
 export function useRowStatus({ store }: Preview, index: number) {

@@ -1,5 +1,5 @@
 import { cleanText } from '@/lib/domain/cleanText';
-import { wordPattern } from './wordPattern';
+import { wordPattern } from './search/wordPattern';
 
 const MAX_QUERY_LENGTH = 1000;
 // Most names have nothing to clean or unaccent, and skip that work.

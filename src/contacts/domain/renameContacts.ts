@@ -1,14 +1,14 @@
-import type { AddressBook } from './addressBook';
-import { explainError } from './contactFailure';
+import type { AddressBook } from './book/addressBook';
+import { explainError } from './book/contactFailure';
 import {
   MAX_RENAME_RECORDS,
   recordsOf,
   withoutRecords,
   type RenameLogStore,
   type RenameRecord,
-} from './renameLog';
-import { renameOne, type RenameOutcome } from './renameOne';
-import { showsAs } from './storedName';
+} from './writing/renameLog';
+import { renameOne, type RenameOutcome } from './writing/renameOne';
+import { showsAs } from './book/storedName';
 
 export interface RenameRequest {
   contactId: string;

@@ -1,7 +1,11 @@
-import type { AddressBook } from './addressBook';
-import type { ContactFailure } from './contactFailure';
-import { recordsOf, withoutRecords, type RenameLogStore } from './renameLog';
-import { restoreName } from './restoreName';
+import type { AddressBook } from './book/addressBook';
+import type { ContactFailure } from './book/contactFailure';
+import {
+  recordsOf,
+  withoutRecords,
+  type RenameLogStore,
+} from './writing/renameLog';
+import { restoreName } from './writing/restoreName';
 
 export interface UndoReport {
   restored: number;

@@ -4,11 +4,11 @@ import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
-import { ContactName } from '../components/ContactName';
-import { ContactSearchField } from '../components/ContactSearchField';
-import { NoMatchPanel } from '../components/NoMatchPanel';
-import { useContactList } from '../hooks/useContactList';
-import { useContactSearch } from '../hooks/useContactSearch';
+import { ContactName } from '../book/components/ContactName';
+import { ContactSearchField } from '../search/ContactSearchField';
+import { NoMatchPanel } from '../search/NoMatchPanel';
+import { useContactList } from '../book/hooks/useContactList';
+import { useContactSearch } from '../search/useContactSearch';
 import { SampleNotice } from './SampleNotice';
 
 export function SamplePicker({

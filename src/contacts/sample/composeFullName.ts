@@ -1,4 +1,4 @@
-import type { NameParts } from '../domain/storedName';
+import type { NameParts } from '../domain/book/storedName';
 
 const FAMILY_FIRST = /^[\u1100-\u11ff\u3040-\u30ff\u3400-\u9fff가-힣]+$/;
 

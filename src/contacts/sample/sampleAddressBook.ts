@@ -1,5 +1,8 @@
-import { ContactNotFoundError, type AddressBook } from '../domain/addressBook';
-import { summarize, toNameParts } from '../domain/storedName';
+import {
+  ContactNotFoundError,
+  type AddressBook,
+} from '../domain/book/addressBook';
+import { summarize, toNameParts } from '../domain/book/storedName';
 import { composeFullName } from './composeFullName';
 import type { SampleContact } from './sampleContacts';
 import { openSamplePicker } from './samplePickerStore';

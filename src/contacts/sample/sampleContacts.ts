@@ -1,4 +1,4 @@
-import { toNameParts, type NameParts } from '../domain/storedName';
+import { toNameParts, type NameParts } from '../domain/book/storedName';
 
 export interface SampleContact extends NameParts {
   id: string;

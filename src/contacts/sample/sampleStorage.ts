@@ -1,5 +1,5 @@
-import type { ContactsAccess } from '../domain/addressBook';
-import type { NameParts } from '../domain/storedName';
+import type { ContactsAccess } from '../domain/book/addressBook';
+import type { NameParts } from '../domain/book/storedName';
 import { seedSampleContacts, type SampleContact } from './sampleContacts';
 
 const KEY = 'sampleContacts';

@@ -11,7 +11,11 @@ const TAGS = [
   { colorIndex: 4, tilt: '-rotate-1 self-center' },
 ];
 
-export function FirstFormatPanel({ onCreate }: { onCreate: () => void }) {
+export function FirstFormatPanel({
+  onCreate,
+}: {
+  onCreate: (example?: number) => void;
+}) {
   const picture = (
     <View aria-hidden className="w-64 max-w-full gap-3 pb-3">
       {TAGS.map(({ colorIndex, tilt }, index) => (

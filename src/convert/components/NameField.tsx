@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useWindowDimensions, type TextInput } from 'react-native';
 import { FieldFrame } from '@/components/FieldFrame';
-import { FieldInput } from '@/components/FieldInput';
+import { StoreInput } from '@/components/StoreInput';
 import { IconButton } from '@/components/IconButton';
 import { selectRange } from '@/components/selectRange';
 import { t } from '@/strings';
@@ -49,7 +49,7 @@ export function NameField() {
         )
       }
     >
-      <FieldInput
+      <StoreInput
         ref={input}
         testID="name-field"
         aria-label={t.convert.name}

@@ -1,4 +1,4 @@
-import type { ContactSummary } from '@/contacts/domain/addressBook';
+import type { ContactSummary } from '@/contacts/domain/book/addressBook';
 import type { AssistantAnswer } from '@/extraction/domain/createNameAssistant';
 import {
   withAnswer,

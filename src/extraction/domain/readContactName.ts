@@ -1,4 +1,4 @@
-import type { ContactSummary } from '@/contacts/domain/addressBook';
+import type { ContactSummary } from '@/contacts/domain/book/addressBook';
 import { hasSeparator } from './aiRules';
 import type { AssistantAnswer } from './createNameAssistant';
 import { extractName, type Extraction } from './extractName';

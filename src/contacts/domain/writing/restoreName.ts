@@ -1,5 +1,5 @@
-import type { AddressBook } from './addressBook';
-import { explainError, type ContactFailure } from './contactFailure';
+import type { AddressBook } from '../book/addressBook';
+import { explainError, type ContactFailure } from '../book/contactFailure';
 import type { RenameRecord } from './renameLog';
 import {
   NAME_PARTS,
@@ -7,7 +7,7 @@ import {
   toNameParts,
   type NameParts,
   type StoredName,
-} from './storedName';
+} from '../book/storedName';
 
 export type RestoreOutcome = 'restored' | 'untouched' | ContactFailure;
 

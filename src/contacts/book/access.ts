@@ -7,7 +7,7 @@ import {
 import { showFailure } from '@/components/toast/toastStore';
 import { queryClient } from '@/lib/queryClient';
 import { t } from '@/strings';
-import { addressBook } from './api';
+import { addressBook } from '../api';
 import { contactListQuery } from './contactListQuery';
 
 export async function openSystemSettings(): Promise<void> {

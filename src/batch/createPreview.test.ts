@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { isIncluded } from './batchRow';
+import { isIncluded } from './domain/batchRow';
 import { createPreview } from './createPreview';
 
 function previewOf(names, selected = names.length) {

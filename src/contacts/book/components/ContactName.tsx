@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import type { ContactSummary } from '../domain/addressBook';
+import type { ContactSummary } from '../../domain/book/addressBook';
 import { NumberEnding } from './NumberEnding';
 import { nameToShow } from '../nameToShow';
 

@@ -1,8 +1,8 @@
 import { askUser } from '@/components/dialog/dialogStore';
 import { showToast } from '@/components/toast/toastStore';
 import { t } from '@/strings';
-import type { UndoReport } from './domain/undoRenames';
-import { nameToShow } from './nameToShow';
+import type { UndoReport } from '../domain/undoRenames';
+import { nameToShow } from '../book/nameToShow';
 
 export function showUndoReport(
   { restored, leftAlone, canRetry }: UndoReport,

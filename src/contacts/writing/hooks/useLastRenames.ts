@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { recordsOf, type RenameRecord } from '../domain/renameLog';
+import { recordsOf, type RenameRecord } from '../../domain/writing/renameLog';
 import { storedRenames } from '../storedRenames';
 
 /** The renames of one Save or batch: the given one, or else the newest. */

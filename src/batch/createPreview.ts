@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { ContactSummary } from '@/contacts/domain/addressBook';
+import type { ContactSummary } from '@/contacts/domain/book/addressBook';
 import type { NameAssistant } from '@/extraction/domain/createNameAssistant';
 import {
   readContactName,
@@ -12,8 +12,8 @@ import {
   withHandEdit,
   withReading,
   type BatchRow,
-} from './batchRow';
-import { markClashes } from './markClashes';
+} from './domain/batchRow';
+import { markClashes } from './domain/markClashes';
 
 interface PreviewSource {
   contacts: readonly ContactSummary[];

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { lenientList } from '@/lib/domain/lenientList';
-import { storedNameSchema } from './storedName';
+import { storedNameSchema } from '../book/storedName';
 
 export const MAX_RENAME_RECORDS = 1000;
 

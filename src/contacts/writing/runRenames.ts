@@ -1,9 +1,9 @@
-import { addressBook } from './api';
+import { addressBook } from '../api';
 import {
   renameContacts,
   type RenameJob,
   type RenameOutcomes,
-} from './domain/renameContacts';
+} from '../domain/renameContacts';
 import { inRenameTurn, storedRenames } from './storedRenames';
 
 export function runRenames(job: RenameJob): Promise<RenameOutcomes> {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import { FieldFrame } from '@/components/FieldFrame';
-import { FieldInput } from '@/components/FieldInput';
+import { StoreInput } from '@/components/StoreInput';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { t } from '@/strings';
@@ -27,7 +27,7 @@ export const ContactSearchField = memo(function ContactSearchField({
         )
       }
     >
-      <FieldInput
+      <StoreInput
         testID="contact-search"
         variant="prose"
         aria-label={t.contacts.search}

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { showStorageProblem } from '@/components/toast/showStorageProblem';
 import { createStoredDocument } from '@/lib/storage/createStoredDocument';
-import { renameLogSchema } from './domain/renameLog';
+import { renameLogSchema } from '../domain/writing/renameLog';
 
 export const storedRenames = createStoredDocument({
   key: 'renames',

@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import { languageTag } from '@/strings';
-import { addressBook } from './api';
+import { addressBook } from '../api';
 
 const collator = new Intl.Collator(languageTag, { numeric: true });
 

@@ -6,14 +6,14 @@ import {
 import { askUser } from '@/components/dialog/dialogStore';
 import { showFailure } from '@/components/toast/toastStore';
 import { t } from '@/strings';
-import { ensureAccess } from '../access';
-import { addressBook } from '../api';
-import { recordsOf } from '../domain/renameLog';
-import { undoRenames } from '../domain/undoRenames';
+import { ensureAccess } from '../../book/access';
+import { addressBook } from '../../api';
+import { recordsOf } from '../../domain/writing/renameLog';
+import { undoRenames } from '../../domain/undoRenames';
 import { showUndoReport } from '../showUndoReport';
 import { inRenameTurn, storedRenames } from '../storedRenames';
 import { useForgetRenames } from './useForgetRenames';
-import { nameToShow } from '../nameToShow';
+import { nameToShow } from '../../book/nameToShow';
 
 const mutationKey = ['undo'];
 

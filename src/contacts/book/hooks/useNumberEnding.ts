@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { addressBook } from '../api';
+import { addressBook } from '../../api';
 
 /** Read a row at a time, since few contacts share a name. */
 export function useNumberEnding(contactId: string): string | undefined {

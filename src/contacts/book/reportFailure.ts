@@ -1,7 +1,7 @@
 import { showFailure } from '@/components/toast/toastStore';
 import { t } from '@/strings';
 import { explainAccess } from './access';
-import type { ContactFailure } from './domain/contactFailure';
+import type { ContactFailure } from '../domain/book/contactFailure';
 
 export function reportFailure(failure: ContactFailure): void {
   if (failure === 'denied' || failure === 'notShared')

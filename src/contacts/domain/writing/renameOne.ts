@@ -1,8 +1,8 @@
-import { ContactNotFoundError, type AddressBook } from './addressBook';
-import { explainError, type ContactFailure } from './contactFailure';
+import { ContactNotFoundError, type AddressBook } from '../book/addressBook';
+import { explainError, type ContactFailure } from '../book/contactFailure';
 import type { RenameRecord } from './renameLog';
 import { finishWrite, intendedParts, isOurs, restoreName } from './restoreName';
-import { showsAs } from './storedName';
+import { showsAs } from '../book/storedName';
 
 export type RenameOutcome = 'saved' | ContactFailure;
 

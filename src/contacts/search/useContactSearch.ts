@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useTrailingState } from '@/lib/useTrailingState';
-import type { ContactSummary } from '../domain/addressBook';
+import type { ContactSummary } from '../domain/book/addressBook';
 import { createContactSearch } from '../domain/createContactSearch';
-import { findNamesakes } from '../domain/findNamesakes';
+import { findNamesakes } from '../domain/book/findNamesakes';
 
 const NOBODY: readonly ContactSummary[] = [];
 
