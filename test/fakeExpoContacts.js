@@ -18,6 +18,15 @@ function fullNameOf({ rows, company, shownRow = 0 }) {
 class Contact {
   static presentPicker = async () => new Contact(phone.picked);
   static presentAccessPicker = async () => [];
+  static async create({ givenName, phones }) {
+    await phone.beforeWrite();
+    const id = `added-${phone.people.size}`;
+    phone.people.set(id, {
+      rows: [{ givenName }],
+      phones: phones.map(({ number }) => number),
+    });
+    return new Contact(id);
+  }
   static getAllDetails = () =>
     Promise.all(
       [...phone.people.keys()].map((id) => new Contact(id).getDetails()),
@@ -46,7 +55,14 @@ class Contact {
       id: this.id,
       fullName: fullNameOf(this.find()),
       ...partsOf(this.find().rows.at(-1)),
+      phones: await this.getPhones(),
     };
+  }
+  async getPhones() {
+    return (this.find().phones ?? []).map((number) => ({
+      id: `${this.id} ${number}`,
+      number,
+    }));
   }
   patch(fields) {
     return this.write(-1, fields);

@@ -88,7 +88,11 @@ export async function launch({
     access,
     picked: '0',
     people: new Map(
-      names.map((givenName, id) => [`${id}`, { rows: [{ givenName }] }]),
+      names.map((name, id) => {
+        const { phones, company, ...row } =
+          typeof name === 'string' ? { givenName: name } : name;
+        return [`${id}`, { rows: [row], phones, company }];
+      }),
     ),
   });
   AsyncStorage.getItem.mockClear();

@@ -8,14 +8,11 @@ import {
 import { Platform } from 'react-native';
 import {
   ContactNotFoundError,
+  summarize,
   type AddressBook,
   type ContactsAccess,
 } from './domain/book/addressBook';
-import {
-  summarize,
-  toNameParts,
-  type NameParts,
-} from './domain/book/storedName';
+import { toNameParts, type NameParts } from './domain/book/storedName';
 
 const NAME_FIELDS = [
   ContactField.FULL_NAME,
@@ -75,6 +72,17 @@ export const addressBook: AddressBook = {
     (await Contact.getAllDetails(NAME_FIELDS)).map((details) =>
       summarize(details.id, details.fullName ?? '', details),
     ),
+
+  listWithPhones: async () =>
+    (await Contact.getAllDetails([...NAME_FIELDS, ContactField.PHONES])).map(
+      (details) => ({
+        ...summarize(details.id, details.fullName ?? '', details),
+        phones: details.phones.flatMap(({ number }) => number ?? []),
+      }),
+    ),
+
+  add: async (givenName, number) =>
+    (await Contact.create({ givenName, phones: [{ number }] })).id,
 
   readPhone: (id) =>
     withContact(

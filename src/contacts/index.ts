@@ -1,4 +1,4 @@
-export { openSystemSettings } from './book/access';
+export { openSystemSettings, shareMoreContacts } from './book/access';
 export { AccessDeniedPanel } from './book/components/AccessDeniedPanel';
 export { ContactName } from './book/components/ContactName';
 export { ContactSearchField } from './search/ContactSearchField';
@@ -6,7 +6,10 @@ export { LimitedAccessNotice } from './book/components/LimitedAccessNotice';
 export { NoMatchPanel } from './search/NoMatchPanel';
 export { UndoLastRename } from './writing/components/UndoLastRename';
 export { contactListQuery } from './book/contactListQuery';
-export type { ContactSummary } from './domain/book/addressBook';
+export type {
+  ContactSummary,
+  ContactWithPhones,
+} from './domain/book/addressBook';
 export { useContactList } from './book/hooks/useContactList';
 export { useContactSearch } from './search/useContactSearch';
 export { useForgetRenames } from './writing/hooks/useForgetRenames';
@@ -18,3 +21,7 @@ export { reportFailure } from './book/reportFailure';
 export { runRenames } from './writing/runRenames';
 export { SampleNotice } from './sample/SampleNotice';
 export { SamplePickerHost } from './sample/SamplePickerHost';
+export { NumberEnding } from './book/components/NumberEnding';
+export { readContacts, readContactsWithPhones } from './book/readContacts';
+export { refreshContact } from './writing/refreshContact';
+export { onContactsWritten } from './writing/writingTurn';

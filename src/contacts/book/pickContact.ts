@@ -2,9 +2,8 @@ import { showFailure } from '@/components/toast/toastStore';
 import { t } from '@/strings';
 import { ensureAccess } from './access';
 import { addressBook } from '../api';
-import type { ContactSummary } from '../domain/book/addressBook';
+import { summarize, type ContactSummary } from '../domain/book/addressBook';
 import { explainError } from '../domain/book/contactFailure';
-import { summarize } from '../domain/book/storedName';
 import { reportFailure } from './reportFailure';
 
 /** Null if cancelled, or once the user has been told what went wrong. */

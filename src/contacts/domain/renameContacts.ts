@@ -17,10 +17,17 @@ export interface RenameRequest {
   newName: string;
 }
 
+export interface AddRequest {
+  /** The caller's key for the outcome, the same on a retry. */
+  rowId: string;
+  newName: string;
+  phone: string;
+}
+
 export interface RenameJob {
   /** The same on a retry, so that one Undo covers both. */
   groupId: string;
-  requests: readonly RenameRequest[];
+  requests: readonly (RenameRequest | AddRequest)[];
   signal?: AbortSignal;
   onProgress?: (done: number) => void;
 }
@@ -49,8 +56,19 @@ export async function renameContacts(
   );
   const access = await book.getAccess().catch(() => null);
   const records: RenameRecord[] = [];
-  for (const { contactId, originalName, newName } of requests) {
+  for (const request of requests) {
     if (signal?.aborted) return outcomes;
+    if ('rowId' in request) {
+      settle(
+        request.rowId,
+        await book.add(request.newName, request.phone).then(
+          () => 'saved' as const,
+          (error) => explainError(book, error),
+        ),
+      );
+      continue;
+    }
+    const { contactId, originalName, newName } = request;
     if (access === 'denied') {
       settle(contactId, 'denied');
       continue;

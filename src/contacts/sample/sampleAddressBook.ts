@@ -1,12 +1,20 @@
+import { newId } from '@/lib/newId';
 import {
   ContactNotFoundError,
+  summarize,
   type AddressBook,
 } from '../domain/book/addressBook';
-import { summarize, toNameParts } from '../domain/book/storedName';
+import { toNameParts } from '../domain/book/storedName';
 import { composeFullName } from './composeFullName';
 import type { SampleContact } from './sampleContacts';
 import { openSamplePicker } from './samplePickerStore';
-import { grantAccess, readBook, readContact, storeName } from './sampleStorage';
+import {
+  addContact,
+  grantAccess,
+  readBook,
+  readContact,
+  storeName,
+} from './sampleStorage';
 
 function find(id: string): SampleContact {
   const contact = readBook().access !== 'denied' && readContact(id);
@@ -27,6 +35,16 @@ export const sampleAddressBook: AddressBook = {
     readBook().contacts.map((contact) =>
       summarize(contact.id, fullNameOf(contact), contact),
     ),
+  listWithPhones: async () =>
+    readBook().contacts.map((contact) => ({
+      ...summarize(contact.id, fullNameOf(contact), contact),
+      phones: contact.phone ? [contact.phone] : [],
+    })),
+  async add(givenName, phone) {
+    const id = newId();
+    await addContact({ id, ...toNameParts({ givenName }), phone });
+    return id;
+  },
   readPhone: async (id) => find(id).phone ?? null,
 
   async readName(id) {

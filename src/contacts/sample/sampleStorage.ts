@@ -78,3 +78,10 @@ export async function storeName(
   if (unstored.size > 0) pause = setTimeout(store);
   await written;
 }
+
+export async function addContact(contact: SampleContact): Promise<void> {
+  load().book.contacts.push(contact);
+  load().byId.set(contact.id, contact);
+  store();
+  await new Promise((resolve) => setTimeout(resolve));
+}

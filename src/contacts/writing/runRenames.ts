@@ -4,8 +4,9 @@ import {
   type RenameJob,
   type RenameOutcomes,
 } from '../domain/renameContacts';
-import { inRenameTurn, storedRenames } from './storedRenames';
+import { storedRenames } from './storedRenames';
+import { inWritingTurn } from './writingTurn';
 
 export function runRenames(job: RenameJob): Promise<RenameOutcomes> {
-  return inRenameTurn(() => renameContacts(addressBook, storedRenames, job));
+  return inWritingTurn(() => renameContacts(addressBook, storedRenames, job));
 }

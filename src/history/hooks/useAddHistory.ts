@@ -5,18 +5,18 @@ import { storedHistory } from '../storedHistory';
 import { addEntries, type HistoryEntry } from '../domain/historyLog';
 
 interface Conversions {
-  category: Category;
+  category: Category | null;
   action: HistoryEntry['action'];
   names: Pick<HistoryEntry, 'inputName' | 'result' | 'contactId'>[];
 }
 
-function addHistory({ category, action, names }: Conversions) {
+export function addHistory({ category, action, names }: Conversions) {
   const createdAt = new Date().toISOString();
   const added = names.map((name) => ({
     id: newId(),
     ...name,
-    categoryId: category.id,
-    categoryColorIndex: category.colorIndex,
+    categoryId: category?.id ?? null,
+    categoryColorIndex: category?.colorIndex ?? 0,
     action,
     createdAt,
   }));

@@ -16,6 +16,7 @@ export const contacts = {
   settingsFailed: 'Could not open settings. Open them from your device.',
   notNow: 'Not now',
   pickFailed: 'Could not read that contact. Try again.',
+  readFailed: 'Could not read your contacts. Try again.',
   sampleTitle: 'Pick a contact',
   sampleNotice: 'Sample address book: invented people, kept in this browser.',
   failures: {

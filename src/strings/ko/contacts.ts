@@ -17,6 +17,7 @@ export const contacts: Catalogue['contacts'] = {
   settingsFailed: '설정을 열지 못했어요. 기기에서 직접 열어 주세요.',
   notNow: '나중에',
   pickFailed: '연락처를 읽지 못했어요. 다시 시도해 주세요.',
+  readFailed: '연락처 목록을 읽지 못했어요. 다시 시도해 주세요.',
   sampleTitle: '연락처 고르기',
   sampleNotice: '샘플 주소록: 가상의 인물이며 이 브라우저에만 저장돼요.',
   failures: {

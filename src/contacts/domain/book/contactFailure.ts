@@ -10,6 +10,18 @@ export type ContactFailure =
   | 'readOnly'
   | 'unconfirmed';
 
+export type WriteOutcome = 'saved' | ContactFailure;
+
+const LASTING_FAILURES: readonly ContactFailure[] = [
+  'missing',
+  'changed',
+  'readOnly',
+];
+
+export function canRetry(failure: ContactFailure): boolean {
+  return !LASTING_FAILURES.includes(failure);
+}
+
 /** iOS reports missing access as a missing contact, so only the permission tells them apart. */
 export async function explainError(
   book: AddressBook,

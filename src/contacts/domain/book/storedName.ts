@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { cleanText } from '@/lib/domain/cleanText';
-import type { ContactSummary } from './addressBook';
 
 export const NAME_PARTS = [
   'prefix',
@@ -44,16 +43,4 @@ export function sameParts(a: NameParts | null, b: NameParts | null): boolean {
 
 export function showsAs({ fullName }: StoredName, name: string): boolean {
   return cleanText(fullName) === cleanText(name);
-}
-
-export function summarize(
-  id: string,
-  fullName: string,
-  parts: Partial<Record<NamePart, string | null>>,
-): ContactSummary {
-  return {
-    id,
-    displayName: cleanText(fullName),
-    hasNameParts: NAME_PARTS.some((part) => parts[part]?.trim()),
-  };
 }

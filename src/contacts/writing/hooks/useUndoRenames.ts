@@ -11,7 +11,8 @@ import { addressBook } from '../../api';
 import { recordsOf } from '../../domain/writing/renameLog';
 import { undoRenames } from '../../domain/undoRenames';
 import { showUndoReport } from '../showUndoReport';
-import { inRenameTurn, storedRenames } from '../storedRenames';
+import { storedRenames } from '../storedRenames';
+import { inWritingTurn } from '../writingTurn';
 import { useForgetRenames } from './useForgetRenames';
 import { nameToShow } from '../../book/nameToShow';
 
@@ -24,7 +25,7 @@ export function useUndoRenames() {
     mutationKey,
     async mutationFn(groupId: string) {
       if (!(await ensureAccess())) return false;
-      const report = await inRenameTurn(() =>
+      const report = await inWritingTurn(() =>
         undoRenames(addressBook, storedRenames, groupId),
       );
       showUndoReport(report, () => forgetRenames({ groupId }));

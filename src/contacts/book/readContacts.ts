@@ -1,0 +1,24 @@
+import { showFailure } from '@/components/toast/toastStore';
+import { t } from '@/strings';
+import { addressBook } from '../api';
+import type { ContactWithPhones } from '../domain/book/addressBook';
+import { explainAccess } from './access';
+
+/** Fresh and unsorted. It never prompts for access. */
+export const readContacts = () => addressBook.list();
+
+/** Asks for access. Null once the user has been told what went wrong. */
+export async function readContactsWithPhones(): Promise<{
+  access: 'granted' | 'limited';
+  contacts: ContactWithPhones[];
+} | null> {
+  try {
+    const access = await addressBook.requestAccess();
+    if (access !== 'denied')
+      return { access, contacts: await addressBook.listWithPhones() };
+    void explainAccess('denied');
+  } catch {
+    showFailure(t.contacts.readFailed);
+  }
+  return null;
+}
