@@ -1,4 +1,6 @@
-export const isLetter = (character = '') => /[\p{L}\p{M}]/u.test(character);
+// Unicode files an emoji's variation selector and keycap under marks, with the accents.
+export const isLetter = (character = '') =>
+  /(?![\u20e3\ufe0e\ufe0f])[\p{L}\p{M}]/u.test(character);
 export const isDigit = (character = '') => /\p{Nd}/u.test(character);
 export const isLetterOrDigit = (character = '') =>
   isLetter(character) || isDigit(character);

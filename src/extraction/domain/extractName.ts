@@ -1,6 +1,11 @@
 import { cleanText } from '@/lib/domain/cleanText';
 import { isDoubtfulCut, type Span } from './isDoubtfulCut';
-import { labelPatternsOf, passSide, type LabelPattern } from './labelPattern';
+import { isPlainName } from './isPlainName';
+import {
+  findNameEdge,
+  labelPatternsOf,
+  type LabelPattern,
+} from './labelPattern';
 
 export type ExtractionMethod = 'pattern' | 'device_ai' | 'cloud_ai' | 'none';
 
@@ -10,55 +15,86 @@ export interface Extraction {
   doubtful: boolean;
 }
 
+/** Both sides of a doubtful cut (김태 and 김태형), each with all safe labels off. */
+export interface Doubt {
+  cut: string;
+  whole: string;
+}
+
+export interface TemplateExtraction extends Extraction {
+  doubt: Doubt | null;
+}
+
+interface Cut extends Span {
+  labelLength: number;
+  doubtful: boolean;
+}
+
+const NONE: readonly string[] = [];
 // These belong to the character before them, so a name cannot start with one.
 const ATTACHED = /[\p{M}\u200d\u{1f3fb}-\u{1f3ff}]/u;
 
-function findCut(
+const textOf = (text: readonly string[], { first, last }: Span) =>
+  text.slice(first, last + 1).join('');
+
+function findCuts(
   text: readonly string[],
   span: Span,
   patterns: readonly LabelPattern[],
-  mayDoubt: boolean,
-) {
-  for (const { prefix, suffix, ignoresCase } of patterns) {
-    const first = passSide(text, span.first, prefix, ignoresCase);
+): Cut[] {
+  const cuts: Cut[] = [];
+  for (const { prefix, suffix, length, ignoresCase } of patterns) {
+    const first = findNameEdge(text, span.first, prefix, ignoresCase);
     if (first === null) continue;
-    const last = passSide(text, span.last, suffix, ignoresCase);
+    const last = findNameEdge(text, span.last, suffix, ignoresCase);
     if (last === null || first > last) continue;
     if (first > span.first && ATTACHED.test(text[first] ?? '')) continue;
     const doubtful = isDoubtfulCut(text, span, { first, last });
-    if (mayDoubt || !doubtful) return { first, last, doubtful };
+    cuts.push({ first, last, labelLength: length, doubtful });
   }
-  return null;
+  return cuts;
 }
 
-/** Takes every label of `templates` off the text. */
+/** Takes every label off the text. A doubtful cut is made only as a contact's first. */
 export function extractName(
   text: string,
   templates: readonly string[],
   source: 'typed' | 'contact',
-): Extraction {
-  const cleaned = cleanText(text);
-  const characters = [...cleaned];
-  const patterns = labelPatternsOf(templates);
+  formerTemplates: readonly string[] = NONE,
+): TemplateExtraction {
+  const characters = [...cleanText(text)];
+  const current = labelPatternsOf(templates);
+  const former = labelPatternsOf(source === 'contact' ? formerTemplates : NONE);
 
-  const firstCut = findCut(
-    characters,
-    { first: 0, last: characters.length - 1 },
-    patterns,
-    source === 'contact',
-  );
-  if (!firstCut) return { name: cleaned, method: 'none', doubtful: false };
+  const cutsOf = (span: Span) =>
+    [
+      ...findCuts(characters, span, current),
+      ...findCuts(characters, span, former).map((cut) => ({
+        ...cut,
+        doubtful: cut.doubtful || isPlainName(textOf(characters, span)),
+      })),
+    ].sort((a, b) => b.labelLength - a.labelLength);
 
-  let span: Span = firstCut;
-  for (
-    let cut: Span | null = span;
-    cut;
-    cut = findCut(characters, span, patterns, false)
-  )
-    span = cut;
-  return {
-    name: characters.slice(span.first, span.last + 1).join(''),
-    method: 'pattern',
-    doubtful: firstCut.doubtful,
-  };
+  function cutSafely(from: Span): Span {
+    let span = from;
+    for (let next: Span | undefined = from; next;) {
+      span = next;
+      next = cutsOf(span).find((cut) => !cut.doubtful);
+    }
+    return span;
+  }
+
+  const all = { first: 0, last: characters.length - 1 };
+  const safe = cutSafely(all);
+  const whole = textOf(characters, safe);
+  const isUncut = safe === all;
+  const method = isUncut ? 'none' : 'pattern';
+  const [doubtfulCut] = isUncut ? cutsOf(all) : [];
+  if (!doubtfulCut)
+    return { name: whole, method, doubtful: false, doubt: null };
+
+  const doubt = { cut: textOf(characters, cutSafely(doubtfulCut)), whole };
+  return source === 'contact'
+    ? { name: doubt.cut, method: 'pattern', doubtful: true, doubt }
+    : { name: whole, method, doubtful: false, doubt };
 }

@@ -1,4 +1,4 @@
-import { isHyphen, isLetter, isLowerCase, isSyllable } from './characters';
+import { isHyphen, isLetter, isLatin, isSyllable } from './characters';
 import { TWO_SYLLABLE_SURNAMES } from './koreanSurnames';
 
 export interface Span {
@@ -11,10 +11,11 @@ const FULL_NAME_SYLLABLES = 3;
 /** Whether a cut just before `index` goes through a word. */
 function touches(text: readonly string[], index: number): boolean {
   const [before, after, next] = [text[index - 1], text[index], text[index + 1]];
-  if (isLetter(before) && isLetter(after)) return true;
+  if (isLetter(before) && isLetter(after))
+    return isSyllable(before) === isSyllable(after) && after !== '님';
   return (
-    (isHyphen(before) && isLowerCase(after)) ||
-    (isHyphen(after) && isLowerCase(next))
+    (isHyphen(before) && isLatin(text[index - 2]) && isLatin(after)) ||
+    (isHyphen(after) && isLatin(before) && isLatin(next))
   );
 }
 

@@ -59,8 +59,8 @@ export function labelPatternsOf(templates: readonly string[]): LabelPattern[] {
   return patterns;
 }
 
-/** Walks a side in from `edge`. Gives the index of the name's nearest character, or null. */
-export function passSide(
+/** The index of the name’s outermost character once this side of the label is off, or null if the text lacks it. */
+export function findNameEdge(
   text: readonly string[],
   edge: number,
   side: Side,

@@ -1,4 +1,5 @@
 import { cleanText } from '@/lib/domain/cleanText';
+import { isPlainName } from './isPlainName';
 import type { Candidate } from './suggestions/candidate';
 import { findHanNames } from './suggestions/findHanNames';
 import {
@@ -19,7 +20,13 @@ const ONLY_WORDS = /^[\p{L}\p{M} ]+$/u;
 /** The person's name inside a labelled name. Null for a plain name, and whenever unsure. */
 export function suggestName(stored: string): string | null {
   const text = cleanText(stored);
-  if (text.length > MAX_STORED_LENGTH || isShopOrSpacedName(text)) return null;
+  if (
+    text.length > MAX_STORED_LENGTH ||
+    isPlainName(text) ||
+    isShopOrSpacedName(text) ||
+    /엄마|아빠|\b(?:mom|dad)\b/i.test(text)
+  )
+    return null;
 
   const outsideBrackets = text.replace(BRACKETED, '|');
   const weigh = ({ name, score }: Candidate) => ({
@@ -34,7 +41,7 @@ export function suggestName(stored: string): string | null {
     .map(weigh)
     .sort((a, b) => b.score - a.score);
 
-  if (!best || best.name === text) return null;
+  if (!best || !isPlainName(best.name)) return null;
   if (
     best.score <
     (ONLY_WORDS.test(text) ? MIN_SCORE_WITHOUT_SEPARATOR : MIN_SCORE)
