@@ -1,8 +1,8 @@
 import { t } from '@/strings';
 import { findTemplateProblem } from '../domain/template';
-import { ResultMessage } from './ResultMessage';
-import { ResultPanel } from './ResultPanel';
-import { SampleName } from './SampleName';
+import { ResultMessage } from '../result/ResultMessage';
+import { ResultPanel } from '../result/ResultPanel';
+import { ResultName } from '../result/ResultName';
 
 interface Props {
   template: string;
@@ -15,7 +15,7 @@ export function SamplePanel({ template, colorIndex }: Props) {
       {findTemplateProblem(template) ? (
         <ResultMessage text={t.editor.sampleHint} />
       ) : (
-        <SampleName template={template} colorIndex={colorIndex} />
+        <ResultName template={template} colorIndex={colorIndex} />
       )}
     </ResultPanel>
   );

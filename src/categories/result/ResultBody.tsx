@@ -4,9 +4,10 @@ import {
   useWindowDimensions,
   type LayoutChangeEvent,
 } from 'react-native';
-import { ResultRoomContext } from '../hooks/useResultSizing';
+import { ResultRoom } from './resultRoom';
 
 const HEIGHT = 72;
+const TEXT_HEIGHT = 64;
 const SIDE_PADDING = 16;
 
 /** Keeps one height, so text never moves the buttons below. What no type size can fit scrolls. */
@@ -14,7 +15,7 @@ export function ResultBody({ children }: { children: ReactNode }) {
   const { width, fontScale } = useWindowDimensions();
   const [room, setRoom] = useState({
     width: width - 4 * SIDE_PADDING,
-    height: HEIGHT,
+    height: TEXT_HEIGHT,
   });
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -24,7 +25,7 @@ export function ResultBody({ children }: { children: ReactNode }) {
     const textScale = layout.height / HEIGHT;
     setRoom({
       width: (layout.width - 2 * SIDE_PADDING) / textScale,
-      height: HEIGHT,
+      height: TEXT_HEIGHT,
     });
   }
 
@@ -38,7 +39,7 @@ export function ResultBody({ children }: { children: ReactNode }) {
       contentContainerClassName="grow justify-center px-4"
       onLayout={measure}
     >
-      <ResultRoomContext value={room}>{children}</ResultRoomContext>
+      <ResultRoom value={room}>{children}</ResultRoom>
     </ScrollView>
   );
 }

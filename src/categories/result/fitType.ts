@@ -1,6 +1,4 @@
-import tokens from './tokens.json';
-
-export type TypeSize = keyof typeof tokens.type;
+import { typeScale } from '@/design-system';
 
 /** In points at the standard text size. */
 export interface Room {
@@ -8,6 +6,7 @@ export interface Room {
   height: number;
 }
 
+const NAME_SIZES = ['result', 'headline', 'screenTitle'] as const;
 const SPACE_EMS = 0.3;
 
 // Generous averages: measuring for real would cost a second layout on each keystroke.
@@ -35,15 +34,27 @@ function countLines(words: readonly number[], emsInLine: number): number {
   return lines;
 }
 
-/** The first of `sizes` at which the whole text shows in the room, if any. */
-export function fitType<Size extends TypeSize>(
-  text: string,
-  sizes: readonly Size[],
+function wrapOrShrink<Size extends 'rowTitle' | 'prose'>(
+  words: readonly number[],
+  name: Size,
   room: Room,
-): Size | undefined {
+) {
+  const { size, lineHeight } = typeScale[name];
+  return countLines(words, room.width / size) * lineHeight <= room.height
+    ? name
+    : 'note';
+}
+
+/** A name shrinks before it wraps. */
+export function fitName(text: string, room: Room) {
   const words = text.split(' ').map(emsOf);
-  return sizes.find((name) => {
-    const { size, lineHeight } = tokens.type[name];
-    return countLines(words, room.width / size) * lineHeight <= room.height;
-  });
+  return (
+    NAME_SIZES.find(
+      (name) => countLines(words, room.width / typeScale[name].size) === 1,
+    ) ?? wrapOrShrink(words, 'rowTitle', room)
+  );
+}
+
+export function fitMessage(text: string, room: Room) {
+  return wrapOrShrink(text.split(' ').map(emsOf), 'prose', room);
 }

@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { AppText } from '@/components/AppText';
-import { useResultSizing } from '../hooks/useResultSizing';
+import { fitMessage } from './fitType';
+import { ResultRoom } from './resultRoom';
 
 interface Props {
   text: string;
@@ -8,11 +10,11 @@ interface Props {
 
 /** What the result panel says while it has no name to show. */
 export function ResultMessage({ text, isError }: Props) {
-  const sizeOf = useResultSizing('message');
+  const room = useContext(ResultRoom);
   return (
     <AppText
       role={isError ? 'alert' : undefined}
-      variant={sizeOf(text)}
+      variant={fitMessage(text, room)}
       tone={isError ? 'danger' : 'inkMuted'}
     >
       {text}

@@ -1,0 +1,3 @@
+import tokens from './tokens.json';
+
+export const typeScale = tokens.type;
