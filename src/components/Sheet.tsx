@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, View, type ModalProps } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { TapShield } from './TapShield';
 
-interface Props {
+interface Props extends Pick<ModalProps, 'visible' | 'onShow' | 'onDismiss'> {
   label: string;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function Sheet({ label, onClose, children }: Props) {
+export function Sheet({ label, onClose, children, ...modal }: Props) {
   return (
     <Modal
       transparent
@@ -17,6 +17,7 @@ export function Sheet({ label, onClose, children }: Props) {
       navigationBarTranslucent
       aria-label={label}
       onRequestClose={onClose}
+      {...modal}
     >
       <View className="flex-1 bg-scrim">
         <View

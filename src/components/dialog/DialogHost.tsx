@@ -1,79 +1,54 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { t } from '@/strings';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { IconTile } from '../IconTile';
 import { Sheet } from '../Sheet';
 import { TextButton } from '../TextButton';
-import { answerDialog, useDialogStore } from './dialogStore';
+import { DialogText } from './DialogText';
+import {
+  answerDialog,
+  setDialogPresented,
+  useDialogStore,
+} from './dialogStore';
 
 export function DialogHost() {
-  const question = useDialogStore((state) => state.open?.question);
-  if (!question) return null;
-  const {
-    title,
-    body,
-    icon,
-    details,
-    alternative,
-    cancelLabel = t.common.cancel,
-  } = question;
+  const dialog = useDialogStore(({ queue }) => queue[0]);
+  if (!dialog) return null;
+  const { id, question, reply } = dialog;
+  const { alternative, cancelLabel = t.common.cancel } = question;
 
   return (
-    <Sheet label={title} onClose={() => answerDialog(false)}>
-      <ScrollView contentContainerClassName="gap-2 px-5 pb-4 pt-2">
-        <View className="items-center gap-2 pb-3">
-          {icon && <IconTile name={icon} />}
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="headline"
-            className="max-w-full text-center"
-          >
-            {title}
-          </AppText>
-          <AppText
-            variant="prose"
-            tone="inkSoft"
-            className="max-w-full text-center"
-          >
-            {body}
-          </AppText>
-        </View>
-        {details?.map((detail, index) => (
-          <View key={index} className="rounded-field bg-well px-3.5 py-2">
-            <AppText selectable variant="rowTitle">
-              {detail.title}
-            </AppText>
-            <AppText variant="note" tone="inkSoft">
-              {detail.note}
-            </AppText>
-          </View>
-        ))}
+    <Sheet
+      // A Modal that iOS refused to present never tries again, so each question gets its own.
+      key={id}
+      label={question.title}
+      visible={!reply}
+      onShow={() => setDialogPresented(true)}
+      onDismiss={() => setDialogPresented(false)}
+      onClose={() => answerDialog('cancel')}
+    >
+      <DialogText question={question} />
+      <View className="gap-2 px-5 pb-4 pt-2">
         <Button
           testID="confirm"
           look={question.destructive ? 'danger' : 'solid'}
           label={question.confirmLabel}
-          onPress={() => answerDialog(true)}
+          onPress={() => answerDialog('confirm')}
         />
         {alternative && (
           <Button
             look="outlined"
             label={alternative.label}
-            onPress={() => {
-              answerDialog(false);
-              alternative.onPress();
-            }}
+            onPress={() => answerDialog('alternative')}
           />
         )}
         {cancelLabel && (
           <TextButton
             tone="inkSoft"
             label={cancelLabel}
-            onPress={() => answerDialog(false)}
+            onPress={() => answerDialog('cancel')}
           />
         )}
-      </ScrollView>
+      </View>
     </Sheet>
   );
 }

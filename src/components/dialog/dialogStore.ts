@@ -1,4 +1,4 @@
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 import type { IconName } from '../Icon';
 
@@ -15,28 +15,65 @@ export interface Question {
   cancelLabel?: string | null;
 }
 
-interface DialogState {
-  open: { question: Question; answer: (confirmed: boolean) => void } | null;
+type Reply = 'confirm' | 'alternative' | 'cancel';
+
+interface Dialog {
+  id: number;
+  question: Question;
+  reply?: Reply;
+  deliver: (reply: Reply) => void;
 }
 
-export const useDialogStore = create<DialogState>(() => ({ open: null }));
+interface DialogState {
+  /** The first is on screen, or on its way out once it has a reply. */
+  queue: Dialog[];
+  isPresented: boolean;
+}
 
-export function answerDialog(confirmed: boolean): void {
-  const { open } = useDialogStore.getState();
-  useDialogStore.setState({ open: null });
-  open?.answer(confirmed);
+export const useDialogStore = create<DialogState>(() => ({
+  queue: [],
+  isPresented: false,
+}));
+
+let lastId = 0;
+
+function deliverReplies(): void {
+  const { queue, isPresented } = useDialogStore.getState();
+  // iOS drops a picker or dialog that is presented while the last one is still closing.
+  if (isPresented && Platform.OS === 'ios') return;
+  useDialogStore.setState({ queue: queue.filter(({ reply }) => !reply) });
+  for (const { reply, deliver } of queue) if (reply) deliver(reply);
+}
+
+export function setDialogPresented(isPresented: boolean): void {
+  useDialogStore.setState({ isPresented });
+  deliverReplies();
+}
+
+export function answerDialog(reply: Reply): void {
+  useDialogStore.setState(({ queue }) => ({
+    queue: queue.map((dialog) => ({ reply, ...dialog })),
+  }));
+  deliverReplies();
 }
 
 export function withdrawQuestion(question: Question): void {
-  if (useDialogStore.getState().open?.question === question)
-    answerDialog(false);
+  if (useDialogStore.getState().queue.at(-1)?.question === question)
+    answerDialog('cancel');
 }
 
-/** Shows the app's one dialog. Resolves true if its confirming button was pressed. */
-export function askUser(question: Question): Promise<boolean> {
-  answerDialog(false);
+/**
+ * Shows the app's one dialog, in place of any other. Resolves once it has
+ * gone: true if its confirming button was pressed.
+ */
+export async function askUser(question: Question): Promise<boolean> {
+  answerDialog('cancel');
   Keyboard.dismiss();
-  return new Promise((answer) =>
-    useDialogStore.setState({ open: { question, answer } }),
+  const reply = await new Promise<Reply>((deliver) =>
+    useDialogStore.setState(({ queue }) => ({
+      queue: [...queue, { id: ++lastId, question, deliver }],
+    })),
   );
+  if (reply === 'alternative') question.alternative?.onPress();
+  return reply === 'confirm';
 }
