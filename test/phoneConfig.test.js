@@ -33,8 +33,19 @@ test('iOS explains only contacts, in English and Korean', () => {
     ),
   ).toEqual(['NSContactsUsageDescription']);
   expect(ios.infoPlist.NSContactsUsageDescription).toBe(explanationIn('en'));
-  expect(explanationIn('en')).toContain('names of the contacts');
-  expect(explanationIn('ko')).toContain('연락처의 이름');
+  for (const use of ['names of the contacts', 'adds contacts', 'phone numbers'])
+    expect(explanationIn('en')).toContain(use);
+  for (const use of ['연락처의 이름', '연락처를 추가', '전화번호'])
+    expect(explanationIn('ko')).toContain(use);
+});
+
+test('both phones keep the light look in dark mode', () => {
+  expect(ios.infoPlist.UIUserInterfaceStyle).toBe('Light');
+  expect(
+    android.strings.resources.string.find(
+      ({ $ }) => $.name === 'expo_system_ui_user_interface_style',
+    )?._,
+  ).toBe('light');
 });
 
 test('the app has its own name, ids, icons and splash', () => {

@@ -25,5 +25,5 @@ export const settings = {
   keyFailed: 'Could not store the key',
   privacy: 'Privacy',
   privacyNote:
-    'This app collects no data. Nothing leaves your phone unless you allow cloud, and then only the name is sent. Renamed contacts sync to your accounts like any other edit.',
+    'This app collects no data. Nothing leaves your phone unless you allow cloud, and then only the name is sent. Phone numbers never leave your phone through this app. Contacts you rename or add sync to your accounts like any other edit.',
 };
