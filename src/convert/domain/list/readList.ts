@@ -1,69 +1,67 @@
 import { cleanText } from '@/lib/domain/cleanText';
-import { readPhoneNumber, type PhoneNumber } from '@/lib/domain/phoneNumber';
+import { dropAsides, dropStrays } from './asides';
+import type { Entry } from './entry';
+import { hasLetter } from './names';
+import { pairNumbers } from './pairNumbers';
+import type { ListSettings, PastedList } from './pastedList';
+import { readEntries } from './readEntries';
+import { splitLines } from './splitLines';
+import { summarise } from './summarise';
+
+export type { ListedPerson, ListSettings, PastedList } from './pastedList';
 
 export const MAX_LIST_PEOPLE = 200;
 export const MAX_LIST_LENGTH = 100_000;
+// No way of listing the most people takes so many lines, so the rest need not be read.
+const MAX_LINES = MAX_LIST_PEOPLE * 10;
 
-export interface ListedPerson {
-  text: string;
-  phone: PhoneNumber | null;
-}
+const ONE_NAME = /^ *[A-Za-zÀ-ɏㄱ-ㅣ가-힣][A-Za-zÀ-ɏㄱ-ㅣ가-힣ㆍᆢ .'’-]*$|^$/;
 
-export interface PastedList {
-  people: ListedPerson[];
-  leftOut: {
-    lines: string[];
-    columns: { heading: string | null; cells: string[] }[];
-  };
-  /** What was taken off the line, when there is exactly one person. */
-  clutter: string[];
-  problem: 'tooManyPeople' | 'listTooLong' | null;
-}
-
-export interface ListSettings {
-  region: string | null;
-  templates: readonly string[];
-}
-
-const NOBODY: PastedList = {
-  people: [],
+const listOf = (
+  text: string,
+  problem: PastedList['problem'] = null,
+): PastedList => ({
+  people: text ? [{ text, phone: null }] : [],
   leftOut: { lines: [], columns: [] },
   clutter: [],
-  problem: null,
-};
-const MARKER = /^(?:\d{1,3}[.)]|[-•]) (?=\S)/;
-const NUMBER = /\(?\+?\d[\d ().-]{5,20}\d\)?/;
+  problem,
+});
 
-function readLine(line: string, { region }: ListSettings) {
-  const marker = MARKER.exec(line)?.[0] ?? '';
-  const rest = line.slice(marker.length);
-  const number = NUMBER.exec(rest)?.[0] ?? '';
-  const name = cleanText(rest.replace(number, ''));
-  const phone =
-    name && number
-      ? readPhoneNumber(number.replace(/^\((.*)\)$/, '$1'), region)
-      : null;
-  return {
-    person: { text: phone ? name : rest, phone },
-    clutter: [marker.trim(), phone ? number : ''].filter(Boolean),
-  };
-}
+/** A single line may be half typed, so it is never left out, and bare digits stay in it. */
+const isAsTyped = (
+  { text, phone, marks, extras, place }: Entry,
+  _: number,
+  all: Entry[],
+) =>
+  !text ||
+  (all.length === 1 &&
+    place === 'line' &&
+    !phone &&
+    marks.length === 0 &&
+    extras.length > 0 &&
+    !extras.some((extra) => hasLetter(extra.text)));
 
 /** Reads whatever was typed or pasted as people, each with a name and perhaps a number. */
 export function readList(rawText: string, settings: ListSettings): PastedList {
-  if (rawText.length > MAX_LIST_LENGTH)
-    return { ...NOBODY, problem: 'listTooLong' };
-  const lines = rawText
-    .split(/[\r\n]/)
-    .map(cleanText)
-    .filter(Boolean);
-  if (lines.length > MAX_LIST_PEOPLE)
-    return { ...NOBODY, problem: 'tooManyPeople' };
-  const readings = lines.map((line) => readLine(line, settings));
-  return {
-    ...NOBODY,
-    people: readings.map(({ person }) => person),
-    clutter:
-      lines.length === 1 ? readings.flatMap(({ clutter }) => clutter) : [],
-  };
+  if (rawText.length > MAX_LIST_LENGTH) return listOf('', 'listTooLong');
+  if (ONE_NAME.test(rawText)) return listOf(cleanText(rawText));
+
+  const lines = splitLines(rawText, MAX_LINES);
+  if (lines.length === MAX_LINES) return listOf('', 'tooManyPeople');
+
+  const entries = readEntries(lines, settings);
+  if (lines.length === 1 && entries.every(isAsTyped))
+    return listOf(cleanText(rawText));
+
+  const paired = pairNumbers(
+    lines.length > 1 ? dropAsides(entries, settings) : entries,
+    settings,
+  );
+  const list = summarise(
+    lines,
+    lines.length > 1 ? dropStrays(paired, settings) : paired,
+  );
+  return list.people.length > MAX_LIST_PEOPLE
+    ? listOf('', 'tooManyPeople')
+    : list;
 }

@@ -1,3 +1,4 @@
+import { groupInto } from '../groupInto';
 import { digitsOf } from './keypad';
 import { readPhoneNumber, type PhoneNumber } from './readPhoneNumber';
 
@@ -17,15 +18,12 @@ export function createNumberIndex<T extends { phones: string[] }>(
   contacts: readonly T[],
   region: string | null,
 ): (number: PhoneNumber) => T[] {
-  const byEnding = new Map<string, { contact: T; text: string }[]>();
-  for (const contact of contacts) {
-    for (const text of contact.phones) {
-      const ending = endingOf(text);
-      const bucket = byEnding.get(ending) ?? [];
-      bucket.push({ contact, text });
-      byEnding.set(ending, bucket);
-    }
-  }
+  const byEnding = groupInto(
+    contacts.flatMap((contact) =>
+      contact.phones.map((text) => ({ contact, text })),
+    ),
+    ({ text }) => endingOf(text),
+  );
 
   return (number) => {
     const candidates = (byEnding.get(endingOf(number.text)) ?? []).map(

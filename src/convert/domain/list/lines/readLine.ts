@@ -1,0 +1,67 @@
+import { isPlainName } from '@/extraction/domain/isPlainName';
+import { cleanText } from '@/lib/domain/cleanText';
+import type { Entry } from '../entry';
+import { holdsFullName } from '../names';
+import type { ListSettings } from '../pastedList';
+import type { Line } from '../splitLines';
+import { peel, QUOTES } from './peel';
+import { isInLabel, readPerson, stretchesOf } from './readPerson';
+
+// A comma, though not in "Marsh, Jr." or in brackets, or the next list number.
+const BETWEEN_PEOPLE =
+  /[,，](?! ?(?:[JS]r|II|III|IV)\b)(?![^()]{0,40}\))(?: (?:and|&) )?|[;、\t\v]| (?=\d{1,3}[.)] ?\p{L}|[①-⑳•])/u;
+const LAST_OF_SEVERAL = /(,[^,]*?) (?:and|&) (?=[^,]*$)/;
+export const GROUP_NAME = /^[^:：,]{1,30}[:：](?![\d/])(?=.*,)/;
+// In a longer run of names, one in four may be too unusual to be known as full.
+const NAMES_PER_UNUSUAL = 4;
+// Enough to tell a run of names from anything else, however long it is.
+const SAMPLE = 250;
+const DIGITS_OF_TWO_NUMBERS = 16;
+
+/** Cuts after each number, for lines that lost their breaks. */
+function splitAfterNumbers(line: Line, settings: ListSettings): string[] {
+  if (line.body.replace(/\D/g, '').length < DIGITS_OF_TWO_NUMBERS) return [];
+  const stretches = stretchesOf(cleanText(line.body), line, settings);
+  if (stretches.filter(({ phone }) => phone).length < 2) return [];
+  const [before, after] = stretches[0]?.phone ? ['\n', ''] : ['', '\n'];
+  return stretches
+    .map(({ text, phone }) => (phone ? before + text + after : text))
+    .join('')
+    .split(/\n[ ,;/|]*/);
+}
+
+function readPieces(pieces: string[], line: Line, settings: ListSettings) {
+  if (pieces.length < 2) return null;
+  const read = (some: string[]) =>
+    some
+      .map(cleanText)
+      .filter(Boolean)
+      .map((piece) => readPerson(piece, line, settings));
+  const entries = read(pieces.slice(0, SAMPLE));
+  const names = entries.map(({ text }) => text).filter(Boolean);
+  const unusual = names.filter((name) => !holdsFullName(name, settings));
+  return names.length > 1 &&
+    unusual.length * NAMES_PER_UNUSUAL <= names.length &&
+    unusual.every(isPlainName)
+    ? entries.concat(read(pieces.slice(SAMPLE)))
+    : null;
+}
+
+/** One line is one person, unless every piece of it is a full name. */
+export function readLine(line: Line, settings: ListSettings): Entry[] {
+  const asOne = () => [readPerson(cleanText(line.body), line, settings)];
+  if (isInLabel(',', line, settings)) return asOne();
+  const { text } = peel(line.body, settings, [QUOTES]);
+  const group = GROUP_NAME.exec(text)?.[0] ?? '';
+  const pieces = text
+    .slice(group.length)
+    .replace(LAST_OF_SEVERAL, '$1, ')
+    .split(BETWEEN_PEOPLE);
+  const listed = readPieces(pieces, line, settings);
+  if (listed && group) listed[0]?.extras.push({ column: 0, text: group });
+  return (
+    listed ??
+    readPieces(splitAfterNumbers(line, settings), line, settings) ??
+    asOne()
+  );
+}

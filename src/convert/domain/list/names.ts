@@ -1,0 +1,24 @@
+import { extractName } from '@/extraction/domain/extractName';
+import { isFullName, nameLikeness } from '@/extraction/domain/nameLikeness';
+import { suggestName } from '@/extraction/domain/suggestName';
+import type { ListSettings } from './pastedList';
+
+export const hasLetter = (text: string) => /\p{L}/u.test(text);
+export const hasHangul = (text: string) => /[가-힣]/.test(text);
+
+export const withoutLabel = (text: string, { templates }: ListSettings) =>
+  extractName(text, templates, 'typed').name;
+
+/** Whether the text is a full name, alone or with any label beside it. */
+export function holdsFullName(text: string, settings: ListSettings): boolean {
+  if (!hasLetter(text)) return false;
+  const name = withoutLabel(text, settings);
+  return isFullName(name) || isFullName(suggestName(name) ?? '');
+}
+
+/** For choosing among cells: a full name beats whatever only resembles one. */
+export function nameScore(text: string, settings: ListSettings): number {
+  if (!hasLetter(text) || /\S@\S|:\/\//.test(text)) return -1;
+  const name = withoutLabel(text, settings);
+  return nameLikeness(name) + Number(isFullName(name));
+}

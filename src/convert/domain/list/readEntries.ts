@@ -1,0 +1,84 @@
+import { isPlainName } from '@/extraction/domain/isPlainName';
+import { cleanText } from '@/lib/domain/cleanText';
+import { groupInto } from '@/lib/domain/groupInto';
+import { entryOf, type Entry } from './entry';
+import { readLine } from './lines/readLine';
+import { readPerson } from './lines/readPerson';
+import { withoutLabel } from './names';
+import type { ListSettings } from './pastedList';
+import { mostly } from './ranking';
+import type { Line } from './splitLines';
+import { findTable } from './tables/findTable';
+import { readForms } from './tables/readForms';
+import { readTable } from './tables/readTable';
+import { splitSections, type Section } from './tables/splitSections';
+
+const FAMILY_NAME_FIRST = /^[^, ]+,[^,]+$|^[^,]+, ?[^, ]+$/;
+const BARE_NUMBER = /^\d{1,3}[ ,/|]+(?=\p{L})/u;
+
+function unread(lines: Line[], entries: Entry[]): Line[] {
+  const read = new Set(entries.flatMap((entry) => entry.lines));
+  return lines.filter((line) => !read.has(line));
+}
+
+function readCells(section: Section, settings: ListSettings): Entry[] {
+  const table = findTable(section, settings);
+  return table ? readTable(table, settings) : [];
+}
+
+function readLooseLines(lines: Line[], settings: ListSettings): Entry[] {
+  const asOne = (line: Line) =>
+    readPerson(cleanText(line.body), line, settings);
+  const hasOneComma = ({ body }: Line) => body.split(',', 3).length === 2;
+  // Among lines like "Pike, Nora", "Van Dyke, Mary Ann" is one person too.
+  const isFamilyFirst = mostly(lines.filter(hasOneComma), (line) => {
+    const { text } = asOne(line);
+    return (
+      /^[A-Z]/.test(text) && FAMILY_NAME_FIRST.test(text) && isPlainName(text)
+    );
+  });
+  return lines.flatMap((line) => {
+    const cells = readCells({ header: null, lines: [line] }, settings);
+    if (cells.length > 0) return cells;
+    return isFamilyFirst && hasOneComma(line)
+      ? asOne(line)
+      : readLine(line, settings);
+  });
+}
+
+/** Bare numbers are list numbers if they rise from 1. Otherwise they are labels: `23 류하은`. */
+function withoutCounting(entries: Entry[], settings: ListSettings): Entry[] {
+  const numbers = entries
+    .filter(({ text }) => BARE_NUMBER.test(text))
+    .map(({ text }) => parseInt(text, 10));
+  const isCounting =
+    numbers.length > 1 &&
+    numbers[0] === 1 &&
+    mostly(numbers.slice(1), (next, index) => next - 1 === numbers[index]);
+  if (!isCounting) return entries;
+  return entries.map((entry) => {
+    const [mark] = BARE_NUMBER.exec(entry.text) ?? [];
+    return mark && withoutLabel(entry.text, settings).startsWith(mark)
+      ? { ...entry, text: entry.text.slice(mark.length), marks: [mark] }
+      : entry;
+  });
+}
+
+/** Reads each line as part of a form or a table, or else by itself. */
+export function readEntries(lines: Line[], settings: ListSettings): Entry[] {
+  const forms = readForms(lines, settings);
+  const entries = splitSections(unread(lines, forms), settings)
+    .flatMap((section) => {
+      const rows = readCells(section, settings);
+      return rows.concat(readLooseLines(unread(section.lines, rows), settings));
+    })
+    .concat(forms);
+  const byLine = groupInto(
+    entries.concat(unread(lines, entries).map((line) => entryOf(line))),
+    (entry) => entry.lines[0],
+  );
+  return withoutCounting(
+    lines.flatMap((line) => byLine.get(line) ?? []),
+    settings,
+  );
+}

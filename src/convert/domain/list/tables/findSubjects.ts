@@ -1,0 +1,122 @@
+import { namesPerson, readHeading } from '../headings';
+import { hasLetter } from '../names';
+import type { ListSettings } from '../pastedList';
+import { best } from '../ranking';
+import type { Column } from './columns';
+import type { Table } from './table';
+import { guessNames, headedNames, type NameColumns } from './nameColumns';
+
+/** The columns that describe one person in each row. */
+export interface Subject {
+  name: NameColumns;
+  /** Best first. */
+  phones: Column[];
+}
+
+const MOBILE = /휴대|핸드|mobile|cell/i;
+const LANDLINE = /집|자택|회사|직장|사무|home|work|office/i;
+const OTHER_NAME = /영문|영어|한자|english|preferred/i;
+
+/** A second column stands in for an empty cell only if its heading shows it to be the same person's. */
+function byPreference(phones: Column[]): Column[] {
+  const rank = ({ text }: Column) =>
+    Number(LANDLINE.test(text)) - Number(MOBILE.test(text));
+  const headed = phones.filter(
+    ({ text }) => readHeading(text).role === 'phone',
+  );
+  return headed.length > 0
+    ? headed.sort((a, b) => rank(a) - rank(b))
+    : phones.slice(0, 1);
+}
+
+/** Lists side by side: each name has the numbers between it and its neighbour. */
+function sideBySide(names: NameColumns[], phones: Column[]): Subject[] {
+  const starts = names.map(([{ index }]) => index);
+  const numberFirst = (phones[0]?.index ?? 0) < (starts[0] ?? 0);
+  const ownerOf = ({ index }: Column) =>
+    numberFirst
+      ? starts.findIndex((start) => start > index)
+      : starts.findLastIndex((start) => start < index);
+  return names.map((name, position) => ({
+    name,
+    phones: byPreference(
+      phones.filter(
+        (phone) => names.length === 1 || ownerOf(phone) === position,
+      ),
+    ),
+  }));
+}
+
+/** A plain "Phone" belongs to whoever was named last before it. */
+function phonesOf(owner: Column['owner'], columns: Column[]): Column[] {
+  let named: Column['owner'] = null;
+  return columns.filter((column) => {
+    if (column.role === 'name' || column.role === 'given') named = column.owner;
+    const isOwn = /본인|학생|선수|player|student|child/i.test(column.text);
+    return (
+      column.role === 'phone' &&
+      (column.owner ?? (isOwn ? null : named)) === owner
+    );
+  });
+}
+
+function guessOwnNames(
+  columns: Column[],
+  table: Table,
+  settings: ListSettings,
+) {
+  const { likeliest, isConvincing, full } = guessNames(
+    columns,
+    table,
+    settings,
+  );
+  const phones = phonesOf(null, columns);
+  const isGrid =
+    full.length > 1 &&
+    (phones.length === 0 ||
+      sideBySide(full, phones).every((one) => one.phones.length > 0));
+  if (isGrid) return full;
+  if (!likeliest) return [];
+  // Only a tab is sure to part cells. Anything else may be part of a name or its label.
+  const isTable =
+    table.delimiter === '\t' ||
+    table.headings.length > 0 ||
+    (likeliest.length > 1
+      ? columns.some(({ sample }) => /[\d@]/.test(sample.join()))
+      : isConvincing);
+  return isTable ? [likeliest] : [];
+}
+
+/** Who a table lists. Nobody, if it turns out to be no table. */
+export function findSubjects(
+  columns: Column[],
+  table: Table,
+  settings: ListSettings,
+): Subject[] {
+  const headed = headedNames(columns).filter((parts) =>
+    parts.some(({ sample }) => sample.some(hasLetter)),
+  );
+  const own = headed.filter(([{ owner }]) => owner === null);
+  const parents = headed.filter(([{ owner }]) => owner === 'parent');
+  const ownPhones = phonesOf(null, columns);
+  const parentPhones = phonesOf('parent', columns);
+
+  // Where the only numbers are those of named parents, the parents are the people.
+  const onlyParents = ownPhones.length === 0 && parentPhones.length > 0;
+  if (parents.length > 0 && (onlyParents || own.length === 0))
+    return sideBySide(parents, parentPhones);
+
+  // An empty name column means that nobody has signed up yet.
+  if (
+    own.length === 0 &&
+    columns.some((column) => namesPerson(column) && !column.owner)
+  )
+    return [];
+  const main = best(own, ([{ text }]) => -Number(OTHER_NAME.test(text)));
+  return sideBySide(
+    main
+      ? own.filter(([{ text }]) => text === main[0].text)
+      : guessOwnNames(columns, table, settings),
+    onlyParents ? parentPhones : ownPhones,
+  );
+}
