@@ -1,11 +1,10 @@
 import { cleanText } from '@/lib/domain/cleanText';
 import { dropAsides, dropStrays } from './asides';
-import type { Entry } from './entry';
-import { hasLetter } from './names';
+
 import { pairNumbers } from './pairNumbers';
 import type { ListSettings, PastedList } from './pastedList';
 import { readEntries } from './readEntries';
-import { splitLines } from './splitLines';
+import { splitLines, type Line } from './splitLines';
 import { summarise } from './summarise';
 
 export type { ListedPerson, ListSettings, PastedList } from './pastedList';
@@ -14,6 +13,7 @@ export const MAX_LIST_PEOPLE = 200;
 export const MAX_LIST_LENGTH = 100_000;
 // No way of listing the most people takes so many lines, so the rest need not be read.
 const MAX_LINES = MAX_LIST_PEOPLE * 10;
+const FIRST_LINES = MAX_LIST_PEOPLE + 50;
 
 const ONE_NAME = /^ *[A-Za-zÀ-ɏㄱ-ㅣ가-힣][A-Za-zÀ-ɏㄱ-ㅣ가-힣ㆍᆢ .'’-]*$|^$/;
 
@@ -27,19 +27,24 @@ const listOf = (
   problem,
 });
 
-/** A single line may be half typed, so it is never left out, and bare digits stay in it. */
-const isAsTyped = (
-  { text, phone, marks, extras, place }: Entry,
-  _: number,
-  all: Entry[],
-) =>
-  !text ||
-  (all.length === 1 &&
-    place === 'line' &&
-    !phone &&
-    marks.length === 0 &&
-    extras.length > 0 &&
-    !extras.some((extra) => hasLetter(extra.text)));
+/** One line may be half typed, so it is never left out, and bare digits stay in it. */
+function readOneLine(line: Line, settings: ListSettings): PastedList {
+  const entries = readEntries([line], settings);
+  const list = summarise([line], pairNumbers(entries, settings));
+  const lostOnlyDigits =
+    entries.every(
+      ({ phone, marks, place }) =>
+        !phone && marks.length === 0 && place === 'line',
+    ) && /^\P{L}+$/u.test(list.clutter.join(''));
+  return list.people.length === 0 || lostOnlyDigits ? listOf(line.text) : list;
+}
+
+function readLines(lines: Line[], settings: ListSettings): PastedList {
+  const entries = dropAsides(readEntries(lines, settings), settings);
+  return summarise(lines, dropStrays(pairNumbers(entries, settings), settings));
+}
+
+const isTooMany = ({ people }: PastedList) => people.length > MAX_LIST_PEOPLE;
 
 /** Reads whatever was typed or pasted as people, each with a name and perhaps a number. */
 export function readList(rawText: string, settings: ListSettings): PastedList {
@@ -47,21 +52,18 @@ export function readList(rawText: string, settings: ListSettings): PastedList {
   if (ONE_NAME.test(rawText)) return listOf(cleanText(rawText));
 
   const lines = splitLines(rawText, MAX_LINES);
-  if (lines.length === MAX_LINES) return listOf('', 'tooManyPeople');
+  // A list that is far too long is refused on its first lines.
+  if (
+    lines.length === MAX_LINES ||
+    (lines.length > FIRST_LINES &&
+      isTooMany(readLines(lines.slice(0, FIRST_LINES), settings)))
+  )
+    return listOf('', 'tooManyPeople');
 
-  const entries = readEntries(lines, settings);
-  if (lines.length === 1 && entries.every(isAsTyped))
-    return listOf(cleanText(rawText));
-
-  const paired = pairNumbers(
-    lines.length > 1 ? dropAsides(entries, settings) : entries,
-    settings,
-  );
-  const list = summarise(
-    lines,
-    lines.length > 1 ? dropStrays(paired, settings) : paired,
-  );
-  return list.people.length > MAX_LIST_PEOPLE
-    ? listOf('', 'tooManyPeople')
-    : list;
+  const [first, second] = lines;
+  const list =
+    first && !second
+      ? readOneLine(first, settings)
+      : readLines(lines, settings);
+  return isTooMany(list) ? listOf('', 'tooManyPeople') : list;
 }

@@ -15,37 +15,50 @@ export interface PhoneNumber {
   isComplete: boolean;
 }
 
-const NUMBER = /^(\(?\+?[\d ()./-]{6,28}\d)(?:,? ?(?:ext\.?|[x#,;]) ?\d+)?$/i;
-const DATE =
-  /^(?:(?:19|20)\d\d(?:[ ./-]+\d\d?[ ./-]+\d\d?\b|(?:0\d|1[0-2])[0-3]\d$)|\d\d?[./-]\d\d?[./-](?:19|20)\d\d\b)/;
+const NUMBER = /^(\(?\+?[\d ()./-]{6,28}\d)(?:,? ?(?:ext\.?|[x#,;]) ?(\d+))?$/i;
+const DATE_OR_POSTCODE =
+  /^(?:(?:19|20)\d\d(?:[ ./-]+\d\d?[ ./-]+\d\d?\b|(?:0\d|1[0-2])[0-3]\d$)|\d\d?[./-]\d\d?[./-](?:19|20)\d\d\b|\d{5}-\d{4}$)/;
 
 // These shapes tell their country on a phone set to any region.
 const KOREAN =
-  /^(?:(?:(?:00)?82\W*)?\(?0?10\W*\d{4}|\(?0(?:2|1[16-9]|[3-7]\d)\W+\d{3,4}(?=-))\W*\d{4}$/;
+  /^(?:(?:82\W*)?\(?0?10\W*\d{4}|\(?0(?:2|1[16-9]|[3-7]\d)\W+\d{3,4}(?=-))\W*\d{4}$/;
 const AMERICAN = /^(?:1\W+)?\(?[2-9]\d\d\W+\d{3}\W+\d{4}$/;
 
-// Meant as a phone number, unlike a student number, a postcode or an amount.
+// Meant as a phone number, unlike a student number, an account or an amount.
 const ATTEMPT =
-  /^(?:\(?\+|\(?0\d{1,4}\W|01[016-9]\d{6,9}$|\(\d{3}\)|\d{3}-\d{4}$|\d{3}-\d{3}-\d+$|\d{3}\W\d{3}\W\d{4,5}$)/;
+  /^(?:\(?\+|\(?0\d{1,4}\W|01[016-9]\d{6,9}$|\(\d{3}\)|\d{3}-\d{4}$|\d{3}-\d{3}-\d{1,5}$|\d{3}\W\d{3}\W\d{4}$)/;
 const MIN_DIGITS = 7;
 const MAX_DIGITS = 17;
 const DIGITS_WITH_AREA_CODE = 10;
 
-function parseWhole(written: string, number: string, country?: CountryCode) {
-  const parsed = parsePhoneNumberFromString(written, country);
+/** The library accepts far too much, so the number must also be written as its country writes it. */
+function parseWhole(number: string, country?: CountryCode) {
+  const parsed = parsePhoneNumberFromString(number, country);
   if (!parsed) return null;
+  const { countryCallingCode, nationalNumber } = parsed;
+  const digits = digitsOf(number);
+  const hasPlus = number.includes('+');
+  if (!parsed.isPossible()) return null;
   const national = parsed.formatNational();
-  // A number of the right shape counts even in a range that the library doesn't know.
-  const hasShape =
-    /\D/.test(number) && /^\d*\W\d/.test(national) && parsed.isPossible();
-  if (!hasShape && !parsed.isValid()) return null;
+  const isAsPrinted =
+    digits.startsWith('0') && national === number && number !== digits;
+  // Where the writing shows the country, a range that the library doesn't know is no fault.
+  const isSure =
+    hasPlus ||
+    isAsPrinted ||
+    (countryCallingCode === '1' && AMERICAN.test(number));
+  if (!isSure && !parsed.isValid()) return null;
 
-  // The library takes student numbers for Korean lines that lost their zero, and 010 at any length.
-  const isWhole =
-    parsed.countryCallingCode !== '82' ||
-    (parsed.nationalNumber.startsWith('10')
-      ? parsed.nationalNumber.length === 10
-      : /^\(?[+0]|^1[568]\d\d-\d{4}$/.test(number));
+  if (countryCallingCode !== '82') {
+    // Japan dials abroad with 010, and Germany picks a carrier with it.
+    const isMisread =
+      !hasPlus && KOREAN.test(number) && digitsOf(national) !== digits;
+    return isMisread ? null : { parsed, national };
+  }
+  // Only a mobile may lack its zero, or student numbers would be Seoul lines.
+  const isWhole = nationalNumber.startsWith('10')
+    ? nationalNumber.length === 10
+    : /^\(?[+0]|^1[568]\d\d-\d{4}$/.test(number) && parsed.isValid();
   return isWhole ? { parsed, national } : null;
 }
 
@@ -59,23 +72,25 @@ export function readPhoneNumber(
   region: string | null,
 ): PhoneNumber | null {
   const cleaned = cleanText(text);
-  const [written, number] = NUMBER.exec(toKeypad(cleaned)) ?? [];
-  if (!written || !number || DATE.test(number)) return null;
+  const [, number, extension] = NUMBER.exec(toKeypad(cleaned)) ?? [];
+  if (!number || DATE_OR_POSTCODE.test(number)) return null;
   const digits = digitsOf(number);
   if (digits.length < MIN_DIGITS || digits.length > MAX_DIGITS) return null;
 
   const home = region && isSupportedCountry(region) ? region : undefined;
   const whole =
-    parseWhole(written, number, home) ??
-    (KOREAN.test(number) ? parseWhole(written, number, 'KR') : null) ??
-    (AMERICAN.test(number) ? parseWhole(written, number, 'US') : null);
+    parseWhole(number.replace(/^0082/, '+82'), home) ??
+    (KOREAN.test(number) ? parseWhole(number, 'KR') : null) ??
+    (AMERICAN.test(number) ? parseWhole(number, 'US') : null);
   if (whole) {
     const { parsed, national } = whole;
     const isLocal = home
       ? parsed.countryCallingCode === getCountryCallingCode(home)
       : !number.includes('+');
+    const dialled = isLocal ? national : parsed.formatInternational();
     return {
-      text: isLocal ? national : parsed.formatInternational(),
+      // A comma is the pause that a phone makes before an extension.
+      text: extension ? `${dialled},${extension}` : dialled,
       key: parsed.number,
       isComplete: true,
     };

@@ -14,8 +14,8 @@ const LAST_OF_SEVERAL = /(,[^,]*?) (?:and|&) (?=[^,]*$)/;
 export const GROUP_NAME = /^[^:：,]{1,30}[:：](?![\d/])(?=.*,)/;
 // In a longer run of names, one in four may be too unusual to be known as full.
 const NAMES_PER_UNUSUAL = 4;
-// Enough to tell a run of names from anything else, however long it is.
-const SAMPLE = 250;
+// More pieces than any list within the limit has. The rest are left out unread.
+const MAX_PIECES = 1000;
 const DIGITS_OF_TWO_NUMBERS = 16;
 
 /** Cuts after each number, for lines that lost their breaks. */
@@ -32,18 +32,20 @@ function splitAfterNumbers(line: Line, settings: ListSettings): string[] {
 
 function readPieces(pieces: string[], line: Line, settings: ListSettings) {
   if (pieces.length < 2) return null;
-  const read = (some: string[]) =>
-    some
-      .map(cleanText)
-      .filter(Boolean)
-      .map((piece) => readPerson(piece, line, settings));
-  const entries = read(pieces.slice(0, SAMPLE));
+  const entries = pieces
+    .slice(0, MAX_PIECES)
+    .map(cleanText)
+    .filter(Boolean)
+    .map((piece) => readPerson(piece, line, settings));
+  const rest = cleanText(pieces.slice(MAX_PIECES).join(' '));
+  if (rest) entries.at(-1)?.extras.push({ column: 0, text: rest });
   const names = entries.map(({ text }) => text).filter(Boolean);
   const unusual = names.filter((name) => !holdsFullName(name, settings));
-  return names.length > 1 &&
+  const count = names.length || entries.filter(({ phone }) => phone).length;
+  return count > 1 &&
     unusual.length * NAMES_PER_UNUSUAL <= names.length &&
     unusual.every(isPlainName)
-    ? entries.concat(read(pieces.slice(SAMPLE)))
+    ? entries
     : null;
 }
 

@@ -19,8 +19,11 @@ interface Found {
 
 const ADDRESS_OR_DIGITS =
   /(https?:\/\/\S+|[\w.+-]{1,64}@[\w-]+\.[\w.-]+)|\(?\+?\d+(?:[ ().-]{1,3}\d+|,? ?(?:ext\.? ?|x)\d+)*/gi;
-const GROUP = /\(?\+?\d+/g;
-const MAX_GROUPS = 7;
+// Only a space or a bracket parts two things, though a list number may touch 010.
+const WORD = /^\d{1,3}(?=\.010)|\(?\+?\d+(?:[.-]\d+)*/g;
+const MAX_WORDS = 8;
+// Enough for the most people on one line. Longer text is not searched.
+const MAX_LENGTH = 10_000;
 // A student number or a date.
 const CODE = /^\(?(?:[\d-]{6,}|\d{2,4}\.\d\d?\.\d{1,4})$/;
 const STUDENT_NUMBER = /^\(?(?:19|20)\d+$/;
@@ -42,41 +45,43 @@ export const readListedNumber = (
 ) =>
   isKorean && STUDENT_NUMBER.test(text) ? null : readPhoneNumber(text, region);
 
-/** Digits such as `23 010 2345 6701` may hold several things, which only a space or bracket parts. */
+/** The stretches of a run such as `23 010 2345 6701` that could be one thing, longest first. */
+function spansOf(digits: string) {
+  const words = [...digits.matchAll(WORD)];
+  if (words.length > MAX_WORDS) return [];
+  const ends = words
+    .map((word) => word.index + word[0].length)
+    .filter(
+      (end) =>
+        end === digits.length || /\d{3}/.test(digits.slice(end - 3, end)),
+    )
+    .reverse();
+  return words
+    .filter((word) => word.index === 0 || /^[(+0]|^\d{3}|^1-/.test(word[0]))
+    .flatMap(({ index: start }) =>
+      ends.filter((end) => end > start).map((end) => ({ start, end })),
+    );
+}
+
+/** Whole numbers take their digits first, then incomplete ones, then codes. */
 function findInDigits(
   digits: string,
   read: (text: string) => PhoneNumber | null,
 ): Found[] {
-  const groups = [...digits.matchAll(GROUP)];
-  const ends = groups.map((group) => group.index + group[0].length);
-  const isOpen = (index: number) =>
-    /^$|[ ()]/.test(
-      digits.slice(ends[index], (groups[index + 1]?.index ?? Infinity) + 1),
-    );
-
+  const spans = spansOf(digits).map((span) => ({
+    ...span,
+    phone: read(digits.slice(span.start, span.end)),
+  }));
   const found: Found[] = [];
-  groups.forEach(({ index: start }, first) => {
-    const last = found.at(-1);
-    if (last?.phone?.isComplete && start < last.end) return;
-    // A list number may touch the phone number: 1.010-2345-6701.
-    if (first > 0 && !isOpen(first - 1) && !digits.startsWith('010', start))
-      return;
-    const readings = ends
-      .slice(first, first + MAX_GROUPS)
-      .filter((_, offset) => isOpen(first + offset))
-      .map((end) => ({ start, end, phone: read(digits.slice(start, end)) }));
-    const whole = readings.findLast(({ phone }) => phone?.isComplete);
-    if (last && start < last.end) {
-      if (whole) found[found.length - 1] = whole;
-      return;
-    }
-    const reading =
-      whole ??
-      readings.findLast(({ phone }) => phone) ??
-      readings.find(({ end }) => CODE.test(digits.slice(start, end)));
-    if (reading) found.push(reading);
-  });
-  return found;
+  for (const span of [
+    ...spans.filter(({ phone }) => phone?.isComplete),
+    ...spans.filter(({ phone }) => phone),
+    ...spans.filter(({ start, end }) => CODE.test(digits.slice(start, end))),
+  ]) {
+    if (found.every(({ start, end }) => span.end <= start || span.start >= end))
+      found.push(span);
+  }
+  return found.sort((a, b) => a.start - b.start);
 }
 
 /** Widens a detail to the brackets around it and a word such as "Tel." beside it. */
@@ -99,7 +104,7 @@ export function splitAtDetails(
   region: string | null,
   isKorean: boolean,
 ): Stretch[] {
-  if (!/[\p{Nd}@]|:\/\//u.test(text))
+  if (text.length > MAX_LENGTH || !/[\p{Nd}@]|:\/\//u.test(text))
     return [{ text, phone: null, isDetail: false }];
   const keys = toKeypad(text);
   const stretches: Stretch[] = [];

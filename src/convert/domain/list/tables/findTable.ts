@@ -37,7 +37,8 @@ function toTable(header: Header, lines: Line[], settings: ListSettings): Table {
 
 /** Rules out what only looks like cells: `Club/Bomi Seo`, or one typed `문지호/전기전자/22`. */
 function isCells({ delimiter, rows }: Table, lineCount: number): boolean {
-  if (delimiter === '\t') return rows.length > 0;
+  if (delimiter === '\t')
+    return rows.length > 1 || rows.some(({ line }) => /[\d@]/.test(line.body));
   const isMost = rows.length > 1 && rows.length * 2 > lineCount;
   if (rows[0]?.cells.length === 2) return isMost && /[,;]/.test(delimiter);
   return (

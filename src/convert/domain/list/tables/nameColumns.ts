@@ -54,7 +54,8 @@ function halvesFrom(column: Column, columns: Column[]): NameColumns[] {
   if (!next || !last || last.role !== null || last.text || column.text)
     return [];
   const isHalf = ({ sample }: Column) =>
-    mostly(sample, (cell) => hasLetter(cell) && !isFullName(cell));
+    mean(sample, (cell) => hasLetter(cell) && !/[ @]|[가-힣]{3}/.test(cell)) >=
+    0.5;
   if (!isHalf(column) || !isHalf(last)) return [];
   return [isInitial ? [column, next, last] : [column, last]];
 }

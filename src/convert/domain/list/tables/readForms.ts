@@ -1,4 +1,5 @@
 import { cleanText } from '@/lib/domain/cleanText';
+import { groupInto } from '@/lib/domain/groupInto';
 import { entryOf, type Entry } from '../entry';
 import { namesPerson, readHeading, type Heading } from '../headings';
 import { peel } from '../lines/peel';
@@ -97,19 +98,28 @@ function groupForms(lines: Line[], settings: ListSettings): Form[] {
 
 /** Reads `이름: … / 연락처: …`, on one line or several, as a row under its own header. */
 export function readForms(lines: Line[], settings: ListSettings): Entry[] {
-  return groupForms(lines, settings).flatMap(({ lines, fields }) => {
-    const [line] = lines;
+  const forms = groupForms(lines, settings);
+  const uses = groupInto(
+    forms.flatMap(({ fields }) => fields),
+    ({ text }) => text,
+  );
+  return forms.flatMap((form) => {
+    const { fields } = form;
+    const [line] = form.lines;
     const rows = (fields.find(namesPerson)?.values ?? []).map((_, index) => ({
       line,
       cells: fields.map(({ values }) => values[index] ?? ''),
     }));
-    const entries = readTable(
+    const [first = entryOf(line), ...rest] = readTable(
       { delimiter: '\t', headings: fields, rows },
       settings,
     );
-    return (entries.length > 0 ? entries : [entryOf(line)]).map((entry) => ({
-      ...entry,
-      lines,
-    }));
+    // Words that only this form has before a colon may be more than a question.
+    const ownWords = fields
+      .filter(({ text }) => uses.get(text)?.length === 1)
+      .map(({ text }) => ({ column: 0, text: `${text}:` }));
+    return [{ ...first, extras: [...ownWords, ...first.extras] }, ...rest].map(
+      (entry) => ({ ...entry, lines: form.lines }),
+    );
   });
 }
