@@ -1,21 +1,34 @@
-import { isPlainName } from '@/extraction/domain/isPlainName';
-import { nameLikeness } from '@/extraction/domain/nameLikeness';
-import { asExtras, type Entry } from './entry';
+import { asAside, type Entry } from './entry';
 import { readHeading } from './headings';
-import { hasLetter, holdsFullName, withoutLabel } from './names';
+import { hasLetter, holdsFullName, isLikelyName, withoutLabel } from './names';
 import type { ListSettings } from './pastedList';
 import { mean } from './ranking';
 
-const TOTAL =
-  /^(?:합 ?계|총 ?계|소계|총합|총원|평균|총? ?인원|문의처?|(?:grand |sub)?totals?|average|questions)(?!\p{L})|^(?:총|이상) ?\d|^(?:계|sum|count)\P{L}*명?$|^\d+ ?(?:명|people|players|students|rows)$/iu;
-const TITLE =
-  /(?:명단|명부|목록|연락망|주소록|출석부|명렬표?|현황)(?![가-힣])|\b(?:roster|directory|sign-?ups?|contacts|attendees|waitlist|(?:class|team|contact|phone|guest|member) list)\b|^#+ |^[-=─]{3}|^(?:\d{1,3} ?(?:조|반|팀|기|학년) ?){1,3}$|^(?:team|group) \w$|^sep=|^\d{4}년 \d+월|^\w+day, \w+ \d/i;
-const SENTENCE =
-  /(?:니다|[세어아해예에네게까나]요)\P{L}{0,9}$|[ㅋㅎㅠ]{2}|^(?:[네넵넹예응]+|사진(?: \d+장)?|동영상|이모티콘|끝|ok|okay|yes|no)[.~]*$|\b(?:please|thanks|thank you|hello|hi (?:all|everyone)|omitted|sounds good|here (?:is|are)|sent from)\b/iu;
-// These may also stand around a name.
+// Nobody, even beside a phone number.
+const TOTALS_AND_NOTICES = [
+  /^(?:합 ?계|총 ?계|소계|총합|총원|평균|총? ?인원|문의처?)(?![가-힣])/,
+  /^(?:(?:grand |sub)?totals?|average|questions)\b/i,
+  /^(?:총|이상) ?\d|^(?:계|sum|count)\P{L}*명?$/iu,
+  /^\d+ ?(?:명|people|players|students|rows)$/i,
+  /^(?:일시|날짜|시간|장소|회비|계좌|준비물|date|time|when|where|notes?) ?:/i,
+];
+const TITLES = [
+  /(?:명단|명부|목록|연락망|주소록|출석부|명렬표?|현황)(?![가-힣])|\d ?명\)?$/,
+  /\b(?:roster|directory|sign-?ups?|contacts|attendees|waitlist)\b/i,
+  /\b(?:class|team|contact|phone|guest|member) list\b/i,
+  /^(?:\d{1,3} ?(?:조|반|팀|기|학년) ?){1,3}$|^(?:team|group) \w$/i,
+  /^\d{4}년 \d+월|^\w+day, \w+ \d/,
+  /^#+ |^[-=─]{3}|^sep=|\w[:!]$/,
+];
+const CHATTER = [
+  /(?:니다|[세어아해예에네게까나]요)\P{L}{0,9}$|[ㅋㅎㅠ]{2}/u,
+  /^(?:[네넵넹예응]+|사진(?: \d+장)?|동영상|이모티콘|끝|ok|okay|yes|no)[.~]*$/i,
+  /\b(?:please|thanks|thank you|hello|hi (?:all|everyone)|sounds good)\b/i,
+  /\b(?:here (?:is|are)|omitted|sent from)\b/i,
+];
+// A title, unless it holds a name: [김민지].
 const HEADLINE =
-  /[:：?!]$|^[[<【〈《][^\]>】〉》]*.$|공지|안내|\b(?:members|players|parents|students|coaches)$/i;
-const MIN_LIKENESS = 0.5;
+  /[:：?!]$|^[[<【〈《][^\]>】〉》]*.$|(?:공지|안내)(?![가-힣])|\b(?:members|players|parents|students|coaches)$/i;
 const MAX_HEADER_WORDS = 12;
 
 function isHeader(text: string): boolean {
@@ -30,31 +43,25 @@ function isHeader(text: string): boolean {
   );
 }
 
-const silence = (entry: Entry): Entry => ({
-  ...entry,
-  text: '',
-  phone: null,
-  writtenPhone: '',
-  extras: asExtras(entry),
-  place: 'aside',
-});
-
 /** Passes over titles, headers, totals and chatter, by their words. */
 export function dropAsides(entries: Entry[], settings: ListSettings): Entry[] {
-  const isAside = ({ text, phone }: Entry) =>
-    !hasLetter(text) ||
-    TOTAL.test(text) ||
-    (!phone &&
+  const isAside = ({ text, phone }: Entry) => {
+    const matches = (patterns: RegExp[]) =>
+      patterns.some((pattern) => pattern.test(text));
+    if (!hasLetter(text) || matches(TOTALS_AND_NOTICES)) return true;
+    return (
+      !phone &&
       (isHeader(text) ||
-        TITLE.test(text) ||
-        SENTENCE.test(text) ||
-        (HEADLINE.test(text) &&
-          (/\w[:!]$/.test(text) || !holdsFullName(text, settings)))));
+        matches(TITLES) ||
+        matches(CHATTER) ||
+        (HEADLINE.test(text) && !holdsFullName(text, settings)))
+    );
+  };
   return entries.map((entry) =>
     entry.text &&
     isAside(entry) &&
     withoutLabel(entry.text, settings) === entry.text
-      ? silence(entry)
+      ? asAside(entry)
       : entry,
   );
 }
@@ -79,9 +86,9 @@ export function dropStrays(entries: Entry[], settings: ListSettings): Entry[] {
     if (allOthers((other) => other.marks.length > 0) && !isChat) return true;
     if (holdsFullName(text, settings)) return false;
     if (isListed(entry)) return isChat || allOthers((other) => other.phone);
-    return isChat || !isPlainName(text) || nameLikeness(text) < MIN_LIKENESS;
+    return isChat || !isLikelyName(text, settings);
   };
   return entries.map((entry) =>
-    entry.text && isStray(entry) ? silence(entry) : entry,
+    entry.text && isStray(entry) ? asAside(entry) : entry,
   );
 }

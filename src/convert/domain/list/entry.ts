@@ -37,3 +37,12 @@ export function asExtras({ text, writtenPhone, extras }: Entry): Extra[] {
   const own = `${text} ${writtenPhone}`.trim();
   return own ? [{ column: 0, text: own }, ...extras] : extras;
 }
+
+export const asAside = (entry: Entry): Entry => ({
+  ...entry,
+  text: '',
+  phone: null,
+  writtenPhone: '',
+  extras: asExtras(entry),
+  place: 'aside',
+});

@@ -1,7 +1,10 @@
 import { extractName } from '@/extraction/domain/extractName';
+import { isPlainName } from '@/extraction/domain/isPlainName';
 import { isFullName, nameLikeness } from '@/extraction/domain/nameLikeness';
 import { suggestName } from '@/extraction/domain/suggestName';
 import type { ListSettings } from './pastedList';
+
+const MIN_LIKENESS = 0.5;
 
 export const hasLetter = (text: string) => /\p{L}/u.test(text);
 export const hasHangul = (text: string) => /[가-힣]/.test(text);
@@ -14,6 +17,12 @@ export function holdsFullName(text: string, settings: ListSettings): boolean {
   if (!hasLetter(text)) return false;
   const name = withoutLabel(text, settings);
   return isFullName(name) || isFullName(suggestName(name) ?? '');
+}
+
+/** Whether the text is a likely name, full or not, with no label but a saved one. */
+export function isLikelyName(text: string, settings: ListSettings): boolean {
+  const name = withoutLabel(text, settings);
+  return isPlainName(name) && nameLikeness(name) >= MIN_LIKENESS;
 }
 
 /** For choosing among cells: a full name beats whatever only resembles one. */

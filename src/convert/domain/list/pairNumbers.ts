@@ -1,7 +1,9 @@
-import type { Entry } from './entry';
-import { hasLetter, holdsFullName } from './names';
+import { asAside, type Entry } from './entry';
+import { hasLetter, holdsFullName, isLikelyName } from './names';
 import type { ListSettings } from './pastedList';
-import { mostly } from './ranking';
+import { best, isVaried, mostly } from './ranking';
+
+const MAX_LINES_OF_A_PERSON = 5;
 
 const isLoneNumber = ({ text, phone, place }: Entry) =>
   !text && !!phone && place === 'line';
@@ -50,6 +52,31 @@ function comesFirst(entries: Entry[], isName: (entry: Entry) => boolean) {
   );
 }
 
+/** In "name, department, number", the line next to the number is not the person. */
+function countLinesBetween(runs: Run[], settings: ListSettings): number {
+  const blocks = runs
+    .map(({ names }) => names)
+    .filter((names) => names.length > 0);
+  const depth = Math.min(
+    MAX_LINES_OF_A_PERSON,
+    ...blocks.map((names) => names.length),
+  );
+  const counts = Array.from({ length: depth }, (_, count) => count);
+  return (
+    best(counts, (count) => {
+      const row = blocks.flatMap((names) => names.at(-1 - count) ?? []);
+      const texts = row.map(({ text }) => text);
+      const isNames = mostly(
+        texts,
+        (text) => isLikelyName(text, settings) || holdsFullName(text, settings),
+      );
+      const opensBlocks =
+        row.length > 1 && row.every(({ lines }) => lines[0]?.followsGap);
+      return isNames ? 1 + Number(isVaried(texts)) + Number(opensBlocks) : 0;
+    }) ?? 0
+  );
+}
+
 /** Someone whose whole turn in a chat is a number has given their own. */
 function nameAfterSender(entry: Entry, index: number, all: Entry[]): Entry {
   const sender = senderOf(entry) ?? '';
@@ -67,12 +94,7 @@ export function pairNumbers(entries: Entry[], settings: ListSettings): Entry[] {
   const isName = ({ text }: Entry) => holdsFullName(text, settings);
   const isReversed = comesFirst(entries, isName);
   const runs = findRuns(isReversed ? [...entries].reverse() : entries);
-  // Name, department, number: the line next to the number is not the person.
-  const hasLinesBetween = mostly(
-    runs,
-    ({ names }) =>
-      names.filter(isName).length === 1 && !names.slice(-1).some(isName),
-  );
+  const between = countLinesBetween(runs, settings);
 
   const changed = new Map<Entry, Entry[]>();
   const join = (name: Entry, number: Entry) => {
@@ -92,13 +114,17 @@ export function pairNumbers(entries: Entry[], settings: ListSettings): Entry[] {
     const full = names.filter(isName);
     const column = names.length === numbers.length ? names : full;
     const [number] = numbers;
-    const nearest = (hasLinesBetween && full.at(-1)) || names.at(-1);
+    const owner = names.at(-1 - between);
 
     if (numbers.length > 1 && full.length > 1) {
       // A column of names pasted above its column of numbers.
       if (runs.length === 1 && column.length === numbers.length)
         numbers.forEach((each, index) => join(column[index] ?? each, each));
-    } else if (number && nearest) join(nearest, number);
+    } else if (number && owner) {
+      join(owner, number);
+      for (const line of names.slice(names.length - between))
+        changed.set(line, [asAside(line)]);
+    }
   }
   return entries
     .flatMap((entry) => changed.get(entry) ?? entry)

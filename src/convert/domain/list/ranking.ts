@@ -21,3 +21,5 @@ export function best<T>(items: readonly T[], score: (item: T) => number) {
 /** The share of values that differ. Teams and towns repeat, and people do not. */
 export const variety = (values: readonly string[]) =>
   new Set(values).size / (values.length || 1);
+
+export const isVaried = (values: readonly string[]) => variety(values) > 0.7;

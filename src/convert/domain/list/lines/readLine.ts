@@ -1,19 +1,21 @@
 import { isPlainName } from '@/extraction/domain/isPlainName';
 import { cleanText } from '@/lib/domain/cleanText';
 import type { Entry } from '../entry';
-import { holdsFullName } from '../names';
+import { hasHangul, holdsFullName } from '../names';
 import type { ListSettings } from '../pastedList';
 import type { Line } from '../splitLines';
 import { peel, QUOTES } from './peel';
 import { isInLabel, readPerson, stretchesOf } from './readPerson';
 
-// A comma, though not in "Marsh, Jr." or in brackets, or the next list number.
-const BETWEEN_PEOPLE =
-  /[,，](?! ?(?:[JS]r|II|III|IV)\b)(?![^()]{0,40}\))(?: (?:and|&) )?|[;、\t\v]| (?=\d{1,3}[.)] ?\p{L}|[①-⑳•])/u;
+// Between names that hold a comma: "Pike, Nora; Marsh, Owen".
+const STRONG_BREAK = /[;\t\v]|, ?(?=")/;
+// Also a comma, though not in "Marsh, Jr." or in brackets, and the next list number.
+const ANY_BREAK =
+  /[,，](?! ?(?:[JS]r|II|III|IV)\b)(?![^()]{0,40}\))|[;、\t\v]|[ \f](?=\d{1,3}[.)] ?\p{L}|[①-⑳•])/u;
 const LAST_OF_SEVERAL = /(,[^,]*?) (?:and|&) (?=[^,]*$)/;
 export const GROUP_NAME = /^[^:：,]{1,30}[:：](?![\d/])(?=.*,)/;
-// In a longer run of names, one in four may be too unusual to be known as full.
-const NAMES_PER_UNUSUAL = 4;
+// A longer run may hold a few names too unusual to be known as full. Korean ones never hold a comma.
+const NAMES_PER_UNUSUAL = { korean: 3, other: 4 };
 // More pieces than any list within the limit has. The rest are left out unread.
 const MAX_PIECES = 1000;
 const DIGITS_OF_TWO_NUMBERS = 16;
@@ -43,7 +45,9 @@ function readPieces(pieces: string[], line: Line, settings: ListSettings) {
   const unusual = names.filter((name) => !holdsFullName(name, settings));
   const count = names.length || entries.filter(({ phone }) => phone).length;
   return count > 1 &&
-    unusual.length * NAMES_PER_UNUSUAL <= names.length &&
+    unusual.length *
+      NAMES_PER_UNUSUAL[names.every(hasHangul) ? 'korean' : 'other'] <=
+      names.length &&
     unusual.every(isPlainName)
     ? entries
     : null;
@@ -55,11 +59,10 @@ export function readLine(line: Line, settings: ListSettings): Entry[] {
   if (isInLabel(',', line, settings)) return asOne();
   const { text } = peel(line.body, settings, [QUOTES]);
   const group = GROUP_NAME.exec(text)?.[0] ?? '';
-  const pieces = text
-    .slice(group.length)
-    .replace(LAST_OF_SEVERAL, '$1, ')
-    .split(BETWEEN_PEOPLE);
-  const listed = readPieces(pieces, line, settings);
+  const names = text.slice(group.length).replace(LAST_OF_SEVERAL, '$1, ');
+  const listed =
+    readPieces(names.split(ANY_BREAK), line, settings) ??
+    readPieces(names.split(STRONG_BREAK), line, settings);
   if (listed && group) listed[0]?.extras.push({ column: 0, text: group });
   return (
     listed ??

@@ -5,11 +5,12 @@ import type { ListSettings } from '../pastedList';
 import { best } from '../ranking';
 import type { Line } from '../splitLines';
 import { peel, QUOTES } from './peel';
+import { rejoinBrackets } from './rejoinBrackets';
 import { splitAtDetails } from './splitAtDetails';
 
 const SEPARATOR = '\\s,;:/|_=~·•→，：／｜\\u2010-\\u2015-';
 const LOOSE_ENDS = new RegExp(
-  `^[.)\\]>${SEPARATOR}]+|[([<${SEPARATOR}]{1,8}$| ?[.…]{2,40} ?$`,
+  `^[.)\\]>${SEPARATOR}]+|[([<${SEPARATOR}]{1,8}$| ?[.…]{2,40} ?$|[${SEPARATOR}]{1,4}(?=\\))`,
   'g',
 );
 
@@ -22,7 +23,9 @@ function tidy(parts: string[], settings: ListSettings): string[] {
   const name = withoutLabel(joined, settings);
   return name !== joined && name === name.replace(LOOSE_ENDS, '')
     ? [joined]
-    : parts.map((part) => part.replace(LOOSE_ENDS, '')).filter(Boolean);
+    : rejoinBrackets(parts, ' ')
+        .map((part) => part.replace(LOOSE_ENDS, ''))
+        .filter(Boolean);
 }
 
 /** Reads cleaned text as one person, whose label stays with their name. */

@@ -1,10 +1,16 @@
 import { namesPerson, readHeading } from '../headings';
-import { hasLetter } from '../names';
+import { hasLetter, holdsFullName } from '../names';
 import type { ListSettings } from '../pastedList';
-import { best } from '../ranking';
+import { best, isVaried, mostly } from '../ranking';
 import type { Column } from './columns';
 import type { Table } from './table';
-import { guessNames, headedNames, type NameColumns } from './nameColumns';
+import {
+  fullNameColumns,
+  headedNames,
+  likeliestNames,
+  sampleNames,
+  type NameColumns,
+} from './nameColumns';
 
 /** The columns that describe one person in each row. */
 export interface Subject {
@@ -15,6 +21,7 @@ export interface Subject {
 
 const MOBILE = /휴대|핸드|mobile|cell/i;
 const LANDLINE = /집|자택|회사|직장|사무|home|work|office/i;
+const WRITERS_NAME = /본인|\byour (?:full |first )?name/i;
 const OTHER_NAME = /영문|영어|한자|english|preferred/i;
 
 /** A second column stands in for an empty cell only if its heading shows it to be the same person's. */
@@ -64,27 +71,44 @@ function guessOwnNames(
   columns: Column[],
   table: Table,
   settings: ListSettings,
-) {
-  const { likeliest, isConvincing, full } = guessNames(
-    columns,
-    table,
-    settings,
-  );
+): NameColumns[] {
+  const { full, isAllNames } = fullNameColumns(columns, table, settings);
   const phones = phonesOf(null, columns);
   const isGrid =
-    full.length > 1 &&
-    (phones.length === 0 ||
-      sideBySide(full, phones).every((one) => one.phones.length > 0));
-  if (isGrid) return full;
+    phones.length === 0
+      ? isAllNames
+      : sideBySide(full, phones).every((one) => one.phones.length > 0);
+  if (full.length > 1 && isGrid) return full;
+
+  const likeliest = likeliestNames(columns, table, settings);
   if (!likeliest) return [];
   // Only a tab is sure to part cells. Anything else may be part of a name or its label.
   const isTable =
     table.delimiter === '\t' ||
     table.headings.length > 0 ||
     (likeliest.length > 1
-      ? columns.some(({ sample }) => /[\d@]/.test(sample.join()))
-      : isConvincing);
+      ? columns
+          .slice(likeliest[0].index + 2)
+          .some(({ sample }) => /[\d@]/.test(sample.join())) ||
+        likeliest[0].index > 0
+      : mostly(sampleNames(likeliest, table, settings), (name) =>
+          holdsFullName(name, settings),
+        ));
   return isTable ? [likeliest] : [];
+}
+
+/** Of "Event name", "Name" and "English name", the one that is the person's, however often it comes. */
+function mainNames(own: NameColumns[], table: Table, settings: ListSettings) {
+  const main = best(own, (parts) => {
+    const names = sampleNames(parts, table, settings);
+    return [
+      !OTHER_NAME.test(parts[0].text),
+      WRITERS_NAME.test(parts[0].text),
+      isVaried(names),
+      mostly(names, (name) => holdsFullName(name, settings)),
+    ].filter(Boolean).length;
+  });
+  return own.filter(([{ text }]) => text === main?.[0].text);
 }
 
 /** Who a table lists. Nobody, if it turns out to be no table. */
@@ -112,10 +136,9 @@ export function findSubjects(
     columns.some((column) => namesPerson(column) && !column.owner)
   )
     return [];
-  const main = best(own, ([{ text }]) => -Number(OTHER_NAME.test(text)));
   return sideBySide(
-    main
-      ? own.filter(([{ text }]) => text === main[0].text)
+    own.length > 0
+      ? mainNames(own, table, settings)
       : guessOwnNames(columns, table, settings),
     onlyParents ? parentPhones : ownPhones,
   );

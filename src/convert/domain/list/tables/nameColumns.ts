@@ -1,15 +1,15 @@
 import { isPlainName } from '@/extraction/domain/isPlainName';
 import { isFullName } from '@/extraction/domain/nameLikeness';
-import { hasLetter, holdsFullName, nameScore, withoutLabel } from '../names';
+import { readPerson } from '../lines/readPerson';
+import { hasLetter, nameScore, withoutLabel } from '../names';
 import type { ListSettings } from '../pastedList';
-import { best, mean, mostly, variety } from '../ranking';
+import { best, isVaried, mean, mostly, variety } from '../ranking';
 import { cellAt, SAMPLE_ROWS, type Column } from './columns';
 import type { Row, Table } from './table';
 
 /** The one column that holds a name, or those of its parts from given to family. */
 export type NameColumns = [Column, ...Column[]];
 
-const MIN_VARIETY = 0.7;
 const EASTERN = /^[\u3040-\u30ff\u3400-\u9fff가-힣々]+$/;
 
 /** A name from its cells, in its own order: 김민지, Nora Pike. */
@@ -60,44 +60,59 @@ function halvesFrom(column: Column, columns: Column[]): NameColumns[] {
   return [isInitial ? [column, next, last] : [column, last]];
 }
 
-/** With no header to say so, what reads most like names, and all that is full names. */
-export function guessNames(
-  columns: Column[],
+/** The first few names in these columns. */
+export const sampleNames = (
+  columns: NameColumns,
   { rows }: Table,
   settings: ListSettings,
+) =>
+  rows
+    .filter(({ cells }) => cells[columns[0].index])
+    .slice(0, SAMPLE_ROWS)
+    .map((row) => readPerson(nameAt(row, columns), row.line, settings).text);
+
+const unheadedWords = (columns: Column[]) =>
+  columns.filter(({ role, sample }) => role === null && sample.some(hasLetter));
+
+/** With no header to say so, the column or pair of columns that reads most like names. */
+export function likeliestNames(
+  columns: Column[],
+  table: Table,
+  settings: ListSettings,
 ) {
-  const namesIn = (parts: NameColumns) =>
-    rows.slice(0, SAMPLE_ROWS).map((row) => nameAt(row, parts));
-  const open = columns.filter(
-    ({ role, sample }) => role === null && sample.some(hasLetter),
-  );
-  const halves = open
-    .flatMap((column) => halvesFrom(column, columns))
-    .filter((parts) =>
-      mostly(namesIn(parts), (name) =>
-        EASTERN.test(name) ? isFullName(name) : isPlainName(name),
-      ),
-    );
-  const likeliest = best(
-    [...open.map((column): NameColumns => [column]), ...halves].sort(
-      (a, b) => a[0].index - b[0].index || b.length - a.length,
+  const isName = (name: string) =>
+    EASTERN.test(name) ? isFullName(name) : isPlainName(name);
+  const candidates = unheadedWords(columns).flatMap((column): NameColumns[] => [
+    ...halvesFrom(column, columns).filter((halves) =>
+      mostly(sampleNames(halves, table, settings), isName),
     ),
-    (parts) => {
-      const names = namesIn(parts);
-      return mean(names, (name) => nameScore(name, settings)) + variety(names);
-    },
-  );
+    [column],
+  ]);
+  return best(candidates, (parts) => {
+    const names = sampleNames(parts, table, settings);
+    const filled = mean(table.rows, ({ cells }) => !!cells[parts[0].index]);
+    return (
+      mean(names, (name) => nameScore(name, settings)) + variety(names) + filled
+    );
+  });
+}
+
+/** The columns of full names, and whether nothing but a first column of labels stands beside them. */
+export function fullNameColumns(
+  columns: Column[],
+  table: Table,
+  settings: ListSettings,
+) {
+  const words = unheadedWords(columns);
+  const full = words.filter((column) => {
+    const names = sampleNames([column], table, settings);
+    return (
+      isVaried(names) &&
+      mostly(names, (name) => isFullName(withoutLabel(name, settings)))
+    );
+  });
   return {
-    likeliest,
-    isConvincing:
-      !!likeliest &&
-      mostly(namesIn(likeliest), (name) => holdsFullName(name, settings)),
-    full: open
-      .filter(
-        ({ sample }) =>
-          variety(sample) > MIN_VARIETY &&
-          mostly(sample, (cell) => isFullName(withoutLabel(cell, settings))),
-      )
-      .map((column): NameColumns => [column]),
+    full: full.map((column): NameColumns => [column]),
+    isAllNames: words.slice(1).every((column) => full.includes(column)),
   };
 }

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { GROUP_NAME } from '../lines/readLine';
 import { isInLabel } from '../lines/readPerson';
+import { rejoinBrackets } from '../lines/rejoinBrackets';
 import type { ListSettings } from '../pastedList';
 import type { Line } from '../splitLines';
 
@@ -29,8 +30,11 @@ export function splitCells(
   )
     return [body];
   const quoted = body.includes('"') ? parseQuoted(body, delimiter) : undefined;
+  const parts = quoted ?? body.split(delimiter);
   const cells: string[] = [];
-  for (const cell of quoted ?? body.split(delimiter)) {
+  for (const cell of delimiter === '\t'
+    ? parts
+    : rejoinBrackets(parts, delimiter)) {
     if (delimiter === ',' && cell[0] === ' ' && NAME_SUFFIX.test(cell.trim()))
       cells.push(`${cells.pop()},${cell}`);
     else cells.push(cell.trim());

@@ -20,54 +20,76 @@ const MAX_TITLE_LINES = 8;
 // A phone number, a time or an address. A bare date may head a register's column.
 const VALUE =
   /^(?!20\d\d[./-] ?\d\d?[./-] ?\d\d?\.?$|\d\d?\/\d\d?\/\d+$)[(+]?\d[\d ().:/-]{6}|^[^ @]+@[^ @]+$/;
-const ENDS_IN_NAME = /(?:이 ?름|성 ?[명함]|[姓氏]名|名前|names?)[ *:]*$/i;
+const BARE_NAME_HEADING =
+  /^(?:\S+ ?)?(?:이 ?름|성 ?[명함]|[姓氏]名|名前|names?)[ *:]*$/i;
+
+const hasNumber = ({ body }: Line) => /\d{3}\D{0,2}\d{3,4}\D?\d{4}/.test(body);
 
 /** A row of data may hold "Parent" or "연락처 없음", so most headers count only at the top. */
-function isHeader(headings: Heading[], isAtTop: boolean): boolean {
+function isHeader(
+  headings: Heading[],
+  isAtTop: boolean,
+  cellsBelow: () => string[],
+): boolean {
   const names = headings.filter(namesPerson);
-  if (names.some(({ text }) => ENDS_IN_NAME.test(text) && text.length < 20))
-    return true;
+  if (names.some(({ text }) => BARE_NAME_HEADING.test(text))) return true;
   const known = headings.filter(({ role }) => role).length;
+  if (!isAtTop || known === 0) return false;
+
+  const below = cellsBelow();
+  const evidence = known + names.length;
   return (
-    isAtTop &&
-    (known > 1 || names.length > 0) &&
-    (known + names.length > 2 ||
-      !headings.some(({ role, text }) => !role && isFullName(text)))
+    evidence > 2 ||
+    (evidence === 2 &&
+      !headings.some(({ role, text }) => !role && isFullName(text))) ||
+    headings.some(
+      ({ role }, index) =>
+        role === 'name' && isFullName(cleanText(below[index] ?? '')),
+    )
   );
 }
 
-/** Parts the lines at each header. A few lines above the first are its title, and are dropped. */
+/** Parts the lines at each header. The title above the first is dropped. */
 export function splitSections(
   lines: Line[],
   settings: ListSettings,
 ): Section[] {
-  const top: Section = { header: null, lines: [] };
-  const sections: Section[] = [];
+  let section: Section = { header: null, lines: [] };
+  const sections = [section];
   const widest = new Map<string, number>();
+  const firstNumber = lines.findIndex(hasNumber);
 
-  const headerOf = (line: Line): Header | undefined => {
-    for (const delimiter of DELIMITERS) {
+  const headerAt = (line: Line, index: number) => {
+    const next = lines[index + 1];
+    for (const delimiter of line.body.includes('\t') ? ['\t'] : DELIMITERS) {
       const cells = splitCells(line, delimiter, settings).slice(0, MAX_COLUMNS);
       const filled = cells.filter(Boolean).length;
-      if (filled < 2) continue;
-      const isAtTop = filled > (widest.get(delimiter) ?? 0);
-      if (isAtTop) widest.set(delimiter, filled);
+      if (!next || filled < 2) continue;
+      const isWidest = filled > (widest.get(delimiter) ?? 0);
+      if (isWidest) widest.set(delimiter, filled);
       if (cells.some((cell) => VALUE.test(cell))) return;
+
+      const isAtTop =
+        isWidest &&
+        (delimiter === '\t' || firstNumber < 0 || firstNumber >= index);
       const headings = cells.map((cell) => readHeading(cleanText(cell)));
-      if (isHeader(headings, isAtTop)) return { delimiter, headings };
-      if (delimiter === '\t') return;
+      if (
+        isHeader(headings, isAtTop, () => splitCells(next, delimiter, settings))
+      )
+        return { delimiter, headings, isAtTop };
     }
   };
 
-  for (const line of lines) {
-    const header = headerOf(line);
-    if (header) sections.push({ header, lines: [] });
-    else (sections.at(-1) ?? top).lines.push(line);
-  }
-  const [first] = sections.flatMap((section) => section.lines);
-  const isTitle =
-    first?.body.includes(sections[0]?.header?.delimiter ?? '') &&
-    first.sender === null &&
-    top.lines.length <= MAX_TITLE_LINES;
-  return isTitle ? sections : [top, ...sections];
+  lines.forEach((line, index) => {
+    const header = headerAt(line, index);
+    if (!header) {
+      section.lines.push(line);
+      return;
+    }
+    if (header.isAtTop && !section.header && index <= MAX_TITLE_LINES)
+      section.lines = [];
+    section = { header, lines: [] };
+    sections.push(section);
+  });
+  return sections;
 }
