@@ -1,8 +1,11 @@
-import { entryOf, type Entry } from '../entry';
+import { cleanText } from '@/lib/domain/cleanText';
+import { asExtras, type Entry } from '../entry';
 import { readLine } from '../lines/readLine';
-import { holdsFullName } from '../names';
+import { readPerson } from '../lines/readPerson';
+import { hasHangul, holdsFullName } from '../names';
 import type { ListSettings } from '../pastedList';
 
+import type { Line } from '../splitLines';
 import { cellAt, describeColumns, numberAt, type Column } from './columns';
 import { findSubjects, type Subject } from './findSubjects';
 import type { Row, Table } from './table';
@@ -24,6 +27,14 @@ function asTyped(
   };
 }
 
+/** A cell is one person, as "Van Dyke, Mary Ann" is, unless it clearly lists several. */
+function readNameCell(line: Line, hasNumber: boolean, settings: ListSettings) {
+  const listed = hasNumber ? [] : readLine(line, settings);
+  return listed.length > (hasHangul(line.body) ? 1 : 2)
+    ? listed
+    : [readPerson(cleanText(line.body), line, settings)];
+}
+
 function readRow(
   row: Row,
   subjects: Subject[],
@@ -31,25 +42,29 @@ function readRow(
   settings: ListSettings,
 ): Entry[] {
   const unused = new Set(columns);
-  const entries = subjects.flatMap(({ name, phones }) => {
-    const place = name[0].role === null ? 'column' : 'heading';
-    const body =
-      name.length > 1 ? nameAt(row, name) : (row.cells[name[0].index] ?? '');
-    name.forEach((column) => unused.delete(column));
-    const named = readLine({ ...row.line, body }, settings).map((entry) =>
-      entryOf(row.line, { ...entry, lines: [row.line], place }),
-    );
-    const [only] = named;
-    // One number beside several names is nobody's.
-    if (!only || named.length > 1 || only.phone) return named;
-
+  const takeNumber = (phones: Column[]) => {
     for (const column of phones) {
       const number = numberAt(row, column, settings);
       if (!number) continue;
       if (number.text === cellAt(row, column)) unused.delete(column);
-      return { ...only, phone: number.phone, writtenPhone: number.text };
+      return { phone: number.phone, writtenPhone: number.text };
     }
-    return only;
+  };
+
+  const entries = subjects.flatMap(({ name, phones }) => {
+    name.forEach((column) => unused.delete(column));
+    const number = takeNumber(phones);
+    const body =
+      name.length > 1 ? nameAt(row, name) : (row.cells[name[0].index] ?? '');
+    return readNameCell({ ...row.line, body }, !!number, settings).map(
+      (entry): Entry => ({
+        ...entry,
+        ...number,
+        lines: [row.line],
+        place: name[0].role === null ? 'column' : 'heading',
+        extras: number ? asExtras({ ...entry, text: '' }) : entry.extras,
+      }),
+    );
   });
 
   const extras = [...unused]
