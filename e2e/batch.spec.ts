@@ -108,7 +108,14 @@ test('contacts edited or deleted in mid-batch fail alone', async ({ page }) => {
 test('a full batch in a large address book is stored whole, and undone whole', async ({
   page,
 }) => {
-  const names = Array.from({ length: 3500 }, (_, index) => `Person ${index}`);
+  const syllables = [...'민서아예우윤은지하현'];
+  const names = [
+    ...'강고곽구권김나남노류문민박배백서성손송신심안양오유윤이임장전정조주최한',
+  ].flatMap((family) =>
+    syllables.flatMap((first) =>
+      syllables.map((second) => family + first + second),
+    ),
+  );
   await open(page, { contacts: names.map((name) => person(name)) });
   await tap(page, 'batch-convert', 'select-all', 'preview', 'apply');
   await expect(page.getByText('200 saved, 0 failed')).toBeVisible({
@@ -145,7 +152,7 @@ test('risky rows start off, also when taking the offers makes two names the same
   ];
   await open(page, { contacts });
   await tap(page, 'batch-convert', 'select-all', 'preview');
-  await page.getByRole('button', { name: 'Use all suggested names' }).click();
+  await tap(page, 'use-suggestions');
   await expect(
     page.getByText('Another contact would have the same name.'),
   ).toHaveCount(2);

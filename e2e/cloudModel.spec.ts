@@ -49,8 +49,8 @@ for (const [reply, status, body, name] of [
     server.close();
 
     expect(found).toEqual({
-      extraction: name ? { name, doubtful: false, method: 'cloud_ai' } : null,
-      cloudUnavailable: status === 0,
+      found: name ? { name, method: 'cloud_ai' } : null,
+      ai: status === 0 ? 'cloudUnavailable' : 'idle',
     });
     const messages = [
       { role: 'system', content: EXTRACTION_INSTRUCTION },

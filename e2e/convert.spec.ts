@@ -67,3 +67,15 @@ test('Hangul is composed undisturbed, with a result at each step', async ({
   }
   await expect(page.getByTestId('name-field')).toHaveValue('김민지');
 });
+
+test('on a small phone, Undo stays clear of Copy and Save', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await open(page, { contacts: [person('Ara')] });
+  await page.addStyleTag({ content: 'html { font-size: 130% }' });
+  await tap(page, 'pick-contact', 'contact-row', 'save');
+  const undo = await page.getByRole('button', { name: 'Undo' }).boundingBox();
+  const save = await page.getByTestId('save').boundingBox();
+  expect(Math.abs(undo.y - save.y)).toBeGreaterThan(save.height);
+});

@@ -63,9 +63,7 @@ for (const [locale, t] of LANGUAGES) {
 
       await tap(page, 'batch-convert', 'contact-search');
       await page.keyboard.type('신입');
-      await tap(page, 'select-all', 'preview');
-      await press(page, t.batch.takeOffers(30));
-      await tap(page, 'apply');
+      await tap(page, 'select-all', 'preview', 'use-suggestions', 'apply');
       await press(page, t.batch.done);
       expect(await givenNames(page)).toEqual([
         ...MEMBERS.map((name) => `밴드부/${name}`),

@@ -19,13 +19,13 @@ export function findLayoutFaults() {
     /auto|scroll/.test(getComputedStyle(element)[`overflow${axis}`]);
 
   for (const control of shown(
-    'button, input, [tabindex="0"], [role=checkbox], [role=radio], [role=switch]',
+    'button, input, textarea, [tabindex="0"], [role=checkbox], [role=radio], [role=switch]',
   )) {
     if (scrolls(control, 'Y')) continue;
     const { width, height } = control.getBoundingClientRect();
     if (Math.min(width, height) < MIN_TARGET - 0.1)
       report('small target', control);
-    if (!control.role && !control.matches('button, input'))
+    if (!control.role && !control.matches('button, input, textarea'))
       report('no role', control);
   }
 
@@ -55,7 +55,7 @@ export function findLayoutFaults() {
     );
   }
 
-  for (const text of shown('[dir=auto]:not(input)')) {
+  for (const text of shown('[dir=auto]:not(input, textarea)')) {
     const box = text.getBoundingClientRect();
     const overflows = text.scrollWidth > text.clientWidth + SLACK;
     const isClamped =
@@ -80,7 +80,7 @@ export function findLayoutFaults() {
   }
 
   const ruler = document.createElement('canvas').getContext('2d');
-  for (const field of shown('input')) {
+  for (const field of shown('input, textarea')) {
     const { font, fontSize, paddingLeft, paddingRight } =
       getComputedStyle(field);
     ruler.font = font;

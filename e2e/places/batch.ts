@@ -1,11 +1,36 @@
 import { press, tap } from '../app';
 import { changeBook, restartWith } from '../mishaps';
-import { applyAndHold, TO_PREVIEW } from './steps';
+import { applyAndHold, TO_PREVIEW, type } from './steps';
+import { SHEET } from './usualData';
+
+async function previewSheet(page, ...taps) {
+  await type(page, SHEET);
+  await tap(page, 'add-to-contacts', ...taps);
+}
 
 export const BATCH_PLACES = {
   Select: {
     taps: ['batch-convert', 'contact-row'],
     shows: (t) => t.batch.selected(1),
+  },
+  'Select with only the ticked': {
+    taps: ['batch-convert', 'contact-row'],
+    reach: (page, t) => page.getByText(t.batch.showSelected).click(),
+    shows: (t) => t.batch.showEveryone,
+  },
+  'Select after clearing': {
+    taps: ['batch-convert', 'contact-row'],
+    reach: (page, t) => press(page, t.batch.clear),
+    shows: (t) => t.batch.cleared(1),
+  },
+  'the dialog on dropping ticks': {
+    taps: ['batch-convert', 'contact-row'],
+    reach: (page, t) => press(page, t.common.back),
+    shows: (t) => t.batch.dropTicksBody,
+  },
+  'the target sheet': {
+    taps: ['batch-convert', 'category-strip'],
+    shows: (t) => t.batch.noLabel,
   },
   'Select with no match': {
     taps: ['batch-convert'],
@@ -38,6 +63,23 @@ export const BATCH_PLACES = {
     data: { aiMode: 'cloud' },
     taps: TO_PREVIEW,
     shows: (t) => t.batch.previewStep,
+  },
+  'Preview with suggestions taken': {
+    taps: [...TO_PREVIEW, 'use-suggestions'],
+    shows: (t) => t.batch.decided,
+  },
+  'Preview of a list': {
+    reach: (page) => previewSheet(page),
+    shows: (t) => t.batch.keepTitles,
+  },
+  'Preview of a list with limited access': {
+    data: { access: 'limited' },
+    reach: (page) => previewSheet(page),
+    shows: (t) => t.batch.limitedAdding,
+  },
+  'Summary of a list': {
+    reach: (page) => previewSheet(page, 'apply'),
+    shows: (t) => t.batch.addedAndRenamed(1, 1),
   },
   progress: { reach: applyAndHold, shows: (t) => t.batch.applyingStep },
   'the leave dialog': {

@@ -1,7 +1,7 @@
 import { tap } from '../app';
 import { fillStorage } from '../mishaps';
 import { pick, save, type } from './steps';
-import { LONG } from './usualData';
+import { LONG, SHEET } from './usualData';
 
 export const CONVERT_PLACES = {
   'first run': { data: { categories: [] }, shows: (t) => t.convert.emptyTitle },
@@ -22,7 +22,7 @@ export const CONVERT_PLACES = {
   },
   'Convert with a pick': {
     reach: (page) => pick(page),
-    shows: (t) => t.convert.useOriginal,
+    shows: (t) => t.convert.keepLabel,
   },
   'Convert with an offer': {
     reach: (page) => pick(page, '동아리'),
@@ -34,7 +34,43 @@ export const CONVERT_PLACES = {
   },
   'Convert with too much text': {
     reach: (page) => type(page, '김'.repeat(1001)),
-    shows: (t) => t.convert.inputTooLong(1000),
+    shows: (t) => t.convert.nameTooLong(1000),
+  },
+  'Convert with clutter left out': {
+    reach: (page) => type(page, '1. 경영22 박서준 선배 +82 10-2345-6701'),
+    shows: (t) => t.convert.keepClutter,
+  },
+  'Convert with a typed name set aside': {
+    async reach(page) {
+      await type(page, 'Minji Lee');
+      await pick(page);
+    },
+    shows: (t) => t.convert.youTyped('Minji Lee'),
+  },
+  'Convert with a list': {
+    async reach(page) {
+      await type(page, SHEET);
+      await tap(page, 'list-row');
+    },
+    shows: (t) => t.clipboard.copied,
+  },
+  'Convert with too many people': {
+    reach: (page) => type(page, '김민지\n'.repeat(201)),
+    shows: (t) => t.convert.tooManyPeople(200),
+  },
+  'the left-out dialog': {
+    async reach(page, t) {
+      await type(page, SHEET);
+      await page.getByText(t.convert.show, { exact: true }).click();
+    },
+    shows: (t) => t.convert.leftOutTitle,
+  },
+  'the rename dialog with a reason': {
+    async reach(page) {
+      await pick(page, '권오성');
+      await tap(page, 'save');
+    },
+    shows: (t) => t.extraction.risks.hidden,
   },
   'Convert after a save': { reach: save, shows: (t) => t.convert.saved },
   'the storage warning': {

@@ -1,95 +1,158 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore } from 'zustand';
 import type { ContactSummary } from '@/contacts/domain/book/addressBook';
-import type { NameAssistant } from '@/extraction/domain/createNameAssistant';
+import { findNamesakes } from '@/contacts/domain/book/findNamesakes';
 import {
-  readContactName,
-  withAnswer,
-  withOfferTaken,
-  withoutWaiting,
-} from '@/extraction/domain/readContactName';
-import {
-  createRow,
-  withHandEdit,
-  withReading,
-  type BatchRow,
-} from './domain/batchRow';
+  stopAsking,
+  type NameAssistant,
+} from '@/extraction/domain/createNameAssistant';
+import type { Decision } from '@/extraction/domain/reading/decision';
+import { withAnswer } from '@/extraction/domain/reading/withAnswer';
+import { arrangeRows } from './domain/arrangeRows';
+import type { BatchRow, RowInput, RowSource } from './domain/batchRow';
+import { approvalOf, risksOf } from './domain/inclusion';
 import { markClashes } from './domain/markClashes';
+import { nameRow, retargetEdit, type Naming } from './domain/nameRow';
+import {
+  hasOpenNameMatch,
+  hasOpenOffer,
+  isUndecided,
+  tallyRows,
+} from './domain/tallyRows';
 
 interface PreviewSource {
+  /** The whole address book. */
   contacts: readonly ContactSummary[];
-  selectedIds: ReadonlySet<string>;
+  sources: readonly RowSource[];
   template: string;
-  templates: readonly string[];
-  assistant: NameAssistant | null;
 }
+
+type RowChange = (row: BatchRow) => Partial<RowInput>;
+
+const UNTOUCHED = {
+  typed: null,
+  keepsOtherLabel: false,
+  switched: null,
+  clashes: false,
+};
 
 export type Preview = ReturnType<typeof createPreview>;
 
-/** The rows of a batch and everything that can change them. Clashes are checked after each change. */
-export function createPreview({
-  contacts,
-  selectedIds,
-  template,
-  templates,
-  assistant,
-}: PreviewSource) {
-  const namesOutsideBatch = new Set<string>();
-  const initialRows: BatchRow[] = [];
-  for (const contact of contacts) {
-    if (!selectedIds.has(contact.id))
-      namesOutsideBatch.add(contact.displayName);
-    else
-      initialRows.push(
-        createRow(
-          contact,
-          readContactName(contact, templates, assistant !== null),
-          template,
-        ),
-      );
-  }
+/** The rows of a batch and everything that can change them. */
+export function createPreview({ contacts, sources, template }: PreviewSource) {
+  const rowIds = new Set(sources.map(({ id }) => id));
+  const namesOutsideBatch = new Set(
+    contacts
+      .filter(({ id }) => !rowIds.has(id))
+      .map(({ displayName }) => displayName),
+  );
 
+  function checked(named: readonly BatchRow[]) {
+    const rows = markClashes(named, namesOutsideBatch);
+    return { rows, tally: tallyRows(rows) };
+  }
+  const namedBy = (naming: Naming, inputs: readonly RowInput[]) => ({
+    naming,
+    ...checked(inputs.map((input) => nameRow(input, naming))),
+  });
+
+  const initial = namedBy(
+    { template, keepsTitles: false },
+    sources.map((source) => ({ ...source, ...UNTOUCHED })),
+  );
+  // Only a new target arranges the rows again, so none jumps while the user works.
   const store = createStore(() => ({
-    rows: markClashes(initialRows, namesOutsideBatch),
+    ...initial,
+    items: arrangeRows(initial.rows),
+    isTouched: false,
   }));
-  const changeAll = (change: (row: BatchRow, index: number) => BatchRow) =>
-    store.setState(({ rows }) => ({
-      rows: markClashes(rows.map(change), namesOutsideBatch),
-    }));
-  const changeOne = (target: number, change: (row: BatchRow) => BatchRow) =>
-    changeAll((row, index) => (index === target ? change(row) : row));
-  const takeOffer = (row: BatchRow) =>
-    row.reading.offer
-      ? withReading(row, withOfferTaken(row.reading), template)
-      : row;
+
+  function change(
+    isChanged: (row: BatchRow, index: number) => boolean,
+    fieldsOf: RowChange,
+  ) {
+    const { rows, naming } = store.getState();
+    return checked(
+      rows.map((row, index) =>
+        isChanged(row, index)
+          ? nameRow(
+              { ...row, ai: stopAsking(row.ai), ...fieldsOf(row) },
+              naming,
+            )
+          : row,
+      ),
+    );
+  }
+  const touch = (...changes: Parameters<typeof change>) =>
+    store.setState({ ...change(...changes), isTouched: true });
+  const at = (target: number) => (_: BatchRow, index: number) =>
+    index === target;
 
   return {
     store,
-    contactIds: initialRows.map(({ contact }) => contact.id),
-    edit: (index: number, text: string) =>
-      changeOne(index, (row) => withHandEdit(row, text)),
-    choose: (index: number, choice: boolean) =>
-      changeOne(index, (row) => ({ ...row, choice })),
-    takeOffer: (index: number) => changeOne(index, takeOffer),
-    takeAllOffers: () => changeAll(takeOffer),
+    namesakes: findNamesakes(contacts),
+    edit: (index: number, typed: string) => touch(at(index), () => ({ typed })),
+    include: (index: number, isOn: boolean) =>
+      touch(at(index), (row) => ({
+        switched: isOn ? approvalOf(row, risksOf(row)) : 'off',
+      })),
+    decide: (index: number, decision: Decision | null) =>
+      touch(at(index), ({ switched }) => ({
+        decision,
+        typed: null,
+        switched: switched === 'off' ? null : switched,
+      })),
+    keepOtherLabel: (index: number, keepsOtherLabel: boolean) =>
+      touch(at(index), () => ({ keepsOtherLabel, typed: null })),
+    takeAllOffers: () =>
+      touch(hasOpenOffer, () => ({ decision: 'offer', typed: null })),
+    keepAllTexts: () =>
+      touch(isUndecided, () => ({ decision: 'whole', typed: null })),
+    approveNameMatches: () =>
+      touch(hasOpenNameMatch, (row) => ({
+        switched: approvalOf(row, ['nameOnly']),
+      })),
+    keepTitles: (keepsTitles: boolean) =>
+      store.setState(({ rows, naming }) =>
+        namedBy(
+          { ...naming, keepsTitles },
+          rows.map((row) => (row.isEdited ? row : { ...row, typed: null })),
+        ),
+      ),
     skipAnswers: () =>
-      changeAll((row) =>
-        row.reading.awaitsAi
-          ? { ...row, reading: withoutWaiting(row.reading) }
-          : row,
+      store.setState(
+        change(
+          ({ ai }) => ai === 'asking',
+          () => ({}),
+        ),
       ),
 
-    /** Asks about each waiting row in turn. A row that stopped waiting meanwhile keeps what it has. */
-    async fillInAnswers(signal: AbortSignal) {
-      for (const [index, { contact }] of initialRows.entries()) {
-        if (!assistant || !store.getState().rows[index]?.reading.awaitsAi)
-          continue;
-        const answer = await assistant(contact.displayName, signal);
+    retarget(to: string) {
+      const { rows, naming } = store.getState();
+      const next = namedBy(
+        { ...naming, template: to },
+        rows.map((row) => ({
+          ...row,
+          typed: retargetEdit(row, naming.template, to),
+        })),
+      );
+      store.setState({ ...next, items: arrangeRows(next.rows) });
+    },
+
+    /** Asks about each waiting row in turn. A row that the user acted on meanwhile keeps what it has. */
+    async fillInAnswers(assistant: NameAssistant, signal: AbortSignal) {
+      const isAsking = (index: number) =>
+        store.getState().rows[index]?.ai === 'asking';
+      for (const [index, { reading }] of sources.entries()) {
+        if (!isAsking(index)) continue;
+        const { found, ai } = await assistant(reading.original, signal);
         if (signal.aborted) return;
-        changeOne(index, (row) =>
-          row.reading.awaitsAi
-            ? withReading(row, withAnswer(row.reading, answer), template)
-            : row,
-        );
+        if (isAsking(index))
+          store.setState(
+            change(at(index), () => ({
+              reading: withAnswer(reading, found),
+              ai,
+            })),
+          );
       }
     },
   };

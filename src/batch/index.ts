@@ -1,6 +1,7 @@
 export { BatchEntryCard } from './components/BatchEntryCard';
-export { BatchProgress } from './components/BatchProgress';
-export { BatchSummary } from './components/BatchSummary';
-export { ContactSelector } from './components/ContactSelector';
-export { PreviewEditor } from './components/PreviewEditor';
+export { BatchProgress } from './components/run/BatchProgress';
+export { BatchSummary } from './components/run/BatchSummary';
+export { ContactSelector } from './components/select/ContactSelector';
+export { PreviewEditor } from './components/preview/PreviewEditor';
 export { useBatch } from './hooks/useBatch';
+export type { BatchPeople } from './types';

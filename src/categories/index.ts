@@ -1,7 +1,7 @@
 export { CategoryChips } from './components/CategoryChips';
 export { CategoryForm } from './components/CategoryForm';
 export { CategoryList } from './components/CategoryList';
-export { CategoryStrip } from './components/CategoryStrip';
+export { CategoryStrip } from './target/CategoryStrip';
 export { FormattedName } from './components/FormattedName';
 export { NewCategoryButton } from './components/NewCategoryButton';
 export { ResultMessage } from './result/ResultMessage';
@@ -11,3 +11,4 @@ export type { Category } from './domain/category';
 export { useCategories, useCategoriesLoaded } from './hooks/useCategories';
 export { useDeleteCategory } from './hooks/useDeleteCategory';
 export { useTemplates } from './hooks/useTemplates';
+export { templateOf, type Target } from './domain/target';

@@ -1,1 +1,4 @@
-export { setStringAsync as writeClipboard } from 'expo-clipboard';
+export {
+  getStringAsync as readClipboard,
+  setStringAsync as writeClipboard,
+} from 'expo-clipboard';

@@ -3,3 +3,5 @@ export async function writeClipboard(text: string): Promise<boolean> {
   await navigator.clipboard.writeText(text);
   return true;
 }
+
+export const readClipboard = () => navigator.clipboard.readText();

@@ -4,10 +4,13 @@ import { t } from '@/strings';
 import { writeClipboard } from './api';
 
 /** Copies, and tells the user how it went. */
-export async function copyText(text: string): Promise<boolean> {
+export async function copyText(
+  text: string,
+  message = t.clipboard.copied,
+): Promise<boolean> {
   const copied = await writeClipboard(text).catch(() => false);
   if (copied) {
-    showToast({ message: t.clipboard.copied });
+    showToast({ message });
     lightTap();
   } else {
     showFailure(t.clipboard.failed);

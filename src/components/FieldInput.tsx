@@ -2,20 +2,36 @@ import { clsx } from 'clsx';
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { theme } from '@/design-system';
+import { submitOnReturn } from './submitOnReturn';
 
+// In a browser, a contained block is laid out alone, without the page around it.
+const CONTAINED = 'web:block web:[contain:strict]';
+const SINGLE_LINE = `${CONTAINED} py-0 pl-3.5 web:w-full`;
+// Two small lines high, or one large. Margins keep scrolled text off the frame.
+const NAME_BOX = `${CONTAINED} my-1.5 ml-3.5 web:!h-[2.25rem] web:w-[calc(100%-14px)] web:whitespace-pre web:[scrollbar-width:none]`;
 const VARIANTS = {
-  entry: 'min-h-12 font-serif-500 text-entry web:h-[2rem]',
-  rowTitle: 'min-h-11 font-serif-500 text-rowTitle web:h-[1.75rem]',
-  prose: 'min-h-11 font-sans-400 text-prose web:h-[1.75rem]',
+  entry: `${SINGLE_LINE} min-h-12 font-serif-500 text-entry web:h-[2rem]`,
+  prose: `${SINGLE_LINE} min-h-11 font-sans-400 text-prose web:h-[1.75rem]`,
+  hint: `${NAME_BOX} py-[0.375rem] font-serif-500 text-rowTitle`,
+  oneName: `${NAME_BOX} py-[0.25rem] font-serif-500 text-entry`,
+  lines: `${NAME_BOX} py-0 font-sans-400 text-note`,
+  wrapping:
+    'min-h-11 py-2.5 pl-1.5 font-serif-500 text-rowTitle web:[field-sizing:content]',
 };
 
 export interface FieldInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   variant?: keyof typeof VARIANTS;
+  /** For a multiline input. It is given the input's own text. */
+  onReturn?: (text?: string) => void;
 }
 
 /** Holds exactly what was typed: any correction or length cap would break Hangul composition. */
-export function FieldInput({ variant = 'entry', ...rest }: FieldInputProps) {
+export function FieldInput({
+  variant = 'entry',
+  onReturn,
+  ...rest
+}: FieldInputProps) {
   return (
     <TextInput
       autoCapitalize="none"
@@ -24,9 +40,10 @@ export function FieldInput({ variant = 'entry', ...rest }: FieldInputProps) {
       spellCheck={false}
       placeholderTextColor={theme.inkMuted}
       className={clsx(
-        'min-w-0 flex-1 py-0 pl-3.5 pr-1 text-ink web:block web:w-full web:outline-none web:[contain:strict]',
+        'min-w-0 flex-1 pr-1 text-ink web:outline-none',
         VARIANTS[variant],
       )}
+      {...(onReturn && submitOnReturn(onReturn))}
       {...rest}
     />
   );

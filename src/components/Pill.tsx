@@ -15,16 +15,23 @@ interface Props {
   label: string;
   tone: keyof typeof BOXES;
   icon?: IconName;
+  /** Says what kind of thing the label is. */
+  caption?: string;
 }
 
-export function Pill({ label, tone, icon }: Props) {
+export function Pill({ label, tone, icon, caption }: Props) {
   return (
     <View
       className={clsx(
-        'max-w-full flex-row items-center gap-1 rounded-full border px-2 py-0.5',
+        'max-w-full flex-row flex-wrap items-center gap-x-1 rounded-panel border px-2 py-0.5',
         BOXES[tone],
       )}
     >
+      {caption && (
+        <AppText variant="pill" tone={tone}>
+          {caption}
+        </AppText>
+      )}
       {icon && <Icon name={icon} size={12} tone={tone} />}
       <AppText variant="pill" tone={tone} className="shrink">
         {label}

@@ -36,11 +36,12 @@ test("the model's answer names a picked contact", async () => {
   });
 });
 
-test('an answer that cuts a name at its hyphen must be checked', async () => {
+test('an answer that cuts a name at its hyphen is only offered', async () => {
   installModel('PARK HA', 100);
-  await launch({ names: ['PARK HA-EUN'] });
+  await launch({ names: ['[Lab] PARK HA-EUN'] });
   await tap('pick-contact');
   await wait(100);
+  expect(result()).toHaveTextContent('Club/[Lab] PARK HA-EUN');
   expect(screen.getByText('Check this name')).toBeOnTheScreen();
 });
 
@@ -70,7 +71,7 @@ test('a late answer replaces no hand edit, in Convert or in a batch', async () =
 test('a batch waits for a silent model three times, with one call at a time', async () => {
   const generateText = installModel('Minji', 60_000);
   await launch({
-    names: [1, 2, 3, 4, 5, 6].map((year) => `ADA#${year} Minji`),
+    names: ['Ara', ...[1, 2, 3, 4, 5, 6].map((year) => `ADA#${year} Minji`)],
   });
   await tap('batch-convert', 'select-all', 'preview');
   await wait(14_999);

@@ -1,5 +1,7 @@
 export { AiStatus } from './components/AiStatus';
 export { MethodBadge } from './components/MethodBadge';
-export { OfferButton } from './components/OfferButton';
+export { NameChoice } from './components/NameChoice';
+export { NameChoices } from './components/NameChoices';
+export { OriginalName } from './components/OriginalName';
 export { describeModels } from './describeModels';
 export { useNameAssistant } from './hooks/useNameAssistant';

@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { BatchProgress, BatchSummary, PreviewEditor, useBatch } from '@/batch';
-import { CategoryStrip } from '@/categories';
+import { CategoryStrip, templateOf, type Target } from '@/categories';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import type { StackScreenProps } from './routes';
 
@@ -8,8 +8,19 @@ export function BatchPreviewScreen({
   navigation,
   route,
 }: StackScreenProps<'BatchPreview'>) {
-  const { category, contactIds } = route.params;
-  const { preview, run, heading } = useBatch(category, contactIds);
+  const { batch, target } = route.params;
+  const { preview, run, heading } = useBatch(batch, target);
+
+  function changeTarget(next: Target) {
+    preview.retarget(templateOf(next));
+    // Select follows, so that going back does not bring the old target back.
+    for (const { name, key } of navigation.getState().routes)
+      if (name === 'BatchSelect' || name === 'BatchPreview')
+        navigation.dispatch({
+          ...CommonActions.setParams({ target: next }),
+          source: key,
+        });
+  }
 
   // Its names are about to be out of date, so going back leads past it.
   const dropSelectScreen = () =>
@@ -24,9 +35,13 @@ export function BatchPreviewScreen({
 
   return (
     <ScreenFrame {...heading} onBack={navigation.goBack}>
-      <CategoryStrip category={category} />
+      <CategoryStrip
+        target={target}
+        onChange={run.phase === 'editing' ? changeTarget : undefined}
+      />
       {run.phase === 'editing' && (
         <PreviewEditor
+          batch={batch}
           preview={preview}
           onApply={(rows) => {
             dropSelectScreen();
@@ -36,7 +51,11 @@ export function BatchPreviewScreen({
       )}
       {run.phase === 'applying' && <BatchProgress run={run} />}
       {run.phase === 'finished' && (
-        <BatchSummary run={run} onDone={() => navigation.popTo('Tabs')} />
+        <BatchSummary
+          run={run}
+          namesakes={preview.namesakes}
+          onDone={() => navigation.popTo('Tabs')}
+        />
       )}
     </ScreenFrame>
   );

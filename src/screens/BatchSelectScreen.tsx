@@ -8,17 +8,21 @@ export function BatchSelectScreen({
   navigation,
   route,
 }: StackScreenProps<'BatchSelect'>) {
-  const { category } = route.params;
+  const { target } = route.params;
   return (
     <ScreenFrame
       title={t.batch.selectTitle}
       subtitle={t.batch.selectStep}
       onBack={navigation.goBack}
     >
-      <CategoryStrip category={category} />
+      <CategoryStrip
+        target={target}
+        onChange={(next) => navigation.setParams({ target: next })}
+      />
       <ContactSelector
-        onPreview={(contactIds) =>
-          navigation.navigate('BatchPreview', { category, contactIds })
+        target={target}
+        onPreview={(batch) =>
+          navigation.navigate('BatchPreview', { target, batch })
         }
       />
     </ScreenFrame>

@@ -16,10 +16,17 @@ export function ConvertScreen({ navigation }: TabScreenProps) {
       }
     >
       {category ? (
-        <ConvertForm category={category}>
+        <ConvertForm
+          category={category}
+          onAdd={(batch) =>
+            navigation.navigate('BatchPreview', { target: category, batch })
+          }
+        >
           <BatchEntryCard
             categoryName={category.name}
-            onPress={() => navigation.navigate('BatchSelect', { category })}
+            onPress={() =>
+              navigation.navigate('BatchSelect', { target: category })
+            }
           />
         </ConvertForm>
       ) : (

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Category } from '@/categories';
+import type { BatchPeople } from '@/batch';
+import type { Category, Target } from '@/categories';
 
 export type TabRoutes = {
   Convert: undefined;
@@ -12,8 +13,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `example` is the index of the welcome example that was tapped. */
   CategoryEditor: { category?: Category; example?: number } | undefined;
-  BatchSelect: { category: Category };
-  BatchPreview: { category: Category; contactIds: string[] };
+  BatchSelect: { target: Target };
+  BatchPreview: { target: Target; batch: BatchPeople };
   Settings: undefined;
 };
 

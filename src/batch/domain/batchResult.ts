@@ -1,20 +1,25 @@
-import type { RenameOutcome } from '@/contacts/domain/writing/renameOne';
+import {
+  canRetry,
+  type WriteOutcome,
+} from '@/contacts/domain/book/contactFailure';
 import type { BatchRow } from './batchRow';
 
 export interface RowResult {
   row: BatchRow;
   /** Undefined if the batch was stopped before this row. */
-  outcome?: RenameOutcome;
+  outcome?: WriteOutcome;
 }
 
-export type RowStatus = 'failed' | 'pending' | 'saved';
-
-export function groupByStatus(
-  results: readonly RowResult[],
-): Record<RowStatus, RowResult[]> {
+export function groupByStatus(results: readonly RowResult[]) {
+  const saved = results.filter(({ outcome }) => outcome === 'saved');
   return {
     failed: results.filter(({ outcome }) => outcome && outcome !== 'saved'),
     pending: results.filter(({ outcome }) => !outcome),
-    saved: results.filter(({ outcome }) => outcome === 'saved'),
+    added: saved.filter(({ row }) => !row.contact),
+    renamed: saved.filter(({ row }) => row.contact),
   };
+}
+
+export function isWorthRetrying({ outcome }: RowResult): boolean {
+  return outcome !== undefined && outcome !== 'saved' && canRetry(outcome);
 }

@@ -1,45 +1,41 @@
-import { ownRisksOf, type BatchRow } from './batchRow';
+import type { BatchRow } from './batchRow';
+import { isApproved, ownRisksOf } from './inclusion';
 
-/** The names that a row may have once the batch has run. */
-function possibleNames(row: BatchRow): string[] {
-  const { contact, newName, blocker, choice } = row;
-  if (blocker || choice === false) return [contact.displayName];
-  return choice || ownRisksOf(row).length === 0
-    ? [newName]
-    : [newName, contact.displayName];
-}
+const SEVERAL = Symbol('several people');
+
+/** Contacts that already share a name count as one, since renaming both confuses nobody further. */
+const personOf = (row: BatchRow) => row.contact?.displayName ?? row;
 
 /** Marks rows that would get another person's name. A row whose mark is the same keeps its identity. */
 export function markClashes(
   rows: readonly BatchRow[],
   namesOutsideBatch: ReadonlySet<string>,
 ): BatchRow[] {
-  // For each name, the present name of whoever may have it, or null if those differ.
-  const holders = new Map<string, string | null>();
+  // For each name, whoever may have it once the batch has run.
+  const holders = new Map<string, unknown>();
+  function hold(name: string, row: BatchRow) {
+    const person = personOf(row);
+    holders.set(
+      name,
+      (holders.get(name) ?? person) === person ? person : SEVERAL,
+    );
+  }
   for (const row of rows) {
-    const { displayName } = row.contact;
-    for (const name of possibleNames(row)) {
-      holders.set(
-        name,
-        holders.has(name) && holders.get(name) !== displayName
-          ? null
-          : displayName,
-      );
-    }
+    const isOut = row.blocker !== null || row.switched === 'off';
+    if (!isOut) hold(row.newName, row);
+    if (
+      row.contact &&
+      (isOut || ownRisksOf(row).some((risk) => !isApproved(row, risk)))
+    )
+      hold(row.contact.displayName, row);
   }
 
   return rows.map((row) => {
-    const { contact, newName, blocker } = row;
-    const heldByAnother =
-      holders.has(newName) && holders.get(newName) !== contact.displayName;
+    const person = personOf(row);
     const clashes =
-      !blocker && (heldByAnother || namesOutsideBatch.has(newName));
-    if (clashes === row.clashes) return row;
-    // Switching a row on did not approve a clash that came later.
-    return {
-      ...row,
-      clashes,
-      choice: clashes && row.choice ? null : row.choice,
-    };
+      !row.blocker &&
+      ((holders.get(row.newName) ?? person) !== person ||
+        namesOutsideBatch.has(row.newName));
+    return clashes === row.clashes ? row : { ...row, clashes };
   });
 }

@@ -1,30 +1,20 @@
 import { useStore } from 'zustand';
-import type { Category } from '@/categories';
-import type { Question } from '@/components/dialog/dialogStore';
-import { discardQuestion } from '@/components/dialog/discardQuestion';
+import { templateOf, type Target } from '@/categories';
 import { useLeaveQuestion } from '@/components/dialog/useLeaveQuestion';
 import { t } from '@/strings';
+import { dropChoicesQuestion, stopQuestion } from '../leaveQuestions';
+import type { BatchPeople } from '../types';
 import { useBatchRun } from './useBatchRun';
 import { usePreview } from './usePreview';
 
-const stopQuestion: Question = {
-  title: t.batch.leaveTitle,
-  body: t.batch.leaveBody,
-  confirmLabel: t.batch.leave,
-  cancelLabel: t.batch.stay,
-  destructive: true,
-};
-
-export function useBatch(category: Category, contactIds: readonly string[]) {
-  const preview = usePreview(category.template, contactIds);
-  const run = useBatchRun(category);
-  const hasEdits = useStore(preview.store, ({ rows }) =>
-    rows.some(({ typed }) => typed !== null),
-  );
+export function useBatch(batch: BatchPeople, target: Target) {
+  const preview = usePreview(batch, templateOf(target));
+  const run = useBatchRun(target);
+  const isTouched = useStore(preview.store, (state) => state.isTouched);
 
   useLeaveQuestion(
     {
-      editing: hasEdits ? discardQuestion : null,
+      editing: isTouched ? dropChoicesQuestion : null,
       applying: stopQuestion,
       finished: null,
     }[run.phase],
@@ -32,7 +22,11 @@ export function useBatch(category: Category, contactIds: readonly string[]) {
 
   const wasStopped = run.results.some(({ outcome }) => !outcome);
   const heading = {
-    editing: { title: t.batch.preview, subtitle: t.batch.previewStep },
+    editing: {
+      title: t.batch.preview,
+      subtitle:
+        'people' in batch ? t.convert.addToContacts : t.batch.previewStep,
+    },
     applying: { title: t.batch.applyingTitle, subtitle: t.batch.applyingStep },
     finished: {
       title: t.batch.summaryTitle,

@@ -1,68 +1,54 @@
 import { useEffect, useRef, useState } from 'react';
 import { createStore } from 'zustand';
-import type { Category } from '@/categories';
-import { runRenames } from '@/contacts';
-import { useAddHistory } from '@/history';
+import type { Target } from '@/categories';
+import { saveNames } from '@/history';
 import { lightTap } from '@/lib/lightTap';
 import { newId } from '@/lib/newId';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 import type { RowResult } from '../domain/batchResult';
 import type { BatchRow } from '../domain/batchRow';
+import { requestsOf } from '../domain/requestsOf';
 
 export type BatchRun = ReturnType<typeof useBatchRun>;
 
-export function useBatchRun(category: Category) {
-  const addHistory = useAddHistory();
+export function useBatchRun(category: Target) {
   const [groupId] = useState(newId);
   const [progress] = useState(() => createStore(() => ({ done: 0, total: 0 })));
   const [phase, setPhase] = useState<'editing' | 'applying' | 'finished'>(
     'editing',
   );
   const [results, setResults] = useState<RowResult[]>([]);
-  const running = useRef<AbortController>(null);
+  const stopper = useRef<AbortController>(null);
 
-  useEffect(() => () => running.current?.abort(), []);
+  useEffect(() => () => stopper.current?.abort(), []);
 
   /** The first call gives the whole batch. A later one retries some of its rows. */
-  async function apply(rows: readonly BatchRow[]) {
-    if (running.current) return;
-    running.current = new AbortController();
+  const apply = useSingleFlight(async (rows: readonly BatchRow[]) => {
+    stopper.current = new AbortController();
     progress.setState({ done: 0, total: rows.length });
     setPhase('applying');
 
-    const outcomes = await runRenames({
+    const outcomes = await saveNames({
       groupId,
-      requests: rows.map(({ contact, newName }) => ({
-        contactId: contact.id,
-        originalName: contact.displayName,
-        newName,
-      })),
-      signal: running.current.signal,
+      category,
+      action: 'batch',
+      requests: requestsOf(rows),
+      signal: stopper.current.signal,
       onProgress: (done) => progress.setState({ done }),
     });
 
-    const names = rows
-      .filter(({ contact }) => outcomes.get(contact.id) === 'saved')
-      .map(({ contact, reading, newName }) => ({
-        inputName: reading.name,
-        result: newName,
-        contactId: contact.id,
-      }));
-    if (names.length > 0) {
-      addHistory({ category, action: 'batch', names });
-      lightTap();
-    }
+    if ([...outcomes.values()].includes('saved')) lightTap();
     setResults((earlier) =>
       (earlier.length > 0
         ? earlier
         : rows.map((row): RowResult => ({ row }))
       ).map(({ row, outcome }) => ({
         row,
-        outcome: outcomes.get(row.contact.id) ?? outcome,
+        outcome: outcomes.get(row.id) ?? outcome,
       })),
     );
     setPhase('finished');
-    running.current = null;
-  }
+  });
 
   return {
     groupId,
@@ -70,6 +56,6 @@ export function useBatchRun(category: Category) {
     progress,
     results,
     apply,
-    stop: () => running.current?.abort(),
+    stop: () => stopper.current?.abort(),
   };
 }

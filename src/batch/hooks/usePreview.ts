@@ -1,33 +1,39 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTemplates } from '@/categories';
-import { contactListQuery } from '@/contacts';
 import { useNameAssistant } from '@/extraction';
+import { deviceRegion } from '@/lib/deviceRegion';
 import { createPreview, type Preview } from '../createPreview';
+import { contactSource } from '../domain/contactSource';
+import { listSources } from '../domain/matching/listSources';
+import type { BatchPeople } from '../types';
 
-/** Built once, from the list that the contacts were selected in. */
-export function usePreview(
-  template: string,
-  contactIds: readonly string[],
-): Preview {
-  const client = useQueryClient();
+/** Built once. A later target reaches it through `retarget`. */
+export function usePreview(batch: BatchPeople, template: string): Preview {
   const templates = useTemplates();
-  const startAssistant = useNameAssistant();
+  const [assistant] = useState(useNameAssistant());
   const [preview] = useState(() =>
     createPreview({
-      contacts: client.getQueryData(contactListQuery.queryKey)?.contacts ?? [],
-      selectedIds: new Set(contactIds),
+      contacts: batch.contacts,
       template,
-      templates: templates.contact,
-      assistant: startAssistant(),
+      sources:
+        'ticked' in batch
+          ? batch.ticked.map((contact) =>
+              contactSource(contact, templates, assistant !== null),
+            )
+          : listSources(batch.people, {
+              contacts: batch.contacts,
+              templates,
+              region: deviceRegion(),
+            }),
     }),
   );
 
   useEffect(() => {
+    if (!assistant) return;
     const onLeave = new AbortController();
-    void preview.fillInAnswers(onLeave.signal);
+    void preview.fillInAnswers(assistant, onLeave.signal);
     return () => onLeave.abort();
-  }, [preview]);
+  }, [preview, assistant]);
 
   return preview;
 }

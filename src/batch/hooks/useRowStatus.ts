@@ -1,25 +1,18 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { isIncluded, risksOf } from '../domain/batchRow';
 import type { Preview } from '../createPreview';
+import { isIncluded } from '../domain/inclusion';
 
-/** All that a row shows but its new name, so typing renders the caller only if one of these changes. */
+export type RowStatus = NonNullable<ReturnType<typeof useRowStatus>>;
+
+/** All of a row but its new name, so typing renders the caller only if something else changes. */
 export function useRowStatus({ store }: Preview, index: number) {
-  const status = useStore(
+  return useStore(
     store,
-    useShallow(
-      ({ rows: { [index]: row } }) =>
-        row && {
-          contact: row.contact,
-          reading: row.reading,
-          blocker: row.blocker,
-          included: isIncluded(row),
-        },
-    ),
+    useShallow(({ rows: { [index]: row }, naming }) => {
+      if (!row) return null;
+      const { typed, newName, ...status } = row;
+      return { ...status, naming, included: isIncluded(row) };
+    }),
   );
-  const risks = useStore(
-    store,
-    useShallow(({ rows: { [index]: row } }) => (row ? risksOf(row) : [])),
-  );
-  return status && { ...status, risks };
 }

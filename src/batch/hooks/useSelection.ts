@@ -1,40 +1,70 @@
-import { useState } from 'react';
-import { createStore } from 'zustand';
-import { showFailure } from '@/components/toast/toastStore';
+import { useCallback, useMemo, useState } from 'react';
+import { templateOf, useTemplates, type Target } from '@/categories';
+import { showFailure, showToast } from '@/components/toast/toastStore';
+import type { ContactSummary } from '@/contacts';
 import { t } from '@/strings';
-import { addToSelection, MAX_BATCH_SIZE } from '../domain/selection';
+import {
+  addToSelection,
+  isInFormat,
+  MAX_BATCH_SIZE,
+} from '../domain/selection';
 
-export type Selection = ReturnType<typeof createSelection>;
+export type Selection = ReturnType<typeof useSelection>;
 
-function createSelection() {
-  const store = createStore(() => ({ selected: new Set<string>() }));
+export function useSelection(
+  contacts: readonly ContactSummary[],
+  target: Target,
+) {
+  const templates = useTemplates();
+  const [tickedIds, setTickedIds] = useState<ReadonlySet<string>>(new Set());
+  // The list is read again on each return to the app, and someone ticked may be gone.
+  const ticked = useMemo(
+    () => contacts.filter(({ id }) => tickedIds.has(id)),
+    [contacts, tickedIds],
+  );
+  const isFull = ticked.length >= MAX_BATCH_SIZE;
 
-  function add(contacts: readonly { id: string }[]) {
-    const { selected, hitLimit } = addToSelection(
-      store.getState().selected,
-      contacts,
-    );
-    store.setState({ selected });
-    if (hitLimit) showFailure(t.batch.limitReached(MAX_BATCH_SIZE));
-  }
+  const setTicked = useCallback(
+    (id: string, isTicked: boolean) => {
+      if (isTicked && isFull) return showLimit();
+      setTickedIds((ids) =>
+        isTicked
+          ? new Set([...ids, id])
+          : new Set([...ids].filter((other) => other !== id)),
+      );
+    },
+    [isFull],
+  );
 
-  const keep = (isKept: (id: string) => boolean) =>
-    store.setState(({ selected }) => ({
-      selected: new Set([...selected].filter(isKept)),
-    }));
-
-  return {
-    store,
-    add,
-    keep,
-    toggle: (id: string) =>
-      store.getState().selected.has(id)
-        ? keep((other) => other !== id)
-        : add([{ id }]),
-  };
+  return useMemo(
+    () => ({
+      ticked,
+      tickedIds,
+      setTicked,
+      tickAll(shown: readonly ContactSummary[]) {
+        const { selected, hitLimit } = addToSelection(
+          new Set(ticked.map(({ id }) => id)),
+          shown,
+          (contact) => isInFormat(contact, templateOf(target), templates),
+        );
+        setTickedIds(selected);
+        if (hitLimit) showLimit();
+      },
+      clear() {
+        setTickedIds(new Set());
+        showToast({
+          message: t.batch.cleared(ticked.length),
+          action: {
+            label: t.common.undo,
+            onPress: () => setTickedIds(tickedIds),
+          },
+        });
+      },
+    }),
+    [ticked, tickedIds, setTicked, target, templates],
+  );
 }
 
-/** Each row follows the store by itself, so a tick renders that row and the count. */
-export function useSelection(): Selection {
-  return useState(createSelection)[0];
+function showLimit() {
+  showFailure(t.batch.limitReached(MAX_BATCH_SIZE));
 }

@@ -1,12 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type { KnownTemplates } from '../domain/knownTemplates';
 import { storedCategories } from '../storedCategories';
 
-/** The templates to extract with. Only contacts are matched against former ones. */
-export function useTemplates(): Record<'typed' | 'contact', string[]> {
+export function useTemplates(): KnownTemplates {
   const saved = useQuery(storedCategories.query).data?.value;
-  return useMemo(() => {
-    const typed = saved?.categories.map(({ template }) => template) ?? [];
-    return { typed, contact: [...typed, ...(saved?.formerTemplates ?? [])] };
-  }, [saved]);
+  return useMemo(
+    () => ({
+      current: saved?.categories.map(({ template }) => template) ?? [],
+      former: saved?.formerTemplates ?? [],
+    }),
+    [saved],
+  );
 }

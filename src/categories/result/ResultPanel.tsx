@@ -1,17 +1,27 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { Tappable } from '@/components/Tappable';
 import { categoryColor } from '@/design-system';
+import { t } from '@/strings';
 import { ResultBody } from './ResultBody';
 
 interface Props {
   title: string;
   colorIndex: number;
   badges?: ReactNode;
+  /** Given while there is a result to copy. */
+  onCopy?: () => void;
   children: ReactNode;
 }
 
-export function ResultPanel({ title, colorIndex, badges, children }: Props) {
+export function ResultPanel({
+  title,
+  colorIndex,
+  badges,
+  onCopy,
+  children,
+}: Props) {
   const { strong, tint, border } = categoryColor(colorIndex);
   return (
     <View
@@ -27,7 +37,19 @@ export function ResultPanel({ title, colorIndex, badges, children }: Props) {
         </AppText>
         {badges}
       </View>
-      <ResultBody>{children}</ResultBody>
+      <ResultBody>
+        {onCopy ? (
+          <Tappable
+            accessibilityHint={t.convert.copy}
+            className="grow justify-center"
+            onPress={onCopy}
+          >
+            {children}
+          </Tappable>
+        ) : (
+          children
+        )}
+      </ResultBody>
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { FlatList, View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
+import { SheetHeading } from '@/components/SheetHeading';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
 import { ContactName } from '../book/components/ContactName';
@@ -17,28 +16,17 @@ export function SamplePicker({
   onChoose: (id: string | null) => void;
 }) {
   const { data } = useContactList();
-  const { typed, shown, namesakes } = useContactSearch(data?.contacts);
+  const { field, shown, namesakes } = useContactSearch(data?.contacts);
 
   return (
     <Sheet label={t.contacts.sampleTitle} onClose={() => onChoose(null)}>
+      <SheetHeading
+        title={t.contacts.sampleTitle}
+        onClose={() => onChoose(null)}
+      />
       <View className="h-screen shrink px-4">
-        <View className="flex-row items-center">
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="screenTitle"
-            className="flex-1 px-1"
-          >
-            {t.contacts.sampleTitle}
-          </AppText>
-          <IconButton
-            icon="close"
-            label={t.common.close}
-            onPress={() => onChoose(null)}
-          />
-        </View>
         <SampleNotice />
-        <ContactSearchField typed={typed} />
+        <ContactSearchField {...field} />
         <FlatList
           data={shown}
           initialNumToRender={60}

@@ -1,42 +1,41 @@
-import { memo } from 'react';
-import { useStore, type StoreApi } from 'zustand';
+import type { Ref } from 'react';
+import type { TextInput } from 'react-native';
 import { FieldFrame } from '@/components/FieldFrame';
-import { StoreInput } from '@/components/StoreInput';
+import { FieldInput } from '@/components/FieldInput';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { t } from '@/strings';
 
-export const ContactSearchField = memo(function ContactSearchField({
-  typed,
-}: {
-  typed: StoreApi<string>;
-}) {
-  const hasText = useStore(typed, (text) => text !== '');
+interface Props {
+  ref?: Ref<TextInput>;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function ContactSearchField(input: Props) {
   return (
     <FieldFrame
       className="pl-3.5"
       leading={<Icon name="search" size={18} />}
       trailing={
-        hasText && (
+        input.value !== '' && (
           <IconButton
             icon="close-circle"
             size={18}
             label={t.contacts.clearSearch}
-            onPress={() => typed.setState('')}
+            onPress={() => input.onChangeText('')}
           />
         )
       }
     >
-      <StoreInput
+      <FieldInput
         testID="contact-search"
         variant="prose"
         aria-label={t.contacts.search}
         placeholder={t.contacts.search}
         enterKeyHint="search"
-        store={typed}
-        textOf={(text) => text}
-        onChangeText={(text) => typed.setState(text)}
+        {...input}
       />
     </FieldFrame>
   );
-});
+}

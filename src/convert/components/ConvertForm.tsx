@@ -1,12 +1,22 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { View, type FlatList } from 'react-native';
 import { createStore } from 'zustand';
 import { CategoryChips, useTemplates, type Category } from '@/categories';
+import { SectionLabel } from '@/components/SectionLabel';
+import type { PastedPeople } from '@/extraction/domain/reading/personReading';
 import { useChangeSettings } from '@/settings';
+import { t } from '@/strings';
 import { ConverterContext, createConverter } from '../converter';
+import type { ConvertedPerson } from '../domain/convertDraft';
 import { EMPTY_DRAFT } from '../domain/draft';
+import { useCurrentPick } from '../hooks/useCurrentPick';
 import { ConversionPanel } from './ConversionPanel';
-import { ExtractionNote } from './ExtractionNote';
+import { FirstNote } from './FirstNote';
+import { FurtherNotes } from './FurtherNotes';
+import { AddToContactsButton } from './list/AddToContactsButton';
+import { LeftOutNote } from './list/LeftOutNote';
+import { PasteListCard } from './list/PasteListCard';
+import { PeopleList } from './list/PeopleList';
 import { NameField } from './NameField';
 import { PickButton } from './PickButton';
 import { ResultActions } from './ResultActions';
@@ -14,39 +24,59 @@ import { SaveTarget } from './SaveTarget';
 
 interface Props {
   category: Category;
-  /** Shown under the form. */
+  onAdd: (batch: PastedPeople) => void;
+  /** The way into a batch. */
   children: ReactNode;
 }
 
-export function ConvertForm({ category, children }: Props) {
-  const { typed } = useTemplates();
+export function ConvertForm({ category, onAdd, children }: Props) {
+  const templates = useTemplates();
   const changeSettings = useChangeSettings();
+  const page = useRef<FlatList<ConvertedPerson>>(null);
   const [drafts] = useState(() => createStore(() => EMPTY_DRAFT));
   const converter = useMemo(
-    () => createConverter(drafts, category, typed),
-    [drafts, category, typed],
+    () => createConverter(drafts, category, templates),
+    [drafts, category, templates],
   );
   const select = useCallback(
     (lastCategoryId: string) => changeSettings({ lastCategoryId }),
     [changeSettings],
   );
+  useCurrentPick(drafts);
+
+  const form = (
+    <>
+      <CategoryChips selectedId={category.id} onSelect={select} />
+      <View className="px-4">
+        <View className="flex-row flex-wrap gap-2">
+          <NameField />
+          <PickButton />
+        </View>
+        <FirstNote />
+        <ConversionPanel />
+        <ResultActions />
+        <AddToContactsButton onAdd={onAdd} />
+        <SaveTarget />
+        <FurtherNotes />
+        <LeftOutNote />
+      </View>
+    </>
+  );
+  const manyAtOnce = (
+    <View className="m-4 mt-5 border-t border-rule">
+      <SectionLabel text={t.convert.manyAtOnce} />
+      <View className="gap-2">
+        {children}
+        <PasteListCard
+          onPasted={() => page.current?.scrollToOffset({ offset: 0 })}
+        />
+      </View>
+    </View>
+  );
 
   return (
     <ConverterContext value={converter}>
-      <ScrollView keyboardShouldPersistTaps="handled">
-        <CategoryChips selectedId={category.id} onSelect={select} />
-        <View className="px-4 pb-4">
-          <View className="flex-row flex-wrap gap-2">
-            <NameField />
-            <PickButton />
-          </View>
-          <ExtractionNote />
-          <ConversionPanel />
-          <ResultActions />
-          <SaveTarget />
-          {children}
-        </View>
-      </ScrollView>
+      <PeopleList ref={page} header={form} footer={manyAtOnce} />
     </ConverterContext>
   );
 }

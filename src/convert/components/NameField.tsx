@@ -1,29 +1,32 @@
 import { useRef } from 'react';
 import { useWindowDimensions, type TextInput } from 'react-native';
 import { FieldFrame } from '@/components/FieldFrame';
-import { StoreInput } from '@/components/StoreInput';
 import { IconButton } from '@/components/IconButton';
 import { selectRange } from '@/components/selectRange';
+import { StoreInput } from '@/components/StoreInput';
 import { t } from '@/strings';
-import { withText } from '../domain/draft';
 import { useConversion, useConverter } from '../hooks/useConverter';
-import { useCopyResult } from '../hooks/useCopyResult';
+import { useCopyPeople } from '../hooks/useCopyPeople';
+import { useFocusOnNewCategory } from '../hooks/useFocusOnNewCategory';
 
-// Room for a name. It grows with the text size, until the Contacts button moves to a line of its own.
+// Room for the hint. It grows with the text size, until the Contacts button moves to a line of its own.
 const LEAST_WIDTH = 160;
+const HEIGHT = 36;
 
 export function NameField() {
   const { fontScale } = useWindowDimensions();
-  const { drafts } = useConverter();
-  const hasText = useConversion((_, draft) => draft.text !== '');
-  const copy = useCopyResult();
+  const { drafts, category, convert, type } = useConverter();
+  const variant = useConversion(({ text }) => {
+    if (text === '') return 'hint';
+    return text.includes('\n') ? 'lines' : 'oneName';
+  });
+  const copy = useCopyPeople();
   const input = useRef<TextInput>(null);
-  const type = (text: string) =>
-    drafts.setState((draft) => withText(draft, text));
+  useFocusOnNewCategory(category, input);
 
-  function copyAndSelect(text = drafts.getState().text) {
+  function copyAndSelect(text = convert().text) {
     // In mid-syllable, Return can arrive before the change that finishes the name.
-    if (text !== drafts.getState().text) type(text);
+    if (text !== convert().text) type(text);
     void copy();
     selectRange(input.current, 0, text.length);
   }
@@ -38,7 +41,7 @@ export function NameField() {
       className="shrink grow web:!basis-[10rem]"
       style={{ flexBasis: LEAST_WIDTH * fontScale }}
       trailing={
-        hasText && (
+        variant !== 'hint' && (
           <IconButton
             repeatable
             icon="close-circle"
@@ -49,19 +52,19 @@ export function NameField() {
         )
       }
     >
+      {/* Multiline keeps the line breaks of a paste, and one height keeps Copy in its place. */}
       <StoreInput
         ref={input}
+        multiline
         testID="name-field"
+        variant={variant}
+        style={{ height: HEIGHT * fontScale }}
         aria-label={t.convert.name}
-        placeholder={t.convert.name}
-        enterKeyHint="done"
-        // Phones read the first of these and browsers the second; both keep the keyboard up.
-        submitBehavior="submit"
-        blurOnSubmit={false}
+        placeholder={t.convert.nameHint}
         store={drafts}
-        textOf={({ text }) => text}
+        textOf={(draft) => convert(draft).text}
         onChangeText={type}
-        onSubmitEditing={(event) => copyAndSelect(event?.nativeEvent.text)}
+        onReturn={copyAndSelect}
       />
     </FieldFrame>
   );

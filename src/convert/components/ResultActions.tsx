@@ -1,23 +1,23 @@
 import { View } from 'react-native';
+import { isResultTooLong } from '@/categories/domain/formatName';
 import { Button } from '@/components/Button';
 import { t } from '@/strings';
 import { useConversion } from '../hooks/useConverter';
-import { useCopyResult } from '../hooks/useCopyResult';
+import { useCopyPeople } from '../hooks/useCopyPeople';
 import { useSaveToContact } from '../hooks/useSaveToContact';
 
 export function ResultActions() {
-  const canCopy = useConversion(({ result }) => result !== '');
+  const canCopy = useConversion(({ people }) => people.length > 0);
   const canSave = useConversion(
-    ({ result, problem }, { pick }) =>
-      result !== '' && !problem && pick !== null,
+    ({ single }, { pick }) =>
+      !!pick && !!single?.result && !isResultTooLong(single.result),
   );
-  const copy = useCopyResult();
+  const copy = useCopyPeople();
   const save = useSaveToContact();
 
   return (
     <View className="flex-row gap-2 pt-2.5">
       <Button
-        repeatable
         testID="copy"
         className="flex-1"
         icon="copy-outline"

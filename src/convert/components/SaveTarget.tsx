@@ -7,8 +7,10 @@ import { t } from '@/strings';
 import { useConversion, useConverter } from '../hooks/useConverter';
 
 export function SaveTarget() {
-  const { drafts } = useConverter();
-  const pick = useConversion((_, draft) => draft.pick);
+  const { releasePick } = useConverter();
+  const pick = useConversion(({ people }, draft) =>
+    people.length > 1 ? null : draft.pick,
+  );
   if (!pick) return null;
 
   return (
@@ -17,17 +19,17 @@ export function SaveTarget() {
         <Remark
           icon="person-circle"
           tone="ink"
-          text={t.convert.savesTo(nameToShow(pick.contact.displayName))}
+          text={t.convert.willRename(nameToShow(pick.contact.displayName))}
           className="flex-1 py-2"
         />
         <IconButton
           icon="close"
           size={18}
           label={t.convert.release}
-          onPress={() => drafts.setState({ pick: null })}
+          onPress={() => releasePick()}
         />
       </View>
-      <AiStatus reading={pick.reading} />
+      <AiStatus progress={pick.ai} />
     </View>
   );
 }

@@ -1,58 +1,105 @@
-import { formatName, isResultTooLong } from '@/categories/domain/formatName';
-import { extractName, type Extraction } from '@/extraction/domain/extractName';
-import type { NameReading } from '@/extraction/domain/readContactName';
+import { formatName } from '@/categories/domain/formatName';
+import type { KnownTemplates } from '@/categories/domain/knownTemplates';
+import { decideName } from '@/extraction/domain/reading/decision';
+import type {
+  JudgedName,
+  NameReading,
+} from '@/extraction/domain/reading/nameReading';
+import type { PersonReading } from '@/extraction/domain/reading/personReading';
+import {
+  readContactName,
+  readTypedName,
+} from '@/extraction/domain/reading/readName';
+import { withAnswer } from '@/extraction/domain/reading/withAnswer';
 import { cleanText, countCharacters } from '@/lib/domain/cleanText';
-import { isEditedByHand, type Draft } from './draft';
+import type { PhoneNumber } from '@/lib/domain/phoneNumber';
+import type { Draft } from './draft';
+import { readList, type PastedList } from './list/readList';
 
-export const MAX_INPUT_LENGTH = 1000;
+export const MAX_NAME_LENGTH = 1000;
 
-export interface Conversion {
-  name: string;
-  result: string;
-  problem: 'inputTooLong' | 'resultTooLong' | null;
-  /** The labelled text that a name was, or could be, taken from. */
-  labelled: string | null;
-  /** Null when there is no badge to show. */
-  method: Extraction['method'] | null;
-  doubtful: boolean;
-  /** The pick's reading, for as long as the field shows it. */
-  reading: NameReading | null;
+export interface ConvertSettings {
+  template: string;
+  templates: KnownTemplates;
+  region: string | null;
 }
 
-const NOTHING: Conversion = {
-  name: '',
-  result: '',
+export interface ConvertedPerson extends PersonReading, JudgedName {
+  result: string;
+}
+
+export interface Conversion extends Pick<PastedList, 'leftOut' | 'clutter'> {
+  /** What the field shows. */
+  text: string;
+  /** The name is the picked contact's own, and not typed. */
+  isPicked: boolean;
+  people: readonly ConvertedPerson[];
+  /** The person, unless there is a list or nobody. */
+  single: ConvertedPerson | null;
+  problem: PastedList['problem'] | 'nameTooLong';
+}
+
+const NOBODY = {
+  isPicked: false,
+  people: [],
+  single: null,
+  leftOut: { lines: [], columns: [] },
+  clutter: [],
   problem: null,
-  labelled: null,
-  method: null,
-  doubtful: false,
-  reading: null,
 };
 
 export function convertDraft(
-  draft: Draft,
-  template: string,
-  templates: readonly string[],
+  { typed, pick, decisions, keepsClutter }: Draft,
+  { template, templates, region }: ConvertSettings,
 ): Conversion {
-  const text = cleanText(draft.text);
-  if (countCharacters(text) > MAX_INPUT_LENGTH)
-    return { ...NOTHING, problem: 'inputTooLong' };
+  function convert(
+    reading: NameReading,
+    phone: PhoneNumber | null,
+  ): ConvertedPerson {
+    const decision = decisions.get(reading.original) ?? null;
+    const judged = decideName(reading, decision);
+    return {
+      ...judged,
+      reading,
+      decision,
+      phone,
+      result: formatName(template, judged.name),
+    };
+  }
 
-  const pick = isEditedByHand(draft) ? null : draft.pick;
-  const original = pick?.contact.displayName ?? text;
-  const extraction = pick?.reading ?? extractName(text, templates, 'typed');
-  const { name, method, doubtful } = draft.keepsLabel
-    ? ({ name: original, method: 'none', doubtful: false } as const)
-    : extraction;
-  const result = formatName(template, name);
+  if (pick) {
+    const single = convert(
+      withAnswer(readContactName(pick.contact, templates), pick.found),
+      null,
+    );
+    // Typing that ends where it began is no edit, and clears no doubt.
+    if (typed === null || cleanText(typed) === single.name)
+      return {
+        ...NOBODY,
+        text: typed ?? single.name,
+        isPicked: true,
+        single,
+        people: single.name ? [single] : [],
+      };
+  }
 
+  const text = typed ?? '';
+  const list = readList(text, { region, templates: templates.current });
+  const listed =
+    keepsClutter && list.people.length === 1
+      ? [{ text: cleanText(text), phone: null }]
+      : list.people;
+  if (listed.some((person) => countCharacters(person.text) > MAX_NAME_LENGTH))
+    return { ...NOBODY, text, problem: 'nameTooLong' };
+
+  const people = listed.map((person) =>
+    convert(readTypedName(person.text, templates), person.phone),
+  );
   return {
-    name,
-    result,
-    problem: isResultTooLong(result) ? 'resultTooLong' : null,
-    labelled: extraction.name === original ? null : original,
-    method: pick || method !== 'none' ? method : null,
-    doubtful,
-    reading: pick?.reading ?? null,
+    ...list,
+    text,
+    isPicked: false,
+    people,
+    single: people.length > 1 ? null : (people[0] ?? null),
   };
 }

@@ -1,70 +1,107 @@
+import { disassemble } from 'es-hangul';
 import type { ContactSummary } from '@/contacts/domain/book/addressBook';
 import type { AssistantAnswer } from '@/extraction/domain/createNameAssistant';
-import {
-  withAnswer,
-  withoutWaiting,
-  type NameReading,
-} from '@/extraction/domain/readContactName';
+import { hasOnlyNumber } from '@/extraction/domain/reading/contactRisks';
+import type { Decision } from '@/extraction/domain/reading/decision';
+import { cleanText } from '@/lib/domain/cleanText';
 
-export interface PickedContact {
+export interface PickedContact extends AssistantAnswer {
   contact: ContactSummary;
-  reading: NameReading;
 }
 
-/** What the name field holds. Everything else on the screen is derived from it. */
+/** What the user typed, picked and chose. Everything on the screen is derived from it. */
 export interface Draft {
-  text: string;
-  /** The user undid an extraction. */
-  keepsLabel: boolean;
+  /** Null while the field shows the picked contact's name. */
+  typed: string | null;
   pick: PickedContact | null;
+  /** By the text that each is about, so none carries over to another name. */
+  decisions: ReadonlyMap<string, Decision | null>;
+  /** The bullet or number around one name stays in it. */
+  keepsClutter: boolean;
+  /** What the field held when a contact was picked. */
+  setAside: string;
+  /** The text is left over from the last contact, so it is no name for the next. */
+  isSpent: boolean;
 }
 
-export const EMPTY_DRAFT: Draft = { text: '', keepsLabel: false, pick: null };
+export const EMPTY_DRAFT: Draft = {
+  typed: '',
+  pick: null,
+  decisions: new Map(),
+  keepsClutter: false,
+  setAside: '',
+  isSpent: false,
+};
 
-/** Whether the field holds something other than what the app put there for the pick. */
-export function isEditedByHand({ text, keepsLabel, pick }: Draft): boolean {
-  return (
-    pick !== null &&
-    text !== (keepsLabel ? pick.contact.displayName : pick.reading.name)
-  );
-}
-
-export function withPick(pick: PickedContact): Draft {
-  return { text: pick.reading.name, keepsLabel: false, pick };
-}
-
-/** Once the user has acted on a name, a late answer must not change it. */
 export function withoutLateAnswer(draft: Draft): Draft {
   const { pick } = draft;
-  return pick?.reading.awaitsAi
-    ? { ...draft, pick: { ...pick, reading: withoutWaiting(pick.reading) } }
+  return pick?.ai === 'asking'
+    ? { ...draft, pick: { ...pick, ai: 'idle' } }
     : draft;
 }
 
-export function withText(draft: Draft, text: string): Draft {
-  if (text.trim() === '') return { ...EMPTY_DRAFT, text };
-  // Typing on keeps the choice and a new name does not. Composition rewrites the last character.
-  const keepsLabel =
-    draft.keepsLabel && text.startsWith(draft.text.slice(0, -1));
-  return { ...withoutLateAnswer(draft), text, keepsLabel };
+export function withDecision(
+  draft: Draft,
+  texts: readonly string[],
+  decision: Decision | null,
+): Draft {
+  const decisions = new Map(draft.decisions);
+  for (const text of texts) decisions.set(text, decision);
+  return { ...draft, decisions };
 }
 
-export function withLabelKept(draft: Draft, keepsLabel: boolean): Draft {
-  const { pick } = draft;
-  if (!pick || isEditedByHand(draft)) return { ...draft, keepsLabel };
-  return {
-    pick,
-    keepsLabel,
-    text: keepsLabel ? pick.contact.displayName : pick.reading.name,
-  };
+/** `shown` is what the field held before the key. */
+export function withText(draft: Draft, shown: string, typed: string): Draft {
+  if (typed.trim() === '') return { ...EMPTY_DRAFT, typed };
+  const next = { ...withoutLateAnswer(draft), typed, isSpent: false };
+  if (draft.decisions.size === 0 && !draft.keepsClutter) return next;
+
+  // Typing on keeps what was kept. By letters, as composition rewrites the last syllable.
+  const stem = shown.slice(0, -1);
+  const typesOn =
+    typed.startsWith(stem) &&
+    disassemble(typed.slice(stem.length, stem.length + 2)).startsWith(
+      disassemble(shown.slice(-1)),
+    );
+  if (!typesOn) return { ...next, keepsClutter: false };
+  return draft.decisions.get(cleanText(shown)) === 'original'
+    ? withDecision(
+        withDecision(next, [cleanText(shown)], null),
+        [cleanText(typed)],
+        'original',
+      )
+    : next;
+}
+
+export function withPick(draft: Draft, pick: PickedContact): Draft {
+  const typed = draft.isSpent ? '' : (draft.typed?.trim() ?? draft.setAside);
+  // A number is no name, so the typed one is what the contact is to be called.
+  if (typed && hasOnlyNumber(pick.contact))
+    return { ...draft, typed, pick, setAside: '' };
+  return { ...EMPTY_DRAFT, typed: null, pick, setAside: typed };
+}
+
+/** The picked contact as it is now. A model's answer was about its old name. */
+export function withContact(
+  draft: Draft,
+  was: ContactSummary,
+  contact: ContactSummary,
+): Draft {
+  if (draft.pick?.contact !== was) return draft;
+  const isSame =
+    contact.id === was.id && contact.displayName === was.displayName;
+  return isSame
+    ? draft
+    : { ...draft, pick: { contact, found: null, ai: 'idle' } };
 }
 
 export function withAnswerFor(
   draft: Draft,
-  asked: PickedContact,
+  asked: ContactSummary,
   answer: AssistantAnswer,
 ): Draft {
-  return draft.pick === asked
-    ? withPick({ ...asked, reading: withAnswer(asked.reading, answer) })
+  const { pick } = draft;
+  return pick?.ai === 'asking' && pick.contact === asked
+    ? { ...draft, pick: { ...pick, ...answer } }
     : draft;
 }

@@ -1,15 +1,13 @@
 import { useRef } from 'react';
-import { useTemplates } from '@/categories';
 import { pickContact } from '@/contacts';
 import { useNameAssistant } from '@/extraction';
-import { readContactName } from '@/extraction/domain/readContactName';
+import { isWorthAsking } from '@/extraction/domain/aiRules';
 import { useSingleFlight } from '@/lib/useSingleFlight';
 import { withAnswerFor, withPick } from '../domain/draft';
 import { useConverter } from './useConverter';
 
 export function usePickContact() {
-  const { drafts } = useConverter();
-  const templates = useTemplates();
+  const { drafts, convert } = useConverter();
   const startAssistant = useNameAssistant();
   const lastQuestion = useRef<AbortController>(null);
 
@@ -17,20 +15,21 @@ export function usePickContact() {
   return useSingleFlight(async () => {
     const contact = await pickContact();
     if (!contact) return;
+    lastQuestion.current?.abort();
+    drafts.setState((draft) =>
+      withPick(draft, { contact, found: null, ai: 'idle' }),
+    );
 
     const assistant = startAssistant();
-    const pick = {
-      contact,
-      reading: readContactName(contact, templates.contact, assistant !== null),
-    };
-    drafts.setState(withPick(pick));
+    const { single, isPicked } = convert();
+    if (!assistant || !isPicked || !single || !isWorthAsking(single.reading))
+      return;
 
-    lastQuestion.current?.abort();
-    if (!assistant || !pick.reading.awaitsAi) return;
+    drafts.setState({ pick: { contact, found: null, ai: 'asking' } });
     lastQuestion.current = new AbortController();
     void assistant(contact.displayName, lastQuestion.current.signal).then(
       (answer) =>
-        drafts.setState((draft) => withAnswerFor(draft, pick, answer)),
+        drafts.setState((draft) => withAnswerFor(draft, contact, answer)),
     );
   });
 }

@@ -1,22 +1,13 @@
 import { Remark } from '@/components/Remark';
 import { t } from '@/strings';
-import type { NameReading } from '../domain/readContactName';
+import type { AiProgress } from '../domain/createNameAssistant';
 
-export function AiStatus({ reading }: { reading: NameReading }) {
-  if (reading.awaitsAi)
-    return (
-      <Remark
-        icon="sparkles-outline"
-        tone="assist"
-        text={t.extraction.asking}
-      />
-    );
-  if (!reading.cloudUnavailable) return null;
-  return (
-    <Remark
-      icon="cloud-offline-outline"
-      tone="brass"
-      text={t.extraction.cloudUnavailable}
-    />
-  );
+const LOOKS = {
+  asking: { icon: 'sparkles-outline', tone: 'assist' },
+  cloudUnavailable: { icon: 'cloud-offline-outline', tone: 'brass' },
+} as const;
+
+export function AiStatus({ progress }: { progress: AiProgress }) {
+  if (progress === 'idle') return null;
+  return <Remark text={t.extraction[progress]} {...LOOKS[progress]} />;
 }

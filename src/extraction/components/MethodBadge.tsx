@@ -10,5 +10,11 @@ const LOOKS = {
 } as const;
 
 export function MethodBadge({ method }: { method: ExtractionMethod }) {
-  return <Pill label={t.extraction.methods[method]} {...LOOKS[method]} />;
+  return (
+    <Pill
+      caption={t.extraction.method}
+      label={t.extraction.methods[method]}
+      {...LOOKS[method]}
+    />
+  );
 }

@@ -1,15 +1,21 @@
 import type { AiMode } from '@/settings/domain/settings';
 import { checkAnswer } from './aiRules';
-import type { Extraction } from './extractName';
+import type { FoundName } from './reading/nameReading';
 
 export interface NameModel {
   /** Null when it has no answer. Rejects when it cannot be reached. */
   extract(name: string, signal?: AbortSignal): Promise<string | null>;
 }
 
+export type AiProgress = 'idle' | 'asking' | 'cloudUnavailable';
+
+/** Once the user has acted on a name, a late answer must not change it. */
+export const stopAsking = (ai: AiProgress): AiProgress =>
+  ai === 'asking' ? 'idle' : ai;
+
 export interface AssistantAnswer {
-  extraction: Extraction | null;
-  cloudUnavailable: boolean;
+  found: FoundName | null;
+  ai: AiProgress;
 }
 
 export type NameAssistant = (
@@ -64,18 +70,17 @@ export function createNameAssistant(
     { method: 'cloud_ai', ask: withTimeLimit(cloud, CLOUD_LIMIT_MS) },
   ] as const;
 
-  return async (name, signal) => {
-    let cloudUnavailable = false;
+  return async (original, signal) => {
     for (const { method, ask } of mode === 'cloud' ? sources : [sources[0]]) {
-      const reply = await ask(name, signal);
+      const reply = await ask(original, signal);
       if (reply === 'unavailable') {
-        cloudUnavailable = method === 'cloud_ai';
+        if (method === 'cloud_ai')
+          return { found: null, ai: 'cloudUnavailable' };
         continue;
       }
-      const checked = checkAnswer(name, reply.text ?? '');
-      if (checked)
-        return { extraction: { ...checked, method }, cloudUnavailable: false };
+      const name = checkAnswer(original, reply.text ?? '');
+      if (name) return { found: { name, method }, ai: 'idle' };
     }
-    return { extraction: null, cloudUnavailable };
+    return { found: null, ai: 'idle' };
   };
 }

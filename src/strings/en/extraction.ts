@@ -1,4 +1,5 @@
 export const extraction = {
+  method: 'method:',
   methods: {
     pattern: 'pattern',
     device_ai: 'on-device AI',
@@ -9,4 +10,15 @@ export const extraction = {
   cloudUnavailable: 'cloud unavailable',
   asking: 'Looking for the name…',
   use: (name: string) => `Use ${name}`,
+  keep: (name: string) => `Keep ${name}`,
+  keepText: 'Keep as it is',
+  useAll: (amount: number) => `Use suggested names (${amount})`,
+  risks: {
+    doubtfulCut: 'Part of the name may have been cut off.',
+    notPlain: 'This may hold more than a name.',
+    noNameParts:
+      'This contact has no name of its own, only a company or number.',
+    hidden: 'Starts with #, which keeps it out of messenger apps.',
+    clash: 'Another contact would have the same name.',
+  },
 };

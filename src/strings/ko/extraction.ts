@@ -1,6 +1,7 @@
 import type { Catalogue } from '../en';
 
 export const extraction: Catalogue['extraction'] = {
+  method: '방식:',
   methods: {
     pattern: '패턴',
     device_ai: '기기 내 AI',
@@ -11,4 +12,14 @@ export const extraction: Catalogue['extraction'] = {
   cloudUnavailable: '클라우드 사용 불가',
   asking: '이름을 찾는 중…',
   use: (name) => `${name} 사용`,
+  keep: (name) => `${name} 그대로`,
+  keepText: '그대로 쓰기',
+  useAll: (amount) => `추천 이름 사용 (${amount})`,
+  risks: {
+    doubtfulCut: '이름 일부가 잘렸을 수 있어요.',
+    notPlain: '이름이 아닌 말이 섞인 것 같아요.',
+    noNameParts: '이름 없이 회사나 번호만 있는 연락처예요.',
+    hidden: '메신저에 뜨지 않게 하는 #으로 시작해요.',
+    clash: '다른 연락처와 이름이 같아져요.',
+  },
 };

@@ -1,0 +1,49 @@
+import { ActivityIndicator } from 'react-native';
+import type { Target } from '@/categories';
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { StatePanel } from '@/components/StatePanel';
+import { AccessDeniedPanel, useContactList } from '@/contacts';
+import { theme } from '@/design-system';
+import { t } from '@/strings';
+import type { TickedContacts } from '../../types';
+import { SelectionEditor } from './SelectionEditor';
+
+interface Props {
+  target: Target;
+  onPreview: (batch: TickedContacts) => void;
+}
+
+export function ContactSelector(props: Props) {
+  const { data, isError, refetch } = useContactList();
+
+  if (!data && isError) {
+    return (
+      <StatePanel
+        picture={<IconTile name="alert-circle-outline" />}
+        title={t.batch.loadFailed}
+      >
+        <Button label={t.batch.tryAgain} onPress={refetch} />
+      </StatePanel>
+    );
+  }
+  if (!data) {
+    const spinner = (
+      <ActivityIndicator
+        aria-label={t.batch.loading}
+        size="large"
+        color={theme.brass}
+      />
+    );
+    return <StatePanel picture={spinner} title={t.batch.loading} />;
+  }
+  if (data.access === 'denied') return <AccessDeniedPanel />;
+
+  return (
+    <SelectionEditor
+      contacts={data.contacts}
+      isLimited={data.access === 'limited'}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+/** The templates whose labels come off. Only contacts are matched against former ones. */
+export interface KnownTemplates {
+  current: readonly string[];
+  former: readonly string[];
+}

@@ -1,0 +1,50 @@
+import { FlatList } from 'react-native';
+import { Sheet } from '@/components/Sheet';
+import { SheetHeading } from '@/components/SheetHeading';
+import { Tappable } from '@/components/Tappable';
+import { t } from '@/strings';
+import type { Target } from '../domain/target';
+import { useCategories } from '../hooks/useCategories';
+import { TargetLine } from './TargetLine';
+
+interface Props {
+  target: Target;
+  onChoose: (target: Target) => void;
+  onClose: () => void;
+}
+
+export function TargetSheet({ target, onChoose, onClose }: Props) {
+  const targets = [null, ...useCategories()].map((option) => ({
+    key: option?.id ?? '',
+    option,
+  }));
+  return (
+    <Sheet label={t.batch.chooseTarget} onClose={onClose}>
+      <SheetHeading title={t.batch.chooseTarget} onClose={onClose} />
+      <FlatList
+        role="radiogroup"
+        aria-label={t.batch.chooseTarget}
+        data={targets}
+        initialNumToRender={20}
+        renderItem={({ item: { option } }) => {
+          const isCurrent = option?.id === target?.id;
+          return (
+            <Tappable
+              role="radio"
+              aria-checked={isCurrent}
+              onPress={() => {
+                onClose();
+                if (!isCurrent) onChoose(option);
+              }}
+            >
+              <TargetLine
+                target={option}
+                icon={isCurrent ? 'radio-button-on' : 'radio-button-off'}
+              />
+            </Tappable>
+          );
+        }}
+      />
+    </Sheet>
+  );
+}
