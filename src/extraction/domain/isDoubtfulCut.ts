@@ -1,59 +1,89 @@
-import { isHyphen, isLetter, isLatin, isSyllable } from './characters';
-import { TWO_SYLLABLE_SURNAMES } from './koreanSurnames';
+import { isPlainName } from './isPlainName';
+import { alphabeticScript } from './words/alphabetic/alphabeticScript';
+import { bareForm, isKnownNamePart } from './words/alphabetic/nameParts';
+import { readWords } from './words/readWords';
+import { isPersonWord, SCORE, type Word } from './words/word';
 
-export interface Span {
-  first: number;
-  last: number;
+/** The two words that a cut parts. */
+interface Seam {
+  label: Word;
+  name: Word;
+  /** Both as they are written, with what stands between them. */
+  joined: string;
+  /** All that the cut leaves. */
+  rest: string;
 }
 
-const FULL_NAME_SYLLABLES = 3;
+const isWholeName = ({ name, rest }: Seam) =>
+  name.script.rate(rest).score >= SCORE.wholeName;
 
-/** Whether a cut just before `index` goes through a word. */
-function touches(text: readonly string[], index: number): boolean {
-  const [before, after, next] = [text[index - 1], text[index], text[index + 1]];
-  if (isLetter(before) && isLetter(after))
-    return isSyllable(before) === isSyllable(after) && after !== '님';
+/** In scripts without spaces between words: 김태|형, 남|궁민수, 田中|さん. */
+function splitsUnspacedName({ label, name, joined }: Seam): boolean {
+  const { rate } = name.script;
+  const readsAsTwo = readWords(joined).length > 1;
+  // 형 is the one honorific that many names end in.
+  if (readsAsTwo && isPersonWord(label) && label.text !== '형') return false;
+  if (label.kind !== 'name' && label.text.length > 1 && name.text.length > 1)
+    return false;
+  const leavesName =
+    name.kind !== 'label' && rate(name.text).score >= SCORE.possible;
+  const { score, isFull } = rate(joined);
+  return !leavesName || isFull || score >= rate(name.text).score;
+}
+
+/** Jack|son and Mc|Donald, but not Club|Minji. */
+function splitsWord({ label, name }: Seam, side: 'prefix' | 'suffix'): boolean {
+  const [left, right] = side === 'prefix' ? [label, name] : [name, label];
+  const startsNewWord = /^(?:\p{Ll}\p{Lu}|.\p{Lu}\p{Ll})/u.test(
+    left.text.slice(-1) + right.text,
+  );
+  return !startsNewWord || isKnownNamePart(bareForm(label.text));
+}
+
+/** Yu-|Jin Kim and Kim Min|-A, but not Choir-|Minji. */
+const splitsDoubleName = (seam: Seam) =>
+  isPlainName(seam.joined) &&
+  (isKnownNamePart(bareForm(seam.label.text)) || !isWholeName(seam));
+
+/** Eunwoo| Han and Grace |Kim: a surname is all that goes, or all that stays. */
+function splitsAtSurname(seam: Seam): boolean {
+  const { label, name, joined, rest } = seam;
+  const { isSurname, rate } = name.script;
   return (
-    (isHyphen(before) && isLatin(text[index - 2]) && isLatin(after)) ||
-    (isHyphen(after) && isLatin(before) && isLatin(next))
+    (isSurname(rest) || (isSurname(label.text) && !isWholeName(seam))) &&
+    isPlainName(joined) &&
+    rate(joined).isFull
   );
 }
 
-function keepsFullName(
-  text: readonly string[],
-  name: Span,
-  side: 'first' | 'last',
-): boolean {
-  const step = side === 'first' ? 1 : -1;
-  const syllables: string[] = [];
-  // One syllable past the longest name that matters is enough to decide.
-  for (
-    let index = name[side];
-    syllables.length <= FULL_NAME_SYLLABLES;
-    index += step
-  ) {
-    const character = text[index] ?? '';
-    if (index < name.first || index > name.last || !isSyllable(character))
-      break;
-    syllables.push(character);
-  }
-  const word = (side === 'first' ? syllables : syllables.reverse()).join('');
-  const longSurname = TWO_SYLLABLE_SURNAMES.includes(word.slice(0, 2));
-  return word.length >= FULL_NAME_SYLLABLES + (longSurname ? 1 : 0);
-}
-
-/** Whether narrowing `from` to `to` may have taken part of the name: 김태형 less 형. */
+/** Whether taking `label` off one side of `rest` may take a part of the name with it. */
 export function isDoubtfulCut(
-  text: readonly string[],
-  from: Span,
-  to: Span,
+  label: string,
+  rest: string,
+  side: 'prefix' | 'suffix',
 ): boolean {
-  return (
-    (to.first > from.first &&
-      touches(text, to.first) &&
-      !keepsFullName(text, to, 'first')) ||
-    (to.last < from.last &&
-      touches(text, to.last + 1) &&
-      !keepsFullName(text, to, 'last'))
-  );
+  const [leftText, rightText] =
+    side === 'prefix' ? [label, rest] : [rest, label];
+  const left = readWords(leftText).pop();
+  const [right] = readWords(rightText);
+  if (
+    !left ||
+    !right ||
+    left.script !== right.script ||
+    /\d/.test(left.text + right.text)
+  )
+    return false;
+
+  const gap = leftText.slice(left.end) + rightText.slice(0, right.start);
+  const seam: Seam = {
+    label: side === 'prefix' ? left : right,
+    name: side === 'prefix' ? right : left,
+    joined: left.text + gap + right.text,
+    rest,
+  };
+  if (gap.includes(' ')) return splitsAtSurname(seam);
+  if (gap) return splitsDoubleName(seam);
+  return left.script === alphabeticScript
+    ? splitsWord(seam, side)
+    : splitsUnspacedName(seam);
 }

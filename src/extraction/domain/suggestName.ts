@@ -1,51 +1,65 @@
 import { cleanText } from '@/lib/domain/cleanText';
 import { isPlainName } from './isPlainName';
-import type { Candidate } from './suggestions/candidate';
-import { findHanNames } from './suggestions/findHanNames';
-import {
-  findKoreanNames,
-  isShopOrSpacedName,
-} from './suggestions/findKoreanNames';
-import { findLatinNames } from './suggestions/findLatinNames';
+import { ENDS_INSIDE_BRACKETS, weighNames, type Candidate } from './weighNames';
+import { readWords } from './words/readWords';
+import { SCORE, type Word } from './words/word';
 
-const MAX_STORED_LENGTH = 200;
-const MIN_SCORE = 2;
-// With only spaces between the words, they may all be one name.
-const MIN_SCORE_WITHOUT_SEPARATOR = 3;
 const MIN_LEAD = 1;
-const BRACKET_PENALTY = 2;
-const BRACKETED = /[([{<（【「〈《][^)\]}>）】」〉》]*/g;
-const ONLY_WORDS = /^[\p{L}\p{M} ]+$/u;
+// These part a name from a label. Others may stand inside one: Nora_Pike, Robert "Bob" Pike.
+const SEPARATOR = /[-/|:;@#~·•–—／｜：]/;
+// These surnames also mean former, old, present, Inc., male and female.
+const KOREAN_NOTE = /^[전구현주남여]$/;
+const ONLY_WORDS = /^[\p{L}\p{M}'’ ]*$/u;
+
+/** Whether `other` could be the rest of the name that `best` is a part of. */
+function mayBelongTo(text: string, best: Candidate, other: Candidate): boolean {
+  const { script } = best.run;
+  if (other.run.script !== script) return false;
+  if (script.isSurname(other.run.text))
+    return !KOREAN_NOTE.test(other.run.text);
+  const follows = other.run.start > best.run.start;
+  if (other.alone === 0 || (!follows && !script.isSurname(best.run.text)))
+    return false;
+  const gap = follows
+    ? text.slice(best.run.end, other.run.start)
+    : text.slice(other.run.end, best.run.start);
+  return !(
+    SEPARATOR.test(gap) ||
+    ENDS_INSIDE_BRACKETS.test(gap) ||
+    (gap.includes(',') && best.alone >= SCORE.wholeName)
+  );
+}
+
+function findOffer(text: string): string | null {
+  const words = readWords(text);
+  const [best, ...others] = weighNames(text, words);
+  const opener = words.find(
+    ({ kind }) => kind === 'name' || kind === 'relative',
+  );
+  // In "Mom Minji" and "Mẹ Minh", the name may be the child's.
+  if (opener?.kind === 'relative')
+    return words.length === 1 ? opener.text : null;
+  if (!best || best.score < SCORE.possible) return null;
+
+  const { run, relation } = best;
+  const hasRival = others.some(
+    (other) =>
+      other.run.text !== run.text && best.score - other.score < MIN_LEAD,
+  );
+  const mayLackAPart =
+    best.alone < SCORE.certain &&
+    (words.some(({ kind }) => kind === 'unclear') ||
+      others.some((other) => mayBelongTo(text, best, other)));
+  if (hasRival || mayLackAPart) return null;
+  if (!relation) return isPlainName(run.text) ? run.text : null;
+
+  const kept = text.slice(run.end, relation.end);
+  return ONLY_WORDS.test(kept) && !/['’]s$/.test(kept) ? run.text + kept : null;
+}
 
 /** The person's name inside a labelled name. Null for a plain name, and whenever unsure. */
 export function suggestName(stored: string): string | null {
   const text = cleanText(stored);
-  if (
-    text.length > MAX_STORED_LENGTH ||
-    isPlainName(text) ||
-    isShopOrSpacedName(text) ||
-    /엄마|아빠|\b(?:mom|dad)\b/i.test(text)
-  )
-    return null;
-
-  const outsideBrackets = text.replace(BRACKETED, '|');
-  const weigh = ({ name, score }: Candidate) => ({
-    name,
-    score: outsideBrackets.includes(name) ? score : score - BRACKET_PENALTY,
-  });
-  const [best, runnerUp] = [
-    ...findKoreanNames(text),
-    ...findLatinNames(text),
-    ...findHanNames(text),
-  ]
-    .map(weigh)
-    .sort((a, b) => b.score - a.score);
-
-  if (!best || !isPlainName(best.name)) return null;
-  if (
-    best.score <
-    (ONLY_WORDS.test(text) ? MIN_SCORE_WITHOUT_SEPARATOR : MIN_SCORE)
-  )
-    return null;
-  return runnerUp && best.score - runnerUp.score < MIN_LEAD ? null : best.name;
+  const offer = findOffer(text);
+  return offer === text ? null : offer;
 }

@@ -1,24 +1,46 @@
-import * as korean from './suggestions/koreanWords';
-import * as latin from './suggestions/latinWords';
+import { cleanText } from '@/lib/domain/cleanText';
+import { COURTESY_TITLES } from './words/alphabetic/alphabeticNames';
+import { TITLES_OR_NAMES } from './words/alphabetic/alphabeticWords';
+import { bareForm } from './words/alphabetic/nameParts';
+import { readWords } from './words/readWords';
+import { isTitle, type Word } from './words/word';
 
-const TITLES = new Set([...korean.TITLES, ...latin.TITLES]);
-const titleOrNothing = (word = '') =>
-  TITLES.has(
-    word
-      .trim()
-      .toLowerCase()
-      .replace(/[.님]$/, ''),
-  )
-    ? word
-    : '';
+const BEFORE_NAME = /^ ?$/;
+const AFTER_NAME = /^ ?[-,/_|(]? ?$/;
+
+function readsAsTitle(word: Word): boolean {
+  const bare = bareForm(word.text);
+  return (
+    isTitle(word) || COURTESY_TITLES.has(bare) || TITLES_OR_NAMES.has(bare)
+  );
+}
 
 /** `name` with the job title or honorific right beside it in `stored`, or null if there is none. */
 export function withTitle(stored: string, name: string): string | null {
-  const [before = '', after] = stored.split(name);
-  if (after === undefined) return null;
-  const titled =
-    titleOrNothing(/\p{L}+\.? $/u.exec(before)?.[0]) +
-    name +
-    titleOrNothing(/^ ?\p{L}+/u.exec(after)?.[0]);
-  return titled === name ? null : titled;
+  const text = cleanText(stored);
+  const words = readWords(text);
+  const first = words.find(
+    ({ kind, start }) => kind === 'name' && text.startsWith(name, start),
+  );
+  if (!name || !first) return null;
+
+  let { start } = first;
+  let end = start + name.length;
+  for (const word of words.filter((other) => other.start >= end)) {
+    const gap = text.slice(end, word.start);
+    const isBracketed = gap.includes('(');
+    if (
+      !readsAsTitle(word) ||
+      !AFTER_NAME.test(gap) ||
+      (isBracketed && text[word.end] !== ')')
+    )
+      break;
+    end = word.end + (isBracketed ? 1 : 0);
+  }
+  for (const word of words.filter((other) => other.end <= start).reverse()) {
+    if (!readsAsTitle(word) || !BEFORE_NAME.test(text.slice(word.end, start)))
+      break;
+    start = word.start;
+  }
+  return end - start > name.length ? text.slice(start, end) : null;
 }

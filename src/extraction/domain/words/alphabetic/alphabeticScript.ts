@@ -1,0 +1,84 @@
+import { SCORE, type Rating, type Script } from '../word';
+import {
+  COURTESY_TITLES,
+  KOREAN_SYLLABLES,
+  NAME_SUFFIXES,
+} from './alphabeticNames';
+import { LABELS_OR_NAMES, TITLES_OR_NAMES } from './alphabeticWords';
+import { bareForm, isGivenName, isNameAffix, isSurname } from './nameParts';
+import { readAlphabetic } from './readAlphabetic';
+
+// The hyphens include Hebrew's, and the dot between Tibetan syllables.
+const INSIDE_A_NAME = /^(?:[-\u2010\u2011\u05be\u0f0b]?|['’]? ['’]?)$/;
+const PARTLY_KNOWN = 3.5;
+const LIKELY_LABEL = 1;
+
+/** The family and given names, without particles and the like. */
+const mainWords = (name: string) =>
+  bareForm(name)
+    .split(/[ ,]+/)
+    .filter(
+      (bare) => !isNameAffix(bare) || isSurname(bare) || isGivenName(bare),
+    );
+
+const isSyllable = (bare: string) => KOREAN_SYLLABLES.has(bare);
+
+function scoreLoneWord(bare: string, name: string): number {
+  if (bare.length < 2) return 0;
+  if (/^[A-Z]{2,3}$/.test(name)) return LIKELY_LABEL;
+  if (
+    isGivenName(bare) ||
+    COURTESY_TITLES.has(bareForm(name).split(' ')[0] ?? '')
+  )
+    return SCORE.givenName;
+  return /^[A-Z]+$/.test(name) ||
+    LABELS_OR_NAMES.has(bare) ||
+    TITLES_OR_NAMES.has(bare)
+    ? LIKELY_LABEL
+    : SCORE.possible;
+}
+
+function scoreWords(words: readonly string[]): number {
+  const surname = words.findIndex(
+    (bare) => isSurname(bare) && !isGivenName(bare),
+  );
+  const others = words.filter((_, index) => index !== surname);
+  const hasGivenName = others.some(isGivenName) || others.every(isSyllable);
+  if (surname >= 0) return hasGivenName ? SCORE.certain : PARTLY_KNOWN;
+  if (!hasGivenName) return SCORE.givenName;
+  // Mary Ann may still lack its surname.
+  return isGivenName(words.at(-1) ?? '') ? PARTLY_KNOWN : SCORE.wholeName;
+}
+
+function rate(name: string): Rating {
+  const words = mainWords(name);
+  if (words.length < 2)
+    return { score: scoreLoneWord(words[0] ?? '', name), isFull: false };
+  // García López is half a name, though Li Wei is a whole one.
+  const isTwoSpanishSurnames =
+    words.every(isSurname) && words.some((bare) => bare.endsWith('ez'));
+  return { score: scoreWords(words), isFull: !isTwoSpanishSurnames };
+}
+
+/** "Pike, Nora" and "Owen Marsh, Jr.", but not "Lena Voss, Acme". */
+function continuesAfterComma(name: string, next: string): boolean {
+  if (NAME_SUFFIXES.has(bareForm(next))) return true;
+  if (name.includes(',') || (/^[A-Z]{3,}$/.test(next) && /[a-z]/.test(name)))
+    return false;
+  const [first = '', ...more] = mainWords(name);
+  if (more.length === 0) return true;
+  const hasGivenName =
+    isGivenName(first) || more.some(isGivenName) || more.every(isSyllable);
+  return !hasGivenName && (isSurname(first) || isGivenName(bareForm(next)));
+}
+
+/** Latin, and every other script that puts spaces between its words. */
+export const alphabeticScript: Script = {
+  read: readAlphabetic,
+  continues: (name, gap, next) =>
+    gap.trimEnd() === ','
+      ? continuesAfterComma(name, next)
+      : INSIDE_A_NAME.test(gap),
+  rate,
+  isSurname: (word) => isSurname(bareForm(word)),
+};

@@ -1,0 +1,149 @@
+import { wordSet, type Piece, type WordKind } from '../word';
+import { KOREAN_SYLLABLES } from './alphabeticNames';
+import {
+  ALPHABETIC_VOCABULARY,
+  LABELS_OR_NAMES,
+  RARELY_NAMES,
+  TITLES_OR_NAMES,
+} from './alphabeticWords';
+import {
+  bareForm,
+  holdsKoreanGivenName,
+  isGivenName,
+  isKnownNamePart,
+  isNameAffix,
+  isSurname,
+} from './nameParts';
+
+/** A word with the rest of its stretch on either side. */
+interface Place {
+  word: string;
+  before: string;
+  after: string;
+}
+
+// The possessive is a word of its own. Other apostrophes and an abbreviation's dot stay in theirs.
+const WORD =
+  /(['’]s(?![^ .])|(?:[^-\u2010\u2011'’. ]|['’](?!s(?![^ .])))+)(?:\.ª?)?/g;
+const LONGEST_ABBREVIATION = 4;
+const POSSESSIVE = /^['’]s$/;
+const TWO_WORDS_IN_ONE =
+  /^([A-Z][a-z]{2,}|[A-Z]{3,})([A-Z][a-z]{2,}|[A-Z]{3,})$/;
+// Endings of English nouns that names do not have.
+const NOUN =
+  /(?:olog(?:y|ist)|[nmt]ics|[acu]tions?|graphy|works|soft|tech|corp)$/;
+const VOWELLESS = /^[B-DF-HJ-NP-TV-XZ]{3,}$/;
+const NOT_A_SYLLABLE = /^(?![^AEIOU][AEIOUY])[A-Z]{3}$/;
+const LONGEST_ACRONYM = 5;
+const KOREAN_HONORIFICS = wordSet('hyung hyeong nim saem');
+const JAPANESE_HONORIFICS = wordSet('san kun chan sama');
+const ONE_SYLLABLE = /^[^aeiou-]*[aeiouwy]+[^aeiou-]*-?$/i;
+
+const hasLowerCase = (text: string) => text !== text.toUpperCase();
+const hasUpperCase = (text: string) => text !== text.toLowerCase();
+
+/** Minsu hyung and Tanaka-san, but not Kim Tae Hyung, Yu-chan or Jackie Chan. */
+function isHonorific(lower: string, { before, after }: Place): boolean {
+  const mayBeOne =
+    KOREAN_HONORIFICS.has(lower) ||
+    (JAPANESE_HONORIFICS.has(lower) && before.endsWith('-'));
+  if (!mayBeOne || !before || after) return false;
+  return !ONE_SYLLABLE.test(before.trim().split(' ').pop() ?? '');
+}
+
+function kindOfCapitals({ word, before, after }: Place): WordKind {
+  const bare = bareForm(word);
+  const rest = before + after;
+  if (
+    bare.length === 1 ||
+    isSurname(bare) ||
+    KOREAN_SYLLABLES.has(bare) ||
+    isNameAffix(bare)
+  )
+    return 'name';
+  if (VOWELLESS.test(word)) return 'label';
+  if (!hasLowerCase(rest)) return 'name';
+  if (NOT_A_SYLLABLE.test(word)) return 'label';
+  if (isGivenName(bare)) return 'name';
+  // Korean surnames are few and known, so this is not one.
+  if (bare.length <= LONGEST_ACRONYM && holdsKoreanGivenName(rest))
+    return 'label';
+  const isInitials = bare.length === 2;
+  return isInitials ? 'name' : 'unclear';
+}
+
+/** The kind of a word such as Barber or Church, which its letter case and its place decide. */
+function kindOfTwoFaced(
+  kind: WordKind,
+  { word, before, after }: Place,
+): WordKind {
+  const rest = (before + after).trim();
+  const bare = bareForm(word);
+  if (before.endsWith('-') || after.startsWith('-')) return 'name';
+  if (!hasLowerCase(word) && hasLowerCase(rest)) {
+    if (isSurname(bareForm(rest))) return 'name';
+    return word.length <= 3 && !isKnownNamePart(bare) ? kind : 'unclear';
+  }
+  if (isKnownNamePart(bare)) return 'name';
+  if (rest.includes(' ') && (!before || !after) && holdsKoreanGivenName(rest))
+    return 'unclear';
+  // A keyboard puts a capital on the first word only: Samantha barber.
+  if (!hasUpperCase(word) && hasUpperCase(rest))
+    return ALPHABETIC_VOCABULARY.get(bare) ?? 'unclear';
+  return kind === 'title' && !before && after ? 'unclear' : 'name';
+}
+
+function kindOf(place: Place): WordKind {
+  const { word, before, after } = place;
+  const lower = word.toLowerCase();
+  if (TITLES_OR_NAMES.has(lower)) return kindOfTwoFaced('title', place);
+  if (LABELS_OR_NAMES.has(lower)) return kindOfTwoFaced('label', place);
+  if (
+    RARELY_NAMES.has(lower) &&
+    word !== lower &&
+    !after &&
+    isGivenName(bareForm(before.trim()))
+  )
+    return 'unclear';
+  const known = ALPHABETIC_VOCABULARY.get(lower);
+  if (known) return known;
+  if (POSSESSIVE.test(word)) return 'relative';
+  if (isHonorific(lower, place)) return 'title';
+  if (lower.length > 6 && NOUN.test(lower) && !isGivenName(lower))
+    return 'label';
+  if (word !== lower)
+    return hasLowerCase(word) ? 'name' : kindOfCapitals(place);
+
+  // A note after a name that has its capitals: Nora Pike allotment.
+  const isNote =
+    /^[A-Z]\S* (?:\S+ )?[A-Z]\S\S+ $/.test(before) &&
+    !hasUpperCase(after) &&
+    !isKnownNamePart(bareForm(word));
+  return isNote ? 'unclear' : 'name';
+}
+
+/** MinjiWork and GDSCMinji, but not McDonald or MinJi. */
+function splitAtCapital(word: string): Piece[] | null {
+  const pieces = TWO_WORDS_IN_ONE.exec(word)
+    ?.slice(1)
+    .map((text) => ({
+      text,
+      kind: kindOf({ word: text, before: '', after: '' }),
+    }));
+  return pieces?.some(({ kind }) => kind !== 'name') ? pieces : null;
+}
+
+export function readAlphabetic(stretch: string): Piece[] {
+  const pieces: Piece[] = [];
+  for (let match; (match = WORD.exec(stretch));) {
+    const word = match[1] ?? '';
+    const after = stretch.slice(WORD.lastIndex);
+    const kind = kindOf({ word, before: stretch.slice(0, match.index), after });
+    const keepsDot =
+      word.length <= LONGEST_ABBREVIATION || after.startsWith(' ');
+    const parts = kind === 'name' && splitAtCapital(word);
+    if (parts) pieces.push(...parts);
+    else pieces.push({ text: keepsDot ? match[0] : word, kind });
+  }
+  return pieces;
+}

@@ -1,0 +1,138 @@
+import { splitCompound, type CompoundRules } from '../splitCompound';
+import {
+  isPersonWord,
+  SCORE,
+  type Piece,
+  type Script,
+  type WordKind,
+} from '../word';
+import { FOREIGN_NAMES, TOP_SURNAMES, WHOLE_GIVEN_NAMES } from './koreanNames';
+import { GROUP_ENDINGS, KOREAN_VOCABULARY, PLACE_ENDINGS } from './koreanWords';
+import {
+  isFamiliarForm,
+  isKoreanSurname,
+  isUsualGivenName,
+  rateKoreanName,
+} from './rateKoreanName';
+
+const USUAL_NAME_LENGTH = 3;
+const scoreOf = (name: string) => rateKoreanName(name).score;
+
+/** 김태형 and 김한샘 are names, while 민수형 and 하은샘 are given names with an honorific. */
+function kindWithHonorificEnd(word: string): WordKind | undefined {
+  const surname = word.slice(0, -2);
+  const isGivenName = WHOLE_GIVEN_NAMES.has(word.slice(-2));
+  if (!surname) return isGivenName || !word.endsWith('님') ? 'name' : undefined;
+  if (!isKoreanSurname(surname)) return undefined;
+
+  const readsBothWays = isUsualGivenName(word.slice(0, -1));
+  if (!word.endsWith('형'))
+    return isGivenName && !readsBothWays ? 'name' : undefined;
+  const isTopSurname = TOP_SURNAMES.includes(surname);
+  if (!readsBothWays || (isGivenName && isTopSurname)) return 'name';
+  return isGivenName || isTopSurname ? 'unclear' : undefined;
+}
+
+function kindIfWhole(word: string): WordKind | undefined {
+  const last = word.slice(-1);
+  const stem = KOREAN_VOCABULARY.get(word.slice(0, -1));
+  if (stem && word.length > 2) {
+    if (last === '님') return undefined;
+    if (
+      GROUP_ENDINGS.includes(last) ||
+      (PLACE_ENDINGS.includes(last) && scoreOf(word) <= SCORE.certain)
+    )
+      return 'label';
+  }
+  if ('형님샘'.includes(last)) return kindWithHonorificEnd(word);
+  // 김대리 has the syllables of a name.
+  const end = word.slice(-2);
+  if (
+    !WHOLE_GIVEN_NAMES.has(end) &&
+    isPersonWord({ text: end, kind: KOREAN_VOCABULARY.get(end) ?? 'name' })
+  )
+    return undefined;
+  if (
+    word.length > USUAL_NAME_LENGTH &&
+    KOREAN_VOCABULARY.has(word.slice(0, 2))
+  )
+    return undefined;
+  return scoreOf(word) >= SCORE.givenName ? 'name' : undefined;
+}
+
+function kindOfUnknown(word: string): WordKind {
+  if (word.length > 1 && GROUP_ENDINGS.includes(word.slice(-1)))
+    return word.length > 2 || scoreOf(word) < SCORE.possible ? 'label' : 'name';
+  return word.length <= USUAL_NAME_LENGTH || scoreOf(word) >= SCORE.possible
+    ? 'name'
+    : 'label';
+}
+
+/** An unknown label may be stuck to a name that is beyond doubt: 블루문김하린. */
+function readUnknown(word: string): Piece[] {
+  const isCertain = (name: string) => scoreOf(name) >= SCORE.certain;
+  for (const length of [USUAL_NAME_LENGTH + 1, USUAL_NAME_LENGTH]) {
+    if (word.length < length + 2) continue;
+    const startsWithName = isCertain(word.slice(0, length));
+    if (startsWithName === isCertain(word.slice(-length))) continue;
+    const at = startsWithName ? length : -length;
+    return [word.slice(0, at), word.slice(at)].flatMap((part) =>
+      splitCompound(part, RULES),
+    );
+  }
+  return [{ text: word, kind: kindOfUnknown(word) }];
+}
+
+const RULES: CompoundRules = {
+  vocabulary: KOREAN_VOCABULARY,
+  rate: rateKoreanName,
+  kindIfWhole,
+  readUnknown,
+};
+
+function read(stretch: string): Piece[] {
+  return stretch
+    .trim()
+    .split(' ')
+    .flatMap((word, index, words): Piece[] =>
+      // An honorific follows its name, so a 형 that comes first is the surname.
+      word === '형' && index === 0 && words[1]?.length === 2
+        ? [{ text: word, kind: 'name' }]
+        : splitCompound(word, RULES),
+    )
+    .flatMap((piece, index, pieces): Piece | Piece[] =>
+      isPersonWord(pieces[index + 1]) && isFamiliarForm(piece.text)
+        ? [
+            { text: piece.text.slice(0, -1), kind: 'name' },
+            { text: '이', kind: 'title' },
+          ]
+        : piece,
+    );
+}
+
+function continues(name: string, gap: string, next: string): boolean {
+  if (
+    gap !== ' ' ||
+    (next.length >= USUAL_NAME_LENGTH && rateKoreanName(next).isFull)
+  )
+    return false;
+  const words = name.split(' ');
+  // 김 하린, 김 하 린.
+  if (isKoreanSurname(name)) return true;
+  if (next.length === 1 && words.at(-1)?.length === 1) return true;
+  if (words.some((word) => FOREIGN_NAMES.has(word))) return true;
+  // 하린 김, 안나 스미스.
+  const score = scoreOf(name);
+  return (
+    score >= SCORE.possible - 1 &&
+    score < SCORE.wholeName &&
+    (isKoreanSurname(next) || FOREIGN_NAMES.has(next))
+  );
+}
+
+export const koreanScript: Script = {
+  read,
+  continues,
+  rate: rateKoreanName,
+  isSurname: isKoreanSurname,
+};

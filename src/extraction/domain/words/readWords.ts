@@ -1,0 +1,53 @@
+import { alphabeticScript } from './alphabetic/alphabeticScript';
+import { hanScript } from './han/hanScript';
+import { koreanScript } from './korean/koreanScript';
+import type { Piece, Script, Word } from './word';
+
+/** No rule reads a longer text, which bounds the work of them all. */
+export const MAX_READ_LENGTH = 200;
+
+// Kana, and ideographs with the rare ones and the variant selectors that family names use.
+const HAN =
+  '\\u3005\\u3006\\u3041-\\u309f\\u30a1-\\u30fa\\u30fc-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff\\u{20000}-\\u{323af}\\u{e0100}-\\u{e01ef}';
+const LETTER = `[^\\P{L}가-힣ㄱ-ㆎ${HAN}\\u2139]`;
+// Joiners, and the marks that Hebrew puts between letters, stay inside their word.
+const LETTERS = `${LETTER}(?:[a-z]|${LETTER}|[^\\P{M}\\u20e3\\ufe0e\\ufe0f]|[\\u200c\\u200d\\u05f3\\u05f4]|"(?=[\\u05d0-\\u05ea]))*`;
+const EMAIL = '[\\w.+-]{1,40}@[\\w-]+\\.[\\w.]+';
+const PRONOUNS =
+  '(?:[Ss]he|[Hh]e|[Tt]hey)(?: ?/ ?(?:[Hh](?:ers?|i[ms])|[Tt]he(?:m|y|irs)))+\\b';
+// 조 and 반 are surnames too, so they count only before a whole name or a gap: 23조민혁.
+const COUNTER =
+  '학번|학년|학기|호점|호선|년생|년차|년도|회차|분반|[사여]단|[소중대연]대|지구|교구|구역|번|층|팀|기수?(?![가-힣])|기(?=[가-힣]{2})|[대반조회차호동년월일시살세부과급](?=[가-힣]{3}|(?![가-힣]))|[期年]生?|回生|[組级級届班号]|(?:st|nd|rd|th|[A-Za-z])\\b';
+const NUMBER = `(?:제|[A-Z]{1,3})?\\p{Nd}+(?:${COUNTER})?`;
+const STRETCH = new RegExp(
+  `(${EMAIL}|${PRONOUNS}|${NUMBER})|[가-힣][가-힣 ]*|[${HAN}][${HAN} ]*|${LETTERS}(?:[-\\u2010\\u2011'’‘\`. ]{1,2}(?!${PRONOUNS}|${EMAIL}|${NUMBER})${LETTERS})*\\.?`,
+  'gu',
+);
+const STARTS_WITH_HAN = new RegExp(`^[${HAN}]`, 'u');
+
+export function scriptOf(word: string): Script {
+  const first = word.charAt(0);
+  if (first >= '가' && first <= '힣') return koreanScript;
+  return STARTS_WITH_HAN.test(word) ? hanScript : alphabeticScript;
+}
+
+/** The words of cleaned text, each with its kind. Punctuation and emoji are the gaps between them. */
+export function readWords(text: string): Word[] {
+  const words: Word[] = [];
+  if (text.length > MAX_READ_LENGTH) return words;
+
+  // matchAll would copy the pattern on every call.
+  for (let match; (match = STRETCH.exec(text));) {
+    const script = scriptOf(match[0]);
+    const pieces: Piece[] = match[1]
+      ? [{ text: match[1], kind: 'label' }]
+      : script.read(match[0]);
+    let end = match.index;
+    for (const piece of pieces) {
+      const start = text.indexOf(piece.text, end);
+      end = start + piece.text.length;
+      words.push({ text: piece.text, kind: piece.kind, start, end, script });
+    }
+  }
+  return words;
+}

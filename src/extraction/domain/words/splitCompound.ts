@@ -1,0 +1,85 @@
+import {
+  isPersonWord,
+  SCORE,
+  type Piece,
+  type Rating,
+  type Vocabulary,
+  type WordKind,
+} from './word';
+
+/** What a script that is written without spaces has to say about its words. */
+export interface CompoundRules {
+  vocabulary: Vocabulary;
+  rate(name: string): Rating;
+  /** The kind of a word that must not be split, though it seems to hold a known one. */
+  kindIfWhole(word: string): WordKind | undefined;
+  /** Reads a word that neither starts nor ends with a known one. */
+  readUnknown(word: string): Piece[];
+}
+
+const LONGEST_COMPOUND = 24;
+const LONGEST_KNOWN_WORD = 7;
+const NAME_LENGTH = 3;
+
+/** Splits 한빛전자김민지대리님 into its words, from the outside in. */
+export function splitCompound(word: string, rules: CompoundRules): Piece[] {
+  if (word.length > LONGEST_COMPOUND) return [{ text: word, kind: 'unclear' }];
+  const kind = rules.vocabulary.get(word) ?? rules.kindIfWhole(word);
+  if (kind) return [{ text: word, kind }];
+  return (
+    splitKnownEnd(word, rules) ??
+    splitKnownStart(word, rules) ??
+    rules.readUnknown(word)
+  );
+}
+
+/** Whether a name lies across `at`, as 김태형 does in 김태|형님 and 회사김태|형. */
+function crossesName(word: string, at: number, rules: CompoundRules): boolean {
+  return [at - 2, at - 1].some((start) => {
+    // One syllable left over in front would be the real surname.
+    if (start < 0 || start === 1) return false;
+    const name = word.slice(start, start + NAME_LENGTH);
+    const rest = word.slice(start + NAME_LENGTH);
+    return (
+      (rest === '' || rules.vocabulary.has(rest)) &&
+      rules.rate(name).score >= SCORE.certain &&
+      rules.kindIfWhole(name) === 'name'
+    );
+  });
+}
+
+function splitKnownEnd(word: string, rules: CompoundRules): Piece[] | null {
+  for (
+    let at = Math.max(1, word.length - LONGEST_KNOWN_WORD);
+    at < word.length;
+    at += 1
+  ) {
+    const text = word.slice(at);
+    const kind = rules.vocabulary.get(text);
+    if (!kind || crossesName(word, at, rules)) continue;
+    const pieces = [...splitCompound(word.slice(0, at), rules), { text, kind }];
+    const holdsPerson = pieces.some(
+      (piece) =>
+        isPersonWord(piece) ||
+        (piece.kind === 'name' &&
+          piece.text.length >= NAME_LENGTH &&
+          rules.rate(piece.text).score >= SCORE.wholeName),
+    );
+    // 한빛 is a given name, but in 한빛전자 it names the firm.
+    return holdsPerson ? pieces : [{ text: word, kind: 'label' }];
+  }
+  return null;
+}
+
+function splitKnownStart(word: string, rules: CompoundRules): Piece[] | null {
+  for (
+    let at = Math.min(LONGEST_KNOWN_WORD, word.length - 2);
+    at >= 2;
+    at -= 1
+  ) {
+    const text = word.slice(0, at);
+    const kind = rules.vocabulary.get(text);
+    if (kind) return [{ text, kind }, ...splitCompound(word.slice(at), rules)];
+  }
+  return null;
+}

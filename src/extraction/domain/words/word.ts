@@ -1,0 +1,68 @@
+export type WordKind =
+  /** Nothing speaks against its being part of a name. */
+  | 'name'
+  /** As likely part of a name as not: DUPONT in Jean DUPONT. */
+  | 'unclear'
+  /** A job title or an honorific. */
+  | 'title'
+  /** Makes a name someone else's: 엄마. */
+  | 'relative'
+  /** A title before a name and a relative after one: 친구, uncle. */
+  | 'companion'
+  /** Makes the name before it a business: 치과, pizza. */
+  | 'business'
+  /** Makes what follows it a label: from, at. */
+  | 'preposition'
+  /** Any other word that is no name: a group, a place, a number. */
+  | 'label';
+
+export interface Piece {
+  text: string;
+  kind: WordKind;
+}
+
+export interface Word extends Piece {
+  start: number;
+  end: number;
+  script: Script;
+}
+
+/** The scale on which every script rates a name. */
+export const SCORE = { possible: 2, givenName: 3, wholeName: 4, certain: 5 };
+
+export interface Rating {
+  score: number;
+  /** It has both a family and a given name. */
+  isFull: boolean;
+}
+
+/** What the rules know about one writing system. */
+export interface Script {
+  /** Splits a stretch of this script into words, in order. */
+  read(stretch: string): Piece[];
+  /** Whether `next` belongs to the same name as what stands before `gap`. */
+  continues(name: string, gap: string, next: string): boolean;
+  rate(name: string): Rating;
+  isSurname(word: string): boolean;
+}
+
+export type Vocabulary = ReadonlyMap<string, WordKind>;
+
+const wordsOf = (list: string) => list.trim().split(/\s+/);
+
+export const wordSet = (list: string): ReadonlySet<string> =>
+  new Set(wordsOf(list));
+
+export function vocabularyOf(lists: [WordKind, string][]): Vocabulary {
+  const kinds = new Map<string, WordKind>();
+  for (const [kind, list] of lists)
+    for (const word of wordsOf(list)) kinds.set(word, kind);
+  return kinds;
+}
+
+export const isTitle = (word?: Piece) =>
+  word?.kind === 'title' || word?.kind === 'companion';
+
+/** Whether the word stands for a person, as 엄마 and Coach do. */
+export const isPersonWord = (word?: Piece) =>
+  isTitle(word) || word?.kind === 'relative';
