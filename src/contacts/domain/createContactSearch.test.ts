@@ -10,6 +10,25 @@ test.each(cases)('$query in $name: $found', ({ query, name, found }) => {
   expect(finds(query, name)).toBe(found);
 });
 
+test.each([
+  ['min-ji', 'Minji Kim'],
+  ['minji', 'Kim Min Ji'],
+  ['kjaer', 'Søren Kjær'],
+  ['soren', 'Søren Kjær'],
+  ['weiß', 'Jan Weiss'],
+  ['lukasz', 'Łukasz Nowak'],
+  ['ΚΩΣ', 'Κώστας'],
+  ['ㅂㅉ', '박지진'],
+  ['ㄲ', '김꽃님'],
+  ['밖', '박경수'],
+])('%s finds %s', (query, name) => {
+  expect(finds(query, name)).toBe(true);
+});
+
+test('a doubled initial needs both syllables', () => {
+  expect(finds('ㄲㅇ', '김은지')).toBe(false);
+});
+
 test('a name stays found at every key on the way to typing it', () => {
   const syllable = fc
     .integer({ min: 0xac00, max: 0xd7a3 })

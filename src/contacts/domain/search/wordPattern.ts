@@ -18,11 +18,23 @@ const LAST_FINAL: Record<string, string> = {
   ㅂ: 'ㅂㅅ',
 };
 
+// Phone keyboards join a consonant that is typed twice.
+const DOUBLED: Record<string, string> = {
+  ㄲ: 'ㄱ',
+  ㄸ: 'ㄷ',
+  ㅃ: 'ㅂ',
+  ㅆ: 'ㅅ',
+  ㅉ: 'ㅈ',
+};
+
 function startingWith(consonant: string): string {
   return `[${consonant}${combineCharacter(consonant, 'ㅏ')}-${combineCharacter(consonant, 'ㅣ', 'ㅎ')}]`;
 }
 
 function finished(character: string): string {
+  const single = DOUBLED[character];
+  if (single)
+    return `(?:${startingWith(character)}|${startingWith(single)}{2})`;
   if (canBeChoseong(character)) return startingWith(character);
   // Keyboards join two initials such as ㅂ and ㅅ into one letter.
   if (/[ㄱ-ㅎ]/.test(character))
@@ -43,7 +55,11 @@ function halfTyped(character: string): string {
   const movedOn =
     combineCharacter(choseong, jungseong, jongseong.slice(0, -1)) +
     startingWith(jongseong.slice(-1));
-  return `(?:${grown}|${movedOn})`;
+  const single = DOUBLED[jongseong];
+  const parted = single
+    ? `|${combineCharacter(choseong, jungseong, single)}${startingWith(single)}`
+    : '';
+  return `(?:${grown}|${movedOn}${parted})`;
 }
 
 /** The Hangul rules live in the query's pattern, so names need no taking apart. */
