@@ -14,6 +14,9 @@ interface Seam {
   rest: string;
 }
 
+// 김 태 형
+const SPELT_APART = /^[가-힣] [가-힣] [가-힣]$/;
+
 const isWholeName = ({ name, rest }: Seam) =>
   name.script.rate(rest).score >= SCORE.wholeName;
 
@@ -81,7 +84,8 @@ export function isDoubtfulCut(
     joined: left.text + gap + right.text,
     rest,
   };
-  if (gap.includes(' ')) return splitsAtSurname(seam);
+  if (gap.includes(' '))
+    return SPELT_APART.test(leftText + rightText) || splitsAtSurname(seam);
   if (gap) return splitsDoubleName(seam);
   return left.script === alphabeticScript
     ? splitsWord(seam, side)

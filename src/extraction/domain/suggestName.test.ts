@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { cleanText } from '@/lib/domain/cleanText';
+import { isPlainName } from './isPlainName';
 import { suggestName } from './suggestName';
 
 const NOBODY = '-';
@@ -15,7 +16,61 @@ test.each(cases)('%s holds %s', (stored, name) => {
   expect(suggestName(stored)).toBe(getsNoOffer ? null : name);
 });
 
-test('an offer is always a shorter part of the stored name', () => {
+test.each([
+  ['회사김태형', '김태형'],
+  ['김태형님', '김태형'],
+  ['김지수간호사', '김지수'],
+  ['컴공 김한샘', '김한샘'],
+  ['[Lab] Tae-hyung Kim', 'Tae-hyung Kim'],
+  ['Samantha Barber (Work)', 'Samantha Barber'],
+  ['햇살반 박지수 엄마', '박지수 엄마'],
+  ['3-2 서준이 엄마', '서준이 엄마'],
+  ["Soccer - Minji's mom", "Minji's mom"],
+  ['김영희(서준 엄마)', '김영희'],
+  ['김나현 대학 친구', '김나현'],
+  ['엄마❤️', '엄마'],
+])('%s offers %s', (stored, name) => {
+  expect(suggestName(stored)).toBe(name);
+});
+
+test.each([
+  '박지수 엄마',
+  '박지수(엄마)',
+  '박지수 대리 남편',
+  '지우맘',
+  '민지 친구',
+  '민지 피아노 선생님',
+  'Minji Mom',
+  'Mom Minji',
+  "Minji's teacher",
+  'friend of Minji',
+  '小明妈妈',
+  'Mẹ Minh',
+])('%s is not turned into someone else', (stored) => {
+  expect(suggestName(stored)).toBeNull();
+});
+
+test.each([
+  'Jean LACROIX',
+  'Anna Sales',
+  'Yoga Saputra',
+  'Nora_Pike',
+  'Kim/Minji',
+  'Mary Ann (Molly) Quill',
+  'Munguía Álvarez, Caridad',
+  'Xiomara Minji Kim',
+  '정우형',
+  '김민지/박서준',
+])('%s loses no word that could belong to the name', (stored) => {
+  expect(suggestName(stored)).toBeNull();
+});
+
+test('a text far longer than any name is not read', () => {
+  expect(suggestName(`김민지 ${'쌤'.repeat(30)}`)).toBeNull();
+  expect(suggestName(`김민지 ${'1'.repeat(200)}`)).toBeNull();
+});
+
+test('an offer is a plain part of a name that is not plain', () => {
   const words = cases.flatMap(([stored]) => stored.split(' '));
   fc.assert(
     fc.property(
@@ -24,7 +79,9 @@ test('an offer is always a shorter part of the stored name', () => {
         const stored = cleanText(picked.join(' '));
         const offer = suggestName(stored);
         expect(stored).toContain(offer ?? '');
-        expect(offer).not.toBe(stored);
+        if (offer === null) return;
+        expect(isPlainName(stored)).toBe(false);
+        expect(isPlainName(offer) || offer.includes("'s ")).toBe(true);
       },
     ),
     { seed: 1, numRuns: 500 },

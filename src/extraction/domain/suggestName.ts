@@ -1,6 +1,7 @@
 import { cleanText } from '@/lib/domain/cleanText';
 import { isPlainName } from './isPlainName';
 import { ENDS_INSIDE_BRACKETS, weighNames, type Candidate } from './weighNames';
+import { alphabeticScript } from './words/alphabetic/alphabeticScript';
 import { readWords } from './words/readWords';
 import { SCORE, type Word } from './words/word';
 
@@ -15,6 +16,9 @@ const ONLY_WORDS = /^[\p{L}\p{M}'’ ]*$/u;
 function mayBelongTo(text: string, best: Candidate, other: Candidate): boolean {
   const { script } = best.run;
   if (other.run.script !== script) return false;
+  // Only alphabetic names go on after a family and a given name.
+  if (script !== alphabeticScript && best.alone >= SCORE.wholeName)
+    return false;
   if (script.isSurname(other.run.text))
     return !KOREAN_NOTE.test(other.run.text);
   const follows = other.run.start > best.run.start;
@@ -40,6 +44,7 @@ function findOffer(text: string): string | null {
   if (opener?.kind === 'relative')
     return words.length === 1 ? opener.text : null;
   if (!best || best.score < SCORE.possible) return null;
+  if (words.some(({ kind }) => kind === 'unclear')) return null;
 
   const { run, relation } = best;
   const hasRival = others.some(
@@ -48,7 +53,7 @@ function findOffer(text: string): string | null {
   );
   const mayLackAPart =
     best.alone < SCORE.certain &&
-    (words.some(({ kind }) => kind === 'unclear') ||
+    (words.some(({ kind }) => kind === 'unlikely') ||
       others.some((other) => mayBelongTo(text, best, other)));
   if (hasRival || mayLackAPart) return null;
   if (!relation) return isPlainName(run.text) ? run.text : null;

@@ -62,8 +62,7 @@ function scoreInPlace(
   const after =
     next && CLOSE_BY.test(text.slice(run.end, next.start)) ? next : undefined;
 
-  const namesBusiness = after?.kind === 'business' && text[run.end] !== ',';
-  if (namesBusiness || before?.kind === 'preposition') return 0;
+  if (after?.kind === 'business' && text[run.end] !== ',') return 0;
   if (alone >= SCORE.wholeName) return alone;
   if (isTitle(before) || isTitle(after)) return alone + 1;
   return mayFormOneTerm(run, before, after) ? alone - 1 : alone;

@@ -9,9 +9,10 @@ export const MAX_READ_LENGTH = 200;
 // Kana, and ideographs with the rare ones and the variant selectors that family names use.
 const HAN =
   '\\u3005\\u3006\\u3041-\\u309f\\u30a1-\\u30fa\\u30fc-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff\\u{20000}-\\u{323af}\\u{e0100}-\\u{e01ef}';
-const LETTER = `[^\\P{L}가-힣ㄱ-ㆎ${HAN}\\u2139]`;
+// Loose Hangul letters (ㅋㅋ) and the emoji ℹ are ornaments, though Unicode calls them letters.
+const LETTER = `(?![가-힣ㄱ-ㆎ${HAN}\\u2139])\\p{L}`;
 // Joiners, and the marks that Hebrew puts between letters, stay inside their word.
-const LETTERS = `${LETTER}(?:[a-z]|${LETTER}|[^\\P{M}\\u20e3\\ufe0e\\ufe0f]|[\\u200c\\u200d\\u05f3\\u05f4]|"(?=[\\u05d0-\\u05ea]))*`;
+const LETTERS = `${LETTER}(?:[a-z]|${LETTER}|(?![\\u20e3\\ufe0e\\ufe0f])\\p{M}|[\\u200c\\u200d\\u05f3\\u05f4]|"(?=[\\u05d0-\\u05ea]))*`;
 const EMAIL = '[\\w.+-]{1,40}@[\\w-]+\\.[\\w.]+';
 const PRONOUNS =
   '(?:[Ss]he|[Hh]e|[Tt]hey)(?: ?/ ?(?:[Hh](?:ers?|i[ms])|[Tt]he(?:m|y|irs)))+\\b';
@@ -37,6 +38,7 @@ export function readWords(text: string): Word[] {
   if (text.length > MAX_READ_LENGTH) return words;
 
   // matchAll would copy the pattern on every call.
+  STRETCH.lastIndex = 0;
   for (let match; (match = STRETCH.exec(text));) {
     const script = scriptOf(match[0]);
     const pieces: Piece[] = match[1]

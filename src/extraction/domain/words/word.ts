@@ -1,8 +1,10 @@
 export type WordKind =
   /** Nothing speaks against its being part of a name. */
   | 'name'
-  /** As likely part of a name as not: DUPONT in Jean DUPONT. */
+  /** As likely part of a name as not. It holds the name back, and is never dropped. */
   | 'unclear'
+  /** Dropped only beside a name that is certainly complete: ACME, which might be a surname. */
+  | 'unlikely'
   /** A job title or an honorific. */
   | 'title'
   /** Makes a name someone else's: 엄마. */
@@ -11,8 +13,6 @@ export type WordKind =
   | 'companion'
   /** Makes the name before it a business: 치과, pizza. */
   | 'business'
-  /** Makes what follows it a label: from, at. */
-  | 'preposition'
   /** Any other word that is no name: a group, a place, a number. */
   | 'label';
 

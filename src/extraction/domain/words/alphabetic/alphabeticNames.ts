@@ -91,7 +91,7 @@ export const KOREAN_SYLLABLES = wordSet(`
   gyeong gyu gyun gyung ha hae hak han hee heon heung hi ho hong hoo hoon hu hui hun hwa hwan hwi hyang hye hyeok
   hyeon hyeong hyo hyoung hyuck hyuk hyun hyung i ik il im in ja jae jang je jee jeong ji jin jo jong joo joon joong
   joung ju jun june jung ka kang keun ki kook kuk kun kwan kwang kwon kyeong kyoung kyu kyun kyung lim lin man mi
-  min moo moon mu mun myeong myoung myung na nam neul o oh ok on pil pyo ra rae ram ran reum ri rim rin ro rok
+  min moo moon mu mun myeong myoung myung na nam neul nim o oh ok on pil pyo ra rae ram ran reum ri rim rin ro rok
   ryeong ryong ryul ryung sae saem san sang se seo seob seok seol seon seong seop seul seung shi shik shin si sik
   sil sin so sol som song soo sook soon su sub suh suk sun sung sup tae taek u uk un ung wan won woo wook woon woong
   ye yeo yeol yeon yeong yeop yi yo yong yoo yoon you youn young yu yul yun yung

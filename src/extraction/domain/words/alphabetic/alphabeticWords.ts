@@ -9,6 +9,11 @@ const TITLES = `
   therapist physio chiropractor pediatrician vet pharmacist surgeon trainer hairdresser stylist babysitter sitter
   nanny caterer chef captain capt sgt lt rev reverend rabbi ceo cto cfo coo cmo vp neighbor neighbour roommate
   roomie flatmate housemate classmate teammate coworker colleague   client customer leader lead owner
+  assistant secretary chair chairperson scribe maintainer organizer organiser speaker moderator administrator
+  technician inspector receptionist representative rep associate fellow trainee apprentice dealer buyer
+  seller banker adjuster installer exterminator groomer florist decorator planner librarian midwife optometrist
+  orthodontist physician psychiatrist dietitian masseuse referee umpire journalist reporter writer author artist
+  drummer guitarist bassist pianist vocalist conductor guest visitor observer delegate expert investor
   unnie unni eonni eonnie oppa noona nuna sunbae seonbae sunbaenim hoobae hubae ssaem ssam ssi sensei senpai
   chị cô chú bác thầy sếp
 `;
@@ -20,7 +25,7 @@ const RELATIVES = `
 `;
 
 const COMPANIONS = `
-  uncle aunt auntie aunty cousin brother sister bro sis niece nephew friend bff bestie partner assistant secretary
+  uncle aunt auntie aunty cousin brother sister bro sis niece nephew friend bff bestie partner
 `;
 
 const BUSINESSES = `
@@ -28,6 +33,7 @@ const BUSINESSES = `
   salon spa nails laundry cleaners repair repairs auto motors garage plumbing roofing store shop market hotel taxi
   delivery service services desk helpdesk hotline voicemail inc ltd llc llp plc gmbh corp corporation company
   holdings industries enterprises associates partners solutions systems technologies labs ventures realty airlines
+  takeout burger burgers tacos bbq brewery catering apartments towing tires landscaping traders
 `;
 
 const GROUPS = `
@@ -74,8 +80,13 @@ const LEISURE = `
 const NOTES = `
   new old mobile cell phone number landline fax home apartment apt upstairs downstairs personal private temp
   backup other unknown emergency spam scam ex former the and not answer call info name email address yes
+  from at of for with via next door floor building bldg unit suite ext extension downtown city county national
+  neighborhood hometown childhood local main front second primary secondary previous current remote online
+  independent invited general car lawn hair lashes massage cleaning moving rental rent lease
+  parking storage furniture couch tickets airport flight train bus station hostel condo hvac wifi internet cable
+  appliance pest electricity utilities water lost found blocked wrong only cute funny tall blonde random spin
   seoul busan korea tokyo japan nyc usa uk chicago boston seattle toronto
-  lớp cty clb nhóm trabajo oficina travail arbeit работа
+  lớp cty clb nhóm trabajo oficina ventas travail arbeit kantor работа
 `;
 
 export const ALPHABETIC_VOCABULARY = vocabularyOf([
@@ -84,12 +95,11 @@ export const ALPHABETIC_VOCABULARY = vocabularyOf([
   ['title', TITLES],
   ['relative', RELATIVES],
   ['companion', COMPANIONS],
-  ['preposition', 'from at of for with via'],
 ]);
 
 /** Jobs that are names too: Samantha Barber. */
 export const TITLES_OR_NAMES = wordSet(`
-  barber driver pastor priest boss nurse judge host painter gardener tailor butcher carpenter chief
+  barber driver pastor priest boss nurse judge host painter gardener tailor butcher carpenter chief cousin sister
 `);
 
 /** Labels that are names or initials too: Grace Church, SK Kim. */
@@ -100,5 +110,5 @@ export const LABELS_OR_NAMES = wordSet(`
 
 /** Words of the vocabulary that are a surname to a few: Anna Sales. */
 export const RARELY_NAMES = wordSet(`
-  sales cloud coffee bible call council crew boston book new campus board league uber leader job staff
+  train water cable sales cloud coffee bible call council crew boston book new campus board league uber leader job staff
 `);

@@ -47,6 +47,15 @@ export const holdsKoreanGivenName = (text: string) =>
     .split(' ')
     .some((bare) => KOREAN_SPELLING.test(bare) && isKoreanGivenName(bare));
 
+export function isKoreanFullName(text: string): boolean {
+  const words = text.trim().toLowerCase().split(' ');
+  return (
+    words.length === 2 &&
+    words.some((bare) => SURNAMES.has(bare)) &&
+    holdsKoreanGivenName(text)
+  );
+}
+
 /** It belongs to a name, but is neither its family nor its given name: van, Dr, Jr. */
 export const isNameAffix = (bare: string) =>
   PARTICLES.has(bare) || COURTESY_TITLES.has(bare) || NAME_SUFFIXES.has(bare);

@@ -11,6 +11,7 @@ import {
   holdsKoreanGivenName,
   isGivenName,
   isKnownNamePart,
+  isKoreanFullName,
   isNameAffix,
   isSurname,
 } from './nameParts';
@@ -26,6 +27,7 @@ interface Place {
 const WORD =
   /(['’]s(?![^ .])|(?:[^-\u2010\u2011'’. ]|['’](?!s(?![^ .])))+)(?:\.ª?)?/g;
 const LONGEST_ABBREVIATION = 4;
+const PREPOSITION = /(?:^| )(?:[Ff]rom|at|of|for|with|via) /;
 const POSSESSIVE = /^['’]s$/;
 const TWO_WORDS_IN_ONE =
   /^([A-Z][a-z]{2,}|[A-Z]{3,})([A-Z][a-z]{2,}|[A-Z]{3,})$/;
@@ -37,18 +39,21 @@ const NOT_A_SYLLABLE = /^(?![^AEIOU][AEIOUY])[A-Z]{3}$/;
 const LONGEST_ACRONYM = 5;
 const KOREAN_HONORIFICS = wordSet('hyung hyeong nim saem');
 const JAPANESE_HONORIFICS = wordSet('san kun chan sama');
-const ONE_SYLLABLE = /^[^aeiou-]*[aeiouwy]+[^aeiou-]*-?$/i;
+const ONE_SYLLABLE = /^[^aeiou-]{0,3}[aeiouwy]+(?:ng|nh|c[hk]|[bchklmnpt])?-?$/;
 
 const hasLowerCase = (text: string) => text !== text.toUpperCase();
 const hasUpperCase = (text: string) => text !== text.toLowerCase();
+
+/** As half of a given name that is spelt in two words does: Kim Tae. */
+const endsInSyllable = (text: string) =>
+  ONE_SYLLABLE.test(bareForm(text).trim().split(' ').pop() ?? '');
 
 /** Minsu hyung and Tanaka-san, but not Kim Tae Hyung, Yu-chan or Jackie Chan. */
 function isHonorific(lower: string, { before, after }: Place): boolean {
   const mayBeOne =
     KOREAN_HONORIFICS.has(lower) ||
     (JAPANESE_HONORIFICS.has(lower) && before.endsWith('-'));
-  if (!mayBeOne || !before || after) return false;
-  return !ONE_SYLLABLE.test(before.trim().split(' ').pop() ?? '');
+  return mayBeOne && before !== '' && !after && !endsInSyllable(before);
 }
 
 function kindOfCapitals({ word, before, after }: Place): WordKind {
@@ -69,7 +74,7 @@ function kindOfCapitals({ word, before, after }: Place): WordKind {
   if (bare.length <= LONGEST_ACRONYM && holdsKoreanGivenName(rest))
     return 'label';
   const isInitials = bare.length === 2;
-  return isInitials ? 'name' : 'unclear';
+  return isInitials ? 'name' : 'unlikely';
 }
 
 /** The kind of a word such as Barber or Church, which its letter case and its place decide. */
@@ -81,21 +86,51 @@ function kindOfTwoFaced(
   const bare = bareForm(word);
   if (before.endsWith('-') || after.startsWith('-')) return 'name';
   if (!hasLowerCase(word) && hasLowerCase(rest)) {
-    if (isSurname(bareForm(rest))) return 'name';
-    return word.length <= 3 && !isKnownNamePart(bare) ? kind : 'unclear';
+    const others = bareForm(rest).split(' ');
+    // TA Minh Anh has no other surname, unlike TA Kevin Wu. SK Kim has initials.
+    if (isKnownNamePart(bare))
+      return others.some(isSurname) && others.some(isGivenName)
+        ? 'unlikely'
+        : 'name';
+    if (others.every(isSurname)) return 'name';
+    return word.length <= 3 ? kind : 'unlikely';
   }
   if (isKnownNamePart(bare)) return 'name';
   if (rest.includes(' ') && (!before || !after) && holdsKoreanGivenName(rest))
-    return 'unclear';
+    return 'unlikely';
   // A keyboard puts a capital on the first word only: Samantha barber.
   if (!hasUpperCase(word) && hasUpperCase(rest))
-    return ALPHABETIC_VOCABULARY.get(bare) ?? 'unclear';
-  return kind === 'title' && !before && after ? 'unclear' : 'name';
+    return ALPHABETIC_VOCABULARY.get(bare) ?? 'unlikely';
+  return kind === 'title' && !before && after ? 'unlikely' : 'name';
+}
+
+function kindOfUnknown({ word, before, after }: Place): WordKind {
+  if (!before && !after) return 'name';
+  if (!after && endsInSyllable(before) && endsInSyllable(word)) return 'name';
+  const isLowerCase = !hasUpperCase(word + after);
+  // Notes after a name that has its capitals: Nora Pike allotment, Luis mows lawns.
+  const followsFullName =
+    isLowerCase && /^[A-Z]\S* (?:\S+ )?[A-Z]\S\S+ $/.test(before);
+  const startsPhrase =
+    isLowerCase &&
+    /^[A-Z]\S+ $/.test(before) &&
+    after !== '' &&
+    !isKnownNamePart(bareForm(after.trim()));
+  // A Korean name has room for an English one, and for little else: Likelion Chaewon Lim.
+  const isExtra = (!before || !after) && isKoreanFullName(before + after);
+  if (
+    !(followsFullName || startsPhrase || isExtra) ||
+    isKnownNamePart(bareForm(word))
+  )
+    return 'name';
+  return followsFullName ? 'unlikely' : 'unclear';
 }
 
 function kindOf(place: Place): WordKind {
   const { word, before, after } = place;
   const lower = word.toLowerCase();
+  if (PREPOSITION.test(before))
+    return ALPHABETIC_VOCABULARY.get(lower) ?? 'label';
   if (TITLES_OR_NAMES.has(lower)) return kindOfTwoFaced('title', place);
   if (LABELS_OR_NAMES.has(lower)) return kindOfTwoFaced('label', place);
   if (
@@ -111,15 +146,9 @@ function kindOf(place: Place): WordKind {
   if (isHonorific(lower, place)) return 'title';
   if (lower.length > 6 && NOUN.test(lower) && !isGivenName(lower))
     return 'label';
-  if (word !== lower)
-    return hasLowerCase(word) ? 'name' : kindOfCapitals(place);
-
-  // A note after a name that has its capitals: Nora Pike allotment.
-  const isNote =
-    /^[A-Z]\S* (?:\S+ )?[A-Z]\S\S+ $/.test(before) &&
-    !hasUpperCase(after) &&
-    !isKnownNamePart(bareForm(word));
-  return isNote ? 'unclear' : 'name';
+  return word !== lower && !hasLowerCase(word)
+    ? kindOfCapitals(place)
+    : kindOfUnknown(place);
 }
 
 /** MinjiWork and GDSCMinji, but not McDonald or MinJi. */
@@ -135,6 +164,7 @@ function splitAtCapital(word: string): Piece[] | null {
 
 export function readAlphabetic(stretch: string): Piece[] {
   const pieces: Piece[] = [];
+  WORD.lastIndex = 0;
   for (let match; (match = WORD.exec(stretch));) {
     const word = match[1] ?? '';
     const after = stretch.slice(WORD.lastIndex);

@@ -16,6 +16,8 @@ import {
 
 const KANA = /[\u3041-\u30ff]/;
 const GIVEN_NAME = /^(?:[^\u3041-\u30ff]{1,3}|.?[\u3041-\u30ff]{1,3}.?)$/u;
+// みさき, 小张.
+const FAMILIAR_NAME = /^(?:[\u3041-\u3096]{2,4}|[小老阿].)$/;
 const LONGEST_IN_IDEOGRAPHS = 7;
 // Foreign names are written with a dot between their parts: ジョン・スミス.
 const NAME_DOT = /^[・·･＝]$/;
@@ -38,7 +40,8 @@ function rate(name: string): Rating {
       isFull: true,
     };
   if (name.length === 1) return { score: 0, isFull: false };
-  if (LONG_SURNAMES.has(name)) return { score: SCORE.givenName, isFull: false };
+  if (LONG_SURNAMES.has(name) || FAMILIAR_NAME.test(name))
+    return { score: SCORE.givenName, isFull: false };
   if (isChineseName(name))
     return {
       score: name.length === 2 ? SCORE.givenName : SCORE.certain,

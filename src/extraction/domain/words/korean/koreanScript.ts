@@ -33,31 +33,33 @@ function kindWithHonorificEnd(word: string): WordKind | undefined {
   return isGivenName || isTopSurname ? 'unclear' : undefined;
 }
 
-function kindIfWhole(word: string): WordKind | undefined {
+/** 홍보부 and 신림동, but not 남성원. */
+function isKnownWordWithEnding(word: string): boolean {
   const last = word.slice(-1);
-  const stem = KOREAN_VOCABULARY.get(word.slice(0, -1));
-  if (stem && word.length > 2) {
-    if (last === '님') return undefined;
-    if (
-      GROUP_ENDINGS.includes(last) ||
-      (PLACE_ENDINGS.includes(last) && scoreOf(word) <= SCORE.certain)
-    )
-      return 'label';
-  }
-  if ('형님샘'.includes(last)) return kindWithHonorificEnd(word);
-  // 김대리 has the syllables of a name.
+  if (word.length <= 2 || !KOREAN_VOCABULARY.has(word.slice(0, -1)))
+    return false;
+  return (
+    GROUP_ENDINGS.includes(last) ||
+    (PLACE_ENDINGS.includes(last) && scoreOf(word) <= SCORE.certain)
+  );
+}
+
+function kindIfWhole(word: string): WordKind | undefined {
+  if (isKnownWordWithEnding(word)) return 'label';
+  if ('형님샘'.includes(word.slice(-1))) return kindWithHonorificEnd(word);
+
+  // 김대리 and 경영하늘 have the syllables of names.
   const end = word.slice(-2);
-  if (
-    !WHOLE_GIVEN_NAMES.has(end) &&
-    isPersonWord({ text: end, kind: KOREAN_VOCABULARY.get(end) ?? 'name' })
-  )
-    return undefined;
-  if (
-    word.length > USUAL_NAME_LENGTH &&
-    KOREAN_VOCABULARY.has(word.slice(0, 2))
-  )
-    return undefined;
-  return scoreOf(word) >= SCORE.givenName ? 'name' : undefined;
+  const endKind = WHOLE_GIVEN_NAMES.has(end)
+    ? undefined
+    : KOREAN_VOCABULARY.get(end);
+  const holdsKnownWord =
+    (endKind && endKind !== 'label') ||
+    (word.length > USUAL_NAME_LENGTH &&
+      KOREAN_VOCABULARY.has(word.slice(0, 2)));
+  return !holdsKnownWord && scoreOf(word) >= SCORE.givenName
+    ? 'name'
+    : undefined;
 }
 
 function kindOfUnknown(word: string): WordKind {
@@ -90,42 +92,45 @@ const RULES: CompoundRules = {
   readUnknown,
 };
 
+/** An honorific follows a name, so the 형 of 형 예지 and of 김 태 형 is none. */
+const isSyllableOfName = (words: readonly string[], index: number) =>
+  words[index] === '형' &&
+  (index === 0
+    ? words[1]?.length === 2
+    : index > 1 && words[index - 1]?.length === 1);
+
 function read(stretch: string): Piece[] {
-  return stretch
-    .trim()
-    .split(' ')
-    .flatMap((word, index, words): Piece[] =>
-      // An honorific follows its name, so a 형 that comes first is the surname.
-      word === '형' && index === 0 && words[1]?.length === 2
-        ? [{ text: word, kind: 'name' }]
-        : splitCompound(word, RULES),
-    )
-    .flatMap((piece, index, pieces): Piece | Piece[] =>
-      isPersonWord(pieces[index + 1]) && isFamiliarForm(piece.text)
-        ? [
-            { text: piece.text.slice(0, -1), kind: 'name' },
-            { text: '이', kind: 'title' },
-          ]
-        : piece,
-    );
+  const words = stretch.trim().split(' ');
+  const pieces = words.flatMap((text, index): Piece[] =>
+    isSyllableOfName(words, index)
+      ? [{ text, kind: 'name' }]
+      : splitCompound(text, RULES),
+  );
+  return pieces.flatMap((piece, index): Piece[] =>
+    isPersonWord(pieces[index + 1]) && isFamiliarForm(piece.text)
+      ? [
+          { text: piece.text.slice(0, -1), kind: 'name' },
+          { text: '이', kind: 'title' },
+        ]
+      : [piece],
+  );
 }
 
 function continues(name: string, gap: string, next: string): boolean {
-  if (
-    gap !== ' ' ||
-    (next.length >= USUAL_NAME_LENGTH && rateKoreanName(next).isFull)
-  )
-    return false;
+  const isComplete = (word: string) =>
+    word.length >= USUAL_NAME_LENGTH &&
+    !FOREIGN_NAMES.has(word) &&
+    rateKoreanName(word).isFull;
+  if (gap !== ' ' || isComplete(next)) return false;
   const words = name.split(' ');
-  // 김 하린, 김 하 린.
+  // 김 하린, 김 하 린, 제임스 쿡.
   if (isKoreanSurname(name)) return true;
   if (next.length === 1 && words.at(-1)?.length === 1) return true;
   if (words.some((word) => FOREIGN_NAMES.has(word))) return true;
   // 하린 김, 안나 스미스.
-  const score = scoreOf(name);
   return (
-    score >= SCORE.possible - 1 &&
-    score < SCORE.wholeName &&
+    !isComplete(name) &&
+    scoreOf(name) > 0 &&
     (isKoreanSurname(next) || FOREIGN_NAMES.has(next))
   );
 }

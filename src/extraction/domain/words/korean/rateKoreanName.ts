@@ -12,7 +12,11 @@ import {
   WHOLE_GIVEN_NAMES,
 } from './koreanNames';
 
+// A top surname scores 3 and each usual syllable 1.5, so 김민지 has 6 and 민지 has 3.
 const IMPOSSIBLE = -9;
+const HONORIFIC_SYLLABLE = /[형님샘]/;
+const NATIVE_SOUNDS =
+  /^[가나다라보새세소아여예초하해][나라로리하누][나내라리미온이]$/;
 const ANY_SYLLABLE = USUAL_FIRSTS + USUAL_LASTS + OTHER_SYLLABLES;
 // Most words of two syllables, or of four and more, are no names.
 const ODD_LENGTH_PENALTY = 1.5;
@@ -27,34 +31,38 @@ function scoreSurname(surname: string): number {
 
 function scoreSyllable(syllable: string, usual: string): number {
   if (usual.includes(syllable)) return 1.5;
-  // 김대중 is a person, but 서현고 and 정자동 are the commoner kind.
-  if (usual === USUAL_LASTS && '고중초동대'.includes(syllable)) return -0.5;
   return ANY_SYLLABLE.includes(syllable) ? 0.5 : -2;
 }
 
+// 김대중 is a person, but 서현고 and 정자동 are the commoner kind of word.
+const scoreLastSyllable = (syllable: string) =>
+  '고중초동대'.includes(syllable) ? -0.5 : scoreSyllable(syllable, USUAL_LASTS);
+
+/** Given names of three syllables and more are built from native words: 가을하늘, 빛나리, 새로이. */
+function isLongGivenName(given: string): boolean {
+  const isBuiltOn = (word: string, rest: string) =>
+    WHOLE_GIVEN_NAMES.has(word) &&
+    (rest.length === 1
+      ? ANY_SYLLABLE.includes(rest)
+      : WHOLE_GIVEN_NAMES.has(rest));
+  return (
+    !HONORIFIC_SYLLABLE.test(given) &&
+    (NATIVE_SOUNDS.test(given) ||
+      isBuiltOn(given.slice(0, 2), given.slice(2)) ||
+      isBuiltOn(given.slice(-2), given.slice(0, -2)))
+  );
+}
+
 function scoreGivenName(given: string): number {
-  if (given.length === 1) return scoreSyllable(given, USUAL_LASTS);
+  if (given.length === 1) return scoreLastSyllable(given);
   if (WHOLE_GIVEN_NAMES.has(given) || FOREIGN_NAMES.has(given))
     return SCORE.givenName;
   if (given.length === 2)
     return (
       scoreSyllable(given.charAt(0), USUAL_FIRSTS) +
-      scoreSyllable(given.charAt(1), USUAL_LASTS)
+      scoreLastSyllable(given.charAt(1))
     );
-  // Longer given names are built from native words: 가을하늘, 빛나리.
-  const isBuiltOn = (word: string, rest: string) =>
-    WHOLE_GIVEN_NAMES.has(word) &&
-    !given.includes('형') &&
-    (rest.length === 1
-      ? ANY_SYLLABLE.includes(rest)
-      : WHOLE_GIVEN_NAMES.has(rest));
-  return /^[가나다라보새세소아여예초하해][나라로리하누][나내라리미온이]$/.test(
-    given,
-  ) ||
-    isBuiltOn(given.slice(0, 2), given.slice(2)) ||
-    (!/[님샘]$/.test(given) && isBuiltOn(given.slice(-2), given.slice(0, -2)))
-    ? SCORE.possible
-    : IMPOSSIBLE;
+  return isLongGivenName(given) ? SCORE.possible : IMPOSSIBLE;
 }
 
 function scoreFullName(name: string, surnameLength: number): number {
@@ -85,7 +93,7 @@ const hasTwoSurnames = (name: string) =>
   name.length === 4 &&
   TOP_SURNAMES.includes(name.charAt(0)) &&
   TOP_SURNAMES.includes(name.charAt(1)) &&
-  !/[형님샘]$/.test(name) &&
+  !HONORIFIC_SYLLABLE.test(name) &&
   isUsualGivenName(name.slice(2));
 
 function rateWord(word: string): Rating {
