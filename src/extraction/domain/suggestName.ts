@@ -3,7 +3,7 @@ import { isPlainName } from './isPlainName';
 import { ENDS_INSIDE_BRACKETS, weighNames, type Candidate } from './weighNames';
 import { alphabeticScript } from './words/alphabetic/alphabeticScript';
 import { readWords } from './words/readWords';
-import { SCORE, type Word } from './words/word';
+import { SCORE } from './words/word';
 
 const MIN_LEAD = 1;
 // These part a name from a label. Others may stand inside one: Nora_Pike, Robert "Bob" Pike.
@@ -15,12 +15,13 @@ const ONLY_WORDS = /^[\p{L}\p{M}'’ ]*$/u;
 /** Whether `other` could be the rest of the name that `best` is a part of. */
 function mayBelongTo(text: string, best: Candidate, other: Candidate): boolean {
   const { script } = best.run;
-  if (other.run.script !== script) return false;
-  // Only alphabetic names go on after a family and a given name.
-  if (script !== alphabeticScript && best.alone >= SCORE.wholeName)
+  if (other.run.script !== script || KOREAN_NOTE.test(other.run.text))
     return false;
-  if (script.isSurname(other.run.text))
-    return !KOREAN_NOTE.test(other.run.text);
+  if (script.rate(best.run.text).isFull) {
+    // Only an alphabetic name goes on after a family and a given name.
+    if (script !== alphabeticScript || other.isInTerm) return false;
+  } else if (script.isSurname(other.run.text)) return true;
+
   const follows = other.run.start > best.run.start;
   if (other.alone === 0 || (!follows && !script.isSurname(best.run.text)))
     return false;
@@ -31,6 +32,20 @@ function mayBelongTo(text: string, best: Candidate, other: Candidate): boolean {
     SEPARATOR.test(gap) ||
     ENDS_INSIDE_BRACKETS.test(gap) ||
     (gap.includes(',') && best.alone >= SCORE.wholeName)
+  );
+}
+
+function isRival(text: string, best: Candidate, other: Candidate): boolean {
+  // In "Ali Sandberg, Gustav", all before the comma may be his surname.
+  const isGivenNameAfterComma =
+    other.run.script === alphabeticScript &&
+    other.alone >= SCORE.givenName &&
+    !other.run.text.includes(' ') &&
+    best.run.script === alphabeticScript &&
+    text.slice(best.run.end, other.run.start) === ', ';
+  return (
+    isGivenNameAfterComma ||
+    (other.run.text !== best.run.text && best.score - other.score < MIN_LEAD)
   );
 }
 
@@ -47,10 +62,7 @@ function findOffer(text: string): string | null {
   if (words.some(({ kind }) => kind === 'unclear')) return null;
 
   const { run, relation } = best;
-  const hasRival = others.some(
-    (other) =>
-      other.run.text !== run.text && best.score - other.score < MIN_LEAD,
-  );
+  const hasRival = others.some((other) => isRival(text, best, other));
   const mayLackAPart =
     best.alone < SCORE.certain &&
     (words.some(({ kind }) => kind === 'unlikely') ||

@@ -8,6 +8,8 @@ export interface Candidate {
   alone: number;
   /** How much it reads like the contact's name, given the words around it. */
   score: number;
+  /** It seems to form one term with the word beside it: West Campus. */
+  isInTerm?: boolean;
   /** The last of the words that make the contact someone else, as 엄마 does after 박지수. */
   relation?: Word;
 }
@@ -21,11 +23,7 @@ const CLOSE_BY = /^,? ?$/;
 const TEACHER = /^(?:선생|쌤|teacher|coach|tutor)$/i;
 
 /** `following` holds the words between this name and the next. */
-function findRelation(
-  text: string,
-  { run, alone }: Candidate,
-  following: readonly Word[],
-) {
+function findRelation(text: string, run: NameRun, following: readonly Word[]) {
   const [first, second] = following;
   const isRelated =
     following.some(({ kind }) => kind === 'relative') ||
@@ -33,9 +31,9 @@ function findRelation(
     (following.find(({ kind }) => kind !== 'title')?.kind === 'companion' &&
       CLOSE_BY.test(text.slice(run.end, first?.start))) ||
     // 민지 피아노 선생님 is most likely her teacher.
-    (alone < SCORE.wholeName &&
-      first?.kind === 'label' &&
-      TEACHER.test(second?.text ?? ''));
+    (first?.kind === 'label' &&
+      TEACHER.test(second?.text ?? '') &&
+      !run.script.rate(run.text).isFull);
   return isRelated ? following.filter(isPersonWord).pop() : undefined;
 }
 
@@ -44,7 +42,7 @@ function mayFormOneTerm({ script }: NameRun, before?: Word, after?: Word) {
   const isNoun = (word?: Word) =>
     word?.script === script &&
     (word.kind === 'label' || word.kind === 'business') &&
-    !/\d|^[A-Z]+$/.test(word.text);
+    !/\d|^[A-Z]+$|^from$/.test(word.text);
   return isNoun(after) || (script === alphabeticScript && isNoun(before));
 }
 
@@ -84,7 +82,7 @@ export function weighNames(text: string, words: readonly Word[]): Candidate[] {
       );
       const relation = findRelation(
         text,
-        candidate,
+        run,
         words.slice(run.lastWord + 1, nextName?.run.firstWord),
       );
       const score = relation
@@ -97,6 +95,7 @@ export function weighNames(text: string, words: readonly Word[]): Candidate[] {
         run,
         alone,
         relation,
+        isInTerm: !relation && score < alone,
         score: isAside ? score - BRACKET_PENALTY : score,
       };
     })

@@ -78,8 +78,15 @@ function splitKnownStart(word: string, rules: CompoundRules): Piece[] | null {
     at -= 1
   ) {
     const text = word.slice(0, at);
-    const kind = rules.vocabulary.get(text);
-    if (kind) return [{ text, kind }, ...splitCompound(word.slice(at), rules)];
+    const rest = word.slice(at);
+    // A label built on a known word, as 홍보부 is, may seem to take the surname after it.
+    const isBuiltLabel =
+      rules.kindIfWhole(text) === 'label' &&
+      rules.rate(rest).isFull &&
+      rest.length >= NAME_LENGTH;
+    const kind =
+      rules.vocabulary.get(text) ?? (isBuiltLabel ? 'label' : undefined);
+    if (kind) return [{ text, kind }, ...splitCompound(rest, rules)];
   }
   return null;
 }

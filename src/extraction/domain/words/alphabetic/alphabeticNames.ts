@@ -1,7 +1,7 @@
 import { wordSet } from '../word';
 
-/** Korean in each usual spelling, then Chinese, Vietnamese, Japanese and others. Without accents. */
-export const SURNAMES = wordSet(`
+/** In each usual spelling. */
+export const KOREAN_SURNAMES = wordSet(`
   kim gim lee yi rhee ri park pak bak choi choe jung jeong chung cheong kang gang cho jo joe yoon yun youn jang
   chang lim im yim rim han hahn oh seo suh shin sin kwon gwon kweon hwang whang ahn an song ryu ryoo yoo yu you
   jeon jun chun cheon hong ko koh go moon mun yang son sohn bae pae baek paik baik back heo hur huh nam shim sim
@@ -10,6 +10,10 @@ export const SURNAMES = wordSet(`
   seol sul ma gil kil yeon wi pyo myung ki gi ban wang keum geum ok yook yuk maeng mo tak kook guk pyun bong
   ga gan gal gam gyeon kyun gyeong kyung dan doo mok beom bum bok bu boo bin sa sang seung si eo ye on eum in je jwa pi
   paeng pyeon tae namgung namkoong hwangbo jegal sunwoo
+`);
+
+/** Chinese, Vietnamese, Japanese and others, without accents. */
+export const OTHER_SURNAMES = wordSet(`
   li zhang liu chen huang zhao zhou xu zhu hu guo he lin gao luo zheng liang xie tang deng feng cao peng zeng xiao
   tian dong pan yuan cai jiang du ye cheng wei su lu ding ren shen yao zhong cui tan fan liao shi jia xia fu fang
   zou xiong bai meng qin qiu hou yin xue yan duan lei tao mao hao qian dai wong chan cheung leung lau lam ng ho

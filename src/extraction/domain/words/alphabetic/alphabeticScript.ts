@@ -4,8 +4,18 @@ import {
   KOREAN_SYLLABLES,
   NAME_SUFFIXES,
 } from './alphabeticNames';
-import { LABELS_OR_NAMES, TITLES_OR_NAMES } from './alphabeticWords';
-import { bareForm, isGivenName, isNameAffix, isSurname } from './nameParts';
+import {
+  EVERYDAY_WORDS,
+  LABELS_OR_NAMES,
+  TITLES_OR_NAMES,
+} from './alphabeticWords';
+import {
+  bareForm,
+  includesGivenName,
+  isGivenName,
+  isNameAffix,
+  isSurname,
+} from './nameParts';
 import { readAlphabetic } from './readAlphabetic';
 
 // The hyphens include Hebrew's, and the dot between Tibetan syllables.
@@ -39,11 +49,21 @@ function scoreLoneWord(bare: string, name: string): number {
 }
 
 function scoreWords(words: readonly string[]): number {
+  const isEveryday = (bare = '') =>
+    EVERYDAY_WORDS.has(bare) && !isSyllable(bare);
+  // Blue Moon, Penn State.
+  if (
+    !includesGivenName(words) &&
+    (isEveryday(words[0]) ||
+      words.some((bare) => isEveryday(bare) && !isSurname(bare)))
+  )
+    return SCORE.possible;
+
   const surname = words.findIndex(
     (bare) => isSurname(bare) && !isGivenName(bare),
   );
   const others = words.filter((_, index) => index !== surname);
-  const hasGivenName = others.some(isGivenName) || others.every(isSyllable);
+  const hasGivenName = includesGivenName(words) || others.every(isSyllable);
   if (surname >= 0) return hasGivenName ? SCORE.certain : PARTLY_KNOWN;
   if (!hasGivenName) return SCORE.givenName;
   // Mary Ann may still lack its surname.
@@ -68,7 +88,7 @@ function continuesAfterComma(name: string, next: string): boolean {
   const [first = '', ...more] = mainWords(name);
   if (more.length === 0) return true;
   const hasGivenName =
-    isGivenName(first) || more.some(isGivenName) || more.every(isSyllable);
+    includesGivenName([first, ...more]) || more.every(isSyllable);
   return !hasGivenName && (isSurname(first) || isGivenName(bareForm(next)));
 }
 

@@ -33,11 +33,12 @@ const BUSINESSES = `
   salon spa nails laundry cleaners repair repairs auto motors garage plumbing roofing store shop market hotel taxi
   delivery service services desk helpdesk hotline voicemail inc ltd llc llp plc gmbh corp corporation company
   holdings industries enterprises associates partners solutions systems technologies labs ventures realty airlines
-  takeout burger burgers tacos bbq brewery catering apartments towing tires landscaping traders
+  takeout burgers tacos bbq brewery catering apartments towing tires landscaping traders
 `;
 
 const GROUPS = `
   club team lab class cohort batch group crew squad society association union council committee board chapter
+  rotary toastmasters cappella acapella ensemble chorus foundation alliance initiative forum federation
   league community network meetup conference workshop seminar course program programme bootcamp hackathon summit
   retreat orientation volunteer volunteers volunteering scouts alumni alum member members staff family
   friends study dorm room school highschool preschool daycare kindergarten elementary college university univ uni
@@ -82,11 +83,11 @@ const NOTES = `
   backup other unknown emergency spam scam ex former the and not answer call info name email address yes
   from at of for with via next door floor building bldg unit suite ext extension downtown city county national
   neighborhood hometown childhood local main front second primary secondary previous current remote online
-  independent invited general car lawn hair lashes massage cleaning moving rental rent lease
+  independent invited car lawn hair lashes massage cleaning moving rental rent lease
   parking storage furniture couch tickets airport flight train bus station hostel condo hvac wifi internet cable
-  appliance pest electricity utilities water lost found blocked wrong only cute funny tall blonde random spin
+  appliance pest electricity utilities water lost found blocked wrong only cute funny blonde random spin
   seoul busan korea tokyo japan nyc usa uk chicago boston seattle toronto
-  lớp cty clb nhóm trabajo oficina ventas travail arbeit kantor работа
+  lớp cty clb nhóm trabajo oficina ventas travail arbeit работа
 `;
 
 export const ALPHABETIC_VOCABULARY = vocabularyOf([
@@ -105,10 +106,25 @@ export const TITLES_OR_NAMES = wordSet(`
 /** Labels that are names or initials too: Grace Church, SK Kim. */
 export const LABELS_OR_NAMES = wordSet(`
   church temple hall camp bar bank law art house english french german apple piano jazz london paris berlin oxford
-  charity meta stanford yale mit sk lg kt cj gs pm pt it ai ta ra the ee ui uk usa
+  charity job meta stanford yale mit sk lg kt cj gs pm pt it ai ta ra the ee ui uk usa
 `);
 
 /** Words of the vocabulary that are a surname to a few: Anna Sales. */
 export const RARELY_NAMES = wordSet(`
-  train water cable sales cloud coffee bible call council crew boston book new campus board league uber leader job staff
+  train water cable sales cloud coffee bible call council crew boston book new campus board league uber leader staff
+`);
+
+/** Words that places and groups are named with. Any one may be a surname, but hardly two in a row. */
+export const EVERYDAY_WORDS = wordSet(`
+  red blue green black white gold golden silver yellow orange purple north south east west northern southern eastern
+  western central upper lower big little great grand high first third united royal open free bright smart good happy
+  wild real true prime modern creative ultimate urban pacific atlantic american european asian british state street
+  road avenue lane square plaza tower bridge gate center centre town village valley hill hills mountain river lake
+  bay beach coast ocean harbor island forest woods field garden gardens farm ridge creek springs point peak rock stone
+  oak pine maple cedar tree leaf flower sun moon star stars sky wind fire ice light wave iron steel night day morning
+  sunday monday tuesday wednesday thursday friday saturday weekend spring winter fall owl owls eagle eagles lion lions
+  tiger tigers bear bears wolves hawks dragon bird horse fish cat cross hat bowl cup quiz model circle line link box
+  code web net world life way place space source force power mind heart hands voice voices singers players
+  riders kings bros men women boys girls alpha beta gamma delta epsilon zeta theta kappa lambda sigma tau phi chi psi
+  omega
 `);

@@ -1,10 +1,11 @@
 import {
   COURTESY_TITLES,
   GIVEN_NAMES,
+  KOREAN_SURNAMES,
   KOREAN_SYLLABLES,
   NAME_SUFFIXES,
+  OTHER_SURNAMES,
   PARTICLES,
-  SURNAMES,
 } from './alphabeticNames';
 
 const LONGEST_SYLLABLE = 6;
@@ -25,10 +26,12 @@ export function bareForm(word: string): string {
 }
 
 export const isSurname = (bare: string) =>
-  SURNAMES.has(bare) || SURNAME_ENDING.test(bare);
+  KOREAN_SURNAMES.has(bare) ||
+  OTHER_SURNAMES.has(bare) ||
+  SURNAME_ENDING.test(bare);
 
 function isKoreanGivenName(bare: string): boolean {
-  if (SURNAMES.has(bare)) return false;
+  if (KOREAN_SYLLABLES.has(bare) || isSurname(bare)) return false;
   for (let at = Math.min(LONGEST_SYLLABLE, bare.length - 1); at > 0; at -= 1) {
     if (
       KOREAN_SYLLABLES.has(bare.slice(0, at)) &&
@@ -47,11 +50,17 @@ export const holdsKoreanGivenName = (text: string) =>
     .split(' ')
     .some((bare) => KOREAN_SPELLING.test(bare) && isKoreanGivenName(bare));
 
-export function isKoreanFullName(text: string): boolean {
-  const words = text.trim().toLowerCase().split(' ');
+/** Two Korean syllables count only beside a Korean surname, as they also spell Rojo and Durán. */
+export const includesGivenName = (words: readonly string[]) =>
+  words.some((bare) => GIVEN_NAMES.has(bare)) ||
+  (words.some((bare) => KOREAN_SURNAMES.has(bare)) &&
+    words.some(isKoreanGivenName));
+
+export function holdsKoreanFullName(text: string): boolean {
+  const words = text.trim().toLowerCase().split(/ +/);
   return (
-    words.length === 2 &&
-    words.some((bare) => SURNAMES.has(bare)) &&
+    words.length > 1 &&
+    words.some((bare) => KOREAN_SURNAMES.has(bare)) &&
     holdsKoreanGivenName(text)
   );
 }

@@ -2,16 +2,17 @@ import { wordSet, type Piece, type WordKind } from '../word';
 import { KOREAN_SYLLABLES } from './alphabeticNames';
 import {
   ALPHABETIC_VOCABULARY,
+  EVERYDAY_WORDS,
   LABELS_OR_NAMES,
   RARELY_NAMES,
   TITLES_OR_NAMES,
 } from './alphabeticWords';
 import {
   bareForm,
+  holdsKoreanFullName,
   holdsKoreanGivenName,
   isGivenName,
   isKnownNamePart,
-  isKoreanFullName,
   isNameAffix,
   isSurname,
 } from './nameParts';
@@ -43,6 +44,9 @@ const ONE_SYLLABLE = /^[^aeiou-]{0,3}[aeiouwy]+(?:ng|nh|c[hk]|[bchklmnpt])?-?$/;
 
 const hasLowerCase = (text: string) => text !== text.toUpperCase();
 const hasUpperCase = (text: string) => text !== text.toLowerCase();
+
+const isHyphenated = ({ before, after }: Place) =>
+  before.endsWith('-') || after.startsWith('-');
 
 /** As half of a given name that is spelt in two words does: Kim Tae. */
 const endsInSyllable = (text: string) =>
@@ -84,7 +88,7 @@ function kindOfTwoFaced(
 ): WordKind {
   const rest = (before + after).trim();
   const bare = bareForm(word);
-  if (before.endsWith('-') || after.startsWith('-')) return 'name';
+  if (isHyphenated({ word, before, after })) return 'name';
   if (!hasLowerCase(word) && hasLowerCase(rest)) {
     const others = bareForm(rest).split(' ');
     // TA Minh Anh has no other surname, unlike TA Kevin Wu. SK Kim has initials.
@@ -104,6 +108,19 @@ function kindOfTwoFaced(
   return kind === 'title' && !before && after ? 'unlikely' : 'name';
 }
 
+/** Two everyday words in a row, beside two more: Hugo Jackson Red Cross. */
+function isInGroupName({ word, before, after }: Place): boolean {
+  const isEveryday = (text = '') => EVERYDAY_WORDS.has(text.toLowerCase());
+  if (!isEveryday(word)) return false;
+  const [left = [], right = []] = [before, after].map((side) =>
+    side.split(' ').filter(Boolean),
+  );
+  return (
+    left.length + right.length >= 3 &&
+    (isEveryday(left.at(-1)) || isEveryday(right[0]))
+  );
+}
+
 function kindOfUnknown({ word, before, after }: Place): WordKind {
   if (!before && !after) return 'name';
   if (!after && endsInSyllable(before) && endsInSyllable(word)) return 'name';
@@ -117,7 +134,9 @@ function kindOfUnknown({ word, before, after }: Place): WordKind {
     after !== '' &&
     !isKnownNamePart(bareForm(after.trim()));
   // A Korean name has room for an English one, and for little else: Likelion Chaewon Lim.
-  const isExtra = (!before || !after) && isKoreanFullName(before + after);
+  const isExtra =
+    !isHyphenated({ word, before, after }) &&
+    holdsKoreanFullName(before + after);
   if (
     !(followsFullName || startsPhrase || isExtra) ||
     isKnownNamePart(bareForm(word))
@@ -142,6 +161,7 @@ function kindOf(place: Place): WordKind {
     return 'unclear';
   const known = ALPHABETIC_VOCABULARY.get(lower);
   if (known) return known;
+  if (isInGroupName(place)) return 'unlikely';
   if (POSSESSIVE.test(word)) return 'relative';
   if (isHonorific(lower, place)) return 'title';
   if (lower.length > 6 && NOUN.test(lower) && !isGivenName(lower))

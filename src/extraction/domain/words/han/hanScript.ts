@@ -18,7 +18,9 @@ const KANA = /[\u3041-\u30ff]/;
 const GIVEN_NAME = /^(?:[^\u3041-\u30ff]{1,3}|.?[\u3041-\u30ff]{1,3}.?)$/u;
 // みさき, 小张.
 const FAMILIAR_NAME = /^(?:[\u3041-\u3096]{2,4}|[小老阿].)$/;
-const LONGEST_IN_IDEOGRAPHS = 7;
+// The end of a long Japanese name can read as a Chinese one: 東海林太一, 鳥海金太郎.
+const JAPANESE_END = /^[田林石江]|[郎子助介美]$/;
+const LONGEST_IN_IDEOGRAPHS = 6;
 // Foreign names are written with a dot between their parts: ジョン・スミス.
 const NAME_DOT = /^[・·･＝]$/;
 
@@ -28,6 +30,8 @@ const isKnownSurname = (word: string) =>
 const isSurname = (word: string) =>
   isKnownSurname(word) ||
   (word.length <= 3 && SURNAME_ENDINGS.includes(word.slice(-1)));
+
+const isGroupEnding = (character: string) => GROUP_ENDINGS.includes(character);
 
 const isChineseName = (word: string) =>
   word.length <= 3 && isKnownSurname(word.charAt(0)) && !KANA.test(word);
@@ -68,21 +72,35 @@ function kindIfWhole(word: string): WordKind | undefined {
   return hasWordAsGivenName || LONG_SURNAMES.has(word) ? 'name' : undefined;
 }
 
-function kindOfUnknown(word: string): WordKind {
-  if (word.length > 2 && GROUP_ENDINGS.includes(word.slice(-1))) return 'label';
-  if (word.length < 5 || KANA.test(word) || rate(word).isFull) return 'name';
-  return word.length > LONGEST_IN_IDEOGRAPHS ||
-    isChineseName(word.slice(-3)) ||
-    isWholeName(word.slice(-4))
-    ? 'unclear'
-    : 'name';
+function readUnknown(text: string): Piece[] {
+  if (text.length > 2 && isGroupEnding(text.slice(-1)))
+    return [{ text, kind: 'label' }];
+  // What 市场 leaves of 市场部孙丽.
+  const labelLength =
+    isGroupEnding(text.charAt(0)) && text.length > 2
+      ? 1
+      : text.length > 4
+        ? text.length - 3
+        : 0;
+  if (!labelLength || KANA.test(text) || rate(text).isFull)
+    return [{ text, kind: 'name' }];
+
+  const name = text.slice(labelLength);
+  if (isChineseName(name) && !JAPANESE_END.test(name))
+    return [
+      { text: text.slice(0, labelLength), kind: 'label' },
+      { text: name, kind: 'name' },
+    ];
+  const holdsLabel =
+    text.length > LONGEST_IN_IDEOGRAPHS || isWholeName(text.slice(-4));
+  return [{ text, kind: holdsLabel ? 'unclear' : 'name' }];
 }
 
 const RULES: CompoundRules = {
   vocabulary: HAN_VOCABULARY,
   rate,
   kindIfWhole,
-  readUnknown: (text) => [{ text, kind: kindOfUnknown(text) }],
+  readUnknown,
 };
 
 function read(stretch: string): Piece[] {
@@ -107,7 +125,7 @@ function continues(name: string, gap: string, next: string): boolean {
     return true;
   return isSurname(next)
     ? GIVEN_NAME.test(name)
-    : !isWholeName(name) && !isWholeName(next);
+    : !isWholeName(name) && rate(next).score < SCORE.wholeName;
 }
 
 /** Chinese and Japanese. */

@@ -20,7 +20,7 @@ export const SURNAME_ENDINGS =
 
 /** The last character of most groups and shops. */
 export const GROUP_ENDINGS =
-  '部課课系班組组会會社店馆館院站司局所室队隊厂厅校团団塾寮';
+  '部課课系班組组会會社店馆館院站局所室队隊厂厅校团団塾寮';
 
 export const HAN_VOCABULARY = vocabularyOf([
   [

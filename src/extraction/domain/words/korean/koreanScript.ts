@@ -39,8 +39,8 @@ function isKnownWordWithEnding(word: string): boolean {
   if (word.length <= 2 || !KOREAN_VOCABULARY.has(word.slice(0, -1)))
     return false;
   return (
-    GROUP_ENDINGS.includes(last) ||
-    (PLACE_ENDINGS.includes(last) && scoreOf(word) <= SCORE.certain)
+    (GROUP_ENDINGS + PLACE_ENDINGS).includes(last) &&
+    scoreOf(word) < SCORE.certain
   );
 }
 
