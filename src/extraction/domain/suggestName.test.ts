@@ -19,6 +19,11 @@ test.each(cases)('%s holds %s', (stored, name) => {
 test.each([
   ['회사김태형', '김태형'],
   ['김태형님', '김태형'],
+  ['Sean (한소율), 카카오', '한소율'],
+  ['Acme 김 하린', '김 하린'],
+  ['Kim Min Su hyung', 'Kim Min Su'],
+  ['Hugo Jackson Red Cross', 'Hugo Jackson'],
+  ['小米李志强', '李志强'],
   ['김지수간호사', '김지수'],
   ['컴공 김한샘', '김한샘'],
   ['[Lab] Tae-hyung Kim', 'Tae-hyung Kim'],
@@ -60,6 +65,12 @@ test.each([
   'Munguía Álvarez, Caridad',
   'Xiomara Minji Kim',
   '정우형',
+  '정 과장',
+  '이사무엘',
+  'Kim 민지',
+  'Ravi s/o Kumar',
+  'Nora and Owen Pike',
+  'Ali Sandberg, Simon',
   '김민지/박서준',
 ])('%s loses no word that could belong to the name', (stored) => {
   expect(suggestName(stored)).toBeNull();

@@ -10,7 +10,14 @@ const MIN_LEAD = 1;
 const SEPARATOR = /[-/|:;@#~·•–—／｜：]/;
 // These surnames also mean former, old, present, Inc., male and female.
 const KOREAN_NOTE = /^[전구현주남여]$/;
+const AND = /^ ?(?:[&+]|and) ?$/;
 const ONLY_WORDS = /^[\p{L}\p{M}'’ ]*$/u;
+
+const gapBetween = (
+  text: string,
+  { run: a }: Candidate,
+  { run: b }: Candidate,
+) => text.slice(Math.min(a.end, b.end), Math.max(a.start, b.start));
 
 /** Whether `other` could be the rest of the name that `best` is a part of. */
 function mayBelongTo(text: string, best: Candidate, other: Candidate): boolean {
@@ -25,9 +32,7 @@ function mayBelongTo(text: string, best: Candidate, other: Candidate): boolean {
   const follows = other.run.start > best.run.start;
   if (other.alone === 0 || (!follows && !script.isSurname(best.run.text)))
     return false;
-  const gap = follows
-    ? text.slice(best.run.end, other.run.start)
-    : text.slice(other.run.end, best.run.start);
+  const gap = gapBetween(text, best, other);
   return !(
     SEPARATOR.test(gap) ||
     ENDS_INSIDE_BRACKETS.test(gap) ||
@@ -36,17 +41,16 @@ function mayBelongTo(text: string, best: Candidate, other: Candidate): boolean {
 }
 
 function isRival(text: string, best: Candidate, other: Candidate): boolean {
+  if (other.run.text === best.run.text) return false;
+  if (best.score - other.score < MIN_LEAD) return true;
+  if (other.alone < SCORE.givenName) return false;
+  const gap = gapBetween(text, best, other);
   // In "Ali Sandberg, Gustav", all before the comma may be his surname.
-  const isGivenNameAfterComma =
-    other.run.script === alphabeticScript &&
-    other.alone >= SCORE.givenName &&
-    !other.run.text.includes(' ') &&
-    best.run.script === alphabeticScript &&
-    text.slice(best.run.end, other.run.start) === ', ';
-  return (
-    isGivenNameAfterComma ||
-    (other.run.text !== best.run.text && best.score - other.score < MIN_LEAD)
-  );
+  const mayBeGivenName =
+    gap === ', ' &&
+    other.run.script === best.run.script &&
+    /^[A-Z]\S+$/.test(other.run.text);
+  return mayBeGivenName || AND.test(gap);
 }
 
 function findOffer(text: string): string | null {

@@ -61,9 +61,28 @@ function scoreInPlace(
     next && CLOSE_BY.test(text.slice(run.end, next.start)) ? next : undefined;
 
   if (after?.kind === 'business' && text[run.end] !== ',') return 0;
-  if (alone >= SCORE.wholeName) return alone;
+  // The 정 of 정 과장 would tell nobody who it is.
+  if (alone >= SCORE.wholeName || run.text.length === 1) return alone;
   if (isTitle(before) || isTitle(after)) return alone + 1;
   return mayFormOneTerm(run, before, after) ? alone - 1 : alone;
+}
+
+/** Brackets hold a note, unless they give the full name behind an English one: Sean (한소율). */
+function isAside(
+  text: string,
+  candidate: Candidate,
+  all: readonly Candidate[],
+): boolean {
+  const { run, alone } = candidate;
+  if (all.length === 1 || !ENDS_INSIDE_BRACKETS.test(text.slice(0, run.start)))
+    return false;
+  const isNickname = (other: Candidate) =>
+    other.run.script === alphabeticScript && !other.run.text.includes(' ');
+  return (
+    run.script === alphabeticScript ||
+    alone < SCORE.wholeName ||
+    !all.every((other) => other === candidate || isNickname(other))
+  );
 }
 
 /** Every stretch of the text that could be a name, the likeliest first. */
@@ -88,15 +107,15 @@ export function weighNames(text: string, words: readonly Word[]): Candidate[] {
       const score = relation
         ? Math.min(alone, SCORE.possible)
         : scoreInPlace(text, words, candidate);
-      const isAside =
-        candidates.length > 1 &&
-        ENDS_INSIDE_BRACKETS.test(text.slice(0, run.start));
+      const penalty = isAside(text, candidate, candidates)
+        ? BRACKET_PENALTY
+        : 0;
       return {
         run,
         alone,
         relation,
         isInTerm: !relation && score < alone,
-        score: isAside ? score - BRACKET_PENALTY : score,
+        score: score - penalty,
       };
     })
     .sort((a, b) => b.score - a.score);

@@ -1,4 +1,4 @@
-import { TWO_SYLLABLE_SURNAMES } from '@/extraction/domain/koreanSurnames';
+import { TWO_SYLLABLE_SURNAMES } from '@/extraction/domain/words/korean/koreanNames';
 import type { NameReading } from '@/extraction/domain/reading/nameReading';
 
 const HANGUL_NAME = /^[가-힣 ]+$/;
@@ -36,7 +36,7 @@ export function bareNameKeys(reading: NameReading): Set<string> {
 function shortFormsOf(name: string): string[] {
   if (!HANGUL_NAME.test(name)) return wordsOf(name);
   const syllables = keyOf(name);
-  const hasLongSurname = TWO_SYLLABLE_SURNAMES.includes(syllables.slice(0, 2));
+  const hasLongSurname = TWO_SYLLABLE_SURNAMES.has(syllables.slice(0, 2));
   return [syllables.slice(hasLongSurname ? 2 : 1)];
 }
 

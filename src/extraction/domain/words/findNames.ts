@@ -1,5 +1,4 @@
-import { alphabeticScript } from './alphabetic/alphabeticScript';
-import type { Script, Word } from './word';
+import { SCORE, type Script, type Word } from './word';
 
 /** Words in a row that could be one person's name. */
 export interface NameRun {
@@ -14,16 +13,26 @@ export interface NameRun {
 
 type Part = Pick<Word, 'text' | 'script'>;
 
-const isEnglishNameWith = (surname: Part, given: Part) =>
-  given.script === alphabeticScript && surname.script.isSurname(surname.text);
+function isSurnameAndGivenName(surname: Part, given: Part): boolean {
+  if (!surname.script.isSurname(surname.text)) return false;
+  const { score, isFull } = given.script.rate(given.text);
+  return score >= SCORE.givenName && !isFull && !/^[A-Z]+$/.test(surname.text);
+}
 
-function continues(run: NameRun, gap: string, word: Word): boolean {
+function continues(
+  run: NameRun,
+  gap: string,
+  word: Word,
+  wordAfter?: Word,
+): boolean {
   if (run.script === word.script)
     return run.script.continues(run.text, gap, word.text);
-  // Kevin 김 is the one way in which a name mixes scripts.
+  // A name changes script only between its two parts: Kevin 김, but not Kevin 김 하린.
+  const goesOn = wordAfter?.kind === 'name' && wordAfter.start === word.end + 1;
   return (
     gap.trim() === '' &&
-    (isEnglishNameWith(run, word) || isEnglishNameWith(word, run))
+    !goesOn &&
+    (isSurnameAndGivenName(run, word) || isSurnameAndGivenName(word, run))
   );
 }
 
@@ -35,7 +44,7 @@ export function findNames(text: string, words: readonly Word[]): NameRun[] {
     const run = runs[runs.length - 1];
     if (
       run?.lastWord === index - 1 &&
-      continues(run, text.slice(run.end, start), word)
+      continues(run, text.slice(run.end, start), word, words[index + 1])
     ) {
       run.text = text.slice(run.start, end);
       run.end = end;

@@ -18,6 +18,7 @@ export const OTHER_SURNAMES = wordSet(`
   tian dong pan yuan cai jiang du ye cheng wei su lu ding ren shen yao zhong cui tan fan liao shi jia xia fu fang
   zou xiong bai meng qin qiu hou yin xue yan duan lei tao mao hao qian dai wong chan cheung leung lau lam ng ho
   chow tsang yeung kwok yip fung lai lo tam tsai hsu hsieh kuo chiu goh teo ong chua tay toh
+  ouyang zhuge sima situ
   nguyen tran le pham hoang huynh phan vu vo dang bui ngo duong ly dinh truong trinh dao doan mai luong ta
   sato suzuki takahashi tanaka watanabe ito yamamoto nakamura kobayashi kato yoshida yamada sasaki yamaguchi
   matsumoto inoue kimura hayashi shimizu saito mori abe ikeda hashimoto ishikawa ogawa okada goto ono endo aoki
@@ -84,7 +85,7 @@ export const GIVEN_NAMES = wordSet(`
   wesley whitney wyatt xavier yasmin yuri yvonne zack zainab zoey
   aiko akira aoi ayaka daiki daisuke emi haruka haruto hina hiro hiroshi kaito kazuki keiko kenji kenta mei miho
   misaki naoki riku rin sakura satoshi shota sota takashi takeshi takumi taro tomoko yoko yui yuka yuki yuko yuta
-  anh bao duc dung duy hieu huong huy khanh lan linh minh ngoc nhung phuong quang thanh thao thi thuy trang tuan
+  anh bao chi phi duc dung duy hieu huong huy khanh lan linh minh ngoc nhung phuong quang thanh thao thi thuy trang tuan
   hui jie jing ling ming ping qing ting xin ying
 `);
 
@@ -97,7 +98,7 @@ export const KOREAN_SYLLABLES = wordSet(`
   joung ju jun june jung ka kang keun ki kook kuk kun kwan kwang kwon kyeong kyoung kyu kyun kyung lim lin man mi
   min moo moon mu mun myeong myoung myung na nam neul nim o oh ok on pil pyo ra rae ram ran reum ri rim rin ro rok
   ryeong ryong ryul ryung sae saem san sang se seo seob seok seol seon seong seop seul seung shi shik shin si sik
-  sil sin so sol som song soo sook soon su sub suh suk sun sung sup tae taek u uk un ung wan won woo wook woon woong
+  sil sin so sol som song soo sook soon su sub suh suk sun sung sup tae taek u ui uk un ung wan won woo wook woon woong
   ye yeo yeol yeon yeong yeop yi yo yong yoo yoon you youn young yu yul yun yung
 `);
 

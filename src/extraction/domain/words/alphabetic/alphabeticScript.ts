@@ -20,6 +20,8 @@ import { readAlphabetic } from './readAlphabetic';
 
 // The hyphens include Hebrew's, and the dot between Tibetan syllables.
 const INSIDE_A_NAME = /^(?:[-\u2010\u2011\u05be\u0f0b]?|['’]? ['’]?)$/;
+// Ravi s/o Kumar
+const CHILD_OF = / (?:[sd]\/o|a\/[lp])$/i;
 const PARTLY_KNOWN = 3.5;
 const LIKELY_LABEL = 1;
 
@@ -92,13 +94,17 @@ function continuesAfterComma(name: string, next: string): boolean {
   return !hasGivenName && (isSurname(first) || isGivenName(bareForm(next)));
 }
 
+function continues(name: string, gap: string, next: string): boolean {
+  if (gap.trimEnd() === ',') return continuesAfterComma(name, next);
+  return gap === '/'
+    ? CHILD_OF.test(name + gap + next)
+    : INSIDE_A_NAME.test(gap);
+}
+
 /** Latin, and every other script that puts spaces between its words. */
 export const alphabeticScript: Script = {
   read: readAlphabetic,
-  continues: (name, gap, next) =>
-    gap.trimEnd() === ','
-      ? continuesAfterComma(name, next)
-      : INSIDE_A_NAME.test(gap),
+  continues,
   rate,
   isSurname: (word) => isSurname(bareForm(word)),
 };

@@ -1,5 +1,5 @@
 import { wordSet, type Piece, type WordKind } from '../word';
-import { KOREAN_SYLLABLES } from './alphabeticNames';
+import { KOREAN_SURNAMES, KOREAN_SYLLABLES } from './alphabeticNames';
 import {
   ALPHABETIC_VOCABULARY,
   EVERYDAY_WORDS,
@@ -57,7 +57,17 @@ function isHonorific(lower: string, { before, after }: Place): boolean {
   const mayBeOne =
     KOREAN_HONORIFICS.has(lower) ||
     (JAPANESE_HONORIFICS.has(lower) && before.endsWith('-'));
-  return mayBeOne && before !== '' && !after && !endsInSyllable(before);
+  if (!mayBeOne || !before || after) return false;
+  const words = before.trim().split(' ');
+  return (
+    !endsInSyllable(before) ||
+    (words.length === 3 &&
+      words.every(
+        (word) =>
+          KOREAN_SURNAMES.has(word.toLowerCase()) ||
+          KOREAN_SYLLABLES.has(word.toLowerCase()),
+      ))
+  );
 }
 
 function kindOfCapitals({ word, before, after }: Place): WordKind {
@@ -110,14 +120,16 @@ function kindOfTwoFaced(
 
 /** Two everyday words in a row, beside two more: Hugo Jackson Red Cross. */
 function isInGroupName({ word, before, after }: Place): boolean {
-  const isEveryday = (text = '') => EVERYDAY_WORDS.has(text.toLowerCase());
-  if (!isEveryday(word)) return false;
+  const lower = word.toLowerCase();
+  if (!EVERYDAY_WORDS.has(lower)) return false;
+  const pairsWith = (other = '') =>
+    EVERYDAY_WORDS.has(other) && ![lower, other].every(isKnownNamePart);
   const [left = [], right = []] = [before, after].map((side) =>
-    side.split(' ').filter(Boolean),
+    side.toLowerCase().split(' ').filter(Boolean),
   );
   return (
     left.length + right.length >= 3 &&
-    (isEveryday(left.at(-1)) || isEveryday(right[0]))
+    (pairsWith(left.at(-1)) || pairsWith(right[0]))
   );
 }
 

@@ -75,9 +75,9 @@ function kindIfWhole(word: string): WordKind | undefined {
 function readUnknown(text: string): Piece[] {
   if (text.length > 2 && isGroupEnding(text.slice(-1)))
     return [{ text, kind: 'label' }];
-  // What 市场 leaves of 市场部孙丽.
+  // What 市场 leaves of 市场部孙智渊.
   const labelLength =
-    isGroupEnding(text.charAt(0)) && text.length > 2
+    isGroupEnding(text.charAt(0)) && text.length > 3
       ? 1
       : text.length > 4
         ? text.length - 3

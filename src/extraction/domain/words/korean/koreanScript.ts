@@ -56,7 +56,8 @@ function kindIfWhole(word: string): WordKind | undefined {
   const holdsKnownWord =
     (endKind && endKind !== 'label') ||
     (word.length > USUAL_NAME_LENGTH &&
-      KOREAN_VOCABULARY.has(word.slice(0, 2)));
+      KOREAN_VOCABULARY.has(word.slice(0, 2)) &&
+      isUsualGivenName(word.slice(2)));
   return !holdsKnownWord && scoreOf(word) >= SCORE.givenName
     ? 'name'
     : undefined;
