@@ -1,3 +1,5 @@
+import { isPlainName } from '@/extraction/domain/isPlainName';
+import { suggestName } from '@/extraction/domain/suggestName';
 import { asAside, type Entry } from './entry';
 import { readHeading } from './headings';
 import { hasLetter, holdsFullName, isLikelyName, withoutLabel } from './names';
@@ -66,27 +68,45 @@ export function dropAsides(entries: Entry[], settings: ListSettings): Entry[] {
   );
 }
 
+/** A title or header in unknown words is the one line that lacks what all the others have. */
+function isTitleOf(
+  rest: Entry[],
+  { text, extras }: Entry,
+  settings: ListSettings,
+) {
+  const [next] = rest;
+  if (!next) return false;
+  if (/^\(?[1①](?!\d)/.test(next.marks[0] ?? '')) return true;
+  const allHaveNumbers = rest.length > 1 && rest.every(({ phone }) => phone);
+  if (holdsFullName(text, settings)) {
+    const gaps = rest.filter(({ lines }) => lines[0]?.followsGap);
+    return allHaveNumbers && gaps.length === 1 && gaps[0] === next;
+  }
+  return isPlainName(text) || suggestName(text)
+    ? allHaveNumbers && extras.length > next.extras.length
+    : rest.every((other) => other.phone || isLikelyName(other.text, settings));
+}
+
 /** Where people come with a number, a bullet or cells, a line with none must read as a name. */
 export function dropStrays(entries: Entry[], settings: ListSettings): Entry[] {
-  const isListed = ({ phone, marks, place, extras }: Entry) =>
-    !!phone || marks.length + extras.length > 0 || place === 'heading';
+  const isMarked = ({ phone, marks, place }: Entry) =>
+    !!phone || marks.length > 0 || place === 'heading';
   const named = entries.filter(({ text }) => text);
-  const [first, ...rest] = named;
   const isChat = entries.some(({ lines }) => lines[0]?.sender);
-  if (!isChat && (rest.length < 2 || mean(named, isListed) < 0.5))
-    return entries;
+  const isMarkedList = mean(named, isMarked) >= 0.5;
 
   const isStray = (entry: Entry) => {
-    const { text, phone, marks, place } = entry;
-    if (phone || place === 'heading' || marks.length > 0) return false;
-    if (withoutLabel(text, settings) !== text) return false;
-    // An unknown title or header is the one line that lacks what all the others have.
-    const allOthers = (has: (other: Entry) => unknown) =>
-      entry === first && rest.length > 1 && rest.every(has);
-    if (allOthers((other) => other.marks.length > 0) && !isChat) return true;
-    if (holdsFullName(text, settings)) return false;
-    if (isListed(entry)) return isChat || allOthers((other) => other.phone);
-    return isChat || !isLikelyName(text, settings);
+    const { text, extras } = entry;
+    if (isMarked(entry) || withoutLabel(text, settings) !== text) return false;
+    if (isChat) return !holdsFullName(text, settings);
+    if (entry === named[0] && isTitleOf(named.slice(1), entry, settings))
+      return true;
+    return (
+      isMarkedList &&
+      extras.length === 0 &&
+      !isLikelyName(text, settings) &&
+      !suggestName(text)
+    );
   };
   return entries.map((entry) =>
     entry.text && isStray(entry) ? asAside(entry) : entry,

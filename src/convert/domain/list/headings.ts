@@ -38,11 +38,11 @@ const ROLES: [Role, RegExp][] = [
   ['name', /\bfirst\b.*\blast\b|\blast\b.*\bfirst\b|\bfull ?name/],
   ['given', /\b(?:first|given|fore|f) ?name|\bfirst$|^名$/],
   ['middle', /\bmiddle(?: name| initial|$)|^m\.?i\.?$/],
-  ['family', /\b(?:last|family|sur|l) ?name|\blast$|^(?:성씨?|姓)(?:\(|$)/],
+  ['family', /\b(?:last|family|sur|l) ?name|\blast$|^(?:성씨?|姓)$/],
   ['name', NAME_WORD],
   [
     'name',
-    /^(?:학생|회원|부원|선수|[참신지][가석청원]자|원아|자녀|보호자|학부모|어머니|아버지)명?$|^(?:player|student|child|member|athlete|participant|attendee|parent|guardian|parent ?\/ ?guardian|mother|father|mom|dad|(?:emergency )?contact)(?:s|\(s\))?(?: ?#?\d)?$/,
+    /^(?:학생|회원|부원|선수|[참신지][가석청원]자|원아|자녀|보호자|학부모|어머니|아버지)명?$|^(?:player|student|child|member|athlete|participant|attendee|parent|guardian|parent ?\/ ?guardian|mother|father|mom|dad|(?:emergency )?contact)s?(?: ?#?\d)?$/,
   ],
   ['number', /^(?:#|no\.?|number|번호)$/],
   [
@@ -63,11 +63,13 @@ export function readHeading(text: string): Heading {
     .replace(/[*:]/g, '')
     .toLowerCase()
     .trim();
+  // A remark in brackets says nothing of the role: 이름(학번).
+  const main = words.replace(/ ?\((?!first|last)[^)]*\)?/g, '');
   // 전화영 and 주소연 only begin like headings.
   const fits = (pattern: RegExp) =>
     /^[가-힣]{3}$/.test(text)
-      ? pattern.exec(words)?.[0] === words
-      : pattern.test(words);
+      ? pattern.exec(main)?.[0] === main
+      : pattern.test(main);
   return {
     text,
     role: ROLES.find(([, pattern]) => fits(pattern))?.[0] ?? null,

@@ -4,7 +4,10 @@ import { isFullName, nameLikeness } from '@/extraction/domain/nameLikeness';
 import { suggestName } from '@/extraction/domain/suggestName';
 import type { ListSettings } from './pastedList';
 
-const MIN_LIKENESS = 0.5;
+const MIN_LIKENESS = 0.4;
+
+/** What may follow a name's own comma. */
+export const NAME_SUFFIX = String.raw`(?:[JS]r|II|III|IV|Ph\.?D|M\.?D|Esq)\b`;
 
 export const hasLetter = (text: string) => /\p{L}/u.test(text);
 export const hasHangul = (text: string) => /[가-힣]/.test(text);

@@ -10,7 +10,9 @@ const isLoneNumber = ({ text, phone, place }: Entry) =>
 const isLoneName = ({ text, phone }: Entry) => hasLetter(text) && !phone;
 // An address or a student number between a name and its phone number.
 const isLoneDetail = ({ text, phone, extras, place }: Entry) =>
-  !text && !phone && extras.length > 0 && place === 'line';
+  !text &&
+  !phone &&
+  extras.some((extra) => place === 'line' || /^\d+$/.test(extra.text));
 const senderOf = (entry?: Entry) => entry?.lines[0]?.sender;
 
 /** A run of names that lack a number, and the run of lone numbers that follows it. */

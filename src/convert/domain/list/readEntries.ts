@@ -4,7 +4,7 @@ import { groupInto } from '@/lib/domain/groupInto';
 import { entryOf, type Entry } from './entry';
 import { readLine } from './lines/readLine';
 import { readPerson } from './lines/readPerson';
-import { withoutLabel } from './names';
+
 import type { ListSettings } from './pastedList';
 import { mostly } from './ranking';
 import type { Line } from './splitLines';
@@ -14,7 +14,6 @@ import { readTable } from './tables/readTable';
 import { splitSections, type Section } from './tables/splitSections';
 
 const FAMILY_NAME_FIRST = /^[^, ]+,[^,]+$|^[^,]+, ?[^, ]+$/;
-const BARE_NUMBER = /^\d{1,3}[ ,/|]+(?=\p{L})/u;
 
 function unread(lines: Line[], entries: Entry[]): Line[] {
   const read = new Set(entries.flatMap((entry) => entry.lines));
@@ -46,24 +45,6 @@ function readLooseLines(lines: Line[], settings: ListSettings): Entry[] {
   });
 }
 
-/** Bare numbers are list numbers if they rise from 1. Otherwise they are labels: `23 류하은`. */
-function withoutCounting(entries: Entry[], settings: ListSettings): Entry[] {
-  const numbers = entries
-    .filter(({ text }) => BARE_NUMBER.test(text))
-    .map(({ text }) => parseInt(text, 10));
-  const isCounting =
-    numbers.length > 1 &&
-    numbers[0] === 1 &&
-    mostly(numbers.slice(1), (next, index) => next - 1 === numbers[index]);
-  if (!isCounting) return entries;
-  return entries.map((entry) => {
-    const [mark] = BARE_NUMBER.exec(entry.text) ?? [];
-    return mark && withoutLabel(entry.text, settings).startsWith(mark)
-      ? { ...entry, text: entry.text.slice(mark.length), marks: [mark] }
-      : entry;
-  });
-}
-
 /** Reads each line as part of a form or a table, or else by itself. */
 export function readEntries(lines: Line[], settings: ListSettings): Entry[] {
   const forms = readForms(lines, settings);
@@ -77,8 +58,5 @@ export function readEntries(lines: Line[], settings: ListSettings): Entry[] {
     entries.concat(unread(lines, entries).map((line) => entryOf(line))),
     (entry) => entry.lines[0],
   );
-  return withoutCounting(
-    lines.flatMap((line) => byLine.get(line) ?? []),
-    settings,
-  );
+  return lines.flatMap((line) => byLine.get(line) ?? []);
 }

@@ -6,6 +6,7 @@ import type { ListSettings, PastedList } from './pastedList';
 import { readEntries } from './readEntries';
 import { splitLines, type Line } from './splitLines';
 import { summarise } from './summarise';
+import { trimListMarks } from './trimListMarks';
 
 export type { ListedPerson, ListSettings, PastedList } from './pastedList';
 
@@ -40,8 +41,11 @@ function readOneLine(line: Line, settings: ListSettings): PastedList {
 }
 
 function readLines(lines: Line[], settings: ListSettings): PastedList {
-  const entries = dropAsides(readEntries(lines, settings), settings);
-  return summarise(lines, dropStrays(pairNumbers(entries, settings), settings));
+  const entries = [trimListMarks, dropAsides, pairNumbers, dropStrays].reduce(
+    (read, step) => step(read, settings),
+    readEntries(lines, settings),
+  );
+  return summarise(lines, entries);
 }
 
 const isTooMany = ({ people }: PastedList) => people.length > MAX_LIST_PEOPLE;

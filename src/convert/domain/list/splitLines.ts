@@ -26,6 +26,8 @@ const CHAT_FRAME = new RegExp(
     String.raw`^\[${MOMENT}\] ([^:\t]{1,60}):`,
     // WhatsApp on Android, whose own notices have no sender
     String.raw`^${MOMENT} - ([^:\t]{1,60}):|^(?:${DAY}), ${TIME} - [^:\t]*$`,
+    // Any chat that gives only the time
+    String.raw`^\[${MOMENT}\]`,
     // KakaoTalk on a phone
     String.raw`^${MOMENT}, ([^:\t]{1,60}) :`,
   ].join('|'),
@@ -58,11 +60,5 @@ export function splitLines(rawText: string, limit: number): Line[] {
     }
     followsGap = !text;
   }
-  // In a list, a comma at the end of a line only leads to the next.
-  return lines.length > 1
-    ? lines.map((line) => ({
-        ...line,
-        body: line.body.replace(/^([^,;]+)[,;]$/, '$1'),
-      }))
-    : lines;
+  return lines;
 }

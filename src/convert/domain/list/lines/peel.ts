@@ -17,8 +17,15 @@ const MARKER: Wrapping = [
   /$/,
 ];
 const INTRODUCTION: Wrapping = [
-  /^(?:안녕하세요[!.,~ ]*)?(?:저는 |(?:제 )?(?:이름|성명)은? (?:- )?|(?:(?:hi|hello)[!., ]+)?(?:I['’]m|my name is) )?/i,
+  /^(?:안녕하세요[!.,~ ]*)?(?:저는 |(?:제 )?(?:이름|성명)은? (?:- )?|(?:(?:hi|hello)[!., ]+)?(?:I['’]m|this is|my name is) )?/i,
   /(?:(?:입니다|이에요|예요)[!.,~^ ]{0,9})?$/,
+];
+
+export const BARE_NUMBER: Wrapping = [/^\d{1,3}[ ,/|]+(?=\p{L})/u, /$/];
+/** What is left at a line's end where others have their number. */
+export const NO_NUMBER: Wrapping = [
+  /^(?=\p{L})/u,
+  /[ ,;:/(-]{1,4}(?:(?:번호|연락처)? ?(?:없음|미정|모름)|TBD|N\/A|none|(?:no|need) (?:phone|number))\)?$| ?[,;/-]?$/i,
 ];
 
 /** Takes off quotes, a bullet or list number and a greeting, unless they are a saved template's label. */

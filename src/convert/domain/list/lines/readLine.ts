@@ -1,7 +1,7 @@
 import { isPlainName } from '@/extraction/domain/isPlainName';
 import { cleanText } from '@/lib/domain/cleanText';
 import type { Entry } from '../entry';
-import { hasHangul, holdsFullName } from '../names';
+import { hasHangul, holdsFullName, NAME_SUFFIX } from '../names';
 import type { ListSettings } from '../pastedList';
 import type { Line } from '../splitLines';
 import { peel, QUOTES } from './peel';
@@ -10,8 +10,10 @@ import { isInLabel, readPerson, stretchesOf } from './readPerson';
 // Between names that hold a comma: "Pike, Nora; Marsh, Owen".
 const STRONG_BREAK = /[;\t\v]|, ?(?=")/;
 // Also a comma, though not in "Marsh, Jr." or in brackets, and the next list number.
-const ANY_BREAK =
-  /[,，](?! ?(?:[JS]r|II|III|IV)\b)(?![^()]{0,40}\))|[;、\t\v]|[ \f](?=\d{1,3}[.)] ?\p{L}|[①-⑳•])/u;
+const ANY_BREAK = new RegExp(
+  String.raw`[,，](?! ?${NAME_SUFFIX}|[^()]{0,40}\))|[;、\t\v]|[ \f](?=\d{1,3}[.)] ?\p{L}|[①-⑳•])`,
+  'u',
+);
 const LAST_OF_SEVERAL = /(,[^,]*?) (?:and|&) (?=[^,]*$)/;
 export const GROUP_NAME = /^[^:：,]{1,30}[:：](?![\d/])(?=.*,)/;
 // A longer run may hold a few names too unusual to be known as full. Korean ones never hold a comma.

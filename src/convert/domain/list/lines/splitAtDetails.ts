@@ -18,9 +18,9 @@ interface Found {
 }
 
 const ADDRESS_OR_DIGITS =
-  /(https?:\/\/\S+|[\w.+-]{1,64}@[\w-]+\.[\w.-]+)|\(?\+?\d+(?:[ ().-]{1,3}\d+|,? ?(?:ext\.? ?|x)\d+)*/gi;
+  /(https?:\/\/\S+|[\w.+-]{1,64}@[\w-]+\.[\w.-]+)|\d{3}\/\d{3,4}[/-]\d{4}(?![\d-])|\(?\+?\d+(?:[ ().-]{1,3}\d+|,? ?(?:ext\.? ?|x)\d+)*/gi;
 // Only a space or a bracket parts two things, though a list number may touch 010.
-const WORD = /^\d{1,3}(?=\.010)|\(?\+?\d+(?:[.-]\d+)*/g;
+const WORD = /^\d{1,3}(?=\.010)|\(?\+?\d+(?:[./-]\d+)*/g;
 const MAX_WORDS = 8;
 // Enough for the most people on one line. Longer text is not searched.
 const MAX_LENGTH = 10_000;
@@ -28,8 +28,11 @@ const MAX_LENGTH = 10_000;
 const CODE = /^\(?(?:[\d-]{6,}|\d{2,4}\.\d\d?\.\d{1,4})$/;
 const STUDENT_NUMBER = /^\(?(?:19|20)\d+$/;
 
-const KIND =
-  '(?:연락처|전화|휴대전화|휴대폰|핸드폰|전번|폰|번호)(?: ?번호)?[는은]?|(?:(?:cell|mobile|home|work) ?)?phone(?: number)?|cell|mobile|tel|h[./]?p|[chmptw](?=:)|(?:home|work)(?=:)';
+const KIND = [
+  '(?:제 ?)?(?:연락처|전화|휴대전화|휴대폰|핸드폰|전번|폰|번호)(?: ?번호)?[는은]?',
+  '(?:my )?(?:(?:cell|mobile|home|work) ?)?(?:phone(?: number)?|number|cell|mobile)(?: is)?',
+  'tel|h[./]?p|(?:[chmptw]|home|work)(?=:)',
+].join('|');
 const KIND_BEFORE = new RegExp(
   `(^|[^\\p{L}])(?:${KIND})[ .:)#-]{0,4}$|()[☎📞📱]\\ufe0f?[ :]{0,3}$`,
   'iu',

@@ -46,7 +46,7 @@ export function describeColumns(
 ): Column[] {
   const width = Math.min(
     MAX_COLUMNS,
-    Math.max(0, ...rows.map(({ cells }) => cells.length)),
+    Math.max(headings.length, ...rows.map(({ cells }) => cells.length)),
   );
   return Array.from({ length: width }, (_, index): Column => {
     const filled = rows.filter(({ cells }) => cells[index]);

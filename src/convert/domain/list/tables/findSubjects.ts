@@ -22,6 +22,7 @@ export interface Subject {
 const MOBILE = /휴대|핸드|mobile|cell/i;
 const LANDLINE = /집|자택|회사|직장|사무|home|work|office/i;
 const WRITERS_NAME = /본인|\byour (?:full |first )?name/i;
+const NAME_ENDING = /(?:['’]s)? ?(?:first|full)? ?(?:name|이름|성명|성함)?$/i;
 const OTHER_NAME = /영문|영어|한자|english|preferred/i;
 
 /** A second column stands in for an empty cell only if its heading shows it to be the same person's. */
@@ -36,20 +37,30 @@ function byPreference(phones: Column[]): Column[] {
     : phones.slice(0, 1);
 }
 
-/** Lists side by side: each name has the numbers between it and its neighbour. */
-function sideBySide(names: NameColumns[], phones: Column[]): Subject[] {
+/** Each name has the numbers headed like it ("Mom", "Mom cell"), or else those beside it. */
+function withPhones(names: NameColumns[], phones: Column[]): Subject[] {
   const starts = names.map(([{ index }]) => index);
+  const stems = names.map(([{ text }]) => text.replace(NAME_ENDING, ''));
   const numberFirst = (phones[0]?.index ?? 0) < (starts[0] ?? 0);
-  const ownerOf = ({ index }: Column) =>
+  const neighbours = phones.map(({ index }) =>
     numberFirst
       ? starts.findIndex((start) => start > index)
-      : starts.findLastIndex((start) => start < index);
-  return names.map((name, position) => ({
+      : starts.findLastIndex((start) => start < index),
+  );
+  const takeTurns = names.every((_, turn) => neighbours.includes(turn));
+
+  const ownerOf = ({ text }: Column, position: number) => {
+    if (names.length === 1) return 0;
+    const [stem, another] = stems.filter(
+      (each) => each && text.startsWith(each),
+    );
+    if (stem && !another) return stems.indexOf(stem);
+    return takeTurns ? neighbours[position] : null;
+  };
+  return names.map((name, turn) => ({
     name,
     phones: byPreference(
-      phones.filter(
-        (phone) => names.length === 1 || ownerOf(phone) === position,
-      ),
+      phones.filter((phone, position) => ownerOf(phone, position) === turn),
     ),
   }));
 }
@@ -77,7 +88,7 @@ function guessOwnNames(
   const isGrid =
     phones.length === 0
       ? isAllNames
-      : sideBySide(full, phones).every((one) => one.phones.length > 0);
+      : withPhones(full, phones).every((one) => one.phones.length > 0);
   if (full.length > 1 && isGrid) return full;
 
   const likeliest = likeliestNames(columns, table, settings);
@@ -128,7 +139,7 @@ export function findSubjects(
   // Where the only numbers are those of named parents, the parents are the people.
   const onlyParents = ownPhones.length === 0 && parentPhones.length > 0;
   if (parents.length > 0 && (onlyParents || own.length === 0))
-    return sideBySide(parents, parentPhones);
+    return withPhones(parents, [...ownPhones, ...parentPhones]);
 
   // An empty name column means that nobody has signed up yet.
   if (
@@ -136,7 +147,7 @@ export function findSubjects(
     columns.some((column) => namesPerson(column) && !column.owner)
   )
     return [];
-  return sideBySide(
+  return withPhones(
     own.length > 0
       ? mainNames(own, table, settings)
       : guessOwnNames(columns, table, settings),

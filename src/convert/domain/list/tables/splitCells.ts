@@ -2,12 +2,13 @@ import Papa from 'papaparse';
 import { GROUP_NAME } from '../lines/readLine';
 import { isInLabel } from '../lines/readPerson';
 import { rejoinBrackets } from '../lines/rejoinBrackets';
+import { NAME_SUFFIX } from '../names';
 import type { ListSettings } from '../pastedList';
 import type { Line } from '../splitLines';
 
 export const DELIMITERS = ['\t', '|', ';', ',', '/', ' - ', ' – ', '\f'];
 
-const NAME_SUFFIX = /^(?:[JS]r\.?|II|III|IV)$/;
+const SUFFIX_CELL = new RegExp(`^ ${NAME_SUFFIX}\\.?$`);
 
 function parseQuoted(body: string, delimiter: string): string[] | undefined {
   const { data, errors } = Papa.parse<string[]>(
@@ -35,7 +36,7 @@ export function splitCells(
   for (const cell of delimiter === '\t'
     ? parts
     : rejoinBrackets(parts, delimiter)) {
-    if (delimiter === ',' && cell[0] === ' ' && NAME_SUFFIX.test(cell.trim()))
+    if (delimiter === ',' && SUFFIX_CELL.test(cell))
       cells.push(`${cells.pop()},${cell}`);
     else cells.push(cell.trim());
   }
