@@ -2,7 +2,13 @@ import { isPlainName } from '@/extraction/domain/isPlainName';
 import { suggestName } from '@/extraction/domain/suggestName';
 import { asAside, type Entry } from './entry';
 import { readHeading } from './headings';
-import { hasLetter, holdsFullName, isLikelyName, withoutLabel } from './names';
+import {
+  hasHangul,
+  hasLetter,
+  holdsFullName,
+  isLikelyName,
+  withoutLabel,
+} from './names';
 import type { ListSettings } from './pastedList';
 import { mean } from './ranking';
 
@@ -77,10 +83,18 @@ function isTitleOf(
   const [next] = rest;
   if (!next) return false;
   if (/^\(?[1①](?!\d)/.test(next.marks[0] ?? '')) return true;
-  const allHaveNumbers = rest.length > 1 && rest.every(({ phone }) => phone);
+  const allHaveNumbers =
+    rest.length > 1 &&
+    rest.every(({ phone, lines }) => phone && lines.length === 1);
   if (holdsFullName(text, settings)) {
+    // Any two capitalised words read as a name, so only the blank line tells.
     const gaps = rest.filter(({ lines }) => lines[0]?.followsGap);
-    return allHaveNumbers && gaps.length === 1 && gaps[0] === next;
+    return (
+      allHaveNumbers &&
+      !hasHangul(text) &&
+      gaps.length === 1 &&
+      gaps[0] === next
+    );
   }
   return isPlainName(text) || suggestName(text)
     ? allHaveNumbers && extras.length > next.extras.length

@@ -8,7 +8,7 @@ const NUMBER = String.raw`\d{1,3}(?: ?[.)]{1,2}(?!\d{1,2}\b)|번[.:]?(?= )| ?[-:
 const SIGN = String.raw`[\u2460-\u249b\u2776-\u2793\u3251-\u325f\u32b1-\u32bf]|\d\ufe0f?\u20e3|🔟|[a-z]\)|[가나다라마바사아자차카타파하][.)](?= )`;
 
 /** What stands before and after the text. */
-type Wrapping = readonly [RegExp, RegExp];
+export type Wrapping = readonly [RegExp, RegExp];
 
 export const QUOTES: Wrapping = [/^["“](?=[^"“”]*["”]$)/, /["”]$/];
 const BOLD: Wrapping = [/^\*\*(?=[^*]+\*\*$)/, /\*\*$/];
@@ -19,13 +19,6 @@ const MARKER: Wrapping = [
 const INTRODUCTION: Wrapping = [
   /^(?:안녕하세요[!.,~ ]*)?(?:저는 |(?:제 )?(?:이름|성명)은? (?:- )?|(?:(?:hi|hello)[!., ]+)?(?:I['’]m|this is|my name is) )?/i,
   /(?:(?:입니다|이에요|예요)[!.,~^ ]{0,9})?$/,
-];
-
-export const BARE_NUMBER: Wrapping = [/^\d{1,3}[ ,/|]+(?=\p{L})/u, /$/];
-/** What is left at a line's end where others have their number. */
-export const NO_NUMBER: Wrapping = [
-  /^(?=\p{L})/u,
-  /[ ,;:/(-]{1,4}(?:(?:번호|연락처)? ?(?:없음|미정|모름)|TBD|N\/A|none|(?:no|need) (?:phone|number))\)?$| ?[,;/-]?$/i,
 ];
 
 /** Takes off quotes, a bullet or list number and a greeting, unless they are a saved template's label. */

@@ -5,11 +5,19 @@ import { readPerson } from '../lines/readPerson';
 import { hasHangul, holdsFullName } from '../names';
 import type { ListSettings } from '../pastedList';
 
+import { mostly } from '../ranking';
 import type { Line } from '../splitLines';
 import { cellAt, describeColumns, numberAt, type Column } from './columns';
 import { findSubjects, type Subject } from './findSubjects';
 import type { Row, Table } from './table';
 import { nameAt } from './nameColumns';
+
+/** A row from a chat, or with slashes or spaced commas, comes from no sheet. */
+const isTyped = ({ line }: Row, { delimiter, headings }: Table) =>
+  delimiter !== '\t' &&
+  (line.sender !== null ||
+    (headings.length === 0 &&
+      (delimiter === '/' || line.body.includes(`${delimiter} `))));
 
 /** People who type their own row do not all keep to one order. */
 function asTyped(
@@ -18,9 +26,12 @@ function asTyped(
   columns: Column[],
   settings: ListSettings,
 ): Subject {
+  const isName = (cell: string) => holdsFullName(cell, settings);
   const elsewhere =
-    !holdsFullName(nameAt(row, name), settings) &&
-    columns.find((column) => holdsFullName(cellAt(row, column), settings));
+    !isName(nameAt(row, name)) &&
+    columns.find(
+      (column) => isName(cellAt(row, column)) && !mostly(column.sample, isName),
+    );
   return {
     name: elsewhere ? [elsewhere] : name,
     phones: [...phones, ...columns.filter(({ role }) => role !== 'phone')],
@@ -85,11 +96,10 @@ export function readTable(table: Table, settings: ListSettings): Entry[] {
   if (!only) return [];
 
   return table.rows.flatMap((row) => {
-    const isTyped =
-      subjects.length === 1 &&
-      table.delimiter !== '\t' &&
-      (table.headings.length === 0 || row.line.sender !== null);
-    const own = isTyped ? [asTyped(row, only, columns, settings)] : subjects;
+    const own =
+      subjects.length === 1 && isTyped(row, table)
+        ? [asTyped(row, only, columns, settings)]
+        : subjects;
     return readRow(row, own, columns, settings);
   });
 }
