@@ -4,8 +4,6 @@ import { isFullName, nameLikeness } from '@/extraction/domain/nameLikeness';
 import { suggestName } from '@/extraction/domain/suggestName';
 import type { ListSettings } from './pastedList';
 
-const MIN_LIKENESS = 0.4;
-
 /** What may follow a name's own comma. */
 export const NAME_SUFFIX = String.raw`(?:[JS]r|II|III|IV|Ph\.?D|M\.?D|Esq)\b`;
 
@@ -25,7 +23,7 @@ export function holdsFullName(text: string, settings: ListSettings): boolean {
 /** Whether the text is a likely name, full or not, with no label but a saved one. */
 export function isLikelyName(text: string, settings: ListSettings): boolean {
   const name = withoutLabel(text, settings);
-  return isPlainName(name) && nameLikeness(name) >= MIN_LIKENESS;
+  return isPlainName(name) && nameLikeness(name) > 0;
 }
 
 /** For choosing among cells: a full name beats whatever only resembles one. */

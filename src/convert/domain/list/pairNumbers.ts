@@ -1,7 +1,7 @@
 import { asAside, type Entry } from './entry';
 import { hasLetter, holdsFullName, isLikelyName } from './names';
 import type { ListSettings } from './pastedList';
-import { best, isVaried, mostly } from './ranking';
+import { best, isVaried, mostly } from './tally';
 
 const MAX_LINES_OF_A_PERSON = 5;
 
@@ -21,44 +21,57 @@ interface Run {
   numbers: Entry[];
 }
 
-function findRuns(entries: Entry[]): Run[] {
-  let run: Run = { names: [], numbers: [] };
-  const runs = [run];
+function splitBefore(
+  entries: Entry[],
+  opens: (entry: Entry, previous: Entry) => unknown,
+) {
+  const blocks: Entry[][] = [];
   entries.forEach((entry, index) => {
-    const goesOn = isLoneName(entry)
-      ? run.numbers.length === 0
-      : isLoneNumber(entry) || isLoneDetail(entry);
-    if (!goesOn || senderOf(entry) !== senderOf(entries[index - 1]))
-      runs.push((run = { names: [], numbers: [] }));
-    if (isLoneName(entry)) run.names.push(entry);
-    if (isLoneNumber(entry)) run.numbers.push(entry);
+    const previous = entries[index - 1];
+    if (!previous || opens(entry, previous)) blocks.push([]);
+    blocks.at(-1)?.push(entry);
   });
-  return runs.filter(({ numbers }) => numbers.length > 0);
+  return blocks;
 }
 
-/** Each message, or each block between blank lines, shows whether numbers come before names. */
-function comesFirst(entries: Entry[], isName: (entry: Entry) => boolean) {
-  const blocks: Entry[][] = [];
-  for (const entry of entries) {
-    const [line] = entry.lines;
-    if (line?.followsGap || line?.frame) blocks.push([]);
-    if (isLoneNumber(entry) || isLoneName(entry)) blocks.at(-1)?.push(entry);
-  }
-  return mostly(
-    blocks.filter((block) => block.length > 1 && block.some(isLoneNumber)),
-    (block) =>
-      !block.slice(0, block.findIndex(isLoneNumber)).some(isName) &&
-      block
-        .slice(block.findLastIndex(isLoneNumber) + 1)
-        .some(block[0]?.phone ? isLoneName : isName),
-  );
+/** No pair spans two senders, nor a blank line unless that would leave a number by itself. */
+function findBlocks(entries: Entry[]): Entry[][] {
+  return splitBefore(
+    entries,
+    (entry, previous) => senderOf(entry) !== senderOf(previous),
+  ).flatMap((turn) => {
+    const blocks = splitBefore(
+      turn,
+      ({ lines: [line] }, previous) =>
+        line?.followsGap && line !== previous.lines[0],
+    );
+    return blocks.some((block) => block.every(isLoneNumber)) ? [turn] : blocks;
+  });
+}
+
+function findRuns(block: Entry[], isName: (entry: Entry) => boolean): Run[] {
+  const before = block.slice(0, block.findIndex(isLoneNumber));
+  const after = block.slice(block.findLastIndex(isLoneNumber) + 1);
+  const numbersLead =
+    !before.some(({ phone }) => phone) &&
+    !before.some(isName) &&
+    after.some(before.some(isLoneName) ? isName : isLoneName);
+  const ordered = block.filter((entry) => !isLoneDetail(entry));
+  if (numbersLead) ordered.reverse();
+
+  return splitBefore(ordered, (entry, previous) =>
+    isLoneNumber(previous) ? !isLoneNumber(entry) : !isLoneName(previous),
+  )
+    .map((run) => ({
+      names: run.filter(isLoneName),
+      numbers: run.filter(isLoneNumber),
+    }))
+    .filter(({ names, numbers }) => names.length > 0 && numbers.length > 0);
 }
 
 /** In "name, department, number", the line next to the number is not the person. */
 function countLinesBetween(runs: Run[], settings: ListSettings): number {
-  const blocks = runs
-    .map(({ names }) => names)
-    .filter((names) => names.length > 0);
+  const blocks = runs.map(({ names }) => names);
   const depth = Math.min(
     MAX_LINES_OF_A_PERSON,
     ...blocks.map((names) => names.length),
@@ -94,8 +107,7 @@ function nameAfterSender(entry: Entry, index: number, all: Entry[]): Entry {
 export function pairNumbers(entries: Entry[], settings: ListSettings): Entry[] {
   if (!entries.some(isLoneNumber)) return entries;
   const isName = ({ text }: Entry) => holdsFullName(text, settings);
-  const isReversed = comesFirst(entries, isName);
-  const runs = findRuns(isReversed ? [...entries].reverse() : entries);
+  const runs = findBlocks(entries).flatMap((block) => findRuns(block, isName));
   const between = countLinesBetween(runs, settings);
 
   const changed = new Map<Entry, Entry[]>();

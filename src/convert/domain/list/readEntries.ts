@@ -1,12 +1,10 @@
 import { isPlainName } from '@/extraction/domain/isPlainName';
-import { cleanText } from '@/lib/domain/cleanText';
 import { groupInto } from '@/lib/domain/groupInto';
 import { entryOf, type Entry } from './entry';
 import { readLine } from './lines/readLine';
-import { readPerson } from './lines/readPerson';
-
+import { readAsOne } from './lines/readPerson';
 import type { ListSettings } from './pastedList';
-import { mostly } from './ranking';
+import { mostly } from './tally';
 import type { Line } from './splitLines';
 import { findTable } from './tables/findTable';
 import { readForms } from './tables/readForms';
@@ -26,12 +24,10 @@ function readCells(section: Section, settings: ListSettings): Entry[] {
 }
 
 function readLooseLines(lines: Line[], settings: ListSettings): Entry[] {
-  const asOne = (line: Line) =>
-    readPerson(cleanText(line.body), line, settings);
   const hasOneComma = ({ body }: Line) => body.split(',', 3).length === 2;
   // Among lines like "Pike, Nora", "Van Dyke, Mary Ann" is one person too.
   const isFamilyFirst = mostly(lines.filter(hasOneComma), (line) => {
-    const { text } = asOne(line);
+    const { text } = readAsOne(line, settings);
     return (
       /^[A-Z]/.test(text) && FAMILY_NAME_FIRST.test(text) && isPlainName(text)
     );
@@ -40,7 +36,7 @@ function readLooseLines(lines: Line[], settings: ListSettings): Entry[] {
     const cells = readCells({ header: null, lines: [line] }, settings);
     if (cells.length > 0) return cells;
     return isFamilyFirst && hasOneComma(line)
-      ? asOne(line)
+      ? readAsOne(line, settings)
       : readLine(line, settings);
   });
 }

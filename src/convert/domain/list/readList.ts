@@ -1,6 +1,6 @@
 import { cleanText } from '@/lib/domain/cleanText';
-import { dropAsides, dropStrays } from './asides';
-
+import { dropAsides } from './dropAsides';
+import { dropStrays } from './dropStrays';
 import { pairNumbers } from './pairNumbers';
 import type { ListSettings, PastedList } from './pastedList';
 import { readEntries } from './readEntries';

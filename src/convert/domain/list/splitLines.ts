@@ -1,4 +1,5 @@
 import { cleanText } from '@/lib/domain/cleanText';
+import { hasHangul, hasLetter } from './names';
 
 export interface Line {
   /** The whole line, cleaned. */
@@ -9,6 +10,8 @@ export interface Line {
   frame: string;
   sender: string | null;
   followsGap: boolean;
+  /** A line without words takes this from the line above. */
+  isKorean: boolean;
 }
 
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
@@ -44,6 +47,7 @@ export function splitLines(rawText: string, limit: number): Line[] {
   const lines: Line[] = [];
   let sender: string | null = null;
   let followsGap = true;
+  let isKorean = false;
   const unified = rawText.replace(/^\ufeff/, '').replace(LINE_BREAK, '\n');
   for (const raw of foldQuotedCells(unified).split('\n')) {
     if (lines.length === limit) break;
@@ -56,7 +60,8 @@ export function splitLines(rawText: string, limit: number): Line[] {
         CHAT_FRAME.exec(cleaned.replace(/\f/g, ' ')) ?? [];
       sender = senders.find(Boolean) ?? sender;
       const body = cleaned.slice(frame.length).replace(/^[ \f]|\f$/g, '');
-      lines.push({ text, body, frame, sender, followsGap });
+      if (hasLetter(text)) isKorean = hasHangul(text);
+      lines.push({ text, body, frame, sender, followsGap, isKorean });
     }
     followsGap = !text;
   }

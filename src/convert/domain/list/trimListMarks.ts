@@ -1,7 +1,7 @@
 import type { Entry } from './entry';
 import { peel, type Wrapping } from './lines/peel';
 import type { ListSettings } from './pastedList';
-import { mostly } from './ranking';
+import { mostly } from './tally';
 
 const BARE_NUMBER: Wrapping = [/^\d{1,3}[ ,/|]+(?=\p{L})/u, /$/];
 /** What is left at a line's end where others have their number. */

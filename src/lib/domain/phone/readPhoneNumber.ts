@@ -34,11 +34,11 @@ const DIGITS_WITH_AREA_CODE = 10;
 /** The library accepts far too much, so the number must also be written as its country writes it. */
 function parseWhole(number: string, country?: CountryCode) {
   const parsed = parsePhoneNumberFromString(number, country);
-  if (!parsed) return null;
+  if (!parsed?.isPossible()) return null;
   const { countryCallingCode, nationalNumber } = parsed;
   const digits = digitsOf(number);
   const hasPlus = number.includes('+');
-  if (!parsed.isPossible()) return null;
+
   const national = parsed.formatNational();
   const isAsPrinted =
     digits.startsWith('0') && national === number && number !== digits;

@@ -1,11 +1,10 @@
-import { isPlainName } from '@/extraction/domain/isPlainName';
 import { cleanText } from '@/lib/domain/cleanText';
 import type { Entry } from '../entry';
 import { hasHangul, holdsFullName, NAME_SUFFIX } from '../names';
 import type { ListSettings } from '../pastedList';
 import type { Line } from '../splitLines';
 import { peel, QUOTES } from './peel';
-import { isInLabel, readPerson, stretchesOf } from './readPerson';
+import { isInLabel, readAsOne, readPerson, stretchesOf } from './readPerson';
 
 // Between names that hold a comma: "Pike, Nora; Marsh, Owen".
 const STRONG_BREAK = /[;\t\v]|, ?(?=")/;
@@ -46,19 +45,16 @@ function readPieces(pieces: string[], line: Line, settings: ListSettings) {
   const names = entries.map(({ text }) => text).filter(Boolean);
   const unusual = names.filter((name) => !holdsFullName(name, settings));
   const count = names.length || entries.filter(({ phone }) => phone).length;
-  return count > 1 &&
-    unusual.length *
-      NAMES_PER_UNUSUAL[names.every(hasHangul) ? 'korean' : 'other'] <=
-      names.length &&
-    unusual.every(isPlainName)
+  const namesPerUnusual =
+    NAMES_PER_UNUSUAL[names.every(hasHangul) ? 'korean' : 'other'];
+  return count > 1 && unusual.length * namesPerUnusual <= names.length
     ? entries
     : null;
 }
 
 /** One line is one person, unless every piece of it is a full name. */
 export function readLine(line: Line, settings: ListSettings): Entry[] {
-  const asOne = () => [readPerson(cleanText(line.body), line, settings)];
-  if (isInLabel(',', line, settings)) return asOne();
+  if (isInLabel(',', line, settings)) return [readAsOne(line, settings)];
   const { text } = peel(line.body, settings, [QUOTES]);
   const group = GROUP_NAME.exec(text)?.[0] ?? '';
   const names = text.slice(group.length).replace(LAST_OF_SEVERAL, '$1, ');
@@ -68,7 +64,8 @@ export function readLine(line: Line, settings: ListSettings): Entry[] {
   if (listed && group) listed[0]?.extras.push({ column: 0, text: group });
   return (
     listed ??
-    readPieces(splitAfterNumbers(line, settings), line, settings) ??
-    asOne()
+    readPieces(splitAfterNumbers(line, settings), line, settings) ?? [
+      readAsOne(line, settings),
+    ]
   );
 }

@@ -1,8 +1,8 @@
 import { cleanText } from '@/lib/domain/cleanText';
 import { entryOf, type Entry } from '../entry';
-import { hasHangul, hasLetter, holdsFullName, withoutLabel } from '../names';
+import { hasLetter, holdsFullName, withoutLabel } from '../names';
 import type { ListSettings } from '../pastedList';
-import { best } from '../ranking';
+import { best } from '../tally';
 import type { Line } from '../splitLines';
 import { peel, QUOTES } from './peel';
 import { rejoinBrackets } from './rejoinBrackets';
@@ -15,7 +15,7 @@ const LOOSE_ENDS = new RegExp(
 );
 
 export const stretchesOf = (text: string, line: Line, settings: ListSettings) =>
-  splitAtDetails(text, settings.region, hasHangul(line.text));
+  splitAtDetails(text, settings.region, line.isKorean);
 
 /** The words of a line around its details. They stay apart unless a template joins them. */
 function tidy(parts: string[], settings: ListSettings): string[] {
@@ -64,10 +64,20 @@ export function readPerson(
   });
 }
 
+const wholeLines = new WeakMap<Line, Entry>();
+
+/** Kept, since several rules ask and reading a number is slow. */
+export function readAsOne(line: Line, settings: ListSettings): Entry {
+  const entry =
+    wholeLines.get(line) ?? readPerson(cleanText(line.body), line, settings);
+  wholeLines.set(line, entry);
+  return entry;
+}
+
 /** Whether a saved template's label accounts for a mark that would otherwise split the line. */
 export function isInLabel(mark: string, line: Line, settings: ListSettings) {
   if (!settings.templates.some((template) => template.includes(mark)))
     return false;
-  const { text } = readPerson(cleanText(line.body), line, settings);
+  const { text } = readAsOne(line, settings);
   return text.includes(mark) && !withoutLabel(text, settings).includes(mark);
 }

@@ -26,7 +26,6 @@ const MAX_WORDS = 8;
 const MAX_LENGTH = 10_000;
 // A student number or a date.
 const CODE = /^\(?(?:[\d-]{6,}|\d{2,4}\.\d\d?\.\d{1,4})$/;
-const STUDENT_NUMBER = /^\(?(?:19|20)\d+$/;
 
 const KIND = [
   '(?:제 ?)?(?:연락처|전화|휴대전화|휴대폰|핸드폰|전번|폰|번호)(?: ?번호)?[는은]?',
@@ -40,13 +39,20 @@ const KIND_BEFORE = new RegExp(
 const KIND_AFTER = /^ ?\((?:cell|mobile|home|[chmw]|본인|집)\)/i;
 const MAX_KIND_LENGTH = 24;
 
-/** In Korean text 2023123456 is a student number, though it could be dialled in Washington. */
-export const readListedNumber = (
+/**
+ * Bare digits can be a student number in one country and a phone number in the
+ * other: 2023123456 rings in Washington, and 1023456701 is a 010 that lost its zero.
+ */
+function readListedNumber(
   text: string,
   region: string | null,
   isKorean: boolean,
-) =>
-  isKorean && STUDENT_NUMBER.test(text) ? null : readPhoneNumber(text, region);
+) {
+  const isCode = isKorean
+    ? /^\(?(?:19|20)\d+$/.test(text)
+    : region !== 'KR' && /^\(?10\d+$/.test(text);
+  return isCode ? null : readPhoneNumber(text, region);
+}
 
 /** The stretches of a run such as `23 010 2345 6701` that could be one thing, longest first. */
 function spansOf(digits: string) {

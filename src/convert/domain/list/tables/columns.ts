@@ -1,10 +1,14 @@
 import { cleanText } from '@/lib/domain/cleanText';
-import { incompleteNumber } from '@/lib/domain/phoneNumber';
+import {
+  incompleteNumber,
+  readPhoneNumber,
+  type PhoneNumber,
+} from '@/lib/domain/phoneNumber';
 import { readHeading, type Heading } from '../headings';
 import { splitAtDetails, type Stretch } from '../lines/splitAtDetails';
-import { hasHangul, hasLetter } from '../names';
+import { hasLetter } from '../names';
 import type { ListSettings } from '../pastedList';
-import { mean } from '../ranking';
+import { mean } from '../tally';
 import { MAX_COLUMNS, type Row, type Table } from './table';
 
 export interface Column extends Heading {
@@ -29,12 +33,15 @@ export function numberAt(
 ): Stretch | undefined {
   const text = cellAt(row, column);
   const isHeaded = column.role === 'phone' && column.text !== '';
+  const asNumber = (phone: PhoneNumber) => ({ text, phone, isDetail: true });
+  const whole = isHeaded && readPhoneNumber(text, region);
+  if (whole) return asNumber(whole);
   return (
-    splitAtDetails(text, region, !isHeaded && hasHangul(row.line.text)).find(
+    splitAtDetails(text, region, row.line.isKorean).find(
       ({ phone }) => phone,
     ) ??
     (isHeaded && DAMAGED_NUMBER.test(text)
-      ? { text, phone: incompleteNumber(text), isDetail: true }
+      ? asNumber(incompleteNumber(text))
       : undefined)
   );
 }

@@ -1,5 +1,5 @@
 import type { ListSettings } from '../pastedList';
-import { best } from '../ranking';
+import { best } from '../tally';
 import type { Line } from '../splitLines';
 import { DELIMITERS, splitCells } from './splitCells';
 import type { Header, Section } from './splitSections';

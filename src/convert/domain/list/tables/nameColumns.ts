@@ -3,7 +3,7 @@ import { isFullName } from '@/extraction/domain/nameLikeness';
 import { readPerson } from '../lines/readPerson';
 import { hasLetter, nameScore, withoutLabel } from '../names';
 import type { ListSettings } from '../pastedList';
-import { best, isVaried, mean, mostly, variety } from '../ranking';
+import { best, isVaried, mean, mostly, variety } from '../tally';
 import { cellAt, SAMPLE_ROWS, type Column } from './columns';
 import type { Row, Table } from './table';
 

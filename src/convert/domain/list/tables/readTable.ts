@@ -1,14 +1,13 @@
-import { cleanText } from '@/lib/domain/cleanText';
 import { asExtras, type Entry } from '../entry';
 import { readLine } from '../lines/readLine';
-import { readPerson } from '../lines/readPerson';
+import { readAsOne } from '../lines/readPerson';
 import { hasHangul, holdsFullName } from '../names';
 import type { ListSettings } from '../pastedList';
-
-import { mostly } from '../ranking';
+import { mostly } from '../tally';
 import type { Line } from '../splitLines';
 import { cellAt, describeColumns, numberAt, type Column } from './columns';
-import { findSubjects, type Subject } from './findSubjects';
+import { findSubjects } from './findSubjects';
+import type { Subject } from './phoneColumns';
 import type { Row, Table } from './table';
 import { nameAt } from './nameColumns';
 
@@ -43,7 +42,7 @@ function readNameCell(line: Line, hasNumber: boolean, settings: ListSettings) {
   const listed = hasNumber ? [] : readLine(line, settings);
   return listed.length > (hasHangul(line.body) ? 1 : 2)
     ? listed
-    : [readPerson(cleanText(line.body), line, settings)];
+    : [readAsOne(line, settings)];
 }
 
 function readRow(

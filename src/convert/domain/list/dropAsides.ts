@@ -1,16 +1,7 @@
-import { isPlainName } from '@/extraction/domain/isPlainName';
-import { suggestName } from '@/extraction/domain/suggestName';
 import { asAside, type Entry } from './entry';
 import { readHeading } from './headings';
-import {
-  hasHangul,
-  hasLetter,
-  holdsFullName,
-  isLikelyName,
-  withoutLabel,
-} from './names';
+import { hasLetter, holdsFullName, withoutLabel } from './names';
 import type { ListSettings } from './pastedList';
-import { mean } from './ranking';
 
 // Nobody, even beside a phone number.
 const TOTALS_AND_NOTICES = [
@@ -71,58 +62,5 @@ export function dropAsides(entries: Entry[], settings: ListSettings): Entry[] {
     withoutLabel(entry.text, settings) === entry.text
       ? asAside(entry)
       : entry,
-  );
-}
-
-/** A title or header in unknown words is the one line that lacks what all the others have. */
-function isTitleOf(
-  rest: Entry[],
-  { text, extras }: Entry,
-  settings: ListSettings,
-) {
-  const [next] = rest;
-  if (!next) return false;
-  if (/^\(?[1①](?!\d)/.test(next.marks[0] ?? '')) return true;
-  const allHaveNumbers =
-    rest.length > 1 &&
-    rest.every(({ phone, lines }) => phone && lines.length === 1);
-  if (holdsFullName(text, settings)) {
-    // Any two capitalised words read as a name, so only the blank line tells.
-    const gaps = rest.filter(({ lines }) => lines[0]?.followsGap);
-    return (
-      allHaveNumbers &&
-      !hasHangul(text) &&
-      gaps.length === 1 &&
-      gaps[0] === next
-    );
-  }
-  return isPlainName(text) || suggestName(text)
-    ? allHaveNumbers && extras.length > next.extras.length
-    : rest.every((other) => other.phone || isLikelyName(other.text, settings));
-}
-
-/** Where people come with a number, a bullet or cells, a line with none must read as a name. */
-export function dropStrays(entries: Entry[], settings: ListSettings): Entry[] {
-  const isMarked = ({ phone, marks, place }: Entry) =>
-    !!phone || marks.length > 0 || place === 'heading';
-  const named = entries.filter(({ text }) => text);
-  const isChat = entries.some(({ lines }) => lines[0]?.sender);
-  const isMarkedList = mean(named, isMarked) >= 0.5;
-
-  const isStray = (entry: Entry) => {
-    const { text, extras } = entry;
-    if (isMarked(entry) || withoutLabel(text, settings) !== text) return false;
-    if (isChat) return !holdsFullName(text, settings);
-    if (entry === named[0] && isTitleOf(named.slice(1), entry, settings))
-      return true;
-    return (
-      isMarkedList &&
-      extras.length === 0 &&
-      !isLikelyName(text, settings) &&
-      !suggestName(text)
-    );
-  };
-  return entries.map((entry) =>
-    entry.text && isStray(entry) ? asAside(entry) : entry,
   );
 }
