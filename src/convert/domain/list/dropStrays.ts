@@ -1,15 +1,13 @@
-import { isPlainName } from '@/extraction/domain/isPlainName';
-import { suggestName } from '@/extraction/domain/suggestName';
 import { asAside, type Entry } from './entry';
-import { hasHangul, holdsFullName, isLikelyName, withoutLabel } from './names';
+import {
+  hasHangul,
+  holdsFullName,
+  isLikelyName,
+  mayBeSomeone,
+  withoutLabel,
+} from './names';
 import type { ListSettings } from './pastedList';
 import { mean } from './tally';
-
-// 박지수 엄마 is neither a plain name nor has a suggestion, but is someone.
-const mayBeSomeone = (text: string) =>
-  isPlainName(text) ||
-  !!suggestName(text) ||
-  /(?:엄마|아빠|어머니|아버지|어머님|아버님|\bmom|\bdad)$/i.test(text);
 
 /** A title or header in unknown words is the one line that lacks what all the others have. */
 function isTitleOf(

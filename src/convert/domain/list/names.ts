@@ -32,3 +32,9 @@ export function nameScore(text: string, settings: ListSettings): number {
   const name = withoutLabel(text, settings);
   return nameLikeness(name) + Number(isFullName(name));
 }
+
+// 박지수 엄마 is neither a plain name nor has a suggestion, but is someone.
+export const mayBeSomeone = (text: string) =>
+  isPlainName(text) ||
+  !!suggestName(text) ||
+  /(?:엄마|아빠|어머니|아버지|어머님|아버님|\bmom|\bdad)$/i.test(text);

@@ -1,5 +1,5 @@
 import { asAside, type Entry } from './entry';
-import { hasLetter, holdsFullName, isLikelyName } from './names';
+import { hasLetter, holdsFullName, isLikelyName, mayBeSomeone } from './names';
 import type { ListSettings } from './pastedList';
 import { best, isVaried, mostly } from './tally';
 
@@ -53,9 +53,12 @@ function findRuns(block: Entry[], isName: (entry: Entry) => boolean): Run[] {
   const before = block.slice(0, block.findIndex(isLoneNumber));
   const after = block.slice(block.findLastIndex(isLoneNumber) + 1);
   const numbersLead =
-    !before.some(({ phone }) => phone) &&
-    !before.some(isName) &&
-    after.some(before.some(isLoneName) ? isName : isLoneName);
+    after.some(isLoneName) &&
+    !before.some(
+      (entry) => entry.phone || isName(entry) || mayBeSomeone(entry.text),
+    );
+  // Odd words on top may be a title or the first name, and a wrong guess shifts every number.
+  if (numbersLead && before.some(isLoneName)) return [];
   const ordered = block.filter((entry) => !isLoneDetail(entry));
   if (numbersLead) ordered.reverse();
 
