@@ -17,12 +17,13 @@ const TITLES = [
   /\b(?:class|team|contact|phone|guest|member) list\b/i,
   /^(?:\d{1,3} ?(?:조|반|팀|기|학년) ?){1,3}$|^(?:team|group) \w$/i,
   /^\d{4}년 \d+월|^\w+day, \w+ \d/,
-  /^#+ |^[-=─]{3}|^sep=|\w[:!]$/,
+  /^#+ |^※|^[-=─]{3}|^sep=|\w[:!]$/,
 ];
 const CHATTER = [
   /(?:니다|[세어아해예에네게까나]요)\P{L}{0,9}$|[ㅋㅎㅠ]{2}/u,
   /^(?:[네넵넹예응]+|사진(?: \d+장)?|동영상|이모티콘|끝|ok|okay|yes|no)[.~]*$/i,
-  /\b(?:please|thanks|thank you|hello|hi (?:all|everyone)|sounds good)\b/i,
+  /\b(?:please|thanks|thank you|sounds good)\b/i,
+  /^(?:hi|hello|hey|dear)(?:[ ,!]|$)|^(?:best|cheers)$|regards$|^안녕하세요/i,
   /\b(?:here (?:is|are)|omitted|sent from)\b/i,
 ];
 // A title, unless it holds a name: [김민지].

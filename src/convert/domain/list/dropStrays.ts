@@ -9,6 +9,9 @@ import {
 import type { ListSettings } from './pastedList';
 import { mean } from './tally';
 
+// Makes a sentence of what could be a name: "Will do".
+const SMALL_WORD = / (?:you|me|it|is|do|too?|the|for|in|be|good|there)(?: |$)/;
+
 /** A title or header in unknown words is the one line that lacks what all the others have. */
 function isTitleOf(
   rest: Entry[],
@@ -38,8 +41,10 @@ function isTitleOf(
 
 /** Where people come with a number, a bullet or cells, a line with none must read as a name. */
 export function dropStrays(entries: Entry[], settings: ListSettings): Entry[] {
-  const isMarked = ({ phone, marks, place }: Entry) =>
-    !!phone || marks.length > 0 || place === 'heading';
+  const isMarked = ({ phone, marks, place, lines }: Entry) =>
+    !!phone ||
+    place === 'heading' ||
+    marks.some((mark) => lines[0]?.body.startsWith(mark));
   const named = entries.filter(({ text }) => text);
   const isChat = entries.some(({ lines }) => lines[0]?.sender);
   const isMarkedList = mean(named, isMarked) >= 0.5;
@@ -47,7 +52,7 @@ export function dropStrays(entries: Entry[], settings: ListSettings): Entry[] {
   const isStray = (entry: Entry) => {
     const { text, extras } = entry;
     if (isMarked(entry) || withoutLabel(text, settings) !== text) return false;
-    if (isChat) return !holdsFullName(text, settings);
+    if (isChat) return SMALL_WORD.test(text) || !holdsFullName(text, settings);
     if (entry === named[0] && isTitleOf(named.slice(1), entry, settings))
       return true;
     return isMarkedList && extras.length === 0 && !mayBeSomeone(text);

@@ -1,9 +1,9 @@
 import { cleanText } from '@/lib/domain/cleanText';
 import { toKeypad } from '@/lib/domain/phoneNumber';
-import { withoutLabel } from '../names';
+import { hasLetter, holdsFullName, withoutLabel } from '../names';
 import type { ListSettings } from '../pastedList';
 
-const BULLET = String.raw`[-•‣⁃◦·ㆍ∙・▪▫■□●○◆◇▶▷►➤→☐☑☒✓✔✅⬜※\uf0a7\uf0b7]\ufe0f?|[*+>ㅇ](?= )|\*(?=[^*]*$)|\[[ xXvV]?\]`;
+const BULLET = String.raw`[-•‣⁃◦·ㆍ∙・▪▫■□●○◆◇▶▷►➤→☐☑☒✓✔✅⬜\uf0a7\uf0b7]\ufe0f?|[*+>ㅇ](?= )|\*(?=[^*]*$)|\[[ xXvV]?\]`;
 const NUMBER = String.raw`\d{1,3}(?: ?[.)]{1,2}(?!\d{1,2}\b)|번[.:]?(?= )| ?[-:](?= |[가-힣]))|[([]\d{1,3}[)\]]|#\d{1,3}(?= )`;
 const SIGN = String.raw`[\u2460-\u249b\u2776-\u2793\u3251-\u325f\u32b1-\u32bf]|\d\ufe0f?\u20e3|🔟|[a-z]\)|[가나다라마바사아자차카타파하][.)](?= )`;
 
@@ -29,7 +29,8 @@ export function peel(
 ) {
   let text = wrapped;
   const marks: string[] = [];
-  for (const [opening, closing] of wrappings) {
+  for (const wrapping of wrappings) {
+    const [opening, closing] = wrapping;
     const keys = toKeypad(text);
     const start = opening.exec(keys)?.[0].length;
     if (start === undefined) continue;
@@ -39,8 +40,16 @@ export function peel(
     const name = withoutLabel(text, settings);
     if (!name.startsWith(before.trim()) || !name.endsWith(after.trim()))
       continue;
+    const inside = text.slice(start, end);
+    // Any sentence may end in 입니다.
+    if (
+      wrapping === INTRODUCTION &&
+      hasLetter(inside) &&
+      !holdsFullName(inside, settings)
+    )
+      continue;
     marks.push(...[before, after].map(cleanText).filter(Boolean));
-    text = text.slice(start, end);
+    text = inside;
   }
   return { text, marks };
 }

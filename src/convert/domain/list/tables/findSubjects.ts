@@ -1,4 +1,4 @@
-import { namesPerson, readHeading } from '../headings';
+import { namesPerson } from '../headings';
 import { hasLetter, holdsFullName } from '../names';
 import type { ListSettings } from '../pastedList';
 import { best, isVaried, mostly } from '../tally';
