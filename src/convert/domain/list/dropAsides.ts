@@ -21,7 +21,7 @@ const TITLES = [
 ];
 const CHATTER = [
   /(?:니다|[세어아해예에네게까나]요)\P{L}{0,9}$|[ㅋㅎㅠ]{2}/u,
-  /^(?:[네넵넹예응]+|사진(?: \d+장)?|동영상|이모티콘|끝|ok|okay|yes|no)[.~]*$/i,
+  /^(?:[네넵넹예응]+|사진(?: \d+장)?|동영상|이모티콘|이상|끝|ok|okay|yes|no)[.~]*$/i,
   /\b(?:please|thanks|thank you|sounds good)\b/i,
   /^(?:hi|hello|hey|dear)(?:[ ,!]|$)|^(?:best|cheers)$|regards$|^안녕하세요/i,
   /\b(?:here (?:is|are)|omitted|sent from)\b/i,
