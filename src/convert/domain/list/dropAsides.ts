@@ -17,7 +17,7 @@ const TITLES = [
   /\b(?:class|team|contact|phone|guest|member) list\b/i,
   /^(?:\d{1,3} ?(?:조|반|팀|기|학년) ?){1,3}$|^(?:team|group) \w$/i,
   /^\d{4}년 \d+월|^\w+day, \w+ \d/,
-  /^#+ |^※|^[-=─]{3}|^sep=|\w[:!]$/,
+  /^#+ |^※|^[-=─`]{3}|^sep=|\w[:!]$/,
 ];
 const CHATTER = [
   /(?:니다|[세어아해예에네게까나]요)\P{L}{0,9}$|[ㅋㅎㅠ]{2}/u,

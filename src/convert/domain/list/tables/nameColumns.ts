@@ -1,7 +1,7 @@
 import { isPlainName } from '@/extraction/domain/isPlainName';
 import { isFullName } from '@/extraction/domain/nameLikeness';
 import { readPerson } from '../lines/readPerson';
-import { hasLetter, nameScore, withoutLabel } from '../names';
+import { hasHangul, hasLetter, nameScore, withoutLabel } from '../names';
 import type { ListSettings } from '../pastedList';
 import { best, isVaried, mean, mostly, variety } from '../tally';
 import { cellAt, SAMPLE_ROWS, type Column } from './columns';
@@ -111,8 +111,13 @@ export function fullNameColumns(
       mostly(names, (name) => isFullName(withoutLabel(name, settings)))
     );
   });
+  // A town can pass for an English name, so there even a first column speaks against it.
+  const mayHaveLabels = full.every(({ sample }) => mostly(sample, hasHangul));
+  const others = mayHaveLabels
+    ? words.slice(1)
+    : columns.filter(({ sample }) => sample.length > 0);
   return {
     full: full.map((column): NameColumns => [column]),
-    isAllNames: words.slice(1).every((column) => full.includes(column)),
+    isAllNames: others.every((column) => full.includes(column)),
   };
 }

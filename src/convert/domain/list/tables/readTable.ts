@@ -26,8 +26,10 @@ function asTyped(
   settings: ListSettings,
 ): Subject {
   const isName = (cell: string) => holdsFullName(cell, settings);
+  const usual = nameAt(row, name);
   const elsewhere =
-    !isName(nameAt(row, name)) &&
+    !isName(usual) &&
+    !/[a-z] [A-Z]/.test(usual) &&
     columns.find(
       (column) => isName(cellAt(row, column)) && !mostly(column.sample, isName),
     );
