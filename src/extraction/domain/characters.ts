@@ -5,8 +5,5 @@ export const isDigit = (character = '') => /\p{Nd}/u.test(character);
 export const isLetterOrDigit = (character = '') =>
   isLetter(character) || isDigit(character);
 export const isHyphen = (character = '') => /[-\u2010\u2011]/.test(character);
-export const isLowerCase = (character = '') => /\p{Ll}/u.test(character);
 export const isLatin = (character = '') =>
   /[A-Za-z\u00c0-\u024f\u1e00-\u1eff]/.test(character);
-export const isSyllable = (character = '') =>
-  character >= '가' && character <= '힣';

@@ -37,7 +37,7 @@ function splitsUnspacedName({ label, name, joined }: Seam): boolean {
 /** Jack|son and Mc|Donald, but not Club|Minji. */
 function splitsWord({ label, name }: Seam, side: 'prefix' | 'suffix'): boolean {
   const [left, right] = side === 'prefix' ? [label, name] : [name, label];
-  const startsNewWord = /^(?:\p{Ll}\p{Lu}|.\p{Lu}\p{Ll})/u.test(
+  const startsNewWord = /^(?:[a-z][A-Z]|.[A-Z][a-z])/.test(
     left.text.slice(-1) + right.text,
   );
   return !startsNewWord || isKnownNamePart(bareForm(label.text));

@@ -11,7 +11,6 @@ const SEPARATOR = /[-/|:;@#~·•–—／｜：]/;
 // These surnames also mean former, old, present, Inc., male and female.
 const KOREAN_NOTE = /^[전구현주남여]$/;
 const AND = /^ ?(?:[&+]|and) ?$/;
-const ONLY_WORDS = /^[\p{L}\p{M}'’ ]*$/u;
 
 const gapBetween = (
   text: string,
@@ -36,7 +35,8 @@ function mayBelongTo(text: string, best: Candidate, other: Candidate): boolean {
   return !(
     SEPARATOR.test(gap) ||
     ENDS_INSIDE_BRACKETS.test(gap) ||
-    (gap.includes(',') && best.alone >= SCORE.wholeName)
+    (gap.includes(',') &&
+      (best.alone >= SCORE.wholeName || other.alone < SCORE.possible))
   );
 }
 
@@ -74,8 +74,15 @@ function findOffer(text: string): string | null {
   if (hasRival || mayLackAPart) return null;
   if (!relation) return isPlainName(run.text) ? run.text : null;
 
-  const kept = text.slice(run.end, relation.end);
-  return ONLY_WORDS.test(kept) && !/['’]s$/.test(kept) ? run.text + kept : null;
+  // 박지수 엄마 is offered whole, if only spaces stand between its words.
+  const kept = words.slice(run.lastWord, words.indexOf(relation) + 1);
+  const isUnbroken = kept.every(
+    (word, index) =>
+      text.slice(kept[index - 1]?.end ?? word.start, word.start).trim() === '',
+  );
+  return isUnbroken && !/^['’]s$/.test(relation.text)
+    ? text.slice(run.start, relation.end)
+    : null;
 }
 
 /** The person's name inside a labelled name. Null for a plain name, and whenever unsure. */

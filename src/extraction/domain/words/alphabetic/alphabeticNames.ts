@@ -34,6 +34,8 @@ export const OTHER_SURNAMES = wordSet(`
   mendoza castillo jimenez moreno romero ortega silva santos costa pereira oliveira muller schmidt schneider weber
   fischer meyer wagner becker dubois dupont moreau rossi russo ivanov novak kowalski patel singh kumar sharma shah
   gupta reddy rao das roy sen nair mehta khan ali ahmed hassan hussain rahman okafor
+  wolf little post block ball bond snow wall wise case fields bridges rivers powers strong best winter winters bird
+  small gates page noble shields meadows bloom branch bean cross golden
 `);
 
 export const GIVEN_NAMES = wordSet(`
@@ -110,7 +112,7 @@ export const PARTICLES = wordSet(`
 
 /** These stay with the name that they stand before. */
 export const COURTESY_TITLES = wordSet(
-  'mr mrs ms miss mx dr sir dame mme mlle herr frau sra srta',
+  'mr mrs ms miss mx dr sir dame mme mlle herr frau sra srta bay bayan',
 );
 
 /** These stay with the name that they follow. */

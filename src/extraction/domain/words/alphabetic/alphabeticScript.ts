@@ -4,11 +4,8 @@ import {
   KOREAN_SYLLABLES,
   NAME_SUFFIXES,
 } from './alphabeticNames';
-import {
-  EVERYDAY_WORDS,
-  LABELS_OR_NAMES,
-  TITLES_OR_NAMES,
-} from './alphabeticWords';
+import { LABELS_OR_NAMES, TITLES_OR_NAMES } from './alphabeticWords';
+import { isEverydayWord } from './everydayWords';
 import {
   bareForm,
   includesGivenName,
@@ -22,6 +19,7 @@ import { readAlphabetic } from './readAlphabetic';
 const INSIDE_A_NAME = /^(?:[-\u2010\u2011\u05be\u0f0b]?|['’]? ['’]?)$/;
 // Ravi s/o Kumar
 const CHILD_OF = / (?:[sd]\/o|a\/[lp])$/i;
+const PINYIN = /^(?:(?:[csz]h|[b-df-hj-np-tw-z])[aeiou]{1,3}(?:ng?)?-?){1,2}$/;
 const PARTLY_KNOWN = 3.5;
 const LIKELY_LABEL = 1;
 
@@ -51,8 +49,7 @@ function scoreLoneWord(bare: string, name: string): number {
 }
 
 function scoreWords(words: readonly string[]): number {
-  const isEveryday = (bare = '') =>
-    EVERYDAY_WORDS.has(bare) && !isSyllable(bare);
+  const isEveryday = (bare = '') => isEverydayWord(bare) && !isSyllable(bare);
   // Blue Moon, Penn State.
   if (
     !includesGivenName(words) &&
@@ -66,7 +63,11 @@ function scoreWords(words: readonly string[]): number {
   );
   const others = words.filter((_, index) => index !== surname);
   const hasGivenName = includesGivenName(words) || others.every(isSyllable);
-  if (surname >= 0) return hasGivenName ? SCORE.certain : PARTLY_KNOWN;
+  if (surname >= 0 && hasGivenName) return SCORE.certain;
+  if (surname >= 0)
+    return words.every((bare) => PINYIN.test(bare))
+      ? SCORE.wholeName
+      : PARTLY_KNOWN;
   if (!hasGivenName) return SCORE.givenName;
   // Mary Ann may still lack its surname.
   return isGivenName(words.at(-1) ?? '') ? PARTLY_KNOWN : SCORE.wholeName;
@@ -90,7 +91,8 @@ function continuesAfterComma(name: string, next: string): boolean {
   const [first = '', ...more] = mainWords(name);
   if (more.length === 0) return true;
   const hasGivenName =
-    includesGivenName([first, ...more]) || more.every(isSyllable);
+    includesGivenName([first, ...more]) ||
+    [first, ...more].filter(isSyllable).length > 1;
   return !hasGivenName && (isSurname(first) || isGivenName(bareForm(next)));
 }
 

@@ -32,7 +32,7 @@ const BUSINESSES = `
   pizza pizzeria cafe café bakery restaurant grill diner bistro deli sushi kitchen takeaway dental clinic pharmacy
   salon spa nails laundry cleaners repair repairs auto motors garage plumbing roofing store shop market hotel taxi
   delivery service services desk helpdesk hotline voicemail inc ltd llc llp plc gmbh corp corporation company
-  holdings industries enterprises associates partners solutions systems technologies labs ventures realty airlines
+  holdings industries enterprises associates partners solutions systems technologies labs ventures realty airlines studios consultants properties barbershop
   takeout burgers tacos bbq brewery catering apartments towing tires landscaping traders
 `;
 
@@ -48,6 +48,7 @@ const GROUPS = `
 `;
 
 const SUBJECTS = `
+  psych orgo calc calculus algebra biochem neuro neuroscience anatomy astronomy journalism humanities lecture
   math maths physics chemistry chem bio science sciences computer computing econ stats history literature
   philosophy geography medicine medical nursing education architecture arts studies relations international
   mechanical electrical chemical civil industrial political environmental social public language korean japanese
@@ -60,10 +61,13 @@ const WORK = `
   consulting recruiting logistics purchasing payroll billing backend frontend devops cloud media studio agency
   telecom electronics electric energy capital insurance mortgage tax estate property construction hospital health
   healthcare pharma foods global vendor supplier internship interview networking warehouse retail reception hq
+  compliance procurement audit treasury strategy advertising publishing manufacturing maintenance facilities quality
+  infrastructure platform financial investment investments banking development training government entertainment
+  slack zoom zillow dropbox reddit snapchat doordash expedia yahoo rakuten unilever nestle adidas barclays
   google microsoft amazon facebook netflix intel nvidia oracle ibm cisco adobe salesforce uber lyft airbnb
   spotify stripe shopify deloitte accenture mckinsey kpmg pwc boeing siemens pfizer sony toyota walmart costco
   starbucks ikea verizon comcast fedex samsung hyundai naver kakao coupang posco hynix nexon huawei tencent nasa
-  github mozilla vmware qualcomm ericsson nokia fujitsu hitachi alibaba bytedance tiktok paypal openai bloomberg jpmorgan
+  acme linux cloudflare atlassian canonical github mozilla vmware qualcomm ericsson nokia fujitsu hitachi alibaba bytedance tiktok paypal openai bloomberg jpmorgan
   snu kaist postech unist yonsei hanyang sogang ewha skku harvard ucla ucsd ucl usc nyu nus
 `;
 
@@ -112,19 +116,4 @@ export const LABELS_OR_NAMES = wordSet(`
 /** Words of the vocabulary that are a surname to a few: Anna Sales. */
 export const RARELY_NAMES = wordSet(`
   train water cable sales cloud coffee bible call council crew boston book new campus board league uber leader staff
-`);
-
-/** Words that places and groups are named with. Any one may be a surname, but hardly two in a row. */
-export const EVERYDAY_WORDS = wordSet(`
-  red blue green black white gold golden silver yellow orange purple north south east west northern southern eastern
-  western central upper lower big little great grand high first third united royal open free bright smart good happy
-  wild real true prime modern creative ultimate urban pacific atlantic american european asian british state street
-  road avenue lane square plaza tower bridge gate center centre town village valley hill hills mountain river lake
-  bay beach coast ocean harbor island forest woods field garden gardens farm ridge creek springs point peak rock stone
-  oak pine maple cedar tree leaf flower sun moon star stars sky wind fire ice light wave iron steel night day morning
-  sunday monday tuesday wednesday thursday friday saturday weekend spring winter fall owl owls eagle eagles lion lions
-  tiger tigers bear bears wolves hawks dragon bird horse fish cat cross hat bowl cup quiz model circle line link box
-  code web net world life way place space source force power mind heart hands voice voices singers players
-  riders kings bros men women boys girls alpha beta gamma delta epsilon zeta theta kappa lambda sigma tau phi chi psi
-  omega
 `);

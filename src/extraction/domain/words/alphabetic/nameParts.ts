@@ -58,11 +58,12 @@ export const includesGivenName = (words: readonly string[]) =>
 
 export function holdsKoreanFullName(text: string): boolean {
   const words = text.trim().toLowerCase().split(/ +/);
-  return (
-    words.length > 1 &&
-    words.some((bare) => KOREAN_SURNAMES.has(bare)) &&
-    holdsKoreanGivenName(text)
+  if (words.length < 2 || !words.some((bare) => KOREAN_SURNAMES.has(bare)))
+    return false;
+  const syllables = words.filter(
+    (bare) => KOREAN_SYLLABLES.has(bare) || KOREAN_SURNAMES.has(bare),
   );
+  return syllables.length >= 3 || holdsKoreanGivenName(text);
 }
 
 /** It belongs to a name, but is neither its family nor its given name: van, Dr, Jr. */

@@ -2,11 +2,11 @@ import { wordSet, type Piece, type WordKind } from '../word';
 import { KOREAN_SURNAMES, KOREAN_SYLLABLES } from './alphabeticNames';
 import {
   ALPHABETIC_VOCABULARY,
-  EVERYDAY_WORDS,
   LABELS_OR_NAMES,
   RARELY_NAMES,
   TITLES_OR_NAMES,
 } from './alphabeticWords';
+import { isEverydayWord } from './everydayWords';
 import {
   bareForm,
   holdsKoreanFullName,
@@ -27,6 +27,7 @@ interface Place {
 // The possessive is a word of its own. Other apostrophes and an abbreviation's dot stay in theirs.
 const WORD =
   /(['’]s(?![^ .])|(?:[^-\u2010\u2011'’. ]|['’](?!s(?![^ .])))+)(?:\.ª?)?/g;
+const MAX_WORDS_IN_A_ROW = 12;
 const LONGEST_ABBREVIATION = 4;
 const PREPOSITION = /(?:^| )(?:[Ff]rom|at|of|for|with|via) /;
 const POSSESSIVE = /^['’]s$/;
@@ -118,19 +119,31 @@ function kindOfTwoFaced(
   return kind === 'title' && !before && after ? 'unlikely' : 'name';
 }
 
-/** Two everyday words in a row, beside two more: Hugo Jackson Red Cross. */
-function isInGroupName({ word, before, after }: Place): boolean {
-  const lower = word.toLowerCase();
-  if (!EVERYDAY_WORDS.has(lower)) return false;
+/** One everyday word beside a name holds it back, and two in a row are a group: Hugo Jackson Red Cross. */
+function kindOfEveryday(place: Place): WordKind | undefined {
+  const lower = place.word.toLowerCase();
+  if (!isEverydayWord(lower) || isHyphenated(place)) return undefined;
+  const [left = [], right = []] = [place.before, place.after].map((side) =>
+    bareForm(side)
+      .split(' ')
+      .filter(
+        (bare) =>
+          bare.length > 1 &&
+          !isNameAffix(bare) &&
+          !ALPHABETIC_VOCABULARY.has(bare),
+      ),
+  );
+  const others = left.length + right.length;
   const pairsWith = (other = '') =>
-    EVERYDAY_WORDS.has(other) && ![lower, other].every(isKnownNamePart);
-  const [left = [], right = []] = [before, after].map((side) =>
-    side.toLowerCase().split(' ').filter(Boolean),
-  );
-  return (
-    left.length + right.length >= 3 &&
-    (pairsWith(left.at(-1)) || pairsWith(right[0]))
-  );
+    isEverydayWord(other) && ![lower, other].every(isKnownNamePart);
+  if (others >= 3 && (pairsWith(left.at(-1)) || pairsWith(right[0])))
+    return 'unlikely';
+  // Mary Jane Pine has no other surname.
+  return others >= 2 &&
+    !isKnownNamePart(lower) &&
+    !(left.length === others && left.every(isGivenName))
+    ? 'unclear'
+    : undefined;
 }
 
 function kindOfUnknown({ word, before, after }: Place): WordKind {
@@ -173,14 +186,13 @@ function kindOf(place: Place): WordKind {
     return 'unclear';
   const known = ALPHABETIC_VOCABULARY.get(lower);
   if (known) return known;
-  if (isInGroupName(place)) return 'unlikely';
   if (POSSESSIVE.test(word)) return 'relative';
   if (isHonorific(lower, place)) return 'title';
   if (lower.length > 6 && NOUN.test(lower) && !isGivenName(lower))
     return 'label';
   return word !== lower && !hasLowerCase(word)
     ? kindOfCapitals(place)
-    : kindOfUnknown(place);
+    : (kindOfEveryday(place) ?? kindOfUnknown(place));
 }
 
 /** MinjiWork and GDSCMinji, but not McDonald or MinJi. */
@@ -195,6 +207,10 @@ function splitAtCapital(word: string): Piece[] | null {
 }
 
 export function readAlphabetic(stretch: string): Piece[] {
+  // Each word is judged by all the others, and no name has so many.
+  if (stretch.split(/[-. ]+/).length > MAX_WORDS_IN_A_ROW)
+    return [{ text: stretch, kind: 'unclear' }];
+
   const pieces: Piece[] = [];
   WORD.lastIndex = 0;
   for (let match; (match = WORD.exec(stretch));) {

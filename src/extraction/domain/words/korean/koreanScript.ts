@@ -76,7 +76,8 @@ function readUnknown(word: string): Piece[] {
   const isCertain = (name: string) => scoreOf(name) >= SCORE.certain;
   for (const length of [USUAL_NAME_LENGTH + 1, USUAL_NAME_LENGTH]) {
     if (word.length < length + 2) continue;
-    const startsWithName = isCertain(word.slice(0, length));
+    // Many firms start like a name, so that side needs the best of scores: 신성이엔지.
+    const startsWithName = scoreOf(word.slice(0, length)) > SCORE.certain;
     if (startsWithName === isCertain(word.slice(-length))) continue;
     const at = startsWithName ? length : -length;
     return [word.slice(0, at), word.slice(at)].flatMap((part) =>

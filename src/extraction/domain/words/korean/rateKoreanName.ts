@@ -16,7 +16,7 @@ import {
 const IMPOSSIBLE = -9;
 const HONORIFIC_SYLLABLE = /[형님샘]/;
 const NATIVE_SOUNDS =
-  /^[가나다라보새세소아여예초하해][나라로리하누][나내라리미온이]$/;
+  /^[가나다라보새세소아여예초하해][나라로리미하누][나내라로리미온이]$/;
 const ANY_SYLLABLE = USUAL_FIRSTS + USUAL_LASTS + OTHER_SYLLABLES;
 // Most words of two syllables, or of four and more, are no names.
 const ODD_LENGTH_PENALTY = 1.5;
@@ -36,7 +36,9 @@ function scoreSyllable(syllable: string, usual: string): number {
 
 // 김대중 is a person, but 서현고 and 정자동 are the commoner kind of word.
 const scoreLastSyllable = (syllable: string) =>
-  '고중초동대'.includes(syllable) ? -0.5 : scoreSyllable(syllable, USUAL_LASTS);
+  '고중초동대회'.includes(syllable)
+    ? -0.5
+    : scoreSyllable(syllable, USUAL_LASTS);
 
 /** Given names of three syllables and more are built from native words: 가을하늘, 빛나리, 새로이. */
 function isLongGivenName(given: string): boolean {
