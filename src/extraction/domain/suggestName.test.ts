@@ -5,11 +5,13 @@ import { isPlainName } from './isPlainName';
 import { suggestName } from './suggestName';
 
 const NOBODY = '-';
-const cases = readFileSync('test/cases/labelled-names.tsv', 'utf8')
-  .trim()
-  .split('\n')
-  .slice(1)
-  .map((line) => line.split('\t').slice(0, 2));
+const readCases = (file) =>
+  readFileSync(`test/cases/${file}`, 'utf8')
+    .trim()
+    .split('\n')
+    .slice(1)
+    .map((line) => line.split('\t').slice(0, 2));
+const cases = readCases('labelled-names.tsv');
 
 test.each(cases)('%s holds %s', (stored, name) => {
   const getsNoOffer = name === stored || name === NOBODY;
@@ -19,6 +21,7 @@ test.each(cases)('%s holds %s', (stored, name) => {
 test.each([
   ['회사김태형', '김태형'],
   ['김태형님', '김태형'],
+  ['丸紅 菅野 彩乃', '菅野 彩乃'],
   ['Sean (한소율), 카카오', '한소율'],
   ['Acme 김 하린', '김 하린'],
   ['Kim Min Su hyung', 'Kim Min Su'],
@@ -76,8 +79,26 @@ test.each([
   expect(suggestName(stored)).toBeNull();
 });
 
+test('with the suggestions taken, at least 93% of further names are right and at most 1.5% wrong', () => {
+  const outcomes = readCases('labelled-names-held-out.tsv').map(
+    ([stored, name]) => {
+      const written = isPlainName(stored) ? stored : suggestName(stored);
+      if (name === NOBODY)
+        return (written ?? stored) === stored ? 'right' : 'wrong';
+      if (written === null) return 'held back';
+      return written === name ? 'right' : 'wrong';
+    },
+  );
+  const share = (outcome) =>
+    outcomes.filter((other) => other === outcome).length / outcomes.length;
+  expect(share('right')).toBeGreaterThanOrEqual(0.93);
+  expect(share('wrong')).toBeLessThanOrEqual(0.015);
+});
+
 test('a text far longer than any name is not read', () => {
   expect(suggestName(`김민지 ${'쌤'.repeat(30)}`)).toBeNull();
+  expect(suggestName(`김민지 ${'a '.repeat(13)}`)).toBeNull();
+  expect(suggestName(`김민지 ${'1 '.repeat(25)}`)).toBeNull();
   expect(suggestName(`김민지 ${'1'.repeat(200)}`)).toBeNull();
 });
 

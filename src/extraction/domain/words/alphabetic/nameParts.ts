@@ -13,7 +13,7 @@ const LONGEST_SYLLABLE = 6;
 const SURNAME_ENDING =
   /^[a-z]{3,}(?:ez|[cs]ki|[eo]va?|enko|mura|moto|yama|[gksz]awa|(?:sh|j)ima|[sz]aki|guchi)$/;
 // Two Korean syllables also spell Nami and Sana, but other languages' names lack these.
-const KOREAN_SPELLING = /eo|eu|oo|ae|hee|hy|ye|y[ou]+ng|^ji|^min[hjks]|nho$/;
+const KOREAN_SPELLING = /eo|eu|oo|ae|hee|hy|ye|y[ou]+ng|^ji|^min[hjks]|nho$|-/;
 
 /** Text as the name lists hold it: in lower case, without accents or dots. */
 export function bareForm(word: string): string {

@@ -112,8 +112,11 @@ function read(stretch: string): Piece[] {
     // Nothing of a name stands before its surname and given name: トヨタ 山本 大輔.
     const [surname, given] = pieces.slice(index + 1, index + 3);
     const precedesName =
-      surname && given?.kind === 'name' && LONG_SURNAMES.has(surname.text);
-    return precedesName && piece.kind === 'name' && !isSurname(piece.text)
+      surname &&
+      given?.kind === 'name' &&
+      surname.text.length > 1 &&
+      isSurname(surname.text);
+    return precedesName && piece.kind === 'name' && !isKnownSurname(piece.text)
       ? { ...piece, kind: 'label' }
       : piece;
   });
@@ -121,7 +124,9 @@ function read(stretch: string): Piece[] {
 
 function continues(name: string, gap: string, next: string): boolean {
   if (gap !== ' ' && !NAME_DOT.test(gap)) return false;
-  if (next.length === 1 || (isSurname(name) && GIVEN_NAME.test(next)))
+  // In 丸紅 森 彩乃, the given name must not be left behind.
+  const last = name.split(' ').pop() ?? '';
+  if (next.length === 1 || (isSurname(last) && GIVEN_NAME.test(next)))
     return true;
   return isSurname(next)
     ? GIVEN_NAME.test(name)
