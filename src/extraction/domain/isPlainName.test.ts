@@ -15,7 +15,7 @@ test.each(
   Nguyen The Anh | María José de la Cruz | Liam O’Connell | DeShawn McDonald | Kevin 김 | Mom
   Mary Jane Pine | Dr. Ida Frame Jr.
   김한샘 | 남궁민수 | 김형수 | 김동기 | 박새로이 | 김 하린 | 하린 김 | 김 하 린 | 제임스 스미스 | 엄마 | 사장님
-  阿部 寛 | 伊藤さくら | 𠮷田 花 | ジョン・スミス | 欧阳娜 | 王清华 | Иван Петров | محمد بن علي | राहुल शर्मा | สมชาย ใจดี
+  阿部 寛 | 伊藤さくら | 𠮷田 花 | 部谷 花子 | ジョン・スミス | 欧阳娜 | 王清华 | Иван Петров | محمد بن علي | राहुल शर्मा | สมชาย ใจดี
 `),
 )('%s is plain', (text) => {
   expect(isPlainName(text)).toBe(true);

@@ -72,16 +72,17 @@ function kindIfWhole(word: string): WordKind | undefined {
   return hasWordAsGivenName || LONG_SURNAMES.has(word) ? 'name' : undefined;
 }
 
+/** How much of the word would be a label if it ended in a Chinese name. */
+function lengthBeforeName(word: string): number {
+  // All that 行政 leaves of its department in 行政部陈航.
+  if (word.length > 2 && /^[部系]/.test(word)) return 1;
+  return word.length > 4 ? word.length - 3 : 0;
+}
+
 function readUnknown(text: string): Piece[] {
   if (text.length > 2 && isGroupEnding(text.slice(-1)))
     return [{ text, kind: 'label' }];
-  // What 市场 leaves of 市场部孙智渊.
-  const labelLength =
-    isGroupEnding(text.charAt(0)) && text.length > 3
-      ? 1
-      : text.length > 4
-        ? text.length - 3
-        : 0;
+  const labelLength = lengthBeforeName(text);
   if (!labelLength || KANA.test(text) || rate(text).isFull)
     return [{ text, kind: 'name' }];
 
