@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Category } from '@/categories/domain/category';
 import type { ContactsAccess } from '@/contacts/domain/book/addressBook';
-import type { RenameRecord } from '@/contacts/domain/writing/renameLog';
+import type { Version1Record } from '@/contacts/domain/writing/upgradeRenameLog';
 import type { SampleContact } from '@/contacts/sample/sampleContacts';
 import type { HistoryEntry } from '@/history/domain/historyLog';
 import type { AiMode } from '@/settings/domain/settings';
@@ -9,7 +9,7 @@ import type { AiMode } from '@/settings/domain/settings';
 export interface StoredData {
   categories?: Category[];
   entries?: HistoryEntry[];
-  renames?: RenameRecord[];
+  renames?: Version1Record[];
   contacts?: SampleContact[];
   access?: ContactsAccess;
   aiMode?: AiMode;

@@ -7,7 +7,7 @@ import { CLUB, WORK } from '../e2e/app';
 import { useDialogStore } from '@/components/dialog/dialogStore';
 import { useToastStore } from '@/components/toast/toastStore';
 import { queryClient } from '@/lib/queryClient';
-import { phone } from './fakeExpoContacts';
+import { resetPhone } from './fakeExpoContacts';
 
 const mockDevice = {};
 export const device = mockDevice;
@@ -17,7 +17,10 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
     await mockDevice.beforeRead?.(key);
     return mockDevice.storage[key] ?? null;
   }),
-  setItem: async (key, text) => void (mockDevice.storage[key] = text),
+  async setItem(key, text) {
+    await mockDevice.beforeStore?.(key);
+    mockDevice.storage[key] = text;
+  },
 }));
 jest.mock('expo-clipboard', () => ({
   setStringAsync: async (text) => mockDevice.copy(text),
@@ -26,6 +29,10 @@ jest.mock('expo-clipboard', () => ({
 jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: {},
   impactAsync: async () => mockDevice.vibrate(),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async (tag) => mockDevice.wakeLocks.add(tag),
+  deactivateKeepAwake: async (tag) => mockDevice.wakeLocks.delete(tag),
 }));
 jest.mock('expo-secure-store', () => ({
   getItemAsync: async () => mockDevice.cloudKey ?? null,
@@ -53,11 +60,15 @@ jest.mock('@shopify/flash-list', () => ({
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask'] }));
 afterEach(async () => {
   await wait(0);
+  forgetSession();
+});
+
+function forgetSession() {
   queryClient.clear();
   [useDialogStore, useToastStore].forEach((store) =>
     store.setState(store.getInitialState()),
   );
-});
+}
 
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -82,20 +93,19 @@ export async function launch({
     ),
     copy: jest.fn(() => true),
     vibrate: jest.fn(),
+    wakeLocks: new Set(),
     ...parts,
   });
-  Object.assign(phone, {
-    access,
-    picked: '0',
-    people: new Map(
-      names.map((name, id) => {
-        const { phones, company, ...row } =
-          typeof name === 'string' ? { givenName: name } : name;
-        return [`${id}`, { rows: [row], phones, company }];
-      }),
-    ),
-  });
+  resetPhone(names, access);
   AsyncStorage.getItem.mockClear();
+  render(<App />);
+  await wait(0);
+}
+
+/** Closes the app, and starts it again on the same storage and contacts. */
+export async function restart() {
+  screen.unmount();
+  forgetSession();
   render(<App />);
   await wait(0);
 }

@@ -1,6 +1,12 @@
-import { press, tap } from '../app';
+import { press, stored, tap } from '../app';
 import { changeBook } from '../mishaps';
-import { save, TO_PREVIEW } from './steps';
+import { applyAndHold, save, TO_PREVIEW, type } from './steps';
+
+async function askToUndoAdding(page, t) {
+  await type(page, 'Harin Lee +82 10-2345-6701');
+  await tap(page, 'add-to-contacts', 'apply');
+  await press(page, t.common.undo);
+}
 
 export const HISTORY_PLACES = {
   History: {
@@ -10,6 +16,21 @@ export const HISTORY_PLACES = {
       await tap(page, 'tab-history');
     },
     shows: (t) => t.history.today,
+  },
+  'History after a batch was cut off': {
+    async reach(page) {
+      await applyAndHold(page);
+      await page.reload();
+      await tap(page, 'tab-history');
+    },
+    shows: (t) => new RegExp(t.undo.cutOff(2, '\\d+')),
+  },
+  'History after an Undo': {
+    async reach(page) {
+      await save(page);
+      await tap(page, 'tab-history', 'undo-rename', 'confirm');
+    },
+    shows: (t) => t.history.undone,
   },
   'no history': {
     data: { entries: [] },
@@ -27,6 +48,21 @@ export const HISTORY_PLACES = {
       await tap(page, 'tab-history', 'undo-rename');
     },
     shows: (t) => t.undo.confirmTitle,
+  },
+  'the undo dialog after adding': {
+    reach: askToUndoAdding,
+    shows: (t) => t.undo.confirmRemoval(1),
+  },
+  'the undo report after adding': {
+    async reach(page, t) {
+      await askToUndoAdding(page, t);
+      const { contacts } = await stored(page, 'sampleContacts');
+      await changeBook(page, {
+        contacts: contacts.map((contact) => ({ ...contact, company: 'Daon' })),
+      });
+      await tap(page, 'confirm');
+    },
+    shows: (t) => t.undo.reasons.gained,
   },
   'the undo report': {
     async reach(page) {

@@ -10,9 +10,15 @@ import {
   ContactNotFoundError,
   summarize,
   type AddressBook,
+  type ContactCard,
   type ContactsAccess,
+  type LinkedRows,
 } from './domain/book/addressBook';
-import { toNameParts, type NameParts } from './domain/book/storedName';
+import {
+  NAME_PARTS,
+  toNameParts,
+  type NamePart,
+} from './domain/book/storedName';
 
 const NAME_FIELDS = [
   ContactField.FULL_NAME,
@@ -22,6 +28,44 @@ const NAME_FIELDS = [
   ContactField.FAMILY_NAME,
   ContactField.SUFFIX,
 ] as const;
+
+const CARD_FIELDS = [...NAME_FIELDS, ContactField.PHONES] as const;
+
+// The library leaves out a note that iOS will not give.
+const OTHER_FIELDS = [
+  ContactField.ADDRESSES,
+  ContactField.COMPANY,
+  ContactField.DATES,
+  ContactField.DEPARTMENT,
+  ContactField.EMAILS,
+  ContactField.EXTRA_NAMES,
+  ContactField.IS_FAVOURITE,
+  ContactField.JOB_TITLE,
+  ContactField.MAIDEN_NAME,
+  ContactField.NICKNAME,
+  ContactField.NOTE,
+  ContactField.PHONETIC_FAMILY_NAME,
+  ContactField.PHONETIC_GIVEN_NAME,
+  ContactField.RELATIONS,
+  ContactField.SOCIAL_PROFILES,
+  ContactField.THUMBNAIL,
+  ContactField.URL_ADDRESSES,
+];
+// Android rejects these.
+const IOS_FIELDS = [
+  ContactField.BIRTHDAY,
+  ContactField.IM_ADDRESSES,
+  ContactField.NON_GREGORIAN_BIRTHDAY,
+];
+const CARD_KEYS = ['id', 'fullName', 'phones', ...NAME_PARTS];
+
+const SETTERS = {
+  prefix: 'setPrefix',
+  givenName: 'setGivenName',
+  middleName: 'setMiddleName',
+  familyName: 'setFamilyName',
+  suffix: 'setSuffix',
+} as const;
 
 const NOT_FOUND_CODES: unknown[] = [
   'ERR_CONTACT_NOT_FOUND',
@@ -49,18 +93,43 @@ async function withContact<Result>(
   }
 }
 
-async function readFirstRow(contact: Contact): Promise<NameParts> {
-  const [prefix, givenName, middleName, familyName, suffix] = await Promise.all(
-    [
-      contact.getPrefix(),
-      contact.getGivenName(),
-      contact.getMiddleName(),
-      contact.getFamilyName(),
-      contact.getSuffix(),
-    ],
-  );
-  return toNameParts({ prefix, givenName, middleName, familyName, suffix });
+interface Details extends Partial<
+  Record<NamePart | 'fullName', string | null>
+> {
+  id: string;
+  phones?: { id: string; number?: string | null }[];
 }
+
+const toCard = (details: Details): ContactCard => ({
+  id: details.id,
+  fullName: details.fullName ?? '',
+  parts: toNameParts(details),
+  phones: (details.phones ?? []).map(({ id, number }) => ({
+    id,
+    number: number ?? '',
+  })),
+});
+
+const androidRows: LinkedRows = {
+  readFirst: (id) =>
+    withContact(id, async (contact) => {
+      const [prefix, givenName, middleName, familyName, suffix] =
+        await Promise.all([
+          contact.getPrefix(),
+          contact.getGivenName(),
+          contact.getMiddleName(),
+          contact.getFamilyName(),
+          contact.getSuffix(),
+        ]);
+      return toNameParts({ prefix, givenName, middleName, familyName, suffix });
+    }),
+  writeFirst: (id, part, text) =>
+    withContact(
+      id,
+      async (contact) => void (await contact[SETTERS[part]](text || null)),
+    ),
+  findIds: async (name) => (await Contact.getAll({ name })).map(({ id }) => id),
+};
 
 export const addressBook: AddressBook = {
   getAccess: async () => toAccess(await getPermissionsAsync()),
@@ -69,36 +138,24 @@ export const addressBook: AddressBook = {
   pick: async () => (await Contact.presentPicker())?.id ?? null,
 
   list: async () =>
-    (await Contact.getAllDetails(NAME_FIELDS)).map((details) =>
-      summarize(details.id, details.fullName ?? '', details),
+    (await Contact.getAllDetails(NAME_FIELDS)).map(toCard).map(summarize),
+  listCards: async (name) =>
+    (await Contact.getAllDetails(CARD_FIELDS, name ? { name } : {})).map(
+      toCard,
     ),
+  read: (id) =>
+    withContact(id, (contact) => contact.getDetails(CARD_FIELDS).then(toCard)),
 
-  listWithPhones: async () =>
-    (await Contact.getAllDetails([...NAME_FIELDS, ContactField.PHONES])).map(
-      (details) => ({
-        ...summarize(details.id, details.fullName ?? '', details),
-        phones: details.phones.flatMap(({ number }) => number ?? []),
-      }),
-    ),
-
-  add: async (givenName, number) =>
-    (await Contact.create({ givenName, phones: [{ number }] })).id,
-
-  readPhone: (id) =>
-    withContact(
-      id,
-      async (contact) => (await contact.getPhones())[0]?.number ?? null,
-    ),
-
-  readName: (id) =>
+  hasOtherFields: (id) =>
     withContact(id, async (contact) => {
-      const details = await contact.getDetails(NAME_FIELDS);
-      return {
-        fullName: details.fullName ?? '',
-        parts: toNameParts(details),
-        firstRow:
-          Platform.OS === 'android' ? await readFirstRow(contact) : null,
-      };
+      const details = await contact.getDetails(
+        OTHER_FIELDS.concat(Platform.OS === 'ios' ? IOS_FIELDS : []),
+      );
+      return Object.entries(details).some(
+        ([key, value]) =>
+          !CARD_KEYS.includes(key) &&
+          (Array.isArray(value) ? value.length > 0 : value),
+      );
     }),
 
   // All five keys every time: an omitted part is left as it was, and only null clears one.
@@ -113,13 +170,13 @@ export const addressBook: AddressBook = {
       }),
     ),
 
-  // Given name first, so a kill in between does not leave a renamed row without a name.
-  writeFirstRow: (id, parts) =>
-    withContact(id, async (contact) => {
-      await contact.setGivenName(parts.givenName || null);
-      await contact.setFamilyName(parts.familyName || null);
-      await contact.setMiddleName(parts.middleName || null);
-      await contact.setPrefix(parts.prefix || null);
-      await contact.setSuffix(parts.suffix || null);
-    }),
+  add: async (givenName, number) =>
+    (await Contact.create({ givenName, phones: [{ label: 'mobile', number }] }))
+      .id,
+  remove: (id) =>
+    withContact(id, async (contact) => void (await contact.delete())),
+
+  get linkedRows() {
+    return Platform.OS === 'android' ? androidRows : undefined;
+  },
 };

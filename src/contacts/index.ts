@@ -12,7 +12,9 @@ export type {
 } from './domain/book/addressBook';
 export { useContactList } from './book/hooks/useContactList';
 export { useContactSearch } from './search/useContactSearch';
-export { useForgetRenames } from './writing/hooks/useForgetRenames';
+export { forgetRenames } from './writing/forgetRenames';
+export { CutOffNotice } from './writing/components/CutOffNotice';
+export { readSettledRecords } from './writing/readSettledRecords';
 export { useLastRenames } from './writing/hooks/useLastRenames';
 export { useUndoRenames } from './writing/hooks/useUndoRenames';
 export { nameToShow } from './book/nameToShow';
@@ -23,5 +25,5 @@ export { SampleNotice } from './sample/SampleNotice';
 export { SamplePickerHost } from './sample/SamplePickerHost';
 export { NumberEnding } from './book/components/NumberEnding';
 export { readContacts, readContactsWithPhones } from './book/readContacts';
-export { refreshContact } from './writing/refreshContact';
+export { refreshContact } from './book/refreshContact';
 export { onContactsWritten } from './writing/writingTurn';

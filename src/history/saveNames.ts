@@ -6,7 +6,10 @@ import type {
   RenameOutcomes,
   RenameRequest,
 } from '@/contacts/domain/renameContacts';
-import { addHistory } from './hooks/useAddHistory';
+import { throwUnlessStorageError } from '@/lib/storage/StorageError';
+import { catchUpHistory, inHistoryTurn } from './catchUpHistory';
+import { createEntry } from './createEntry';
+import { storedHistory } from './storedHistory';
 
 interface Saving extends RenameJob {
   /** Null is the target "No label". */
@@ -15,24 +18,36 @@ interface Saving extends RenameJob {
   requests: readonly ((RenameRequest | AddRequest) & { inputName: string })[];
 }
 
-export async function saveNames({
+/** Renames and adds contacts, and gives each one that is saved a History entry. */
+export function saveNames({
   category,
   action,
+  requests,
   ...job
 }: Saving): Promise<RenameOutcomes> {
-  const outcomes = await runRenames(job);
-  const names = job.requests
-    .filter(
-      (request) =>
-        outcomes.get('rowId' in request ? request.rowId : request.contactId) ===
-        'saved',
-    )
-    .map((request) => ({
+  const entries = requests.map((request) =>
+    createEntry(category, action, {
       inputName: request.inputName,
       result: request.newName,
       contactId: 'rowId' in request ? null : request.contactId,
-    }));
-  if (names.length > 0)
-    await addHistory({ category, action, names }).catch(() => {});
-  return outcomes;
+    }),
+  );
+
+  return inHistoryTurn(async () => {
+    await storedHistory
+      .updateQuietly((log) => ({
+        ...log,
+        waiting: [...(log.waiting ?? []), ...entries],
+      }))
+      .catch(throwUnlessStorageError);
+    const outcomes = await runRenames({
+      ...job,
+      requests: requests.map((request, index) => ({
+        ...request,
+        entryId: entries[index]?.id,
+      })),
+    });
+    await catchUpHistory();
+    return outcomes;
+  });
 }

@@ -4,7 +4,7 @@ import { historyLogSchema } from './domain/historyLog';
 
 export const storedHistory = createStoredDocument({
   key: 'history',
-  version: 1,
+  version: 2,
   schema: historyLogSchema,
   report: showStorageProblem,
 });

@@ -5,6 +5,7 @@ import { TapShield } from '@/components/TapShield';
 import { ToastHost } from '@/components/toast/ToastHost';
 import { SamplePickerHost } from '@/contacts';
 import { useTypefaces } from '@/design-system';
+import { useMarkUndone } from '@/history';
 import { useSettingsLoaded, useSyncKeyPresence } from '@/settings';
 import { MainStack } from './MainStack';
 
@@ -13,6 +14,7 @@ export function AppShell() {
   const loaded = [useTypefaces(), useCategoriesLoaded(), useSettingsLoaded()];
   const syncKeyPresence = useSyncKeyPresence();
   useEffect(() => syncKeyPresence(), [syncKeyPresence]);
+  useMarkUndone();
 
   if (!loaded.every(Boolean)) return null;
   return (

@@ -1,11 +1,13 @@
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { UndoLastRename } from '@/contacts';
-import { ClearHistoryButton, HistoryList } from '@/history';
+import { CutOffNotice, UndoLastRename } from '@/contacts';
+import { ClearHistoryButton, HistoryList, useHistoryCaughtUp } from '@/history';
 import { SettingsButton } from '@/settings';
 import { t } from '@/strings';
 import type { TabScreenProps } from './routes';
 
 export function HistoryScreen({ navigation }: TabScreenProps) {
+  const isCaughtUp = useHistoryCaughtUp();
+
   return (
     <ScreenFrame
       title={t.history.title}
@@ -17,8 +19,13 @@ export function HistoryScreen({ navigation }: TabScreenProps) {
         </>
       }
     >
-      <UndoLastRename />
-      <HistoryList />
+      {isCaughtUp && (
+        <>
+          <UndoLastRename />
+          <CutOffNotice />
+          <HistoryList />
+        </>
+      )}
     </ScreenFrame>
   );
 }

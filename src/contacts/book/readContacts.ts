@@ -1,8 +1,17 @@
 import { showFailure } from '@/components/toast/toastStore';
 import { t } from '@/strings';
 import { addressBook } from '../api';
-import type { ContactWithPhones } from '../domain/book/addressBook';
+import {
+  summarize,
+  type ContactCard,
+  type ContactWithPhones,
+} from '../domain/book/addressBook';
 import { explainAccess } from './access';
+
+const withPhones = (card: ContactCard) => ({
+  ...summarize(card),
+  phones: card.phones.map(({ number }) => number),
+});
 
 /** Fresh and unsorted. It never prompts for access. */
 export const readContacts = () => addressBook.list();
@@ -15,7 +24,10 @@ export async function readContactsWithPhones(): Promise<{
   try {
     const access = await addressBook.requestAccess();
     if (access !== 'denied')
-      return { access, contacts: await addressBook.listWithPhones() };
+      return {
+        access,
+        contacts: (await addressBook.listCards()).map(withPhones),
+      };
     void explainAccess('denied');
   } catch {
     showFailure(t.contacts.readFailed);

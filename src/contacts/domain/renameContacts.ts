@@ -1,120 +1,131 @@
 import type { AddressBook } from './book/addressBook';
-import { explainError } from './book/contactFailure';
+import { explainError, type WriteOutcome } from './book/contactFailure';
+import { amongEarlier } from './linkedRows/amongEarlier';
+import { attemptWrite, type Attempt } from './writing/attemptWrite';
+import { createPlanner } from './writing/createPlanner';
+import { createWriter } from './writing/createWriter';
 import {
-  MAX_RENAME_RECORDS,
+  identityOf,
+  isAddition,
+  keyOf,
   recordsOf,
-  withoutRecords,
+  tryUpdate,
+  withinCap,
+  withRecords,
   type RenameLogStore,
-  type RenameRecord,
+  type WriteRecord,
 } from './writing/renameLog';
-import { renameOne, type RenameOutcome } from './writing/renameOne';
-import { showsAs } from './book/storedName';
+import type { WriteRequest } from './writing/requests';
+import { settleLog } from './writing/settleLog';
 
-export interface RenameRequest {
-  contactId: string;
-  /** The name that the user was shown. A contact that no longer has it is left alone. */
-  originalName: string;
-  newName: string;
-}
-
-export interface AddRequest {
-  /** The caller's key for the outcome, the same on a retry. */
-  rowId: string;
-  newName: string;
-  phone: string;
-}
+export type { AddRequest, RenameRequest } from './writing/requests';
 
 export interface RenameJob {
   /** The same on a retry, so that one Undo covers both. */
   groupId: string;
-  requests: readonly (RenameRequest | AddRequest)[];
+  requests: readonly WriteRequest[];
   signal?: AbortSignal;
   onProgress?: (done: number) => void;
 }
 
-/** By contact id. A contact that was not reached before Stop has none. */
-export type RenameOutcomes = ReadonlyMap<string, RenameOutcome>;
+/** By `contactId` or `rowId`. A request that was not reached before Stop has none. */
+export type RenameOutcomes = ReadonlyMap<string, WriteOutcome>;
 
-/** The one safe rename, for Save and for a batch: nothing is written before it can be undone. */
+/** The one safe way to rename or add, for Save and for a batch: nothing is written before it can be undone. */
 export async function renameContacts(
   book: AddressBook,
   log: RenameLogStore,
-  job: RenameJob,
+  { groupId, requests, signal, onProgress }: RenameJob,
 ): Promise<RenameOutcomes> {
-  const { groupId, requests, signal, onProgress } = job;
-  const outcomes = new Map<string, RenameOutcome>();
-  const settle = (contactId: string, outcome: RenameOutcome) => {
-    outcomes.set(contactId, outcome);
+  const outcomes = new Map<string, WriteOutcome>();
+  function report(write: WriteRequest | WriteRecord, outcome: WriteOutcome) {
+    outcomes.set(keyOf(write), outcome);
     onProgress?.(outcomes.size);
-  };
+  }
+  const explain = (error: unknown) => explainError(book, error);
+  async function settledRecords() {
+    await settleLog(book, log);
+    return new Map(
+      recordsOf(await log.read(), groupId).map((record) => [
+        identityOf(record),
+        record,
+      ]),
+    );
+  }
 
-  const firstSnapshots = new Map(
-    recordsOf(await log.read(), groupId).map((record) => [
-      record.contactId,
-      record,
-    ]),
-  );
-  const access = await book.getAccess().catch(() => null);
-  const records: RenameRecord[] = [];
+  const isDenied = (await book.getAccess().catch(() => null)) === 'denied';
+  const earlier = await settledRecords();
+  const { rolledBack } = await log.read();
+  const movedTo =
+    rolledBack?.groupId === groupId ? { ...rolledBack.movedTo } : {};
+  const plan = createPlanner(book, groupId, requests, movedTo);
+  const planned: WriteRecord[] = [];
   for (const request of requests) {
     if (signal?.aborted) return outcomes;
-    if ('rowId' in request) {
-      settle(
-        request.rowId,
-        await book.add(request.newName, request.phone).then(
-          () => 'saved' as const,
-          (error) => explainError(book, error),
-        ),
-      );
-      continue;
-    }
-    const { contactId, originalName, newName } = request;
-    if (access === 'denied') {
-      settle(contactId, 'denied');
-      continue;
-    }
-    try {
-      const before =
-        firstSnapshots.get(contactId)?.before ??
-        (await book.readName(contactId));
-      if (showsAs(before, originalName))
-        records.push({ groupId, contactId, before, newName });
-      else settle(contactId, 'changed');
-    } catch (error) {
-      settle(contactId, await explainError(book, error));
-    }
+    const tried = earlier.get(identityOf({ ...request, groupId }));
+    const record =
+      tried ?? (isDenied ? 'denied' : await plan(request).catch(explain));
+    if (typeof record === 'string') report(request, record);
+    else if (tried && !tried.state) report(request, 'saved');
+    // Writing again without knowing what the last try did could add someone twice.
+    else if (tried?.state === 'pending') report(request, 'unconfirmed');
+    else
+      planned.push({ ...record, entryId: request.entryId, state: 'pending' });
   }
-  if (records.length === 0) return outcomes;
+  if (planned.length === 0) return outcomes;
 
-  const added = records.filter(
-    ({ contactId }) => !firstSnapshots.has(contactId),
-  );
-  const recorded = await log
-    .update(({ renames }) => ({ renames: [...renames, ...added] }))
-    .then(
-      () => true,
-      () => false,
-    );
+  const isRecorded = await tryUpdate(log, (current) => {
+    const next = withRecords(current, planned);
+    return {
+      ...next,
+      unfinished: { groupId, total: recordsOf(next, groupId).length },
+    };
+  });
 
-  const needless = new Set(added.map(({ contactId }) => contactId));
-  for (const record of records) {
+  const attempts: Attempt[] = [];
+  for (const record of planned) {
     if (signal?.aborted) break;
-    const { outcome, touched } = recorded
-      ? await renameOne(book, record, firstSnapshots.has(record.contactId))
-      : { outcome: 'notRecorded' as const, touched: false };
-    if (touched) needless.delete(record.contactId);
-    settle(record.contactId, outcome);
+    const informed = amongEarlier(
+      record,
+      attempts.map((attempt) => attempt.record),
+    );
+    const attempt: Attempt = isRecorded
+      ? await attemptWrite(createWriter(book, log, informed), explain)
+      : { record, outcome: 'notRecorded' };
+    attempts.push(attempt);
+    report(record, attempt.outcome);
   }
 
-  // Trimmed only now, so renames that never happened do not push out ones that did.
-  if (
-    needless.size > 0 ||
-    (await log.read()).renames.length > MAX_RENAME_RECORDS
-  ) {
-    // A record left behind does no harm: Undo compares before it writes.
-    await log
-      .update((current) => withoutRecords(current, groupId, needless))
-      .catch(() => {});
+  const kept = new Map(earlier);
+  for (const { record, outcome, hasWritten, error } of attempts) {
+    const id = identityOf(record);
+    if (outcome === 'saved') kept.set(id, { ...record, state: undefined });
+    else if (outcome === 'unconfirmed' || (!hasWritten && earlier.has(id)))
+      kept.set(id, { ...record, state: error ? 'pending' : 'unconfirmed' });
+    else {
+      kept.delete(id);
+      const newId = !isAddition(record) && record.trail?.rows[0]?.contactId;
+      if (newId) movedTo[keyOf(record)] = newId;
+    }
+  }
+
+  // If this write fails, the records on disk stay pending and are settled later.
+  const needless = planned.filter((record) => !kept.has(identityOf(record)));
+  await tryUpdate(log, ({ renames }) =>
+    withinCap(
+      withRecords(
+        { renames, rolledBack: { groupId, movedTo } },
+        [...kept.values()],
+        needless,
+      ),
+    ),
+  );
+
+  // A call that rejected may have landed all the same.
+  const settled = await settledRecords();
+  for (const { record, error } of attempts) {
+    const found = settled.get(identityOf(record));
+    if (error && !found?.state) report(record, found ? 'saved' : error);
   }
   return outcomes;
 }

@@ -1,49 +1,86 @@
-import type { AddressBook } from './book/addressBook';
-import type { ContactFailure } from './book/contactFailure';
+import { ContactNotFoundError, type AddressBook } from './book/addressBook';
+import { canRetry, explainError } from './book/contactFailure';
+import { withOneListing } from './book/withOneListing';
+import { createWriter } from './writing/createWriter';
 import {
+  isAddition,
   recordsOf,
-  withoutRecords,
+  tryUpdate,
+  withRecords,
   type RenameLogStore,
+  type WriteRecord,
 } from './writing/renameLog';
-import { restoreName } from './writing/restoreName';
+import { settleLog } from './writing/settleLog';
+import type { UndoObstacle } from './writing/writer';
 
 export interface UndoReport {
   restored: number;
-  leftAlone: { oldName: string; reason: ContactFailure }[];
+  removed: number;
+  /** For a contact that the app added, `oldName` is the name that it gave. */
+  leftAlone: { oldName: string; reason: UndoObstacle }[];
   /** Some records were kept, because another try may work. */
   canRetry: boolean;
+  /** The records whose contacts are as they were before. */
+  undone: WriteRecord[];
 }
-
-const PASSING_FAILURES: readonly string[] = [
-  'denied',
-  'notShared',
-  'refused',
-] satisfies ContactFailure[];
 
 export async function undoRenames(
   book: AddressBook,
   log: RenameLogStore,
   groupId: string,
 ): Promise<UndoReport> {
-  const report: UndoReport = { restored: 0, leftAlone: [], canRetry: false };
-  const finished = new Set<string>();
+  const undone = await settleLog(book, log);
+  const report: UndoReport = {
+    restored: 0,
+    removed: 0,
+    leftAlone: [],
+    canRetry: false,
+    undone,
+  };
+  const records = recordsOf(await log.read(), groupId);
+  // So that an Undo which is cut off gets counted afresh.
+  await tryUpdate(log, ({ renames }) =>
+    withRecords(
+      { renames },
+      records.map((record) => ({ ...record, state: 'pending' })),
+    ),
+  );
 
-  for (const record of recordsOf(await log.read(), groupId)) {
-    const outcome = await restoreName(book, record);
-    if (outcome === 'restored') report.restored += 1;
-    else if (outcome !== 'untouched')
-      report.leftAlone.push({
-        oldName: record.before.fullName,
-        reason: outcome,
-      });
+  const listed = withOneListing(book);
+  const kept: WriteRecord[] = [];
+  const finished: WriteRecord[] = [];
+  for (const record of [...records].reverse()) {
+    const writer = createWriter(
+      isAddition(record) ? listed : book,
+      log,
+      record,
+    );
+    // A record that is still pending could not be read just now.
+    const outcome = await (record.state === 'pending'
+      ? explainError(book, new ContactNotFoundError()).then((failure) =>
+          failure === 'missing' ? 'refused' : failure,
+        )
+      : writer.undo().catch((error) => explainError(book, error)));
 
-    if (PASSING_FAILURES.includes(outcome)) report.canRetry = true;
-    else finished.add(record.contactId);
+    if (
+      outcome === 'restored' ||
+      outcome === 'removed' ||
+      outcome === 'untouched'
+    ) {
+      if (outcome !== 'untouched') report[outcome] += 1;
+      undone.push(record);
+      finished.push(record);
+      continue;
+    }
+    report.leftAlone.unshift({
+      oldName: isAddition(record) ? record.newName : record.before.fullName,
+      reason: outcome,
+    });
+    if (outcome !== 'gained' && outcome !== 'joined' && canRetry(outcome))
+      kept.push(writer.toRecord());
+    else finished.push(record);
   }
 
-  // If this write fails, the same Undo is offered after a restart, and changes nothing.
-  await log
-    .update((current) => withoutRecords(current, groupId, finished))
-    .catch(() => {});
-  return report;
+  await tryUpdate(log, (current) => withRecords(current, kept, finished));
+  return { ...report, canRetry: kept.length > 0 };
 }

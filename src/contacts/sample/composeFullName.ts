@@ -10,7 +10,7 @@ export function composeFullName({
   familyName,
   suffix,
 }: NameParts): string {
-  const eastern = familyName + middleName + givenName;
+  const eastern = [familyName, middleName, givenName].join('');
   const name = FAMILY_FIRST.test(eastern)
     ? [eastern]
     : [givenName, middleName, familyName];

@@ -3,58 +3,60 @@ import {
   ContactNotFoundError,
   summarize,
   type AddressBook,
+  type ContactCard,
 } from '../domain/book/addressBook';
-import { toNameParts } from '../domain/book/storedName';
+import { NAME_PARTS, toNameParts } from '../domain/book/storedName';
 import { composeFullName } from './composeFullName';
-import type { SampleContact } from './sampleContacts';
+import { withEveryPart, type SampleContact } from './sampleContacts';
 import { openSamplePicker } from './samplePickerStore';
-import {
-  addContact,
-  grantAccess,
-  readBook,
-  readContact,
-  storeName,
-} from './sampleStorage';
+import { readBook, storeBook, storeChange } from './sampleStorage';
+
+const CARD_KEYS = ['id', 'phone', ...NAME_PARTS];
+
+function requireAccess() {
+  const { access, contacts } = readBook();
+  if (access === 'denied') throw new Error('Contacts access is off');
+  return contacts;
+}
 
 function find(id: string): SampleContact {
-  const contact = readBook().access !== 'denied' && readContact(id);
+  const contact = requireAccess().get(id);
   if (!contact) throw new ContactNotFoundError();
   return contact;
 }
 
-const fullNameOf = (contact: SampleContact) =>
-  composeFullName(toNameParts(contact)) ||
-  (contact.company ?? contact.phone ?? '');
+function toCard(contact: SampleContact): ContactCard {
+  const { id, company, phone } = contact;
+  const parts = toNameParts(contact);
+  return {
+    id,
+    fullName: composeFullName(parts) || (company ?? phone ?? ''),
+    parts,
+    phones: phone ? [{ id, number: phone }] : [],
+  };
+}
+
+const allCards = () => [...requireAccess().values()].map(toCard);
 
 export const sampleAddressBook: AddressBook = {
   getAccess: async () => readBook().access,
   requestAccess: async () => readBook().access,
-  shareMore: async () => grantAccess(),
+  shareMore: async () => storeBook({ ...readBook(), access: 'granted' }),
   pick: openSamplePicker,
-  list: async () =>
-    readBook().contacts.map((contact) =>
-      summarize(contact.id, fullNameOf(contact), contact),
-    ),
-  listWithPhones: async () =>
-    readBook().contacts.map((contact) => ({
-      ...summarize(contact.id, fullNameOf(contact), contact),
-      phones: contact.phone ? [contact.phone] : [],
-    })),
+  list: async () => allCards().map(summarize),
+  listCards: async (name = '') =>
+    allCards().filter(({ fullName }) => fullName.includes(name)),
+  read: async (id) => toCard(find(id)),
+  hasOtherFields: async (id) =>
+    Object.keys(find(id)).some((key) => !CARD_KEYS.includes(key)),
+  writeName: async (id, parts) =>
+    storeChange(id, { ...find(id), ...withEveryPart(parts) }),
+  remove: async (id) => storeChange(find(id).id, null),
+
   async add(givenName, phone) {
+    requireAccess();
     const id = newId();
-    await addContact({ id, ...toNameParts({ givenName }), phone });
+    await storeChange(id, { id, ...withEveryPart({ givenName }), phone });
     return id;
   },
-  readPhone: async (id) => find(id).phone ?? null,
-
-  async readName(id) {
-    const contact = find(id);
-    return {
-      fullName: fullNameOf(contact),
-      parts: toNameParts(contact),
-      firstRow: null,
-    };
-  },
-
-  writeName: async (id, parts) => storeName(find(id), parts),
 };

@@ -1,10 +1,18 @@
-import { toNameParts, type NameParts } from '../domain/book/storedName';
+import type { NamePart, NameParts } from '../domain/book/storedName';
 
-export interface SampleContact extends NameParts {
+export interface SampleContact extends Record<NamePart, string> {
   id: string;
   company?: string;
   phone?: string;
 }
+
+export const withEveryPart = ({
+  prefix = '',
+  givenName = '',
+  middleName = '',
+  familyName = '',
+  suffix = '',
+}: NameParts) => ({ prefix, givenName, middleName, familyName, suffix });
 
 const KOREAN =
   '김 하린,김 서연,김 서연,박 도윤,이 준서,최 하윤,정 시우,강 예린,조 은별,윤 지호,장 수아,임 태민,한 도윤,오 세린,남궁 민수,김 태형';
@@ -69,7 +77,7 @@ export function seedSampleContacts(): SampleContact[] {
   ];
   return people.map((person, index) => ({
     ...person,
-    ...toNameParts(person),
+    ...withEveryPart(person),
     id: `sample-${index + 1}`,
     phone: `010-0000-${1000 + index * 137}`,
   }));

@@ -1,87 +1,75 @@
 import type { ContactsAccess } from '../domain/book/addressBook';
-import type { NameParts } from '../domain/book/storedName';
 import { seedSampleContacts, type SampleContact } from './sampleContacts';
 
-const KEY = 'sampleContacts';
-// Storing rewrites the whole book, so a run of renames in a large one is stored in groups.
-const CONTACTS_STORED_PER_RENAME = 500;
+const BOOK_KEY = 'sampleContacts';
+// Storing the book rewrites all of it, so in a large one a run of changes is first stored here.
+const CHANGES_KEY = 'sampleContacts.changes';
+const CONTACTS_REWRITTEN_PER_CHANGE = 500;
+
+/** Null removes the contact. */
+type Change = [id: string, contact: SampleContact | null];
 
 interface SampleBook {
   access: ContactsAccess;
-  contacts: SampleContact[];
+  contacts: Map<string, SampleContact>;
 }
 
-let last: {
-  text: string;
-  book: SampleBook;
-  byId: Map<string, SampleContact>;
-} | null = null;
-const unstored = new Map<string, NameParts>();
-/** Fires right after a rename, unless the next one has begun. */
+let last: { text: string | null; book: SampleBook } | null = null;
+/** Fires right after a change, unless the next one has begun. */
 let pause: ReturnType<typeof setTimeout> | undefined;
 
-const readText = () => localStorage.getItem(KEY) ?? '';
+const readChanges = (): Change[] =>
+  JSON.parse(localStorage.getItem(CHANGES_KEY) ?? '[]');
+
+function apply({ contacts }: SampleBook, [id, contact]: Change) {
+  if (contact) contacts.set(id, contact);
+  else contacts.delete(id);
+}
+
+export function storeBook(book: SampleBook): void {
+  // If storing fails, the next read starts over from what is stored.
+  last = null;
+  localStorage.setItem(
+    BOOK_KEY,
+    JSON.stringify({ ...book, contacts: [...book.contacts.values()] }),
+  );
+  localStorage.removeItem(CHANGES_KEY);
+  last = { text: localStorage.getItem(BOOK_KEY), book };
+}
 
 /** Parses again only when something else has changed the stored text. */
-function load() {
-  if (localStorage.getItem(KEY) === null)
-    localStorage.setItem(
-      KEY,
-      JSON.stringify({ access: 'granted', contacts: seedSampleContacts() }),
-    );
-  const text = readText();
+export function readBook(): SampleBook {
+  const text: string = (localStorage[BOOK_KEY] ??= JSON.stringify({
+    access: 'granted',
+    contacts: seedSampleContacts(),
+  }));
   if (last?.text !== text) {
-    const book: SampleBook = JSON.parse(text);
-    last = {
-      text,
-      book,
-      byId: new Map(book.contacts.map((contact) => [contact.id, contact])),
+    const stored: { access: ContactsAccess; contacts: SampleContact[] } =
+      JSON.parse(text);
+    const book = {
+      ...stored,
+      contacts: new Map(
+        stored.contacts.map((contact) => [contact.id, contact]),
+      ),
     };
-    for (const [id, parts] of unstored)
-      Object.assign(last.byId.get(id) ?? {}, parts);
+    readChanges().forEach((change) => apply(book, change));
+    last = { text, book };
   }
-  return last;
+  return last.book;
 }
 
-function store(): void {
-  const loaded = load();
-  unstored.clear();
-  // If storing fails, the next read starts over from the stored text.
-  last = null;
-  localStorage.setItem(KEY, JSON.stringify(loaded.book));
-  // Storage's own copy of the text, so that a second one is not kept.
-  last = { ...loaded, text: readText() };
-}
-
-export const readBook = (): Readonly<SampleBook> => load().book;
-export const readContact = (id: string) => load().byId.get(id);
-
-export function grantAccess(): void {
-  load().book.access = 'granted';
-  store();
-}
-
-export async function storeName(
-  contact: SampleContact,
-  parts: NameParts,
-): Promise<void> {
-  clearTimeout(pause);
-  Object.assign(contact, parts);
-  unstored.set(contact.id, parts);
-  const groupSize = Math.floor(
-    readBook().contacts.length / CONTACTS_STORED_PER_RENAME,
-  );
-  if (unstored.size >= groupSize) store();
+export async function storeChange(...change: Change): Promise<void> {
+  const book = readBook();
+  const changes = [...readChanges(), change];
+  const isDue =
+    (changes.length + 1) * CONTACTS_REWRITTEN_PER_CHANGE > book.contacts.size;
+  if (!isDue) localStorage.setItem(CHANGES_KEY, JSON.stringify(changes));
+  apply(book, change);
+  if (isDue) storeBook(book);
 
   // A phone's write takes a turn of the event loop, which lets progress show and Stop be pressed.
   const written = new Promise((resolve) => setTimeout(resolve));
-  if (unstored.size > 0) pause = setTimeout(store);
+  clearTimeout(pause);
+  if (!isDue) pause = setTimeout(() => storeBook(readBook()));
   await written;
-}
-
-export async function addContact(contact: SampleContact): Promise<void> {
-  load().book.contacts.push(contact);
-  load().byId.set(contact.id, contact);
-  store();
-  await new Promise((resolve) => setTimeout(resolve));
 }

@@ -4,25 +4,30 @@ import { t } from '@/strings';
 import type { UndoReport } from '../domain/undoRenames';
 import { nameToShow } from '../book/nameToShow';
 
+const REASONS = { ...t.contacts.failures, ...t.undo.reasons };
+
 export function showUndoReport(
-  { restored, leftAlone, canRetry }: UndoReport,
+  { restored, removed, leftAlone, canRetry }: UndoReport,
   onGiveUp: () => void,
 ): void {
+  const done = [
+    restored > 0 && t.undo.restored(restored),
+    removed > 0 && t.undo.removed(removed),
+  ]
+    .filter(Boolean)
+    .join('. ');
   if (leftAlone.length === 0) {
     showToast({
-      message: restored > 0 ? t.undo.restored(restored) : t.undo.nothing,
+      message: done || t.undo.nothing,
     });
     return;
   }
   void askUser({
     title: t.undo.leftAlone(leftAlone.length),
-    body: t.undo.restored(restored),
+    body: done || t.undo.restored(0),
     details: leftAlone.map(({ oldName, reason }) => ({
       title: nameToShow(oldName),
-      note:
-        reason === 'changed'
-          ? t.undo.changedElsewhere
-          : t.contacts.failures[reason],
+      note: REASONS[reason],
     })),
     confirmLabel: t.common.close,
     cancelLabel: null,

@@ -1,14 +1,21 @@
-import pLimit from 'p-limit';
 import { showStorageProblem } from '@/components/toast/showStorageProblem';
 import { createStoredDocument } from '@/lib/storage/createStoredDocument';
-import { renameLogSchema } from '../domain/writing/renameLog';
+import {
+  renameLogSchema,
+  type RenameLogStore,
+} from '../domain/writing/renameLog';
+import { upgradeFromVersion1 } from '../domain/writing/upgradeRenameLog';
 
 export const storedRenames = createStoredDocument({
   key: 'renames',
-  version: 1,
+  version: 2,
   schema: renameLogSchema,
+  migrations: { 1: upgradeFromVersion1 },
   report: showStorageProblem,
 });
 
-/** Renames and undos never interleave. */
-export const inRenameTurn = pLimit(1);
+/** Quiet, as a record that cannot be stored fails its own row, and a stale one is settled later. */
+export const renameLog: RenameLogStore = {
+  read: storedRenames.read,
+  update: storedRenames.updateQuietly,
+};

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { askUser } from '@/components/dialog/dialogStore';
 import { TextButton } from '@/components/TextButton';
-import { useForgetRenames, useLastRenames } from '@/contacts';
+import { useLastRenames } from '@/contacts';
 import { t } from '@/strings';
 import { useClearHistory } from '../hooks/useClearHistory';
 import { useHistory } from '../hooks/useHistory';
@@ -10,7 +10,6 @@ export function ClearHistoryButton() {
   const entries = useHistory();
   const renames = useLastRenames();
   const clearHistory = useClearHistory();
-  const forgetRenames = useForgetRenames();
   if (!entries?.length && renames.length === 0) return null;
 
   async function confirmClear() {
@@ -20,9 +19,7 @@ export function ClearHistoryButton() {
       confirmLabel: t.history.clearAll,
       destructive: true,
     });
-    if (!confirmed) return;
-    clearHistory();
-    forgetRenames();
+    if (confirmed) clearHistory();
   }
 
   return (

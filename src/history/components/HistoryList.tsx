@@ -5,7 +5,9 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { StatePanel } from '@/components/StatePanel';
 import { languageTag, t } from '@/strings';
 import { groupByDay, type HistoryDay } from '../domain/groupByDay';
+import { useDeleteEntry } from '../hooks/useDeleteEntry';
 import { useHistory } from '../hooks/useHistory';
+import { useToday } from '../hooks/useToday';
 import { HistoryRow } from './HistoryRow';
 
 const dateFormat = new Intl.DateTimeFormat(languageTag, {
@@ -20,6 +22,8 @@ const titleOf = ({ daysAgo, date }: HistoryDay) =>
 
 export function HistoryList() {
   const entries = useHistory();
+  const today = useToday();
+  const deleteEntry = useDeleteEntry();
   const categoryNames = new Map<string | null, string>(
     useCategories().map(({ id, name }) => [id, name]),
   );
@@ -37,7 +41,7 @@ export function HistoryList() {
 
   return (
     <SectionList
-      sections={groupByDay(entries, new Date())}
+      sections={groupByDay(entries, today)}
       windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={CONTENT_PADDING}
@@ -48,6 +52,7 @@ export function HistoryList() {
         <HistoryRow
           entry={item}
           categoryName={categoryNames.get(item.categoryId)}
+          onDelete={deleteEntry}
           first={index === 0}
           last={index === section.data.length - 1}
         />

@@ -1,25 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Category } from '@/categories';
-import { newId } from '@/lib/newId';
+import { createEntry, type Conversion } from '../createEntry';
+import { addEntries } from '../domain/historyLog';
 import { storedHistory } from '../storedHistory';
-import { addEntries, type HistoryEntry } from '../domain/historyLog';
 
 interface Conversions {
-  category: Category | null;
-  action: HistoryEntry['action'];
-  names: Pick<HistoryEntry, 'inputName' | 'result' | 'contactId'>[];
+  category: Category;
+  action: 'copy';
+  names: Conversion[];
 }
 
-export function addHistory({ category, action, names }: Conversions) {
-  const createdAt = new Date().toISOString();
-  const added = names.map((name) => ({
-    id: newId(),
-    ...name,
-    categoryId: category?.id ?? null,
-    categoryColorIndex: category?.colorIndex ?? 0,
-    action,
-    createdAt,
-  }));
+function addHistory({ category, action, names }: Conversions) {
+  const added = names.map((name) => createEntry(category, action, name));
   return storedHistory.update((log) => addEntries(log, added));
 }
 

@@ -7,11 +7,7 @@ import {
   type DocumentFormat,
   type LoadedDocument,
 } from './readDocument';
-import {
-  StorageError,
-  type StorageProblem,
-  type WriteProblem,
-} from './StorageError';
+import { StorageError, type StorageProblem } from './StorageError';
 
 type Change<Value> = (value: Value) => Value;
 
@@ -51,14 +47,9 @@ export function createStoredDocument<Value extends object>({
       (cached) => cached && change(cached),
     );
 
-  function fail(problem: WriteProblem): never {
-    report(problem);
-    throw new StorageError(problem);
-  }
-
   async function unlock() {
     const loaded = await readDocument(format);
-    if (loaded.lock) fail(loaded.lock);
+    if (loaded.lock) throw new StorageError(loaded.lock);
     edit(({ unmerged = [] }) => ({
       ...loaded,
       value: unmerged.reduce((value, change) => change(value), loaded.value),
@@ -75,22 +66,32 @@ export function createStoredDocument<Value extends object>({
       }
       await AsyncStorage.setItem(key, JSON.stringify({ version, ...value }));
     } catch {
-      fail('unwritable');
+      throw new StorageError('unwritable');
     }
+  }
+
+  async function updateQuietly(change: Change<Value>): Promise<void> {
+    await load();
+    edit((cached) => ({
+      ...cached,
+      value: change(cached.value),
+      unmerged: cached.lock && [...(cached.unmerged ?? []), change],
+    }));
+    await inTurn(write);
   }
 
   return {
     query,
     read: async () => (await load()).value,
+    /** Whether the disk may hold more than `read` gives. */
+    isLocked: async () => (await load()).lock !== undefined,
     /** Resolves once the change is on disk. If it rejects, the change stays in memory. */
-    async update(change: Change<Value>): Promise<void> {
-      await load();
-      edit((cached) => ({
-        ...cached,
-        value: change(cached.value),
-        unmerged: cached.lock && [...(cached.unmerged ?? []), change],
-      }));
-      await inTurn(write);
-    },
+    update: (change: Change<Value>) =>
+      updateQuietly(change).catch((error) => {
+        if (error instanceof StorageError) report(error.problem);
+        throw error;
+      }),
+    /** The same, for a caller that knows better what a failure means to the user. */
+    updateQuietly,
   };
 }

@@ -24,7 +24,9 @@ export const contacts = {
     notShared: 'This contact is not shared with the app',
     denied: 'Contacts access is off',
     changed: 'Changed since the preview',
-    notRecorded: 'Could not store the undo record, so nothing was renamed',
+    alreadyThere: 'Already in your contacts',
+    notRecorded:
+      'Could not store the undo record, so nothing was renamed or added',
     refused: 'The phone refused the change. Try again.',
     readOnly: 'This contact is read-only, so its name is unchanged',
     unconfirmed: 'Could not confirm the new name. Check it in Contacts.',

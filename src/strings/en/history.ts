@@ -6,6 +6,8 @@ export const history = {
   today: 'Today',
   yesterday: 'Yesterday',
   saved: 'Saved',
+  undone: 'Undone',
+  noLabel: 'No label',
   deletedCategory: 'Deleted category',
   clearAll: 'Clear all',
   clearTitle: 'Clear all history?',

@@ -8,6 +8,8 @@ export const history: Catalogue['history'] = {
   today: '오늘',
   yesterday: '어제',
   saved: '저장됨',
+  undone: '되돌림',
+  noLabel: '라벨 없음',
   deletedCategory: '삭제된 카테고리',
   clearAll: '모두 지우기',
   clearTitle: '기록을 모두 지울까요?',

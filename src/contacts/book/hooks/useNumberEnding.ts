@@ -6,7 +6,7 @@ export function useNumberEnding(contactId: string): string | undefined {
   return useQuery({
     queryKey: ['numberEnding', contactId],
     queryFn: async () =>
-      ((await addressBook.readPhone(contactId)) ?? '')
+      ((await addressBook.read(contactId)).phones[0]?.number ?? '')
         .replace(/\D/g, '')
         .slice(-4),
   }).data;

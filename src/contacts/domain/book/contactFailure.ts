@@ -5,6 +5,7 @@ export type ContactFailure =
   | 'notShared'
   | 'denied'
   | 'changed'
+  | 'alreadyThere'
   | 'notRecorded'
   | 'refused'
   | 'readOnly'
@@ -12,14 +13,9 @@ export type ContactFailure =
 
 export type WriteOutcome = 'saved' | ContactFailure;
 
-const LASTING_FAILURES: readonly ContactFailure[] = [
-  'missing',
-  'changed',
-  'readOnly',
-];
-
+/** False where the same request would only fail in the same way. */
 export function canRetry(failure: ContactFailure): boolean {
-  return !LASTING_FAILURES.includes(failure);
+  return !['missing', 'changed', 'alreadyThere', 'readOnly'].includes(failure);
 }
 
 /** iOS reports missing access as a missing contact, so only the permission tells them apart. */

@@ -10,37 +10,47 @@ export const NAME_PARTS = [
 ] as const;
 
 export const namePartsSchema = v.object(
-  v.entriesFromList(NAME_PARTS, v.string()),
+  v.entriesFromList(NAME_PARTS, v.optional(v.string())),
 );
 
-export const storedNameSchema = v.object({
-  fullName: v.string(),
-  parts: namePartsSchema,
-  /** Android keeps a name row an account. `parts` is the last, and this the first. */
-  firstRow: v.nullable(namePartsSchema),
-});
-
 export type NamePart = (typeof NAME_PARTS)[number];
-/** An absent part is the empty string. */
+/** An absent part and an empty one are the same. */
 export type NameParts = v.InferOutput<typeof namePartsSchema>;
-export type StoredName = v.InferOutput<typeof storedNameSchema>;
 
 export function toNameParts(
   source: Partial<Record<NamePart, string | null>>,
 ): NameParts {
-  return {
-    prefix: source.prefix ?? '',
-    givenName: source.givenName ?? '',
-    middleName: source.middleName ?? '',
-    familyName: source.familyName ?? '',
-    suffix: source.suffix ?? '',
-  };
+  const parts: NameParts = {};
+  for (const part of NAME_PARTS) if (source[part]) parts[part] = source[part];
+  return parts;
 }
 
-export function sameParts(a: NameParts | null, b: NameParts | null): boolean {
-  return NAME_PARTS.every((part) => a?.[part] === b?.[part]);
+export function differingParts(a: NameParts, b: NameParts): NamePart[] {
+  return NAME_PARTS.filter((part) => (a[part] ?? '') !== (b[part] ?? ''));
 }
 
-export function showsAs({ fullName }: StoredName, name: string): boolean {
-  return cleanText(fullName) === cleanText(name);
+export function sameParts(a: NameParts, b: NameParts): boolean {
+  return differingParts(a, b).length === 0;
+}
+
+export function showsAs(contact: { fullName: string }, name: string): boolean {
+  return cleanText(contact.fullName) === cleanText(name);
+}
+
+const withoutCommas = (text: string) => cleanText(text.replace(/,/g, ' '));
+
+/** Whether the parts make up this name, however an account's sync has divided it. */
+export function spells(
+  parts: NameParts,
+  name: string,
+  simplify = withoutCommas,
+): boolean {
+  const { prefix, givenName, middleName, familyName, suffix } = parts;
+  return [
+    [givenName, middleName, familyName].join(' '),
+    [familyName, middleName, givenName].join(' '),
+    [familyName, middleName, givenName].join(''),
+  ].some(
+    (core) => simplify([prefix, core, suffix].join(' ')) === simplify(name),
+  );
 }

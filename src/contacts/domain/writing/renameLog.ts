@@ -1,23 +1,59 @@
 import * as v from 'valibot';
 import { lenientList } from '@/lib/domain/lenientList';
-import { storedNameSchema } from '../book/storedName';
+import { namePartsSchema } from '../book/storedName';
+import { rowTrailSchema } from '../linkedRows/rowTrail';
 
-export const MAX_RENAME_RECORDS = 1000;
+const UNDOABLE_WRITES = 1000;
+
+const commonFields = {
+  /** Shared by the writes of one Save or one batch. */
+  groupId: v.string(),
+  newName: v.string(),
+  /** Absent once saved. While it is `pending`, the contact has yet to be read back. */
+  state: v.optional(v.picklist(['pending', 'unconfirmed'])),
+  entryId: v.optional(v.string()),
+};
 
 const renameRecordSchema = v.object({
-  /** Shared by the renames of one Save or one batch. */
-  groupId: v.string(),
+  ...commonFields,
   contactId: v.string(),
-  before: storedNameSchema,
-  newName: v.string(),
+  before: v.object({ fullName: v.string(), parts: namePartsSchema }),
+  /** Only on Android. */
+  trail: v.optional(rowTrailSchema),
 });
 
-/** Oldest first. */
+const addRecordSchema = v.object({
+  ...commonFields,
+  rowId: v.string(),
+  phone: v.string(),
+  contactId: v.optional(v.string()),
+  /** Contacts with this name and no number, whose joining would leave no other sign. */
+  namesakeIds: v.array(v.string()),
+});
+
 export const renameLogSchema = v.object({
-  renames: lenientList(renameRecordSchema),
+  /** Oldest first. */
+  renames: lenientList(v.union([renameRecordSchema, addRecordSchema])),
+  /** The new ids that rolling back gave to contacts of the last batch, for its retry. */
+  rolledBack: v.fallback(
+    v.optional(
+      v.object({
+        groupId: v.string(),
+        movedTo: v.record(v.string(), v.string()),
+      }),
+    ),
+    undefined,
+  ),
+  /** A batch that began and has not ended. */
+  unfinished: v.fallback(
+    v.optional(v.object({ groupId: v.string(), total: v.number() })),
+    undefined,
+  ),
 });
 
 export type RenameRecord = v.InferOutput<typeof renameRecordSchema>;
+export type AddRecord = v.InferOutput<typeof addRecordSchema>;
+export type WriteRecord = RenameRecord | AddRecord;
 export type RenameLog = v.InferOutput<typeof renameLogSchema>;
 
 export interface RenameLogStore {
@@ -26,20 +62,71 @@ export interface RenameLogStore {
   update(change: (log: RenameLog) => RenameLog): Promise<void>;
 }
 
+/** Whether the change reached the disk. */
+export function tryUpdate(
+  log: RenameLogStore,
+  change: (log: RenameLog) => RenameLog,
+): Promise<boolean> {
+  return log.update(change).then(
+    () => true,
+    () => false,
+  );
+}
+
+export const isAddition = (record: WriteRecord): record is AddRecord =>
+  'rowId' in record;
+
+type Target = { rowId: string } | { contactId: string };
+
+export const keyOf = (target: Target) =>
+  'rowId' in target ? target.rowId : target.contactId;
+
+export const identityOf = (
+  write: Target & { groupId: string; newName: string },
+) => [write.groupId, keyOf(write), write.newName].join('\n');
+
 export function recordsOf(
   { renames }: RenameLog,
   groupId: string | undefined,
-): RenameRecord[] {
+): WriteRecord[] {
   return renames.filter((record) => record.groupId === groupId);
 }
 
-export function withoutRecords(
+/** A record takes the place of its earlier version, or else comes last. */
+export function withRecords(
   log: RenameLog,
-  groupId: string,
-  contactIds: ReadonlySet<string>,
+  put: readonly WriteRecord[],
+  dropped: readonly WriteRecord[] = [],
 ): RenameLog {
-  const kept = log.renames.filter(
-    (record) => record.groupId !== groupId || !contactIds.has(record.contactId),
+  const records = new Map(
+    [...log.renames, ...put].map((record) => [identityOf(record), record]),
   );
-  return { renames: kept.slice(-MAX_RENAME_RECORDS) };
+  for (const record of dropped) records.delete(identityOf(record));
+  return { ...log, renames: [...records.values()] };
+}
+
+export function withoutGroups(
+  { renames, unfinished }: RenameLog,
+  groupIds: ReadonlySet<string>,
+): RenameLog {
+  return {
+    renames: renames.filter(({ groupId }) => !groupIds.has(groupId)),
+    unfinished:
+      unfinished && groupIds.has(unfinished.groupId) ? undefined : unfinished,
+  };
+}
+
+/** Drops each batch that lies wholly before the newest writes that are known to have happened. */
+export function withinCap(log: RenameLog): RenameLog {
+  const kept = new Set<string>();
+  let happened = 0;
+  for (const { groupId, state } of [...log.renames].reverse()) {
+    if (happened === UNDOABLE_WRITES) break;
+    kept.add(groupId);
+    if (!state) happened += 1;
+  }
+  return {
+    ...log,
+    renames: log.renames.filter(({ groupId }) => kept.has(groupId)),
+  };
 }

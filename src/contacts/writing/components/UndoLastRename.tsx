@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { t } from '@/strings';
+import { isAddition } from '../../domain/writing/renameLog';
 import { useLastRenames } from '../hooks/useLastRenames';
 import { useUndoRenames } from '../hooks/useUndoRenames';
 
@@ -9,6 +10,7 @@ export function UndoLastRename() {
   const { confirmUndo, isUndoing } = useUndoRenames();
   const groupId = records[0]?.groupId;
   if (groupId === undefined) return null;
+  const describe = records.some(isAddition) ? t.undo.lastChanges : t.undo.last;
 
   return (
     <View className="px-4 pt-3">
@@ -16,7 +18,7 @@ export function UndoLastRename() {
         testID="undo-rename"
         look="outlined"
         icon="arrow-undo-outline"
-        label={isUndoing ? t.undo.running : t.undo.last(records.length)}
+        label={isUndoing ? t.undo.running : describe(records.length)}
         disabled={isUndoing}
         onPress={() => confirmUndo(groupId)}
       />

@@ -1,57 +1,47 @@
-import {
-  useIsMutating,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { askUser } from '@/components/dialog/dialogStore';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { showFailure } from '@/components/toast/toastStore';
+import { keepAwakeDuring } from '@/lib/keepAwakeDuring';
+import { throwUnlessStorageError } from '@/lib/storage/StorageError';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 import { t } from '@/strings';
-import { ensureAccess } from '../../book/access';
 import { addressBook } from '../../api';
-import { recordsOf } from '../../domain/writing/renameLog';
+import { ensureAccess } from '../../book/access';
 import { undoRenames } from '../../domain/undoRenames';
+import { recordsOf } from '../../domain/writing/renameLog';
+import { askToUndo } from '../askToUndo';
+import { forgetRenames } from '../forgetRenames';
 import { showUndoReport } from '../showUndoReport';
-import { storedRenames } from '../storedRenames';
-import { inWritingTurn } from '../writingTurn';
-import { useForgetRenames } from './useForgetRenames';
-import { nameToShow } from '../../book/nameToShow';
+import { renameLog } from '../storedRenames';
+import { announceWrites, inWritingTurn } from '../writingTurn';
 
 const mutationKey = ['undo'];
 
+async function runUndo(groupId: string): Promise<boolean> {
+  if (!(await ensureAccess())) return false;
+  const report = await inWritingTurn(() =>
+    keepAwakeDuring(undoRenames(addressBook, renameLog, groupId)),
+  );
+  announceWrites(report.undone);
+  showUndoReport(report, () =>
+    forgetRenames(groupId).catch(throwUnlessStorageError),
+  );
+  return true;
+}
+
+/** `undo` and `confirmUndo` resolve true if the undo ran. */
 export function useUndoRenames() {
-  const client = useQueryClient();
-  const forgetRenames = useForgetRenames();
   const { mutateAsync } = useMutation({
     mutationKey,
-    async mutationFn(groupId: string) {
-      if (!(await ensureAccess())) return false;
-      const report = await inWritingTurn(() =>
-        undoRenames(addressBook, storedRenames, groupId),
-      );
-      showUndoReport(report, () => forgetRenames({ groupId }));
-      return true;
-    },
+    mutationFn: runUndo,
     onError: () => showFailure(t.contacts.failures.refused),
   });
+  const undo = useSingleFlight((groupId: string) =>
+    mutateAsync(groupId).catch(() => false),
+  );
 
-  /** Resolves true if the undo ran. */
-  const undo = async (groupId: string) =>
-    client.isMutating({ mutationKey }) === 0 &&
-    mutateAsync(groupId).catch(() => false);
-
-  async function confirmUndo(groupId: string): Promise<boolean> {
-    const [first, ...others] = recordsOf(await storedRenames.read(), groupId);
-    if (!first) return false;
-    const confirmed = await askUser({
-      icon: 'arrow-undo-outline',
-      title: t.undo.confirmTitle,
-      body:
-        others.length > 0
-          ? t.undo.confirmMany(others.length + 1)
-          : t.undo.confirmOne(first.newName, nameToShow(first.before.fullName)),
-      confirmLabel: t.common.undo,
-    });
-    return confirmed && undo(groupId);
+  async function confirmUndo(groupId: string) {
+    const records = recordsOf(await renameLog.read(), groupId);
+    return records.length > 0 && (await askToUndo(records)) && undo(groupId);
   }
 
   return { undo, confirmUndo, isUndoing: useIsMutating({ mutationKey }) > 0 };
