@@ -4,3 +4,6 @@ nodeLinker: hoisted
 verifyDepsBeforeRun: install
 ignoredBuiltDependencies:
   - esbuild
+# Mends dragging after a scroll, and gives browsers the phones' source in place of a stale build.
+patchedDependencies:
+  react-native-draggable-flatlist@4.0.3: patches/react-native-draggable-flatlist@4.0.3.patch
