@@ -7,9 +7,7 @@ module.exports = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '\\.css$': '<rootDir>/test/noStyles.js',
     '^expo-contacts$': '<rootDir>/test/fakeExpoContacts.js',
-    // As on a phone, these two come from source, where their gestures compile to worklets.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    // As on a phone, this comes from source, where its gestures compile to worklets.
     '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
   },
   transformIgnorePatterns: [

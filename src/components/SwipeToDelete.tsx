@@ -1,12 +1,19 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { t } from '@/strings';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
+import { closeOpenRow, useSwipedRow } from './useSwipedRow';
+
+const AT_THE_END = {
+  position: 'absolute',
+  top: 0,
+  right: 0,
+  bottom: 0,
+} as const;
 
 export interface RowAction {
   name: string;
@@ -28,25 +35,21 @@ export function SwipeToDelete({
   trailing,
   ...row
 }: Props) {
-  const swipeable = useRef<SwipeableMethods>(null);
-  // A swipe made with a mouse ends in a click, which is not a tap on the row.
-  const isSwiped = useRef(false);
+  const { swipe, slide, reveal, measureButton, isTap, startTouch } =
+    useSwipedRow();
   const actions = [
     ...otherActions,
     { name: 'delete', label: t.common.delete, run: onDelete },
   ];
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableCloseStartDrag={() => (isSwiped.current = true)}
-      renderRightActions={() => (
+    <View>
+      <Animated.View style={[AT_THE_END, reveal]}>
         <Tappable
-          className="min-w-20 items-center justify-center gap-0.5 bg-danger px-2"
+          onLayout={measureButton}
+          className="min-w-20 flex-1 items-center justify-center gap-0.5 bg-danger px-2"
           onPress={() => {
-            swipeable.current?.close();
+            closeOpenRow();
             onDelete();
           }}
         >
@@ -55,24 +58,31 @@ export function SwipeToDelete({
             {t.common.delete}
           </AppText>
         </Tappable>
-      )}
-    >
-      <View className="flex-row bg-card">
-        <Tappable
-          accessibilityActions={actions.map(({ name, label }) => ({
-            name,
-            label,
-          }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ name }) => name === nativeEvent.actionName)?.run()
-          }
-          onPointerDown={() => (isSwiped.current = false)}
-          onTouchStart={() => (isSwiped.current = false)}
-          onPress={() => isSwiped.current || onPress?.()}
-          {...row}
-        />
-        {trailing}
-      </View>
-    </Swipeable>
+      </Animated.View>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={slide}>
+          <View
+            className="flex-row bg-card"
+            onPointerDown={startTouch}
+            onTouchStart={startTouch}
+          >
+            <Tappable
+              accessibilityActions={actions.map(({ name, label }) => ({
+                name,
+                label,
+              }))}
+              onAccessibilityAction={({ nativeEvent }) =>
+                actions
+                  .find(({ name }) => name === nativeEvent.actionName)
+                  ?.run()
+              }
+              onPress={() => isTap.get() && onPress?.()}
+              {...row}
+            />
+            {trailing}
+          </View>
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
