@@ -21,7 +21,14 @@ for (const [mode, expected] of [
     await page.getByLabel('Cloud API key').fill('secret');
     await page.getByRole('radio', { name: mode }).click();
     await page.getByRole('button', { name: 'Back' }).click();
-    await tap(page, 'batch-convert', 'select-all', 'preview', 'apply');
+    await tap(
+      page,
+      'batch-convert',
+      'select-all',
+      'preview',
+      'use-suggestions',
+      'apply',
+    );
     await expect(page.getByText('1 saved, 0 failed')).toBeVisible();
     expect(sent).toHaveLength(expected);
     expect(

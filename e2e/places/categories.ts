@@ -23,6 +23,18 @@ export const CATEGORIES_PLACES = {
     taps: ['tab-categories', 'category-row'],
     shows: (t) => t.editor.editTitle,
   },
+  'Editor from a welcome example': {
+    data: { categories: [] },
+    reach: (page, t) =>
+      page.getByRole('button', { name: t.editor.shapes[1].example }).click(),
+    shows: (t) => t.editor.sampleProblems.empty,
+  },
+  'Editor with two placeholders': {
+    taps: ['tab-categories', 'category-row'],
+    reach: (page) =>
+      page.getByTestId('category-template').fill('{name}/{name}'),
+    shows: (t) => t.editor.sampleProblems.severalPlaceholders,
+  },
   'Editor with errors': {
     taps: ['tab-categories', 'new-category', 'category-save'],
     shows: (t) => t.editor.problems.placeholderCount,

@@ -2,30 +2,31 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FieldFrame } from './FieldFrame';
 import { FieldHeading } from './FieldHeading';
-import { StoreInput, type StoreInputProps } from './StoreInput';
 import { Remark } from './Remark';
 
-interface Props<State> extends StoreInputProps<State> {
+interface Props {
   label: string;
   counter?: string;
   hint?: string;
   error?: string | null;
   accessory?: ReactNode;
+  /** The input. */
+  children: ReactNode;
 }
 
-export function LabelledField<State>({
+export function LabelledField({
   label,
   counter,
   hint,
   error,
   accessory,
-  ...input
-}: Props<State>) {
+  children,
+}: Props) {
   return (
     <View>
       <FieldHeading label={label} aside={counter} />
       <FieldFrame invalid={!!error} trailing={accessory}>
-        <StoreInput aria-label={label} {...input} />
+        {children}
       </FieldFrame>
       {error ? (
         <Remark

@@ -1,12 +1,15 @@
 import { clsx } from 'clsx';
+import type { Ref } from 'react';
 import {
   Pressable,
   type GestureResponderEvent,
   type PressableProps,
+  type View,
 } from 'react-native';
 import { useTapShieldStore } from './tapShieldStore';
 
 export interface TappableProps extends Omit<PressableProps, 'onPress'> {
+  ref?: Ref<View>;
   onPress?: () => void;
   /** Lets a quick second tap through. For controls that stay put and do no harm twice. */
   repeatable?: boolean;

@@ -18,3 +18,16 @@ test('a screen reader moves and deletes without gestures', async () => {
   await tap('confirm');
   expect(names()).toEqual(['Club']);
 });
+
+test.each([null, 'a deleted category'])(
+  'reordering keeps the selected chip when the last tapped is %s',
+  async (lastCategoryId) => {
+    await launch({ documents: { settings: { lastCategoryId } } });
+    await tap('tab-categories');
+    await actOnFirstRow('moveDown');
+    await tap('tab-convert');
+    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(
+      /Club/,
+    );
+  },
+);

@@ -1,12 +1,21 @@
-import { CategoryList, useCategories, useDeleteCategory } from '@/categories';
+import {
+  CategoryList,
+  useCategories,
+  useDeleteCategory,
+  useMoveCategory,
+} from '@/categories';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { useSelectedCategory } from '@/convert';
 import { useDetachCategory } from '@/history';
-import { SettingsButton } from '@/settings';
+import { SettingsButton, useChangeSettings } from '@/settings';
 import { t } from '@/strings';
 import type { TabScreenProps } from './routes';
 
 export function CategoriesScreen({ navigation }: TabScreenProps) {
   const categories = useCategories();
+  const selected = useSelectedCategory();
+  const changeSettings = useChangeSettings();
+  const moveCategory = useMoveCategory();
   const deleteCategory = useDeleteCategory();
   const detachFromHistory = useDetachCategory();
 
@@ -23,6 +32,11 @@ export function CategoriesScreen({ navigation }: TabScreenProps) {
         onOpen={(category) =>
           navigation.navigate('CategoryEditor', { category })
         }
+        onMove={(id, to) => {
+          // Until a chip is tapped the first is selected, and another may be about to take its place.
+          changeSettings({ lastCategoryId: selected?.id ?? null });
+          moveCategory({ id, to });
+        }}
         onDelete={(id) => {
           deleteCategory(id);
           detachFromHistory(id);

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
-import { CategoryForm } from '@/categories';
+import { CategoryForm, type Category } from '@/categories';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { useChangeSettings } from '@/settings';
 import { t } from '@/strings';
 import type { StackScreenProps } from './routes';
 
@@ -8,10 +9,14 @@ export function CategoryEditorScreen({
   navigation,
   route,
 }: StackScreenProps<'CategoryEditor'>) {
-  const existing = route.params?.category;
-  const showCategories = useCallback(
-    () => navigation.popTo('Tabs', { screen: 'Categories' }),
-    [navigation],
+  const { category: existing, example } = route.params ?? {};
+  const changeSettings = useChangeSettings();
+  const showSaved = useCallback(
+    ({ id }: Category) => {
+      if (!existing) changeSettings({ lastCategoryId: id });
+      navigation.popTo('Tabs', { screen: 'Categories' });
+    },
+    [existing, changeSettings, navigation],
   );
 
   return (
@@ -20,7 +25,11 @@ export function CategoryEditorScreen({
       subtitle={t.editor.subtitle}
       onBack={navigation.goBack}
     >
-      <CategoryForm existing={existing} onSaved={showCategories} />
+      <CategoryForm
+        existing={existing}
+        shapeIndex={example}
+        onSaved={showSaved}
+      />
     </ScreenFrame>
   );
 }

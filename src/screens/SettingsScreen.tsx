@@ -1,3 +1,4 @@
+import { FormerTemplates } from '@/categories';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { describeModels } from '@/extraction';
 import { SettingsForm } from '@/settings';
@@ -11,7 +12,9 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
       subtitle={t.settings.subtitle}
       onBack={navigation.goBack}
     >
-      <SettingsForm {...describeModels()} />
+      <SettingsForm {...describeModels()}>
+        <FormerTemplates />
+      </SettingsForm>
     </ScreenFrame>
   );
 }

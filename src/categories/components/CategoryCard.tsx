@@ -1,16 +1,18 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ColorDot } from '@/components/ColorDot';
 import { Icon } from '@/components/Icon';
 import { SwipeToDelete, type RowAction } from '@/components/SwipeToDelete';
-import { Tappable } from '@/components/Tappable';
 import { categoryColor } from '@/design-system';
 import { t } from '@/strings';
 import type { Category } from '../domain/category';
+import { templateToShow } from '../templateToShow';
 import { FormattedName } from './FormattedName';
 
 interface Props {
   category: Category;
+  isDragged: boolean;
   moves: RowAction[];
   onOpen: () => void;
   onDelete: () => void;
@@ -19,6 +21,7 @@ interface Props {
 
 export function CategoryCard({
   category,
+  isDragged,
   moves,
   onOpen,
   onDelete,
@@ -35,14 +38,20 @@ export function CategoryCard({
         onPress={onOpen}
         onDelete={onDelete}
         trailing={
-          <Tappable
-            repeatable
+          // A Pressable can report a quick tap after it has ended, when nothing would end the drag.
+          <View
+            accessible
+            role="button"
             aria-label={t.categories.reorder(name)}
-            className="w-13 items-center justify-center web:touch-none"
-            onPressIn={onDrag}
+            className={clsx(
+              'w-13 items-center justify-center web:touch-none',
+              isDragged && 'bg-brassTint',
+            )}
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={onDrag}
           >
             <Icon name="reorder-two-outline" size={22} />
-          </Tappable>
+          </View>
         }
       >
         <View
@@ -54,7 +63,7 @@ export function CategoryCard({
         <View className="flex-1 gap-0.5 py-3 pl-3.5">
           <AppText variant="rowTitle">{name}</AppText>
           <AppText variant="note" tone="inkMuted">
-            {template}
+            {templateToShow(template)}
           </AppText>
           <FormattedName
             variant="control"

@@ -1,5 +1,5 @@
-import { memo } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { memo, type Ref } from 'react';
+import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ColorDot } from '@/components/ColorDot';
 import { Icon } from '@/components/Icon';
@@ -8,30 +8,28 @@ import { categoryColor, theme } from '@/design-system';
 import type { Category } from '../domain/category';
 
 interface Props {
+  ref?: Ref<View>;
   category: Category;
   selected: boolean;
   onSelect: (id: string) => void;
-  onPlaced: (id: string, x: number) => void;
 }
 
 export const CategoryChip = memo(function CategoryChip({
+  ref,
   category,
   selected,
   onSelect,
-  onPlaced,
 }: Props) {
   const { strong, tint, border } = categoryColor(category.colorIndex);
   return (
     <Tappable
+      ref={ref}
       repeatable
       testID="category-chip"
       role="radio"
       aria-checked={selected}
       className="justify-center"
       onPress={() => onSelect(category.id)}
-      onLayout={({ nativeEvent }: LayoutChangeEvent) =>
-        onPlaced(category.id, nativeEvent.layout.x)
-      }
     >
       <View
         className="flex-row items-center gap-1 rounded-full border py-2 pl-3 pr-3.5"

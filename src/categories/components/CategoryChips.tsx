@@ -1,11 +1,9 @@
-import { useCallback, useEffect, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { t } from '@/strings';
 import { useCategories } from '../hooks/useCategories';
 import { CategoryChip } from './CategoryChip';
-
-// Leaves part of the chip before it in view, to show that the row scrolls.
-const PEEK = 120;
 
 interface Props {
   selectedId: string;
@@ -14,38 +12,46 @@ interface Props {
 
 export function CategoryChips({ selectedId, onSelect }: Props) {
   const categories = useCategories();
-  const row = useRef<ScrollView>(null);
-  const latestSelectedId = useRef(selectedId);
+  const { width } = useWindowDimensions();
+  const scroller = useRef<ScrollView>(null);
+  const row = useRef<View>(null);
+  const selectedChip = useRef<View>(null);
 
-  useEffect(() => {
-    latestSelectedId.current = selectedId;
-  }, [selectedId]);
-
-  const revealIfSelected = useCallback((id: string, x: number) => {
-    if (id === latestSelectedId.current)
-      row.current?.scrollTo({ x: Math.max(0, x - PEEK), animated: false });
-  }, []);
+  const centreSelected = useCallback(() => {
+    if (!row.current) return;
+    selectedChip.current?.measureLayout(row.current, (x, _, chipWidth) => {
+      const margin = Math.max(0, (width - chipWidth) / 2);
+      scroller.current?.scrollTo({
+        x: Math.max(0, x - margin),
+        animated: false,
+      });
+    });
+  }, [width]);
+  // Chips are added, moved and deleted on other screens.
+  useFocusEffect(centreSelected);
 
   return (
     <ScrollView
-      ref={row}
+      ref={scroller}
       horizontal
       role="radiogroup"
       aria-label={t.convert.category}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="grow-0"
-      contentContainerClassName="gap-2 px-4 py-2"
+      onContentSizeChange={centreSelected}
     >
-      {categories.map((category) => (
-        <CategoryChip
-          key={category.id}
-          category={category}
-          selected={category.id === selectedId}
-          onSelect={onSelect}
-          onPlaced={revealIfSelected}
-        />
-      ))}
+      <View ref={row} className="flex-row gap-2 px-4 py-2">
+        {categories.map((category) => (
+          <CategoryChip
+            key={category.id}
+            ref={category.id === selectedId ? selectedChip : undefined}
+            category={category}
+            selected={category.id === selectedId}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
     </ScrollView>
   );
 }

@@ -6,7 +6,7 @@ import { StatePanel } from '@/components/StatePanel';
 import { t } from '@/strings';
 import type { Category } from '../domain/category';
 import { useCategories } from '../hooks/useCategories';
-import { useMoveCategory } from '../hooks/useMoveCategory';
+import { useScrollToNewest } from '../hooks/useScrollToNewest';
 import { CategoryCard } from './CategoryCard';
 import { NewCategoryButton } from './NewCategoryButton';
 
@@ -16,12 +16,13 @@ const DRAG_DISTANCE = 12;
 interface Props {
   onCreate: () => void;
   onOpen: (category: Category) => void;
+  onMove: (id: string, to: number) => void;
   onDelete: (id: string) => void;
 }
 
-export function CategoryList({ onCreate, onOpen, onDelete }: Props) {
+export function CategoryList({ onCreate, onOpen, onMove, onDelete }: Props) {
   const categories = useCategories();
-  const move = useMoveCategory();
+  const scrollToNewest = useScrollToNewest(categories.length);
 
   async function confirmDelete({ id, name }: Category) {
     const confirmed = await askUser({
@@ -42,7 +43,7 @@ export function CategoryList({ onCreate, onOpen, onDelete }: Props) {
       .filter(({ to }) => to in categories)
       .map(({ to, ...action }) => ({
         ...action,
-        run: () => move({ id: category.id, to }),
+        run: () => onMove(category.id, to),
       }));
   }
 
@@ -64,17 +65,20 @@ export function CategoryList({ onCreate, onOpen, onDelete }: Props) {
         <NewCategoryButton onPress={onCreate} />
       </View>
       <DraggableFlatList
+        {...scrollToNewest}
         data={categories}
         keyExtractor={({ id }) => id}
+        initialNumToRender={6}
         windowSize={5}
         activationDistance={DRAG_DISTANCE}
         containerStyle={{ flex: 1 }}
         onDragEnd={({ data, from, to }) =>
-          data[to] && from !== to && move({ id: data[to].id, to })
+          data[to] && from !== to && onMove(data[to].id, to)
         }
-        renderItem={({ item, drag }) => (
+        renderItem={({ item, drag, isActive }) => (
           <CategoryCard
             category={item}
+            isDragged={isActive}
             moves={movesOf(item)}
             onOpen={() => onOpen(item)}
             onDelete={() => confirmDelete(item)}

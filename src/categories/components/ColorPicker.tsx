@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { FieldHeading } from '@/components/FieldHeading';
 import { Icon } from '@/components/Icon';
@@ -10,7 +11,10 @@ interface Props {
   onSelect: (colorIndex: number) => void;
 }
 
-export function ColorPicker({ selected, onSelect }: Props) {
+export const ColorPicker = memo(function ColorPicker({
+  selected,
+  onSelect,
+}: Props) {
   return (
     <>
       <FieldHeading label={t.editor.color} aside={t.editor.colors[selected]} />
@@ -47,4 +51,4 @@ export function ColorPicker({ selected, onSelect }: Props) {
       </View>
     </>
   );
-}
+});

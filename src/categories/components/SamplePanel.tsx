@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { t } from '@/strings';
 import { findTemplateProblem } from '../domain/template';
 import { ResultMessage } from '../result/ResultMessage';
@@ -9,14 +10,18 @@ interface Props {
   colorIndex: number;
 }
 
-export function SamplePanel({ template, colorIndex }: Props) {
+export const SamplePanel = memo(function SamplePanel({
+  template,
+  colorIndex,
+}: Props) {
+  const problem = template ? findTemplateProblem(template) : 'empty';
   return (
     <ResultPanel title={t.editor.sample} colorIndex={colorIndex}>
-      {findTemplateProblem(template) ? (
-        <ResultMessage text={t.editor.sampleHint} />
+      {problem ? (
+        <ResultMessage text={t.editor.sampleProblems[problem]} />
       ) : (
         <ResultName template={template} colorIndex={colorIndex} />
       )}
     </ResultPanel>
   );
-}
+});

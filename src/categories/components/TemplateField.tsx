@@ -8,21 +8,22 @@ import { countCharacters } from '@/lib/domain/cleanText';
 import { t } from '@/strings';
 import {
   cleanTemplate,
+  hasPlaceholder,
   MAX_TEMPLATE_LENGTH,
-  PLACEHOLDER,
 } from '../domain/template';
-import type { CategoryFormState } from '../hooks/useCategoryForm';
+import { TypedInput } from './TypedInput';
 
 interface Props {
   inputRef: RefObject<TextInput | null>;
-  form: CategoryFormState;
+  template: string;
+  error: string | null;
+  onChange: (template: string) => void;
 }
 
-export function TemplateField({ inputRef, form }: Props) {
-  const { typed, draft, errorOf } = form;
+export function TemplateField({ inputRef, template, error, onChange }: Props) {
+  const { placeholder } = t.editor;
   const selection = useRef<{ start: number; end: number } | null>(null);
   const [insertion, setInsertion] = useState<{ end: number } | null>(null);
-  const cleaned = cleanTemplate(draft.template);
 
   useEffect(() => {
     if (!insertion) return;
@@ -31,43 +32,42 @@ export function TemplateField({ inputRef, form }: Props) {
   }, [insertion, inputRef]);
 
   function insertPlaceholder() {
-    const { template } = typed.getState();
     const { start, end } = selection.current ?? {
       start: template.length,
       end: template.length,
     };
-    typed.setState({
-      template: template.slice(0, start) + PLACEHOLDER + template.slice(end),
-    });
-    setInsertion({ end: start + PLACEHOLDER.length });
+    onChange(template.slice(0, start) + placeholder + template.slice(end));
+    setInsertion({ end: start + placeholder.length });
   }
 
   return (
     <LabelledField
-      ref={inputRef}
-      testID="category-template"
       label={t.editor.template}
-      counter={`${countCharacters(cleaned)}/${MAX_TEMPLATE_LENGTH}`}
+      counter={`${countCharacters(cleanTemplate(template))}/${MAX_TEMPLATE_LENGTH}`}
       hint={t.editor.templateHint}
-      error={errorOf('template')}
-      store={typed}
-      textOf={({ template }) => template}
-      onChangeText={(template) => typed.setState({ template })}
-      onSelectionChange={({ nativeEvent }) =>
-        (selection.current = nativeEvent.selection)
-      }
-      enterKeyHint="done"
+      error={error}
       accessory={
-        !cleaned.includes(PLACEHOLDER) && (
+        !hasPlaceholder(template) && (
           <Tappable
             aria-label={t.editor.insert}
             className="justify-center pr-2"
             onPress={insertPlaceholder}
           >
-            <Pill tone="brass" icon="add" label={PLACEHOLDER} />
+            <Pill tone="brass" icon="add" label={placeholder} />
           </Tappable>
         )
       }
-    />
+    >
+      <TypedInput
+        ref={inputRef}
+        field="template"
+        testID="category-template"
+        onChangeText={onChange}
+        onSelectionChange={({ nativeEvent }) =>
+          (selection.current = nativeEvent.selection)
+        }
+        enterKeyHint="done"
+      />
+    </LabelledField>
   );
 }

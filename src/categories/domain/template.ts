@@ -7,7 +7,11 @@ const ANY_PLACEHOLDER = /[{｛] ?(?:name|이름) ?[}｝]/gi;
 const LINE_BREAK = /[\n\v\f\r\u0085\u2028\u2029]/;
 
 export type TemplateProblem =
-  'lineBreak' | 'placeholderCount' | 'noLabel' | 'templateTooLong';
+  | 'lineBreak'
+  | 'noPlaceholder'
+  | 'severalPlaceholders'
+  | 'noLabel'
+  | 'templateTooLong';
 
 export interface TemplateLabel {
   prefix: string;
@@ -16,6 +20,10 @@ export interface TemplateLabel {
 
 export function cleanTemplate(template: string): string {
   return cleanText(template).replace(ANY_PLACEHOLDER, PLACEHOLDER);
+}
+
+export function hasPlaceholder(text: string): boolean {
+  return cleanTemplate(text).includes(PLACEHOLDER);
 }
 
 /** The text on each side of the name, or null unless there is exactly one placeholder. */
@@ -29,7 +37,8 @@ export function findTemplateProblem(template: string): TemplateProblem | null {
   // A line break that merely came along at the end of a paste is trimmed like a space.
   if (LINE_BREAK.test(template.trim())) return 'lineBreak';
   const label = splitTemplate(template);
-  if (!label) return 'placeholderCount';
+  if (!label)
+    return hasPlaceholder(template) ? 'severalPlaceholders' : 'noPlaceholder';
   if (!cleanText(label.prefix + label.suffix)) return 'noLabel';
   return countCharacters(cleanTemplate(template)) > MAX_TEMPLATE_LENGTH
     ? 'templateTooLong'

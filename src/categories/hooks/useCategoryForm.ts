@@ -1,68 +1,84 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import { discardQuestion } from '@/components/dialog/discardQuestion';
 import { useLeaveQuestion } from '@/components/dialog/useLeaveQuestion';
-import { useTrailingState } from '@/lib/useTrailingState';
 import { t } from '@/strings';
 import {
   findDraftProblems,
+  MAX_CATEGORY_NAME_LENGTH,
   nextColorIndex,
-  type CategoryDraft,
+  textsOf,
+  type TypedCategory,
 } from '../domain/categoryDraft';
 import type { Category } from '../domain/category';
+import { MAX_TEMPLATE_LENGTH } from '../domain/template';
 import { useCategories } from './useCategories';
 import { useSaveCategory } from './useSaveCategory';
 
+const { placeholderCount, nameTooLong, templateTooLong } = t.editor.problems;
+const MESSAGES = {
+  ...t.editor.problems,
+  noPlaceholder: placeholderCount,
+  severalPlaceholders: placeholderCount,
+  nameTooLong: nameTooLong(MAX_CATEGORY_NAME_LENGTH),
+  templateTooLong: templateTooLong(MAX_TEMPLATE_LENGTH),
+};
 // A half-typed field has these too, so they wait for Save.
-const UNFINISHED = ['nameEmpty', 'nameTaken', 'placeholderCount', 'noLabel'];
+const UNFINISHED = ['nameEmpty', 'nameTaken', 'noPlaceholder', 'noLabel'];
 
-export type CategoryFormState = ReturnType<typeof useCategoryForm>;
+export interface CategoryFormOptions {
+  existing: Category | undefined;
+  /** May be a key behind `latest`. */
+  typed: TypedCategory;
+  latest: RefObject<TypedCategory>;
+  onSaved: (category: Category) => void;
+}
 
-export function useCategoryForm(
-  existing: Category | undefined,
-  onSaved: () => void,
-) {
+export function useCategoryForm({
+  existing,
+  typed,
+  latest,
+  onSaved,
+}: CategoryFormOptions) {
   const categories = useCategories();
-  const { id, save, isSaved } = useSaveCategory(existing);
-  const [initial] = useState<CategoryDraft>(
-    () =>
-      existing ?? {
-        name: '',
-        template: '',
-        colorIndex: nextColorIndex(categories),
-      },
+  // As the form found them: while it saves, the list already holds its own category.
+  const [others] = useState(() =>
+    categories.filter(({ id }) => id !== existing?.id),
   );
-  const [typed, draft] = useTrailingState(initial);
+  const [colorIndex, setColorIndex] = useState(
+    () => existing?.colorIndex ?? nextColorIndex(categories),
+  );
   const [triedSaving, setTriedSaving] = useState(false);
+  const { save, saved } = useSaveCategory(existing);
 
-  const others = categories.filter((category) => category.id !== id);
+  const draft = { ...textsOf(typed), colorIndex };
+  const [initial] = useState(draft);
   const problems = findDraftProblems(draft, others);
   const isChanged =
     draft.name !== initial.name ||
     draft.template !== initial.template ||
     draft.colorIndex !== initial.colorIndex;
 
-  useLeaveQuestion(isChanged && !isSaved ? discardQuestion : null);
+  useLeaveQuestion(isChanged && !saved ? discardQuestion : null);
 
   // Leaves in an effect, once the question above is lifted.
   useEffect(() => {
-    if (isSaved) onSaved();
-  }, [isSaved, onSaved]);
+    if (saved) onSaved(saved);
+  }, [saved, onSaved]);
 
   return {
-    typed,
     draft,
+    setColorIndex,
     errorOf(field: keyof typeof problems): string | null {
       const problem = problems[field];
       return problem && (triedSaving || !UNFINISHED.includes(problem))
-        ? t.editor.problems[problem]
+        ? MESSAGES[problem]
         : null;
     },
     submit() {
       setTriedSaving(true);
-      // Not `draft`, which may be a key behind.
-      const latest = typed.getState();
-      const { name, template } = findDraftProblems(latest, others);
-      if (!name && !template) save(latest);
+      const finished = { ...textsOf(latest.current), colorIndex };
+      const { name, template } = findDraftProblems(finished, others);
+      if (!name && !template) void save(finished);
     },
   };
 }

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { FormattedName, NewCategoryButton } from '@/categories';
 import { StatePanel } from '@/components/StatePanel';
+import { Tappable } from '@/components/Tappable';
 import { categoryColor } from '@/design-system';
 import { t } from '@/strings';
 
@@ -16,23 +17,27 @@ export function FirstFormatPanel({
 }: {
   onCreate: (example?: number) => void;
 }) {
+  const examples = t.editor.shapes.map(({ example, around }) =>
+    around(example),
+  );
   const picture = (
-    <View aria-hidden className="w-64 max-w-full gap-3 pb-3">
+    <View className="w-64 max-w-full gap-3 pb-3">
       {TAGS.map(({ colorIndex, tilt }, index) => (
-        <View
+        <Tappable
           key={colorIndex}
           className={clsx('max-w-full rounded-field border px-4 py-2.5', tilt)}
           style={{
             backgroundColor: categoryColor(colorIndex).tint,
             borderColor: categoryColor(colorIndex).border,
           }}
+          onPress={() => onCreate(index)}
         >
           <FormattedName
             variant="rowTitle"
-            template={t.convert.exampleTemplates[index] ?? ''}
+            template={examples[index] ?? ''}
             colorIndex={colorIndex}
           />
-        </View>
+        </Tappable>
       ))}
     </View>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GroupedRow } from '@/components/GroupedRow';
 import { Remark } from '@/components/Remark';
@@ -12,9 +13,11 @@ import { CloudKeyField } from './CloudKeyField';
 interface Props {
   hasDeviceModel: boolean;
   cloudHost: string | null;
+  /** Other features' settings, shown above the privacy note. */
+  children: ReactNode;
 }
 
-export function SettingsForm({ hasDeviceModel, cloudHost }: Props) {
+export function SettingsForm({ hasDeviceModel, cloudHost, children }: Props) {
   const { aiMode } = useSettings();
   const changeSettings = useChangeSettings();
 
@@ -47,17 +50,16 @@ export function SettingsForm({ hasDeviceModel, cloudHost }: Props) {
         />
       )}
       {aiMode === 'cloud' && (
-        <>
-          <Remark
-            icon="information-circle-outline"
-            text={
-              cloudHost ? t.settings.sendsTo(cloudHost) : t.settings.noEndpoint
-            }
-            className="px-1 pt-2"
-          />
-          <CloudKeyField />
-        </>
+        <Remark
+          icon="information-circle-outline"
+          text={
+            cloudHost ? t.settings.sendsTo(cloudHost) : t.settings.noEndpoint
+          }
+          className="px-1 pt-2"
+        />
       )}
+      <CloudKeyField />
+      {children}
       <SectionLabel text={t.settings.privacy} />
       <Remark
         icon="shield-checkmark-outline"

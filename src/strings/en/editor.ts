@@ -2,12 +2,28 @@ export const editor = {
   editTitle: 'Edit category',
   subtitle: 'Name, template and colour',
   sample: 'Sample',
-  sampleHint: 'Add {name} to see a sample',
+  sampleProblems: {
+    empty: 'A sample shows here as you type',
+    noPlaceholder: 'Add {name} to see a sample',
+    severalPlaceholders: 'Keep just one {name}',
+    noLabel: 'Add a label beside {name}',
+    lineBreak: 'Take out the line break',
+    templateTooLong: 'Too long for a sample',
+  },
   name: 'Name',
-  namePlaceholder: 'e.g. Club',
+  namePlaceholder: (example: string) => `e.g. ${example}`,
   template: 'Template',
   templateHint: '{name} or {이름} marks the name, as in Club/{name}.',
+  placeholder: '{name}',
   insert: 'Insert {name}',
+  shape: 'Shape',
+  shapeLabel: 'Group',
+  /** The first is the default. Each is also a welcome example. */
+  shapes: [
+    { example: 'Club', around: (label: string) => `${label}/{name}` },
+    { example: 'Work', around: (label: string) => `{name} (${label})` },
+    { example: 'SNU 27', around: (label: string) => `${label}_{name}` },
+  ],
   color: 'Colour',
   colors: [
     'Rose',
@@ -25,11 +41,12 @@ export const editor = {
   ],
   problems: {
     nameEmpty: 'Enter a name for this category',
-    nameTooLong: 'Name can have at most 30 characters',
+    nameTooLong: (limit: number) => `Name can have at most ${limit} characters`,
     nameTaken: 'Another category has this name',
     placeholderCount: 'Template needs one {name}',
     noLabel: 'Template needs a label besides {name}',
     lineBreak: 'Template cannot have line breaks',
-    templateTooLong: 'Template can have at most 60 characters',
+    templateTooLong: (limit: number) =>
+      `Template can have at most ${limit} characters`,
   },
 };

@@ -1,3 +1,5 @@
+import { count } from './count';
+
 export const settings = {
   title: 'Settings',
   subtitle: 'Extraction and privacy',
@@ -23,6 +25,16 @@ export const settings = {
   keyInvalid:
     'A key has only Latin letters, digits and symbols, with no spaces',
   keyFailed: 'Could not store the key',
+  keyRemoveFailed: 'Could not remove the key',
+  former: 'Former templates',
+  noFormer: 'None kept',
+  forget: (amount: number) => `Forget ${count(amount, 'former template')}`,
+  formerDetail:
+    'Labels of edited and deleted templates still come off contacts.',
+  forgetTitle: 'Forget former templates?',
+  forgetBody:
+    'These labels will no longer come off by themselves. No category or contact is changed.',
+  forgetConfirm: 'Forget',
   privacy: 'Privacy',
   privacyNote:
     'This app collects no data. Nothing leaves your phone unless you allow cloud, and then only the name is sent. Phone numbers never leave your phone through this app. Contacts you rename or add sync to your accounts like any other edit.',

@@ -24,6 +24,15 @@ export const settings: Catalogue['settings'] = {
   keyRemove: '키 삭제',
   keyInvalid: '키에는 공백 없이 영문, 숫자, 기호만 쓸 수 있어요',
   keyFailed: '키를 보관하지 못했어요',
+  keyRemoveFailed: '키를 삭제하지 못했어요',
+  former: '이전 템플릿',
+  noFormer: '기억하는 템플릿이 없어요',
+  forget: (amount) => `이전 템플릿 ${amount}개 지우기`,
+  formerDetail: '수정하거나 삭제한 템플릿의 라벨도 연락처에서 떼어 내요.',
+  forgetTitle: '이전 템플릿을 지울까요?',
+  forgetBody:
+    '이 라벨은 더 이상 자동으로 떼지 않아요. 카테고리와 연락처는 바뀌지 않아요.',
+  forgetConfirm: '지우기',
   privacy: '개인정보',
   privacyNote:
     '이 앱은 어떤 데이터도 수집하지 않아요. 클라우드를 허용하지 않으면 아무것도 휴대폰 밖으로 나가지 않고, 허용해도 이름만 보내요. 전화번호는 절대 휴대폰 밖으로 보내지 않아요. 이름을 바꾸거나 추가한 연락처는 다른 수정과 똑같이 계정에 동기화돼요.',

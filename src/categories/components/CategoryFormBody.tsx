@@ -1,0 +1,80 @@
+import { memo, useRef } from 'react';
+import { ScrollView, type TextInput } from 'react-native';
+import { Button } from '@/components/Button';
+import { LabelledField } from '@/components/LabelledField';
+import { StickyFooter } from '@/components/StickyFooter';
+import { cleanText, countCharacters } from '@/lib/domain/cleanText';
+import { t } from '@/strings';
+import {
+  MAX_CATEGORY_NAME_LENGTH,
+  type TypedCategory,
+} from '../domain/categoryDraft';
+import {
+  useCategoryForm,
+  type CategoryFormOptions,
+} from '../hooks/useCategoryForm';
+import { ColorPicker } from './ColorPicker';
+import { SamplePanel } from './SamplePanel';
+import { ShapePicker } from './ShapePicker';
+import { TemplateField } from './TemplateField';
+import { TypedInput } from './TypedInput';
+
+interface Props extends CategoryFormOptions {
+  onName: (name: string) => void;
+  onTemplate: (template: TypedCategory['template']) => void;
+}
+
+export const CategoryFormBody = memo(function CategoryFormBody({
+  onName,
+  onTemplate,
+  ...options
+}: Props) {
+  const { existing, typed } = options;
+  const { draft, setColorIndex, errorOf, submit } = useCategoryForm(options);
+  const { name, template, colorIndex } = draft;
+  const shape = typeof typed.template === 'string' ? undefined : typed.template;
+  const templateInput = useRef<TextInput>(null);
+
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="px-4 py-3"
+      >
+        <SamplePanel template={template} colorIndex={colorIndex} />
+        <LabelledField
+          label={t.editor.name}
+          counter={`${countCharacters(cleanText(name))}/${MAX_CATEGORY_NAME_LENGTH}`}
+          error={errorOf('name')}
+        >
+          <TypedInput
+            field="name"
+            testID="category-name"
+            autoFocus={!existing}
+            placeholder={shape && t.editor.namePlaceholder(shape.example)}
+            onChangeText={onName}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => templateInput.current?.focus()}
+          />
+        </LabelledField>
+        <TemplateField
+          inputRef={templateInput}
+          template={template}
+          error={errorOf('template')}
+          onChange={onTemplate}
+        />
+        <ShapePicker selected={shape} onSelect={onTemplate} />
+        <ColorPicker selected={colorIndex} onSelect={setColorIndex} />
+      </ScrollView>
+      <StickyFooter>
+        <Button
+          testID="category-save"
+          className="flex-1"
+          label={t.common.save}
+          onPress={submit}
+        />
+      </StickyFooter>
+    </>
+  );
+});
