@@ -166,6 +166,7 @@ describe('Undo', () => {
     ['gained', { birthday: { month: 3, day: 2 } }],
     ['gained', { phones: [ARA.phone, '010-0000-0002'] }],
     ['gained', { phones: ['010-0000-0002'] }],
+    ['gained', { image: 'photo/7', thumbnail: 'contact/1/photo' }],
     ['changed', { rows: [NORA] }],
   ])('keeps an added contact that has %s: %j', async (reason, fields) => {
     setUp([]);
@@ -177,6 +178,20 @@ describe('Undo', () => {
     });
     expect(phone.people.size).toBe(1);
   });
+});
+
+test('the empty fields that a new contact is given are no gain', async () => {
+  setUp([]);
+  await write([ARA]);
+  const emptyPhoto = 'contact/1/photo';
+  Object.assign([...phone.people.values()][0], {
+    image: emptyPhoto,
+    thumbnail: emptyPhoto,
+    note: '',
+    emails: [],
+    isFavourite: false,
+  });
+  expect(await undo()).toMatchObject({ removed: 1 });
 });
 
 test('someone who is there by name and number is neither added nor removed', async () => {

@@ -39,6 +39,7 @@ const OTHER_FIELDS = [
   ContactField.DEPARTMENT,
   ContactField.EMAILS,
   ContactField.EXTRA_NAMES,
+  ContactField.IMAGE,
   ContactField.IS_FAVOURITE,
   ContactField.JOB_TITLE,
   ContactField.MAIDEN_NAME,
@@ -148,9 +149,15 @@ export const addressBook: AddressBook = {
 
   hasOtherFields: (id) =>
     withContact(id, async (contact) => {
-      const details = await contact.getDetails(
+      const {
+        image = null,
+        thumbnail = null,
+        ...details
+      } = await contact.getDetails(
         OTHER_FIELDS.concat(Platform.OS === 'ios' ? IOS_FIELDS : []),
       );
+      // On Android the library adds an empty photo, for which both addresses are the same.
+      if (image !== thumbnail) return true;
       return Object.entries(details).some(
         ([key, value]) =>
           !CARD_KEYS.includes(key) &&

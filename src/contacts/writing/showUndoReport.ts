@@ -22,9 +22,12 @@ export function showUndoReport(
     });
     return;
   }
+  const keptAdded = leftAlone.some(
+    ({ reason }) => reason === 'gained' || reason === 'joined',
+  );
   void askUser({
     title: t.undo.leftAlone(leftAlone.length),
-    body: done || t.undo.restored(0),
+    body: done || (keptAdded ? t.undo.removed(0) : t.undo.restored(0)),
     details: leftAlone.map(({ oldName, reason }) => ({
       title: nameToShow(oldName),
       note: REASONS[reason],

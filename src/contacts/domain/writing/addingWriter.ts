@@ -16,7 +16,8 @@ export function addingWriter(book: AddressBook, record: AddRecord): Writer {
   const hasName = (card: ContactCard) =>
     showsAs(card, newName) || spells(card.parts, newName);
   const isAsAdded = (card: ContactCard) =>
-    hasNumber(card, phone) && hasName(card);
+    hasNumber(card, phone) &&
+    (hasName(card) || card.parts.givenName === newName);
 
   async function find(): Promise<ContactCard | undefined> {
     const [byId] = await readEach(book, contactId ? [contactId] : []);
