@@ -122,3 +122,15 @@ test.each([
   });
   expect(phone.rows[0].givenName).toBe(ARA.newName);
 });
+
+test('Undo spares a namesake who holds nothing but the name, wherever the app was killed', async () => {
+  for (let at = 0, struck = true; struck; at += 1) {
+    const { write, undo } = startAndroid([
+      { givenName: ARA.newName, account: 'maker' },
+    ]);
+    const [namesake] = phone.rows;
+    ({ struck } = await withMishap('kill', at, () => write([ARA])));
+    await undo();
+    expect(phone.rows).toContain(namesake);
+  }
+});

@@ -1,5 +1,5 @@
 // The phone adapter and the writing routine, on the iOS stand-in.
-import { phone, resetPhone } from '../../test/fakeExpoContacts';
+import { Contact, phone, resetPhone } from '../../test/fakeExpoContacts';
 import { createJsonLog } from '../../test/jsonLog';
 import { addressBook } from './api';
 import { canRetry } from './domain/book/contactFailure';
@@ -192,6 +192,15 @@ test('the empty fields that a new contact is given are no gain', async () => {
     isFavourite: false,
   });
   expect(await undo()).toMatchObject({ removed: 1 });
+});
+
+test('a retry adds nobody while the last try cannot be looked up', async () => {
+  setUp([]);
+  await killedAfter(1, () => write([ARA]));
+  jest.spyOn(Contact, 'getAllDetails').mockImplementationOnce(refuse);
+  await write([ARA]);
+  expect(await write([ARA])).toEqual(['saved']);
+  expect(phone.people.size).toBe(1);
 });
 
 test('someone who is there by name and number is neither added nor removed', async () => {
