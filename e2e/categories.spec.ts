@@ -119,6 +119,16 @@ test('one row is swiped open at a time, and a tap only closes it', async ({
   await expect(page.getByTestId('category-name')).toHaveValue('Group 1');
 });
 
+test('a swipe with a mouse is no tap', async ({ page }) => {
+  await openGroups(page, 1);
+  await row(page, 0).dragTo(row(page, 0), {
+    targetPosition: { x: 80, y: 40 },
+    steps: 8,
+  });
+  await expect.poll(() => isSwipedOpen(page, 0)).toBe(true);
+  await expect(page.getByTestId('category-name')).toHaveCount(0);
+});
+
 test('the insert button puts {name} at the cursor', async ({ page }) => {
   await open(page);
   await tap(page, 'tab-categories', 'new-category', 'category-template');

@@ -3,17 +3,9 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { t } from '@/strings';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { CoveredDeleteButton } from './CoveredDeleteButton';
 import { Tappable, type TappableProps } from './Tappable';
 import { closeOpenRow, useSwipedRow } from './useSwipedRow';
-
-const AT_THE_END = {
-  position: 'absolute',
-  top: 0,
-  right: 0,
-  bottom: 0,
-} as const;
 
 export interface RowAction {
   name: string;
@@ -35,7 +27,7 @@ export function SwipeToDelete({
   trailing,
   ...row
 }: Props) {
-  const { swipe, slide, reveal, measureButton, isTap, startTouch } =
+  const { swipe, slide, uncovered, measureButton, isTap, startTouch } =
     useSwipedRow();
   const actions = [
     ...otherActions,
@@ -44,21 +36,14 @@ export function SwipeToDelete({
 
   return (
     <View>
-      <Animated.View style={[AT_THE_END, reveal]}>
-        <Tappable
-          onLayout={measureButton}
-          className="min-w-20 flex-1 items-center justify-center gap-0.5 bg-danger px-2"
-          onPress={() => {
-            closeOpenRow();
-            onDelete();
-          }}
-        >
-          <Icon name="trash-outline" tone="card" />
-          <AppText variant="pill" tone="card">
-            {t.common.delete}
-          </AppText>
-        </Tappable>
-      </Animated.View>
+      <CoveredDeleteButton
+        uncovered={uncovered}
+        onLayout={measureButton}
+        onPress={() => {
+          closeOpenRow();
+          onDelete();
+        }}
+      />
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={slide}>
           <View

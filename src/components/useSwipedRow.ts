@@ -57,8 +57,7 @@ export function useSwipedRow() {
     slide: useAnimatedStyle(() => ({
       transform: [{ translateX: -uncovered.get() }],
     })),
-    // Even when covered, the button would tint a card's round corners.
-    reveal: useAnimatedStyle(() => ({ opacity: uncovered.get() > 0 ? 1 : 0 })),
+    uncovered,
     measureButton: ({ nativeEvent }: LayoutChangeEvent) =>
       buttonWidth.set(nativeEvent.layout.width),
     isTap,

@@ -5,16 +5,14 @@ import {
   useMoveCategory,
 } from '@/categories';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { useSelectedCategory } from '@/convert';
 import { useDetachCategory } from '@/history';
-import { SettingsButton, useChangeSettings } from '@/settings';
+import { SettingsButton, useKeepSelectedCategory } from '@/settings';
 import { t } from '@/strings';
 import type { TabScreenProps } from './routes';
 
 export function CategoriesScreen({ navigation }: TabScreenProps) {
   const categories = useCategories();
-  const selected = useSelectedCategory();
-  const changeSettings = useChangeSettings();
+  const keepSelected = useKeepSelectedCategory();
   const moveCategory = useMoveCategory();
   const deleteCategory = useDeleteCategory();
   const detachFromHistory = useDetachCategory();
@@ -33,8 +31,7 @@ export function CategoriesScreen({ navigation }: TabScreenProps) {
           navigation.navigate('CategoryEditor', { category })
         }
         onMove={(id, to) => {
-          // Until a chip is tapped the first is selected, and another may be about to take its place.
-          changeSettings({ lastCategoryId: selected?.id ?? null });
+          keepSelected(categories);
           moveCategory({ id, to });
         }}
         onDelete={(id) => {

@@ -12,6 +12,7 @@ import { NewCategoryButton } from './NewCategoryButton';
 
 // The list would otherwise claim every touch, sideways swipes included.
 const DRAG_DISTANCE = 12;
+const CARDS_ON_SCREEN = 5;
 
 interface Props {
   onCreate: () => void;
@@ -68,7 +69,7 @@ export function CategoryList({ onCreate, onOpen, onMove, onDelete }: Props) {
         {...scrollToNewest}
         data={categories}
         keyExtractor={({ id }) => id}
-        initialNumToRender={6}
+        initialNumToRender={CARDS_ON_SCREEN}
         windowSize={5}
         activationDistance={DRAG_DISTANCE}
         containerStyle={{ flex: 1 }}
