@@ -48,8 +48,12 @@ test('a new category is in view in a long list, and as the selected chip', async
   page,
 }) => {
   await openGroups(page, 40);
-  await createCategory(page, 'Band', 'Band/{name}');
-  await expect(page.getByText('Band/Minji Kim')).toBeInViewport({ ratio: 1 });
+  for (const name of ['Choir', 'Band']) {
+    await createCategory(page, name, `${name}/{name}`);
+    await expect(page.getByText(`${name}/Minji Kim`)).toBeInViewport({
+      ratio: 1,
+    });
+  }
   await tap(page, 'tab-convert');
   await expect(
     page.getByRole('radio', { name: 'Band', checked: true }),

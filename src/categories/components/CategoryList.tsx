@@ -23,7 +23,7 @@ interface Props {
 
 export function CategoryList({ onCreate, onOpen, onMove, onDelete }: Props) {
   const categories = useCategories();
-  const scrollToNewest = useScrollToNewest(categories.length);
+  const { key, listProps } = useScrollToNewest(categories.length);
 
   async function confirmDelete({ id, name }: Category) {
     const confirmed = await askUser({
@@ -66,7 +66,8 @@ export function CategoryList({ onCreate, onOpen, onMove, onDelete }: Props) {
         <NewCategoryButton onPress={onCreate} />
       </View>
       <DraggableFlatList
-        {...scrollToNewest}
+        key={key}
+        {...listProps}
         data={categories}
         keyExtractor={({ id }) => id}
         initialNumToRender={CARDS_ON_SCREEN}
