@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 
-export function FieldHeading({
+export const FieldHeading = memo(function FieldHeading({
   label,
   aside,
 }: {
@@ -18,4 +19,4 @@ export function FieldHeading({
       </AppText>
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { AppText, type Tone } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -9,7 +10,7 @@ interface Props extends ViewProps {
   icon?: IconName;
 }
 
-export function Remark({
+export const Remark = memo(function Remark({
   text,
   tone = 'inkMuted',
   icon,
@@ -27,4 +28,4 @@ export function Remark({
       </AppText>
     </View>
   );
-}
+});

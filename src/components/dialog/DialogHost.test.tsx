@@ -94,7 +94,8 @@ test('the buttons do not scroll away with the details', async () => {
     note: 'Left out',
   }));
   await present(question('First', { details }));
-  const scrolled = within(screen.UNSAFE_getByType(FlatList));
+  const dialog = within(screen.UNSAFE_getByType(Modal));
+  const scrolled = within(dialog.UNSAFE_getByType(FlatList));
   expect(scrolled.getByText('Line 0')).toBeOnTheScreen();
   expect(scrolled.queryByTestId('confirm')).toBeNull();
   expect(screen.getByTestId('confirm')).toBeOnTheScreen();
