@@ -60,5 +60,4 @@ export const convert = {
   emptyTitle: 'Create your first format',
   emptyBody:
     'Save how each group writes its names, then turn any name into that format.',
-  exampleTemplates: ['Club/{name}', '{name} (Work)', 'SNU 27_{name}'],
 };

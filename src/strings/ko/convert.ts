@@ -59,5 +59,4 @@ export const convert: Catalogue['convert'] = {
   emptyTitle: '첫 형식을 만들어 보세요',
   emptyBody:
     '모임마다 이름 적는 방식을 저장해 두면 어떤 이름이든 그 형식으로 바꿔 드려요.',
-  exampleTemplates: ['밴드부/{name}', '{name} (회사)', '컴공 27_{name}'],
 };
