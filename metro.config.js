@@ -9,9 +9,13 @@ config.cacheVersion = [
   process.env.EXPO_PUBLIC_CLOUD_MODEL,
 ].join();
 
-// A module runs when it is first used, so start-up skips the lists, gestures and rules of other screens.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+config.transformer.getTransformOptions = async (_, { platform }) => ({
+  transform: {
+    // A module runs when it is first used, so start-up skips the lists and rules of other screens.
+    inlineRequires: true,
+    // Phones keep React Native's own transform of imports, whose bytecode is 0.25 MB smaller.
+    experimentalImportSupport: platform === 'web',
+  },
 });
 
 module.exports = withNativeWind(config, {
