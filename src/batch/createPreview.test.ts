@@ -97,6 +97,15 @@ test('titles are kept whether that is asked for before or after the suggestions'
   ]);
 });
 
+test('a kept title does not double the label', () => {
+  const preview = previewOf(['김민지 선생님 (수학)'], {
+    templates: ['{name}님'],
+  });
+  preview.keepTitles(true);
+  preview.takeAllOffers();
+  expect(preview.applied()).toEqual(['김민지 선생님']);
+});
+
 test("a row keeps its other group's label, and never this one twice", () => {
   const preview = previewOf(['Ara (Work)', 'Club/Bomi (Work)']);
   [0, 1].forEach((index) => preview.keepOtherLabel(index, true));

@@ -9,6 +9,7 @@ import type { Decision } from '@/extraction/domain/reading/decision';
 import { withAnswer } from '@/extraction/domain/reading/withAnswer';
 import { arrangeRows } from './domain/arrangeRows';
 import type { BatchRow, RowInput, RowSource } from './domain/batchRow';
+import { findShortcuts } from './domain/findShortcuts';
 import { approvalOf, risksOf } from './domain/inclusion';
 import { markClashes } from './domain/markClashes';
 import { nameRow, retargetEdit, type Naming } from './domain/nameRow';
@@ -63,6 +64,7 @@ export function createPreview({ contacts, sources, template }: PreviewSource) {
   const store = createStore(() => ({
     ...initial,
     items: arrangeRows(initial.rows),
+    shortcuts: findShortcuts(sources),
     isTouched: false,
   }));
 
@@ -146,13 +148,12 @@ export function createPreview({ contacts, sources, template }: PreviewSource) {
         if (!isAsking(index)) continue;
         const { found, ai } = await assistant(reading.original, signal);
         if (signal.aborted) return;
-        if (isAsking(index))
-          store.setState(
-            change(at(index), () => ({
-              reading: withAnswer(reading, found),
-              ai,
-            })),
-          );
+        if (!isAsking(index)) continue;
+        const next = change(at(index), () => ({
+          reading: withAnswer(reading, found),
+          ai,
+        }));
+        store.setState({ ...next, shortcuts: findShortcuts(next.rows) });
       }
     },
   };

@@ -6,7 +6,7 @@ export { FormattedName } from './components/FormattedName';
 export { FormerTemplates } from './components/FormerTemplates';
 export { NewCategoryButton } from './components/NewCategoryButton';
 export { ResultMessage } from './result/ResultMessage';
-export { ResultName } from './result/ResultName';
+export { useNameSizing } from './result/resultRoom';
 export { ResultPanel } from './result/ResultPanel';
 export type { Category } from './domain/category';
 export { useCategories, useCategoriesLoaded } from './hooks/useCategories';

@@ -5,10 +5,8 @@ import { theme } from '@/design-system';
 import { submitOnReturn } from './submitOnReturn';
 
 // In a browser, a contained block is laid out alone, without the page around it.
-const CONTAINED = 'web:block web:[contain:strict]';
-const SINGLE_LINE = `${CONTAINED} py-0 pl-3.5 web:w-full`;
-// Two small lines high, or one large. Margins keep scrolled text off the frame.
-const NAME_BOX = `${CONTAINED} my-1.5 ml-3.5 web:!h-[2.25rem] web:w-[calc(100%-14px)] web:whitespace-pre web:[scrollbar-width:none]`;
+const SINGLE_LINE = 'py-0 pl-3.5 web:block web:w-full web:[contain:strict]';
+const NAME_BOX = 'pl-0 web:whitespace-pre web:[scrollbar-width:none]';
 const VARIANTS = {
   entry: `${SINGLE_LINE} min-h-12 font-serif-500 text-entry web:h-[2rem]`,
   prose: `${SINGLE_LINE} min-h-11 font-sans-400 text-prose web:h-[1.75rem]`,

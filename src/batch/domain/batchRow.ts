@@ -43,8 +43,10 @@ export interface RowInput extends RowSource {
 export interface BatchRow extends RowInput, JudgedName {
   newName: string;
   isEdited: boolean;
-  /** Its suggestion leaves a title behind. */
-  hasTitle: boolean;
   /** Why the row cannot be applied at all. */
   blocker: Unmatched | 'empty' | 'tooLong' | 'unchanged' | null;
+}
+
+export interface RowStatus extends Omit<BatchRow, 'typed' | 'newName'> {
+  included: boolean;
 }

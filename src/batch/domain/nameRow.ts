@@ -26,7 +26,7 @@ export function withOtherLabels(
   return name === whole ? null : name;
 }
 
-function titledOffer({ whole, offer }: NameReading): string | null {
+export function titledOffer({ whole, offer }: NameReading): string | null {
   return offer && withTitle(whole, offer.name);
 }
 
@@ -52,12 +52,16 @@ function chooseName(row: RowInput, naming: Naming): JudgedName {
   );
   const labelled =
     row.keepsOtherLabel && withOtherLabels(row.reading, naming.template);
-  return labelled
-    ? {
-        ...judged,
-        name: labelled.replace(row.reading.whole, () => judged.name),
-      }
-    : judged;
+  const name = labelled
+    ? labelled.replace(row.reading.whole, () => judged.name)
+    : judged.name;
+  // A kept title can be the target's own label: 선생님 under {name}님.
+  return {
+    ...judged,
+    name: naming.keepsTitles
+      ? extractName(name, [naming.template], 'typed').name
+      : name,
+  };
 }
 
 function blockerOf(row: RowInput, newName: string): BatchRow['blocker'] {
@@ -80,7 +84,6 @@ export function nameRow(row: RowInput, naming: Naming): BatchRow {
     concern: isEdited ? null : judged.concern,
     newName,
     isEdited,
-    hasTitle: titledOffer(row.reading) !== null,
     blocker: blockerOf(row, newName),
   };
 }

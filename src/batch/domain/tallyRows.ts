@@ -23,11 +23,5 @@ export function tallyRows(rows: readonly BatchRow[]) {
     offers: toLookAt.filter(hasOpenOffer).length,
     nameMatches: toLookAt.filter(hasOpenNameMatch).length,
     asking: rows.filter(({ ai }) => ai === 'asking').length,
-    hasConcerns: rows.some(({ reading }) => reading.concern),
-    hasOffers: rows.some(({ reading }) => reading.concern && reading.offer),
-    hasTitles: rows.some(({ hasTitle }) => hasTitle),
-    hasNameMatches: rows.some(({ standingRisks }) =>
-      standingRisks.includes('nameOnly'),
-    ),
   };
 }

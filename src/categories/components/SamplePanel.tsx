@@ -3,7 +3,7 @@ import { t } from '@/strings';
 import { findTemplateProblem } from '../domain/template';
 import { ResultMessage } from '../result/ResultMessage';
 import { ResultPanel } from '../result/ResultPanel';
-import { ResultName } from '../result/ResultName';
+import { SampleName } from '../result/SampleName';
 
 interface Props {
   template: string;
@@ -20,7 +20,7 @@ export const SamplePanel = memo(function SamplePanel({
       {problem ? (
         <ResultMessage text={t.editor.sampleProblems[problem]} />
       ) : (
-        <ResultName template={template} colorIndex={colorIndex} />
+        <SampleName template={template} colorIndex={colorIndex} />
       )}
     </ResultPanel>
   );

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { categoryColor, theme } from '@/design-system';
 import { t } from '@/strings';
 import type { Target } from '../domain/target';
+import { templateToShow } from '../templateToShow';
 
 const NO_COLOR = {
   strong: theme.inkSoft,
@@ -41,7 +42,7 @@ export function TargetLine({
           className="max-w-full"
           style={{ color: strong }}
         >
-          {target?.template ?? t.batch.noLabelHint}
+          {target ? templateToShow(target.template) : t.batch.noLabelHint}
         </AppText>
       </View>
       {icon && <Icon name={icon} size={18} />}

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { useWindowDimensions, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { FieldFrame } from '@/components/FieldFrame';
 import { IconButton } from '@/components/IconButton';
 import { selectRange } from '@/components/selectRange';
@@ -11,6 +11,7 @@ import { useFocusOnNewCategory } from '../hooks/useFocusOnNewCategory';
 
 // Room for the hint. It grows with the text size, until the Contacts button moves to a line of its own.
 const LEAST_WIDTH = 160;
+// One large line, or two small ones.
 const HEIGHT = 36;
 
 export function NameField() {
@@ -53,19 +54,23 @@ export function NameField() {
       }
     >
       {/* Multiline keeps the line breaks of a paste, and one height keeps Copy in its place. */}
-      <StoreInput
-        ref={input}
-        multiline
-        testID="name-field"
-        variant={variant}
+      <View
+        className="my-1.5 ml-3.5 flex-1 web:!h-[2.25rem] web:[contain:strict]"
         style={{ height: HEIGHT * fontScale }}
-        aria-label={t.convert.name}
-        placeholder={t.convert.nameHint}
-        store={drafts}
-        textOf={(draft) => convert(draft).text}
-        onChangeText={type}
-        onReturn={copyAndSelect}
-      />
+      >
+        <StoreInput
+          ref={input}
+          multiline
+          testID="name-field"
+          variant={variant}
+          aria-label={t.convert.name}
+          placeholder={t.convert.nameHint}
+          store={drafts}
+          textOf={(draft) => convert(draft).text}
+          onChangeText={type}
+          onReturn={copyAndSelect}
+        />
+      </View>
     </FieldFrame>
   );
 }

@@ -1,8 +1,9 @@
-import { ResultMessage, ResultName } from '@/categories';
+import { FormattedName, ResultMessage, useNameSizing } from '@/categories';
 import { t } from '@/strings';
 import { MAX_NAME_LENGTH } from '../domain/convertDraft';
 import { MAX_LIST_LENGTH, MAX_LIST_PEOPLE } from '../domain/list/readList';
 import { useConversion, useConverter } from '../hooks/useConverter';
+import { ConvertedName } from './ConvertedName';
 
 const PROBLEMS = {
   nameTooLong: () => t.convert.nameTooLong(MAX_NAME_LENGTH),
@@ -12,17 +13,21 @@ const PROBLEMS = {
 
 export function ResultText() {
   const { template, colorIndex } = useConverter().category;
-  const name = useConversion(({ people }) => people[0]?.name);
+  const sizeOf = useNameSizing();
+  const size = useConversion(
+    ({ people: [first] }) => first && sizeOf(first.result),
+  );
   const problem = useConversion((conversion) => conversion.problem);
 
   if (problem) return <ResultMessage isError text={PROBLEMS[problem]()} />;
-  if (!name) return <ResultMessage text={t.convert.resultHint} />;
+  if (!size) return <ResultMessage text={t.convert.resultHint} />;
   return (
-    <ResultName
+    <FormattedName
+      variant={size}
       testID="result"
       template={template}
       colorIndex={colorIndex}
-      name={name}
+      name={<ConvertedName />}
     />
   );
 }

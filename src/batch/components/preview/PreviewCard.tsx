@@ -7,13 +7,14 @@ import { nameToShow } from '@/contacts';
 import { NameChoice } from '@/extraction';
 import { t } from '@/strings';
 import type { Preview } from '../../createPreview';
-import { withOtherLabels } from '../../domain/nameRow';
-import { useRowStatus } from '../../hooks/useRowStatus';
+import type { RowStatus } from '../../domain/batchRow';
+import { withOtherLabels, type Naming } from '../../domain/nameRow';
 import { NewNameField } from './NewNameField';
 import { RowNotes } from './RowNotes';
 import { RowOrigin } from './RowOrigin';
 
-interface Props extends RowPlace {
+export interface PreviewRowProps extends RowPlace {
+  naming: Naming;
   preview: Preview;
   index: number;
   isPasted: boolean;
@@ -25,16 +26,17 @@ export const PreviewCard = memo(function PreviewCard({
   index,
   isPasted,
   onEditing,
-  ...place
-}: Props) {
-  const row = useRowStatus(preview, index);
-  if (!row) return null;
+  first,
+  last,
+  naming,
+  ...row
+}: PreviewRowProps & RowStatus) {
   const { contact, reading, included, keepsOtherLabel } = row;
   const original = nameToShow(reading.original);
-  const hasOtherLabel = withOtherLabels(reading, row.naming.template) !== null;
+  const hasOtherLabel = withOtherLabels(reading, naming.template) !== null;
 
   return (
-    <GroupedRow {...place}>
+    <GroupedRow first={first} last={last}>
       <View
         testID="preview-row"
         className={clsx('pr-3 pt-1.5', !included && 'bg-well')}
@@ -68,6 +70,7 @@ export const PreviewCard = memo(function PreviewCard({
           />
         </View>
         <RowNotes
+          keepsTitles={naming.keepsTitles}
           row={row}
           onDecide={(decision) => preview.decide(index, decision)}
         />

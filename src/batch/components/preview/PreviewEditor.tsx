@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useCallback, useRef } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,7 +10,7 @@ import type { PreviewItem } from '../../domain/arrangeRows';
 import type { BatchRow } from '../../domain/batchRow';
 import type { BatchPeople } from '../../types';
 import { ApplyFooter } from './ApplyFooter';
-import { PreviewCard } from './PreviewCard';
+import { PreviewRow } from './PreviewRow';
 import { PreviewShortcuts } from './PreviewShortcuts';
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 
 export function PreviewEditor({ batch, preview, onApply }: Props) {
   const items = useStore(preview.store, (state) => state.items);
+  const naming = useStore(preview.store, (state) => state.naming);
   const list = useRef<FlatList<PreviewItem>>(null);
   const editedRow = useRef<number | null>(null);
   const noteEditing = useCallback(
@@ -41,9 +43,10 @@ export function PreviewEditor({ batch, preview, onApply }: Props) {
     if (typeof item === 'string')
       return <SectionLabel text={t.batch.sections[item]} />;
     return (
-      <PreviewCard
+      <PreviewRow
         preview={preview}
         index={item}
+        naming={naming}
         isPasted={isPasted}
         onEditing={noteEditing}
         first={typeof items[index - 1] !== 'number'}
@@ -60,10 +63,13 @@ export function PreviewEditor({ batch, preview, onApply }: Props) {
         data={items}
         keyExtractor={String}
         initialNumToRender={6}
-        windowSize={7}
+        windowSize={5}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName={items[0] === 'look' ? 'px-4 pb-4' : 'p-4'}
+        contentContainerClassName={clsx(
+          'px-4 pb-4 web:block',
+          items[0] !== 'look' && 'pt-4',
+        )}
         // The list shrinks when the keyboard opens.
         onLayout={revealEditedRow}
         onScrollToIndexFailed={() => noteEditing(null)}

@@ -16,13 +16,14 @@ export function PreviewShortcuts({ preview }: { preview: Preview }) {
     store,
     useShallow((state) => state.tally),
   );
+  const shortcuts = useStore(store, (state) => state.shortcuts);
   const keepsTitles = useStore(store, ({ naming }) => naming.keepsTitles);
 
   return (
     <View className="pb-1.5">
       <SectionLabel text={t.batch.needLook(tally.toLookAt)} />
       <View className="gap-2">
-        {tally.hasNameMatches && (
+        {shortcuts.hasNameMatches && (
           <Button
             look="outlined"
             icon="people-outline"
@@ -31,7 +32,7 @@ export function PreviewShortcuts({ preview }: { preview: Preview }) {
             onPress={preview.approveNameMatches}
           />
         )}
-        {tally.hasOffers && (
+        {shortcuts.hasOffers && (
           <Button
             testID="use-suggestions"
             look="outlined"
@@ -43,14 +44,14 @@ export function PreviewShortcuts({ preview }: { preview: Preview }) {
         )}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        {tally.hasConcerns && (
+        {shortcuts.hasConcerns && (
           <TextButton
             label={t.batch.keepAll}
             disabled={tally.undecided === 0}
             onPress={preview.keepAllTexts}
           />
         )}
-        {tally.hasTitles && (
+        {shortcuts.hasTitles && (
           <View className="max-w-full flex-row items-center gap-2 pl-1">
             <AppText variant="control" tone="inkSoft" className="shrink">
               {t.batch.keepTitles}

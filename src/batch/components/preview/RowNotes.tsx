@@ -4,9 +4,8 @@ import { Remark } from '@/components/Remark';
 import { AiStatus, NameChoices } from '@/extraction';
 import type { Decision } from '@/extraction/domain/reading/decision';
 import { t } from '@/strings';
-import type { Risk } from '../../domain/batchRow';
 import { withTitlesKept } from '../../domain/nameRow';
-import type { RowStatus } from '../../hooks/useRowStatus';
+import type { Risk, RowStatus } from '../../domain/batchRow';
 
 const RISKS: Record<Risk, string> = { ...t.extraction.risks, ...t.batch.risks };
 const BLOCKERS = {
@@ -16,11 +15,12 @@ const BLOCKERS = {
 
 interface Props {
   row: RowStatus;
+  keepsTitles: boolean;
   onDecide: (decision: Decision | null) => void;
 }
 
 /** Why a row is held back, and the ways to settle it. */
-export function RowNotes({ row, onDecide }: Props) {
+export function RowNotes({ row, keepsTitles, onDecide }: Props) {
   const { reading, concern, blocker, ai } = row;
   const firstConcern = row.unmatched ? null : reading.concern;
   const risks: Risk[] = blocker ? [] : [...row.standingRisks];
@@ -38,7 +38,7 @@ export function RowNotes({ row, onDecide }: Props) {
             text={concern ? RISKS[concern] : t.batch.decided}
           />
           <NameChoices
-            reading={withTitlesKept(reading, row.naming.keepsTitles)}
+            reading={withTitlesKept(reading, keepsTitles)}
             decision={row.isEdited ? null : row.decision}
             onDecide={onDecide}
           />

@@ -3,7 +3,7 @@ import { Remark } from '@/components/Remark';
 import { nameToShow, NumberEnding } from '@/contacts';
 import { MethodBadge, OriginalName } from '@/extraction';
 import { t } from '@/strings';
-import type { RowStatus } from '../../hooks/useRowStatus';
+import type { RowStatus } from '../../domain/batchRow';
 
 interface Props {
   row: RowStatus;
