@@ -27,6 +27,14 @@ test('pasted text gets an offer, which Copy does not wait for', async () => {
   ]);
 });
 
+test('a half-typed name gets no offer', async () => {
+  await launch();
+  for (const text of ['김민ㅈ', 'Min-', 'Liam O’', 'Pike,']) {
+    type(text);
+    expect(screen.queryByText(/^Use /)).toBeNull();
+  }
+});
+
 test('typed text is only offered a doubtful cut', async () => {
   await launch({ documents });
   type('김태형');

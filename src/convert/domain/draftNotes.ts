@@ -20,6 +20,9 @@ export interface DraftNote {
   subject: string;
 }
 
+// All that sets 김민ㅈ or Min- apart from a plain name, a key before it is one.
+const HALF_TYPED = /^[ㄱ-ㆎ\u119e\u11a2 ,.'’-]*$/;
+
 function nameNotes({
   reading,
   decision,
@@ -33,7 +36,11 @@ function nameNotes({
     return [{ kind: 'labelKept', subject: original }];
 
   const notes: DraftNote[] = [];
-  if (offer && offer.name !== name)
+  if (
+    offer &&
+    offer.name !== name &&
+    !HALF_TYPED.test(whole.replace(offer.name, ''))
+  )
     notes.push({ kind: 'offer', subject: offer.name });
   if (name !== original) notes.push({ kind: 'extracted', subject: original });
   if (riskyOffer && riskyOffer.name !== name)
