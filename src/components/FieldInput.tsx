@@ -10,9 +10,9 @@ const NAME_BOX = 'pl-0 web:whitespace-pre web:[scrollbar-width:none]';
 const VARIANTS = {
   entry: `${SINGLE_LINE} min-h-12 font-serif-500 text-entry web:h-[2rem]`,
   prose: `${SINGLE_LINE} min-h-11 font-sans-400 text-prose web:h-[1.75rem]`,
-  hint: `${NAME_BOX} py-[0.375rem] font-serif-500 text-rowTitle`,
-  oneName: `${NAME_BOX} py-[0.25rem] font-serif-500 text-entry`,
-  lines: `${NAME_BOX} py-0 font-sans-400 text-note`,
+  hint: `${NAME_BOX} py-[0.625rem] font-serif-500 text-rowTitle`,
+  oneName: `${NAME_BOX} py-[0.5rem] font-serif-500 text-entry`,
+  lines: `${NAME_BOX} py-0 font-sans-400 text-prose`,
   wrapping:
     'min-h-11 py-2.5 pl-1.5 font-serif-500 text-rowTitle web:[field-sizing:content]',
 };

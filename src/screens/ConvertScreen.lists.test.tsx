@@ -73,6 +73,13 @@ test.each(
   expect(screen.getByTestId('name-field').props.value).toBe(text);
 });
 
+test('a sheet with nobody in it says so', async () => {
+  await launch();
+  type('이름\t연락처\n\t010-2345-6701\n\t010-2345-6702');
+  expect(screen.getByText('No name was found in this text.')).toBeOnTheScreen();
+  expect(screen.getByText(/Left out/)).toBeOnTheScreen();
+});
+
 test('the clipboard is read only when Paste a list is tapped', async () => {
   const paste = jest
     .fn()

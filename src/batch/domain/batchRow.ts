@@ -2,7 +2,10 @@ import type { ContactSummary } from '@/contacts/domain/book/addressBook';
 import type { AiProgress } from '@/extraction/domain/createNameAssistant';
 import type { RenameRisk } from '@/extraction/domain/reading/contactRisks';
 import type { PersonReading } from '@/extraction/domain/reading/personReading';
-import type { JudgedName } from '@/extraction/domain/reading/nameReading';
+import type {
+  JudgedName,
+  NameReading,
+} from '@/extraction/domain/reading/nameReading';
 
 export type MatchRisk =
   | 'someoneElse'
@@ -19,6 +22,8 @@ export type Unmatched = 'noMatch' | 'severalMatches' | 'matchTaken';
 export interface RowSource extends PersonReading {
   id: string;
   contact: ContactSummary | null;
+  /** The contact's present name or, with no contact, the pasted one. */
+  present: NameReading;
   /** The risks that no choice of name removes. */
   standingRisks: readonly Risk[];
   unmatched: Unmatched | null;

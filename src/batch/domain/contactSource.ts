@@ -16,6 +16,7 @@ export function contactSource(
     id: contact.id,
     contact,
     reading,
+    present: reading,
     decision: null,
     phone: null,
     standingRisks: contactRisks(contact),

@@ -51,9 +51,9 @@ function chooseName(row: RowInput, naming: Naming): JudgedName {
     row.decision,
   );
   const labelled =
-    row.keepsOtherLabel && withOtherLabels(row.reading, naming.template);
+    row.keepsOtherLabel && withOtherLabels(row.present, naming.template);
   const name = labelled
-    ? labelled.replace(row.reading.whole, () => judged.name)
+    ? labelled.replace(row.present.whole, () => judged.name)
     : judged.name;
   // A kept title can be the target's own label: 선생님 under {name}님.
   return {

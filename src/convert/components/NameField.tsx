@@ -12,7 +12,7 @@ import { useFocusOnNewCategory } from '../hooks/useFocusOnNewCategory';
 // Room for the hint. It grows with the text size, until the Contacts button moves to a line of its own.
 const LEAST_WIDTH = 160;
 // One large line, or two small ones.
-const HEIGHT = 36;
+const HEIGHT = 44;
 
 export function NameField() {
   const { fontScale } = useWindowDimensions();
@@ -55,7 +55,7 @@ export function NameField() {
     >
       {/* Multiline keeps the line breaks of a paste, and one height keeps Copy in its place. */}
       <View
-        className="my-1.5 ml-3.5 flex-1 web:!h-[2.25rem] web:[contain:strict]"
+        className="my-0.5 ml-3.5 flex-1 web:!h-[2.75rem] web:[contain:strict]"
         style={{ height: HEIGHT * fontScale }}
       >
         <StoreInput

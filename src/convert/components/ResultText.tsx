@@ -6,6 +6,7 @@ import { useConversion, useConverter } from '../hooks/useConverter';
 import { ConvertedName } from './ConvertedName';
 
 const PROBLEMS = {
+  noNames: () => t.convert.noNames,
   nameTooLong: () => t.convert.nameTooLong(MAX_NAME_LENGTH),
   listTooLong: () => t.convert.listTooLong(MAX_LIST_LENGTH),
   tooManyPeople: () => t.convert.tooManyPeople(MAX_LIST_PEOPLE),

@@ -36,7 +36,7 @@ export interface Conversion extends Pick<PastedList, 'leftOut' | 'clutter'> {
   people: readonly ConvertedPerson[];
   /** The person, unless there is a list or nobody. */
   single: ConvertedPerson | null;
-  problem: PastedList['problem'] | 'nameTooLong';
+  problem: PastedList['problem'] | 'nameTooLong' | 'noNames';
 }
 
 const NOBODY = {
@@ -85,6 +85,9 @@ export function convertDraft(
 
   const text = typed ?? '';
   const list = readList(text, { region, templates: templates.current });
+  if (list.people.length === 0 && !list.problem && cleanText(text))
+    return { ...NOBODY, text, leftOut: list.leftOut, problem: 'noNames' };
+
   const listed =
     keepsClutter && list.people.length === 1
       ? [{ text: cleanText(text), phone: null }]

@@ -13,6 +13,7 @@ export const convert = {
   pickedHint: 'Check the result, then save it.',
   result: 'Result',
   resultHint: 'Type a name or pick a contact',
+  noNames: 'No name was found in this text.',
   nameTooLong: (limit: number) =>
     `This text is over ${limit.toLocaleString('en')} characters. Enter one name a line.`,
   listTooLong: (limit: number) =>

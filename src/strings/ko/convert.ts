@@ -13,6 +13,7 @@ export const convert: Catalogue['convert'] = {
   pickedHint: '결과를 확인하고 저장하세요.',
   result: '결과',
   resultHint: '이름을 쓰거나 연락처를 고르세요',
+  noNames: '이 글에서 이름을 찾지 못했어요.',
   nameTooLong: (limit) =>
     `${limit.toLocaleString('ko')}자가 넘어요. 한 줄에 이름 하나씩 입력해 주세요.`,
   listTooLong: (limit) =>

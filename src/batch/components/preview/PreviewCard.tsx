@@ -33,7 +33,7 @@ export const PreviewCard = memo(function PreviewCard({
 }: PreviewRowProps & RowStatus) {
   const { contact, reading, included, keepsOtherLabel } = row;
   const original = nameToShow(reading.original);
-  const hasOtherLabel = withOtherLabels(reading, naming.template) !== null;
+  const hasOtherLabel = withOtherLabels(row.present, naming.template) !== null;
 
   return (
     <GroupedRow first={first} last={last}>

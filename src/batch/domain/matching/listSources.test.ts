@@ -4,7 +4,7 @@ import { createPreview } from '../../createPreview';
 import { isIncluded, risksOf } from '../inclusion';
 import { listSources } from './listSources';
 
-const templates = { current: ['Club/{name}'], former: [] };
+const templates = { current: ['Club/{name}', '{name} (Work)'], former: [] };
 const NUMBER = '010-2345-6701';
 const OTHER = '010-2345-6702';
 
@@ -115,4 +115,10 @@ test('one tap approves every match by name, and no other risk', () => {
     'rename 0',
     'rename 1? nameOnly,hidden',
   ]);
+});
+
+test("a contact found by its number can keep its other group's label", () => {
+  const preview = previewOf([['김민지', NUMBER]], [['민지 (Work)', NUMBER]]);
+  preview.keepOtherLabel(0, true);
+  expect(preview.store.getState().rows[0].newName).toBe('Club/김민지 (Work)');
 });

@@ -1,4 +1,5 @@
 import type { PersonReading } from '@/extraction/domain/reading/personReading';
+import { readContactName } from '@/extraction/domain/reading/readName';
 import type { RowSource } from '../batchRow';
 import { adding, createMatcher, type MatchContext } from './createMatcher';
 
@@ -30,6 +31,9 @@ export function listSources(
   return matched.map(settle).map((person, index) => ({
     ...person,
     id: person.contact?.id ?? `listed ${index}`,
+    present: person.contact
+      ? readContactName(person.contact, context.templates)
+      : person.reading,
     ai: 'idle',
   }));
 }
