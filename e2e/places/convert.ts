@@ -58,6 +58,10 @@ export const CONVERT_PLACES = {
     reach: (page) => type(page, '김민지\n'.repeat(201)),
     shows: (t) => t.convert.tooManyPeople(200),
   },
+  'Convert with nobody in the paste': {
+    reach: (page) => type(page, '이름\t학번\n\t20231234\n\t20225678'),
+    shows: (t) => t.convert.noNames,
+  },
   'the left-out dialog': {
     async reach(page, t) {
       await type(page, SHEET);

@@ -4,7 +4,7 @@ import { t } from '@/strings';
 import type { UndoReport } from '../domain/undoRenames';
 import { nameToShow } from '../book/nameToShow';
 
-const REASONS = { ...t.contacts.failures, ...t.undo.reasons };
+const WHY_LEFT_ALONE = { ...t.contacts.failures, ...t.undo.reasons };
 
 export function showUndoReport(
   { restored, removed, leftAlone, canRetry }: UndoReport,
@@ -30,7 +30,7 @@ export function showUndoReport(
     body: done || (keptAdded ? t.undo.removed(0) : t.undo.restored(0)),
     details: leftAlone.map(({ oldName, reason }) => ({
       title: nameToShow(oldName),
-      note: REASONS[reason],
+      note: WHY_LEFT_ALONE[reason],
     })),
     confirmLabel: t.common.close,
     cancelLabel: null,

@@ -10,6 +10,7 @@ import {
 import type { PersonReading } from '@/extraction/domain/reading/personReading';
 import type { NameReading } from '@/extraction/domain/reading/nameReading';
 import { readContactName } from '@/extraction/domain/reading/readName';
+import { groupInto } from '@/lib/domain/groupInto';
 import { createNumberIndex, type PhoneNumber } from '@/lib/domain/phoneNumber';
 import type { Risk, RowSource } from '../batchRow';
 import { bareNameKeys, isSamePerson } from './samePerson';
@@ -38,15 +39,14 @@ const renaming = (contact: ContactSummary, ...risks: Risk[]): Match => ({
 });
 
 function indexByBareName({ contacts, templates }: MatchContext) {
-  const index = new Map<string, ContactSummary[]>();
-  for (const contact of contacts) {
-    for (const key of bareNameKeys(readContactName(contact, templates))) {
-      const named = index.get(key) ?? [];
-      named.push(contact);
-      index.set(key, named);
-    }
-  }
-  return index;
+  const entries = contacts.flatMap((contact) =>
+    [...bareNameKeys(readContactName(contact, templates))].map((key) => ({
+      key,
+      contact,
+    })),
+  );
+  const index = groupInto(entries, ({ key }) => key);
+  return (key: string) => index.get(key)?.map(({ contact }) => contact) ?? [];
 }
 
 /** Finds a listed person in the address book: by number if they have one, or else by name. */
@@ -55,7 +55,7 @@ export function createMatcher(
 ): (person: PersonReading) => Match {
   const withNumber = createNumberIndex(context.contacts, context.region);
   // Reading every stored name is the costly part, and most lists have numbers.
-  let byBareName: Map<string, ContactSummary[]> | undefined;
+  let withBareName: ReturnType<typeof indexByBareName> | undefined;
 
   function matchNumber(reading: NameReading, phone: PhoneNumber): Match {
     const owners = withNumber(phone);
@@ -74,9 +74,9 @@ export function createMatcher(
   }
 
   function matchName(reading: NameReading): Match {
-    const index = (byBareName ??= indexByBareName(context));
+    withBareName ??= indexByBareName(context);
     const [contact, another] = new Set(
-      [...bareNameKeys(reading)].flatMap((key) => index.get(key) ?? []),
+      [...bareNameKeys(reading)].flatMap(withBareName),
     );
     if (contact && !another) return renaming(contact, 'nameOnly');
     return { ...adding(), unmatched: contact ? 'severalMatches' : 'noMatch' };

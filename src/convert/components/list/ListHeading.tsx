@@ -24,6 +24,7 @@ export function ListHeading() {
         <TextButton
           testID="use-suggestions"
           icon="cut-outline"
+          className="pt-2"
           label={t.extraction.useAll(offers)}
           onPress={() =>
             drafts.setState((draft) =>
