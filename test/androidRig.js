@@ -29,18 +29,38 @@ export function startAndroid(...people) {
 export const shownName = (contactId) => new Contact(contactId).getFullName();
 export const allParts = () => phone.rows.map(partsOf);
 
-/** Runs `work` while its call number `at`, to the phone or to storage, fails or kills the app. */
+let afterWrite = pass;
+for (const name of Object.keys(Contact.prototype).filter((name) =>
+  /^(patch|set)/.test(name),
+)) {
+  const write = Contact.prototype[name];
+  Contact.prototype[name] = function (...args) {
+    return write
+      .apply(this, args)
+      .then((result) => afterWrite().then(() => result));
+  };
+}
+
+/**
+ * Runs `work` while its call number `at`, to the phone or to storage, meets a mishap:
+ * it alone fails, it and all later ones fail (`outage`), it writes and then fails (`landed`), or the app is killed.
+ */
 export async function withMishap(mishap, at, work) {
   let calls = 0;
   const result = await new Promise((end, reject) => {
-    phone.beforeCall = async () => {
+    async function strike() {
       const call = calls++;
-      if (mishap === 'fail' && call === at) throw new Error('Refused');
-      if (mishap === 'outage' && call >= at) throw new Error('Refused');
-      if (mishap === 'kill' && call >= at) await new Promise(() => end());
-    };
+      if (call < at) return;
+      if (mishap === 'kill') await new Promise(() => end());
+      if (call === at || mishap === 'outage') throw new Error('Refused');
+    }
+    if (mishap === 'landed') afterWrite = strike;
+    // The five getters of a first row go out together, so one stands for them all.
+    else
+      phone.beforeCall = (name) =>
+        /^get(Prefix|MiddleName|FamilyName|Suffix)/.test(name) || strike();
     work().then(end, reject);
   });
-  phone.beforeCall = pass;
+  phone.beforeCall = afterWrite = pass;
   return { result, struck: calls > at };
 }

@@ -1,6 +1,6 @@
 // Renaming on the model of Android's contacts.
 import * as fc from 'fast-check';
-import { Contact, phone } from '../../test/androidContacts';
+import { Contact, nameOf, partsOf, phone } from '../../test/androidContacts';
 import {
   allParts,
   shownName,
@@ -50,29 +50,33 @@ async function setUp({ rows, namesake = null }) {
   };
 }
 
-/** Gives the outcome of a rename that nothing disturbs. */
+/** Gives the outcome of a rename that nothing disturbs. In step `retry`, the rename that met the mishap is repeated. */
 async function keepsPromisesAtEveryCall(arrangement, mishap, step) {
   for (let at = 0; ; at += 1) {
     const { rename, undo, ownRows, log } = await setUp(arrangement);
     const before = allParts();
+    async function expectTrue(outcome) {
+      if (outcome !== 'saved') return expect(allParts()).toEqual(before);
+      for (const row of ownRows)
+        expect(await shownName(row.contactId)).toBe(NEW_NAME);
+      expect(allParts()).toEqual(
+        phone.rows.map((row, index) =>
+          ownRows.includes(row) && row.givenName === NEW_NAME
+            ? partsOf({ givenName: NEW_NAME })
+            : before[index],
+        ),
+      );
+    }
+
     const renaming = await withMishap(
       mishap,
-      step === 'rename' ? at : Infinity,
+      step === 'undo' ? Infinity : at,
       rename,
     );
     const outcome = renaming.result;
-    if (outcome === 'saved')
-      for (const [index, row] of phone.rows.entries()) {
-        if (ownRows.includes(row))
-          expect(await shownName(row.contactId)).toBe(NEW_NAME);
-        if (ownRows.includes(row) && row.givenName === NEW_NAME)
-          expect(Object.values(allParts()[index]).filter(Boolean)).toEqual([
-            NEW_NAME,
-          ]);
-        else expect(row).toMatchObject(before[index]);
-      }
-    else if (outcome === 'unconfirmed') expect(mishap).toBe('outage');
-    else if (outcome) expect(allParts()).toEqual(before);
+    if (outcome === 'unconfirmed') expect(mishap).toBe('outage');
+    else if (outcome) await expectTrue(outcome);
+    if (step === 'retry') await expectTrue(await rename());
 
     const { struck } =
       step === 'undo' ? await withMishap(mishap, at, undo) : renaming;
@@ -133,51 +137,122 @@ const arrangements = fc
     numbers: fc.constantFrom('shared', 'distinct', 'none', 'first row'),
     namesake: fc.option(
       fc.record({
-        givenName: fc.constantFrom('김하린', NEW_NAME),
+        parts: fc.constantFrom(DIVIDED, WHOLE, { givenName: NEW_NAME }),
         account: fc.constantFrom('google', 'school'),
+        phones: fc.constantFrom([], ['010-9999-9999']),
         isOlder: fc.boolean(),
       }),
-      { freq: 2 },
+      { freq: 4 },
     ),
   })
-  .map(({ rows, numbers, namesake }) => {
-    const kind = namesake && rows.length > 1 ? 'shared' : numbers;
-    return {
-      // Under the old name, one in an account of their own would be joined already.
-      namesake:
-        namesake?.givenName === '김하린'
-          ? { ...namesake, account: rows[0].readOnly ? 'messenger0' : 'google' }
-          : namesake,
-      rows: rows.map(({ parts, link, readOnly }, index) => ({
-        ...parts,
-        link,
-        ...(readOnly && { readOnly, account: `messenger${index}` }),
-        ...(kind === 'distinct' && { phones: [`010-0000-100${index}`] }),
-        ...((kind === 'none' || (kind === 'first row' && index > 0)) && {
-          phones: [],
-        }),
-      })),
-    };
-  });
+  // Nothing tells an inner row that has no number from a namesake's, or from another inner row.
+  .filter(
+    ({ rows, numbers, namesake }) =>
+      !namesake || rows.length < 3 || ['shared', 'distinct'].includes(numbers),
+  )
+  .map(({ rows, numbers, namesake }) => ({
+    namesake: namesake && { ...namesake, ...namesake.parts },
+    rows: rows.map(({ parts, link, readOnly }, index) => ({
+      ...parts,
+      link,
+      ...(readOnly && { readOnly, account: `messenger${index}` }),
+      ...(numbers === 'distinct' && { phones: [`010-0000-100${index}`] }),
+      ...((numbers === 'none' || (numbers === 'first row' && index > 0)) && {
+        phones: [],
+      }),
+    })),
+  }));
 
 test('whatever the rows, and whichever call fails or is the last, outcomes are true and Undo restores every part', () =>
   fc.assert(
     fc.asyncProperty(
       arrangements,
-      fc.constantFrom('kill', 'fail', 'outage'),
-      fc.constantFrom('rename', 'undo'),
+      fc.constantFrom('kill', 'fail', 'outage', 'landed'),
+      fc.constantFrom('rename', 'retry', 'undo'),
       async (arrangement, mishap, step) => {
+        const { rows, namesake } = arrangement;
         const outcome = await keepsPromisesAtEveryCall(
           arrangement,
           mishap,
           step,
         );
-        if (!arrangement.rows.some(({ readOnly }) => readOnly))
+        // Such a namesake can join at the front for good, and the contact then shows that name.
+        const mayBeCovered =
+          namesake?.isOlder &&
+          namesake.givenName !== NEW_NAME &&
+          rows.filter(({ link }) => link).length > 1;
+        if (!mayBeCovered && !rows.some(({ readOnly }) => readOnly))
           expect(outcome).toBe('saved');
       },
     ),
-    { seed: 1, numRuns: 40 },
+    { seed: 1, numRuns: 70 },
   ));
+
+describe.each([true, false])(
+  'a namesake in another account (older: %s)',
+  (isOlder) => {
+    const beside = (parts) =>
+      noNumber({ ...parts, account: 'school', isOlder });
+
+    test.each([DIVIDED, { givenName: NEW_NAME }])(
+      'named %j is never written',
+      async (parts) => {
+        const { rename, undo } = await setUp({
+          rows: [DIVIDED, WHOLE].map(byHand).map(noNumber),
+          namesake: beside(parts),
+        });
+        const before = allParts();
+        const names = new Set();
+        phone.beforeCall = async () =>
+          names.add(nameOf(phone.rows.at(isOlder ? 0 : -1)));
+        expect(await rename()).toBe('saved');
+        await undo();
+        expect([names.size, allParts()]).toEqual([1, before]);
+      },
+    );
+
+    test.each(['landed', 'outage'])(
+      'whom a rollback joined is spared by the retry (%s)',
+      async (mishap) => {
+        expect(
+          await keepsPromisesAtEveryCall(
+            { rows: [DIVIDED], namesake: beside(DIVIDED) },
+            mishap,
+            'retry',
+          ),
+        ).toBe('saved');
+      },
+    );
+
+    test('who has to step aside is found again after a kill', async () => {
+      const rows = [DIVIDED, { ...DIVIDED, ...MESSENGER }].map(byHand);
+      const arrangement = {
+        rows: isOlder ? rows : rows.reverse(),
+        namesake: beside(DIVIDED),
+      };
+      expect(
+        await keepsPromisesAtEveryCall(
+          arrangement,
+          'kill',
+          isOlder ? 'rename' : 'undo',
+        ),
+      ).toBe(isOlder ? 'readOnly' : 'saved');
+    });
+  },
+);
+
+test('a row that cannot be told from a namesake is left alone, and Undo says so', async () => {
+  const { rename, undo } = await setUp({
+    rows: [DIVIDED, { ...WHOLE, ...MESSENGER }, IN_THREE].map(noNumber),
+    namesake: noNumber({ givenName: NEW_NAME, account: 'work' }),
+  });
+  expect(await rename()).toBe('unconfirmed');
+  expect(await undo()).toMatchObject({
+    leftAlone: [{ reason: 'unconfirmed' }],
+    canRetry: true,
+  });
+  expect(nameOf(phone.rows.at(-1))).toBe(NEW_NAME);
+});
 
 test.each([true, false])(
   'a namesake with the new name and no number is told apart (older: %s)',

@@ -6,7 +6,8 @@ import { createPlanner } from './writing/createPlanner';
 import { createWriter } from './writing/createWriter';
 import {
   identityOf,
-  isAddition,
+  byIdentity,
+  withRolledBack,
   keyOf,
   recordsOf,
   tryUpdate,
@@ -31,40 +32,42 @@ export interface RenameJob {
 /** By `contactId` or `rowId`. A request that was not reached before Stop has none. */
 export type RenameOutcomes = ReadonlyMap<string, WriteOutcome>;
 
-/** The one safe way to rename or add, for Save and for a batch: nothing is written before it can be undone. */
-export async function renameContacts(
+type Report = (
+  write: WriteRequest | WriteRecord,
+  outcome: WriteOutcome,
+) => void;
+type Records = Map<string, WriteRecord>;
+
+async function settledRecords(
   book: AddressBook,
   log: RenameLogStore,
-  { groupId, requests, signal, onProgress }: RenameJob,
-): Promise<RenameOutcomes> {
-  const outcomes = new Map<string, WriteOutcome>();
-  function report(write: WriteRequest | WriteRecord, outcome: WriteOutcome) {
-    outcomes.set(keyOf(write), outcome);
-    onProgress?.(outcomes.size);
-  }
-  const explain = (error: unknown) => explainError(book, error);
-  async function settledRecords() {
-    await settleLog(book, log);
-    return new Map(
-      recordsOf(await log.read(), groupId).map((record) => [
-        identityOf(record),
-        record,
-      ]),
-    );
-  }
+  groupId: string,
+): Promise<Records> {
+  await settleLog(book, log);
+  return byIdentity(recordsOf(await log.read(), groupId));
+}
 
+/** The records of the requests that need a write. The others are reported. */
+async function planWrites(
+  book: AddressBook,
+  { groupId, requests, signal }: RenameJob,
+  earlier: Records,
+  rolledBack: Records,
+  report: Report,
+): Promise<WriteRecord[]> {
   const isDenied = (await book.getAccess().catch(() => null)) === 'denied';
-  const earlier = await settledRecords();
-  const { rolledBack } = await log.read();
-  const movedTo =
-    rolledBack?.groupId === groupId ? { ...rolledBack.movedTo } : {};
-  const plan = createPlanner(book, groupId, requests, movedTo);
+  const plan = createPlanner(book, groupId, requests);
   const planned: WriteRecord[] = [];
   for (const request of requests) {
-    if (signal?.aborted) return outcomes;
-    const tried = earlier.get(identityOf({ ...request, groupId }));
+    if (signal?.aborted) return [];
+    const id = identityOf({ ...request, groupId });
+    const tried = earlier.get(id);
     const record =
-      tried ?? (isDenied ? 'denied' : await plan(request).catch(explain));
+      tried ??
+      (isDenied
+        ? 'denied'
+        : (rolledBack.get(id) ??
+          (await plan(request).catch((error) => explainError(book, error)))));
     if (typeof record === 'string') report(request, record);
     else if (tried && !tried.state) report(request, 'saved');
     // Writing again without knowing what the last try did could add someone twice.
@@ -72,57 +75,81 @@ export async function renameContacts(
     else
       planned.push({ ...record, entryId: request.entryId, state: 'pending' });
   }
-  if (planned.length === 0) return outcomes;
+  return planned;
+}
 
-  const isRecorded = await tryUpdate(log, (current) => {
-    const next = withRecords(current, planned);
-    return {
-      ...next,
-      unfinished: { groupId, total: recordsOf(next, groupId).length },
-    };
-  });
-
-  const attempts: Attempt[] = [];
-  for (const record of planned) {
-    if (signal?.aborted) break;
-    const informed = amongEarlier(
-      record,
-      attempts.map((attempt) => attempt.record),
-    );
-    const attempt: Attempt = isRecorded
-      ? await attemptWrite(createWriter(book, log, informed), explain)
-      : { record, outcome: 'notRecorded' };
-    attempts.push(attempt);
-    report(record, attempt.outcome);
-  }
-
+/** The records of this job whose contacts may not be as they were. */
+function stillOwed(earlier: Records, attempts: Attempt[]): Records {
   const kept = new Map(earlier);
   for (const { record, outcome, hasWritten, error } of attempts) {
     const id = identityOf(record);
     if (outcome === 'saved') kept.set(id, { ...record, state: undefined });
     else if (outcome === 'unconfirmed' || (!hasWritten && earlier.has(id)))
       kept.set(id, { ...record, state: error ? 'pending' : 'unconfirmed' });
-    else {
-      kept.delete(id);
-      const newId = !isAddition(record) && record.trail?.rows[0]?.contactId;
-      if (newId) movedTo[keyOf(record)] = newId;
-    }
+    else kept.delete(id);
+  }
+  return kept;
+}
+
+/** The one safe way to rename or add, for Save and for a batch: nothing is written before it can be undone. */
+export async function renameContacts(
+  book: AddressBook,
+  log: RenameLogStore,
+  job: RenameJob,
+): Promise<RenameOutcomes> {
+  const { groupId, signal, onProgress } = job;
+  const outcomes = new Map<string, WriteOutcome>();
+  const report: Report = (write, outcome) => {
+    outcomes.set(keyOf(write), outcome);
+    onProgress?.(outcomes.size);
+  };
+
+  const earlier = await settledRecords(book, log, groupId);
+  const rolledBack =
+    (await log.read()).rolledBack?.filter(
+      (record) => record.groupId === groupId,
+    ) ?? [];
+  const planned = await planWrites(
+    book,
+    job,
+    earlier,
+    byIdentity(rolledBack),
+    report,
+  );
+  if (planned.length === 0) return outcomes;
+
+  const isRecorded = await tryUpdate(log, (current) => {
+    const next = withRecords(current, planned);
+    const total = recordsOf(next, groupId).length;
+    return { ...next, unfinished: { groupId, total } };
+  });
+
+  const attempts: Attempt[] = [];
+  const attempted = () => attempts.map(({ record }) => record);
+  for (const record of planned) {
+    if (signal?.aborted) break;
+    const writer = createWriter(book, log, amongEarlier(record, attempted()));
+    const attempt: Attempt = isRecorded
+      ? await attemptWrite(writer, (error) => explainError(book, error))
+      : { record, outcome: 'notRecorded' };
+    attempts.push(attempt);
+    report(record, attempt.outcome);
   }
 
   // If this write fails, the records on disk stay pending and are settled later.
-  const needless = planned.filter((record) => !kept.has(identityOf(record)));
-  await tryUpdate(log, ({ renames }) =>
-    withinCap(
-      withRecords(
-        { renames, rolledBack: { groupId, movedTo } },
-        [...kept.values()],
-        needless,
-      ),
-    ),
-  );
+  const kept = stillOwed(earlier, attempts);
+  const isDropped = (record: WriteRecord) => !kept.has(identityOf(record));
+  await tryUpdate(log, ({ renames }) => {
+    const next = withRecords(
+      { renames, rolledBack },
+      [...kept.values()],
+      planned.filter(isDropped),
+    );
+    return withinCap(withRolledBack(next, attempted().filter(isDropped)));
+  });
 
   // A call that rejected may have landed all the same.
-  const settled = await settledRecords();
+  const settled = await settledRecords(book, log, groupId);
   for (const { record, error } of attempts) {
     const found = settled.get(identityOf(record));
     if (error && !found?.state) report(record, found ? 'saved' : error);

@@ -1,53 +1,63 @@
-import { holdsAny, phoneIdsOf, type ContactCard } from '../book/addressBook';
-import type { NameParts } from '../book/storedName';
-import { ENDS, isAltered, type End, type RowTrail } from './rowTrail';
+import { holdsAny, phoneIdsOf } from '../book/addressBook';
+import { sameParts, spells, type NameParts } from '../book/storedName';
+import { atEnd, rowsIn } from './rowTrail';
+import type { End, Holder, Row, RowTrail } from './trailSchema';
 
-/** A contact that holds some of the person's rows. */
-export type Holder = ContactCard & Record<End, NameParts>;
+/** Numbers are listed in row order, so this one is that end's own if it has any. */
+export const phoneAt = (holder: Holder, end: End) =>
+  atEnd(phoneIdsOf(holder), end) ?? '';
 
-/** A row that can be reached now. */
-export interface Spot {
-  key: string;
-  holder: Holder;
-  end: End;
-  parts: NameParts;
+/** Whether these are the row's parts, or its new name as a sync has divided it. */
+export const reads = ({ old, now }: Row, parts: NameParts) =>
+  sameParts(parts, now) ||
+  (![parts.givenName, old.givenName].includes(now.givenName) &&
+    !sameParts(parts, old) &&
+    spells(parts, now.givenName ?? ''));
+
+/** The known row at this end, if the name and numbers there bear it out. */
+export function rowAt({ rows, phoneIds }: RowTrail, holder: Holder, end: End) {
+  const row = atEnd(rowsIn(rows, holder.id), end);
+  if (!row) return;
+  const hasWrongNumber = phoneIds.includes(phoneAt(holder, end))
+    ? row.foreign === 'namesake' && (end !== row.end || row.phoneId)
+    : !row.foreign && end === 'first' && holdsAny(holder, phoneIds);
+  if (!hasWrongNumber && reads(row, holder[end])) return row;
 }
 
-export const spotsOf = (holders: Holder[]): Spot[] =>
-  ENDS.flatMap((end) =>
-    holders.map((holder) => ({
-      key: `${holder.id} ${end}`,
-      holder,
-      end,
-      parts: holder[end],
-    })),
+/** Whether a number that no known row accounts for shows that another has joined here. */
+export function endsInStranger(trail: RowTrail, holder: Holder, end: End) {
+  const { rows, phoneIds } = trail;
+  const owners = rowsIn(rows, holder.id).filter(({ foreign }) => foreign);
+  const known = phoneIds.concat(owners.map((row) => row.phoneId));
+  const numbers = phoneIdsOf(holder).filter((id) => !known.includes(id));
+  return (
+    numbers.length > known.filter((id) => !id).length &&
+    numbers.includes(phoneAt(holder, end)) &&
+    // A row that was made since the rename comes last.
+    (end === 'last' || owners.length > 0 || holdsAny(holder, phoneIds))
   );
+}
 
-export const describeGroup = (contactId: string, phoneIds: string[]) =>
-  `${contactId}:${phoneIds.join('+')}`;
+export const hasSeveralRows = ({ first, last, phones }: Holder) =>
+  !sameParts(first, last) ||
+  new Set(phones.map(({ number }) => number)).size < phones.length;
 
-export const groupingOf = (holders: Holder[]) =>
-  holders
-    .map((holder) => describeGroup(holder.id, phoneIdsOf(holder)))
-    .sort()
-    .join();
-
-export const hasOnlyOthersNumbers = ({ phoneIds }: RowTrail, holder: Holder) =>
-  holder.phones.length > 0 && !holdsAny(holder, phoneIds);
-
-export function seemsSomeoneElses(
+/** A row that leaves takes a new id, so one that shows its write under the old id left nobody behind. */
+export function isPlainlyOneRow(
   trail: RowTrail,
-  { holder, end }: Spot,
-): boolean {
-  const { phoneIds, namesake, rows } = trail;
-  // Numbers are listed in row order, so they show at which end another row has joined.
-  const areOwn = holder.phones.map(({ id }) => phoneIds.includes(id));
-  if (new Set(areOwn).size > 1) return !areOwn.at(end === 'first' ? 0 : -1);
-  // A row that was made since the rename comes last.
-  if (holder.id !== namesake?.contactId)
-    return end === 'last' && hasOnlyOthersNumbers(trail, holder);
-  const isMovedAside = rows.some(
-    (row) => row.kind === 'inTheWay' && row.end === end && isAltered(row),
+  [holder]: Holder[],
+  oldName: string,
+) {
+  const { rows, namesakes, phoneIds, writing } = trail;
+  if (!holder || rows.length > 1) return false;
+  const { first, last, fullName } = holder;
+  const isAsExpected = writing
+    ? (sameParts(last, writing.parts) || spells(writing.parts, fullName)) &&
+      ![...rows, ...namesakes].some(({ now }) => sameParts(now, last))
+    : namesakes.every(({ now }) => spells(now, oldName));
+  return (
+    isAsExpected &&
+    sameParts(first, last) &&
+    phoneIdsOf(holder).join() === phoneIds.join()
   );
-  return end === namesake.end && !isMovedAside;
 }

@@ -3,11 +3,12 @@ import {
   phoneIdsOf,
   readEach,
   type AddressBook,
+  type ContactCard,
 } from '../book/addressBook';
 import type { ContactFailure } from '../book/contactFailure';
 import { showsAs } from '../book/storedName';
 import { withOneListing } from '../book/withOneListing';
-import { newestOf } from '../linkedRows/rowTrail';
+import { joiningEnd, newestOf, toNamesake } from '../linkedRows/rowTrail';
 import type { WriteRecord } from './renameLog';
 import type { AddRequest, RenameRequest, WriteRequest } from './requests';
 
@@ -18,11 +19,10 @@ export function createPlanner(
   book: AddressBook,
   groupId: string,
   requests: readonly WriteRequest[],
-  movedTo: Record<string, string>,
 ) {
   const listed = withOneListing(book);
-  const showing = async (name: string) =>
-    (await listed.listCards(name)).filter((card) => showsAs(card, name));
+  const showing = async (name: string, source = listed) =>
+    (await source.listCards(name)).filter((card) => showsAs(card, name));
 
   async function planRename({
     contactId,
@@ -30,7 +30,7 @@ export function createPlanner(
     newName,
     entryId,
   }: RenameRequest): Promise<Plan> {
-    const card = await book.read(movedTo[contactId] ?? contactId);
+    const card = await book.read(contactId);
     if (!showsAs(card, originalName)) return 'changed';
     const before = { fullName: card.fullName, parts: card.parts };
     const record = { groupId, contactId, before, newName, entryId };
@@ -38,26 +38,21 @@ export function createPlanner(
     if (!linkedRows) return record;
 
     // A row with no number can be told from a namesake only by knowing who was there first.
-    const idsShowing = async (name: string) =>
-      requests.length === 1
-        ? linkedRows.findIds(name)
-        : (await showing(name)).map(({ id }) => id);
-    const namesakeIds = (await idsShowing(newName)).filter(
-      (id) => id !== card.id,
-    );
-    const newestId = newestOf([
-      card.id,
-      ...namesakeIds,
-      ...(await idsShowing(card.fullName)),
-    ]);
+    const others: ContactCard[] = [];
+    for (const name of new Set([newName, card.fullName].filter(Boolean))) {
+      if (requests.length > 1) others.push(...(await showing(name)));
+      else if ((await linkedRows.findIds(name)).some((id) => id !== card.id))
+        others.push(...(await showing(name, book)));
+    }
     return {
       ...record,
       trail: {
-        contactIds: [card.id],
-        phoneIds: phoneIdsOf(card),
-        namesakeIds,
-        newestId,
         rows: [],
+        namesakes: others
+          .filter(({ id }) => id !== card.id)
+          .map((other) => toNamesake(other, joiningEnd(other.id, card.id))),
+        phoneIds: phoneIdsOf(card),
+        newestId: newestOf([card, ...others].map(({ id }) => id)),
       },
     };
   }
@@ -79,7 +74,7 @@ export function createPlanner(
       ),
     );
     const namesakeIds = [...namesakes, ...namesakesToBe]
-      .filter(({ phones }) => phones.length === 0)
+      .filter((card) => card.phones.length === 0 || hasNumber(card, phone))
       .map(({ id }) => id);
     return { groupId, rowId, newName, phone, entryId, namesakeIds };
   }

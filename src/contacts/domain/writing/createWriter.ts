@@ -1,5 +1,5 @@
 import type { AddressBook } from '../book/addressBook';
-import { LinkedPerson } from '../linkedRows/LinkedPerson';
+import { followPerson } from '../linkedRows/followPerson';
 import { linkedWriter } from '../linkedRows/linkedWriter';
 import { addingWriter } from './addingWriter';
 import { plainWriter } from './plainWriter';
@@ -18,16 +18,13 @@ export function createWriter(
   record: WriteRecord,
 ): Writer {
   if (isAddition(record)) return addingWriter(book, record);
-  if (!book.linkedRows || !record.trail) return plainWriter(book, record);
+  const { trail } = record;
+  if (!book.linkedRows || !trail) return plainWriter(book, record);
   const store = (progress: WriteRecord) =>
     tryUpdate(log, (current) =>
       withRecords(current, [{ ...progress, state: 'pending' }]),
     );
   return linkedWriter(
-    new LinkedPerson(
-      { book, linkedRows: book.linkedRows, store },
-      record,
-      record.trail,
-    ),
+    followPerson(book, book.linkedRows, { ...record, trail }, store),
   );
 }

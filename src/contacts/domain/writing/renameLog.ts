@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { lenientList } from '@/lib/domain/lenientList';
 import { namePartsSchema } from '../book/storedName';
-import { rowTrailSchema } from '../linkedRows/rowTrail';
+import { rowTrailSchema } from '../linkedRows/trailSchema';
 
 const UNDOABLE_WRITES = 1000;
 
@@ -27,23 +27,15 @@ const addRecordSchema = v.object({
   rowId: v.string(),
   phone: v.string(),
   contactId: v.optional(v.string()),
-  /** Contacts with this name and no number, whose joining would leave no other sign. */
+  /** Contacts with this name and no other number, whose joining would leave no other sign. */
   namesakeIds: v.array(v.string()),
 });
 
 export const renameLogSchema = v.object({
   /** Oldest first. */
   renames: lenientList(v.union([renameRecordSchema, addRecordSchema])),
-  /** The new ids that rolling back gave to contacts of the last batch, for its retry. */
-  rolledBack: v.fallback(
-    v.optional(
-      v.object({
-        groupId: v.string(),
-        movedTo: v.record(v.string(), v.string()),
-      }),
-    ),
-    undefined,
-  ),
+  /** Where rolling back left the rows of the last batch's linked contacts, for its retry. */
+  rolledBack: v.fallback(v.optional(v.array(renameRecordSchema)), undefined),
   /** A batch that began and has not ended. */
   unfinished: v.fallback(
     v.optional(v.object({ groupId: v.string(), total: v.number() })),
@@ -85,6 +77,9 @@ export const identityOf = (
   write: Target & { groupId: string; newName: string },
 ) => [write.groupId, keyOf(write), write.newName].join('\n');
 
+export const byIdentity = <Write extends WriteRecord>(records: Write[]) =>
+  new Map(records.map((record) => [identityOf(record), record]));
+
 export function recordsOf(
   { renames }: RenameLog,
   groupId: string | undefined,
@@ -98,11 +93,29 @@ export function withRecords(
   put: readonly WriteRecord[],
   dropped: readonly WriteRecord[] = [],
 ): RenameLog {
-  const records = new Map(
-    [...log.renames, ...put].map((record) => [identityOf(record), record]),
-  );
+  const records = byIdentity([...log.renames, ...put]);
   for (const record of dropped) records.delete(identityOf(record));
   return { ...log, renames: [...records.values()] };
+}
+
+/** Remembers those of these records whose rows may no longer be under the id that a retry will ask for. */
+export function withRolledBack(
+  log: RenameLog,
+  records: readonly WriteRecord[],
+): RenameLog {
+  const linked = records.filter(
+    (record): record is RenameRecord =>
+      !isAddition(record) &&
+      !!record.trail?.rows.some(
+        ({ contactId }, index) => index > 0 || contactId !== record.contactId,
+      ),
+  );
+  return {
+    ...log,
+    rolledBack: [
+      ...byIdentity([...(log.rolledBack ?? []), ...linked]).values(),
+    ],
+  };
 }
 
 export function withoutGroups(

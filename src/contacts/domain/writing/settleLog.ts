@@ -6,6 +6,7 @@ import { createWriter } from './createWriter';
 import {
   tryUpdate,
   withRecords,
+  withRolledBack,
   type RenameLogStore,
   type WriteRecord,
 } from './renameLog';
@@ -28,7 +29,7 @@ export async function settleLog(
     const finding = await writer
       .inspect()
       .catch((error) => explainError(book, error));
-    if (finding === 'untouched') dropped.push(record);
+    if (finding === 'untouched') dropped.push(writer.toRecord());
     else if (finding === 'saved')
       kept.push({ ...writer.toRecord(), state: undefined });
     else if (finding === 'unconfirmed' || finding === 'missing')
@@ -36,6 +37,8 @@ export async function settleLog(
   }
 
   if (kept.length + dropped.length > 0)
-    await tryUpdate(log, (current) => withRecords(current, kept, dropped));
+    await tryUpdate(log, (current) =>
+      withRolledBack(withRecords(current, kept, dropped), dropped),
+    );
   return dropped;
 }

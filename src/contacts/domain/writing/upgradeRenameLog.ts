@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { namePartsSchema } from '../book/storedName';
-import { newestOf, type Row, type RowTrail } from '../linkedRows/rowTrail';
+import { newestOf, newRow } from '../linkedRows/rowTrail';
+import type { RowTrail } from '../linkedRows/trailSchema';
 
 const version1RecordSchema = v.object({
   groupId: v.string(),
@@ -23,20 +24,15 @@ function upgradeRecord(stored: unknown): unknown {
 
   // It wrote the rows at both ends, which may be one and the same, or read-only.
   const { contactId, newName } = stored;
-  const last: Row = {
-    old: before.parts,
-    now: { givenName: newName },
-    end: 'last',
-    kind: 'guessed',
-    contactId,
-    phoneIds: [],
-  };
   const trail: RowTrail = {
-    contactIds: [contactId],
+    rows: [
+      newRow(firstRow, 'first', contactId),
+      newRow(before.parts, 'last', contactId),
+    ].map((row) => ({ ...row, now: { givenName: newName } })),
+    namesakes: [],
     phoneIds: [],
-    namesakeIds: [],
     newestId: newestOf([contactId]),
-    rows: [last, { ...last, old: firstRow, end: 'first' }],
+    isGuessed: true,
   };
   return { ...stored, before, trail };
 }

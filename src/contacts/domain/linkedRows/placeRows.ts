@@ -1,0 +1,95 @@
+import { holdsAny } from '../book/addressBook';
+import { sameParts } from '../book/storedName';
+import { endsInStranger, rowAt } from './holder';
+import { isAltered, isOwn, rowsIn } from './rowTrail';
+import { ENDS, type Holder, type Row, type RowTrail } from './trailSchema';
+
+const GUESSES_KEPT = 16;
+// How much an oddity counts against a guess.
+const SLIGHT = 1;
+const ODD = 2;
+const GRAVE = 9;
+
+type Placed = Row & { was: Row };
+
+/** Moves each row to the contact that leaves the least unexplained. A row that a tie leaves open is not written again. */
+export function placeRows(trail: RowTrail, holders: Holder[], written?: Row) {
+  const allHaveNumbers =
+    trail.phoneIds.length >= Math.max(2, trail.rows.filter(isOwn).length);
+
+  function doubtAbout(holder: Holder, rows: Placed[]): number {
+    const inside = rowsIn(rows, holder.id);
+    const outside = rows.filter((row) => !inside.includes(row));
+    const isLanding = inside.some(({ was }) => was === written);
+    const isNew = rowsIn(trail.rows, holder.id).length === 0;
+    const guess = { ...trail, rows };
+    let doubt = inside[0] && endsInStranger(guess, holder, 'last') ? SLIGHT : 0;
+    for (const end of ENDS)
+      if (!rowAt(guess, holder, end))
+        doubt += inside.some((row) => row.end === end) ? 2.5 * GRAVE : GRAVE;
+
+    for (const { was, now, phoneId, foreign, isLinked } of inside) {
+      if (
+        phoneId &&
+        (foreign || allHaveNumbers) &&
+        !holdsAny(holder, [phoneId])
+      )
+        doubt += GRAVE;
+      if (isLinked && outside.some((other) => other.isLinked)) doubt += SLIGHT;
+      if (was === written) continue;
+
+      const parted = outside.filter(
+        (other) =>
+          other.was !== written && other.was.contactId === was.contactId,
+      );
+      if (parted.some((other) => other.foreign === foreign)) doubt += ODD;
+      if (parted.some((other) => sameParts(other.now, now))) doubt += ODD;
+      const isDrawn = written && sameParts(now, written.now);
+      if (isDrawn && !isLanding) doubt += ODD;
+      if (
+        was.contactId !== holder.id &&
+        !(isLanding ? isDrawn : foreign && isNew)
+      )
+        doubt += ODD;
+    }
+    return doubt;
+  }
+
+  const known = trail.rows.map((was): Placed => ({ ...was, was }));
+  let guesses = [{ rows: known, prior: 0, doubt: 0 }];
+  // Rows that came into view in different contacts may be in the wrong order.
+  known.forEach((_, index) => {
+    const rows = [...known];
+    const pair = rows.slice(index, index + 2).reverse();
+    rows.splice(index, 2, ...pair);
+    if (pair.every(isOwn))
+      guesses.push({ rows, prior: ODD + SLIGHT, doubt: 0 });
+  });
+  for (const moved of known)
+    guesses = guesses
+      .flatMap(({ rows: before, prior }) =>
+        holders.map(({ id }) => {
+          const rows = before.map((row) =>
+            row === moved ? { ...row, contactId: id } : row,
+          );
+          const doubt = holders.reduce(
+            (sum, holder) => sum + doubtAbout(holder, rows),
+            prior,
+          );
+          return { rows, prior, doubt };
+        }),
+      )
+      .sort((a, b) => a.doubt - b.doubt)
+      .slice(0, GUESSES_KEPT);
+  const [best = known, ...ties] = guesses
+    .filter(({ doubt }) => doubt === guesses[0]?.doubt)
+    .map(({ rows }) => rows);
+  trail.rows = best.map(({ was, contactId }) => {
+    const isOpen = ties.some(
+      (rows) =>
+        !rowsIn(rows, contactId).some(({ old }) => sameParts(old, was.old)),
+    );
+    if (isOpen && isOwn(was) && isAltered(was)) was.foreign = 'unsure';
+    return Object.assign(was, { contactId });
+  });
+}
