@@ -134,3 +134,21 @@ test('Undo spares a namesake who holds nothing but the name, wherever the app wa
     expect(phone.rows).toContain(namesake);
   }
 });
+
+test('Undo does not take a renamed contact for one that the batch never got to add', async () => {
+  for (let at = 0, struck = true; struck; at += 1) {
+    const { ids, write, undo } = startAndroid([
+      { givenName: 'Ara', phones: [ARA.phone] },
+    ]);
+    const [renamed] = phone.rows;
+    const rename = {
+      contactId: ids[0],
+      originalName: 'Ara',
+      newName: ARA.newName,
+    };
+    ({ struck } = await withMishap('kill', at, () => write([rename, ARA])));
+    await undo();
+    expect(phone.rows).toContain(renamed);
+    expect(renamed.givenName).toBe('Ara');
+  }
+});

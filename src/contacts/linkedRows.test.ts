@@ -425,3 +425,12 @@ test('one-row contacts cost one write each, one listing a batch, and a record st
   expect(kinds.map(await callsFor(1))).toEqual([16, 1, 0, 2]);
   expect(kinds.map(await callsFor(20))).toEqual([20 * 14 + 1, 20, 1, 2]);
 });
+
+test('a namesake adds no search to a batch of one-row contacts, or to its Undo', async () => {
+  const { ids, write, undo } = startAndroid([DIVIDED], [DIVIDED], [DIVIDED]);
+  const calls = [];
+  phone.beforeCall = async (name) => calls.push(name);
+  await write([request(ids[0]), request(ids[1], '김하린', '김하린 (회사)')]);
+  expect(await undo()).toMatchObject({ restored: 2 });
+  expect(calls.filter((name) => name.startsWith('getAll'))).toHaveLength(1);
+});

@@ -73,7 +73,7 @@ export function followPerson(
     const ids = new Set(rows.map((row) => row.contactId));
     const holders = await withEnds(await readEach(book, [...ids]));
     const mayUncoverRows = !!writing || (isUnseen && holders.length > 0);
-    if (isPlainlyOneRow(trail, holders, before.fullName))
+    if (isPlainlyOneRow(trail, holders, newName))
       for (const row of rows) row.now = writing?.parts ?? row.now;
     else {
       const found = await searchAround(book, record, trail, holders);

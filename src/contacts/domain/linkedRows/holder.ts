@@ -46,7 +46,7 @@ export const hasSeveralRows = ({ first, last, phones }: Holder) =>
 export function isPlainlyOneRow(
   trail: RowTrail,
   [holder]: Holder[],
-  oldName: string,
+  newName: string,
 ) {
   const { rows, namesakes, phoneIds, writing } = trail;
   if (!holder || rows.length > 1) return false;
@@ -54,7 +54,7 @@ export function isPlainlyOneRow(
   const isAsExpected = writing
     ? (sameParts(last, writing.parts) || spells(writing.parts, fullName)) &&
       ![...rows, ...namesakes].some(({ now }) => sameParts(now, last))
-    : namesakes.every(({ now }) => spells(now, oldName));
+    : !namesakes.some(({ now }) => spells(now, newName));
   return (
     isAsExpected &&
     sameParts(first, last) &&

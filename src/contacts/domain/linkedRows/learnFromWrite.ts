@@ -1,15 +1,9 @@
-import { holdsAny } from '../book/addressBook';
+import { holdsAny, phoneIdsOf } from '../book/addressBook';
 import { sameParts } from '../book/storedName';
 import { phoneAt, reads } from './holder';
 import { placeRows } from './placeRows';
-import { isAltered, isOwn } from './rowTrail';
-import {
-  ENDS,
-  type End,
-  type Holder,
-  type Row,
-  type RowTrail,
-} from './trailSchema';
+import { ENDS, isAltered, isOwn } from './rowTrail';
+import type { End, Holder, Row, RowTrail } from './trailSchema';
 
 /** Applies the last write if it landed, and finds where the known rows are now. */
 export function learnFromWrite(
@@ -19,19 +13,17 @@ export function learnFromWrite(
 ) {
   const { rows, writing } = trail;
   const ids = new Set(rows.map(({ contactId }) => contactId));
-  const row = writing && rows[writing.row];
-  const isAsBefore =
-    joined.length === 0 &&
-    ids.size === holders.length &&
-    holders.every(({ id }) => ids.has(id)) &&
-    holders.some(
-      (holder) =>
-        writing &&
-        holder.id === row?.contactId &&
-        reads(row, holder[writing.end]),
-    );
-  const written = isAsBefore ? undefined : row;
-  if (writing && written) written.now = writing.parts;
+  const isRegrouped =
+    joined.length > 0 ||
+    ids.size !== holders.length ||
+    holders.some(({ id }) => !ids.has(id));
+  let written = writing && rows[writing.row];
+  if (writing && written) {
+    const there = holders.find(({ id }) => id === written?.contactId);
+    if (!isRegrouped && there && reads(written, there[writing.end]))
+      written = undefined;
+    else written.now = writing.parts;
+  }
 
   for (const namesake of joined) {
     const isAt = (end: End) =>
@@ -43,12 +35,9 @@ export function learnFromWrite(
     const end = [namesake.end, ...ENDS].find(isAt) ?? namesake.end;
     rows[end === 'first' ? 'unshift' : 'push']({ ...namesake, end });
   }
+  const held = ['', ...holders.flatMap(phoneIdsOf)];
   trail.rows = rows.filter(
-    (row) =>
-      isOwn(row) ||
-      isAltered(row) ||
-      !row.phoneId ||
-      holders.some((holder) => holdsAny(holder, [row.phoneId])),
+    (row) => isOwn(row) || isAltered(row) || held.includes(row.phoneId),
   );
   placeRows(trail, holders, written);
 }

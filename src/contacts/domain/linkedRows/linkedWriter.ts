@@ -67,6 +67,11 @@ export function linkedWriter(person: LinkedPerson): Writer {
 
     async write() {
       const outcome = await renameRows();
+      // The one write that undoes a plain contact need not look out for its old namesakes.
+      if (outcome === 'saved' && trail.rows.length === 1)
+        trail.namesakes = trail.namesakes.filter((row) =>
+          spells(row.now, newName),
+        );
       if (outcome === 'saved') return outcome;
       await restore();
       return isBack() ? outcome : 'unconfirmed';

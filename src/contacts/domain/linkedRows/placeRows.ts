@@ -1,8 +1,8 @@
 import { holdsAny } from '../book/addressBook';
 import { sameParts } from '../book/storedName';
 import { endsInStranger, rowAt } from './holder';
-import { isAltered, isOwn, rowsIn } from './rowTrail';
-import { ENDS, type Holder, type Row, type RowTrail } from './trailSchema';
+import { ENDS, isAltered, isOwn, rowsIn } from './rowTrail';
+import type { Holder, Row, RowTrail } from './trailSchema';
 
 const GUESSES_KEPT = 16;
 // How much an oddity counts against a guess.
@@ -29,28 +29,20 @@ export function placeRows(trail: RowTrail, holders: Holder[], written?: Row) {
         doubt += inside.some((row) => row.end === end) ? 2.5 * GRAVE : GRAVE;
 
     for (const { was, now, phoneId, foreign, isLinked } of inside) {
-      if (
-        phoneId &&
-        (foreign || allHaveNumbers) &&
-        !holdsAny(holder, [phoneId])
-      )
-        doubt += GRAVE;
+      const hasOwnNumber = phoneId && (foreign || allHaveNumbers);
+      if (hasOwnNumber && !holdsAny(holder, [phoneId])) doubt += GRAVE;
       if (isLinked && outside.some((other) => other.isLinked)) doubt += SLIGHT;
       if (was === written) continue;
 
       const parted = outside.filter(
-        (other) =>
-          other.was !== written && other.was.contactId === was.contactId,
+        (row) => row.was.contactId === was.contactId && row.was !== written,
       );
       if (parted.some((other) => other.foreign === foreign)) doubt += ODD;
       if (parted.some((other) => sameParts(other.now, now))) doubt += ODD;
       const isDrawn = written && sameParts(now, written.now);
       if (isDrawn && !isLanding) doubt += ODD;
-      if (
-        was.contactId !== holder.id &&
-        !(isLanding ? isDrawn : foreign && isNew)
-      )
-        doubt += ODD;
+      const hadCauseToMove = isLanding ? isDrawn : foreign && isNew;
+      if (was.contactId !== holder.id && !hadCauseToMove) doubt += ODD;
     }
     return doubt;
   }
@@ -85,10 +77,8 @@ export function placeRows(trail: RowTrail, holders: Holder[], written?: Row) {
     .filter(({ doubt }) => doubt === guesses[0]?.doubt)
     .map(({ rows }) => rows);
   trail.rows = best.map(({ was, contactId }) => {
-    const isOpen = ties.some(
-      (rows) =>
-        !rowsIn(rows, contactId).some(({ old }) => sameParts(old, was.old)),
-    );
+    const isAlike = ({ old }: Row) => sameParts(old, was.old);
+    const isOpen = ties.some((rows) => !rowsIn(rows, contactId).some(isAlike));
     if (isOpen && isOwn(was) && isAltered(was)) was.foreign = 'unsure';
     return Object.assign(was, { contactId });
   });

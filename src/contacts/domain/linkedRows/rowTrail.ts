@@ -2,6 +2,9 @@ import type { ContactCard } from '../book/addressBook';
 import { sameParts, type NameParts } from '../book/storedName';
 import type { End, Row } from './trailSchema';
 
+/** Only the rows at a contact's ends can be reached. The last takes a whole name in one write. */
+export const ENDS = ['last', 'first'] as const;
+
 export const newRow = (
   parts: NameParts,
   end: End,

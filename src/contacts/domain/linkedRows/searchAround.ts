@@ -1,10 +1,5 @@
-import {
-  hasNumber,
-  holdsAny,
-  readEach,
-  type AddressBook,
-  type ContactCard,
-} from '../book/addressBook';
+import type { AddressBook, ContactCard } from '../book/addressBook';
+import { hasNumber, holdsAny, readEach } from '../book/addressBook';
 import { sameParts, showsAs, spells } from '../book/storedName';
 import type { RenameRecord } from '../writing/renameLog';
 import { isOwn, joiningEnd, newestOf, rowsIn, toNamesake } from './rowTrail';
@@ -55,19 +50,17 @@ export async function searchAround(
     isLookalike(card);
 
   let seen: ContactCard[] = [...known];
-  const givenNames = [...otherNames, writing?.parts].map(
-    (parts) => parts?.givenName,
-  );
+  const givenNames = otherNames.map(({ givenName }) => givenName);
   for (const name of new Set([...names, ...givenNames]))
     if (name) seen = seen.concat(await book.listCards(name));
   const near = seen.filter(isHolder);
   const isNumberLost = phoneIds.some(
     (id) => !near.some((card) => holdsAny(card, [id])),
   );
-  // Without a number of its own, a row that left looks like one that ignored the write.
-  const mayBeLost =
-    writing && phoneIds.length < 2 && !near.some((card) => shows(card));
-  if (isNumberLost || mayBeLost) seen = await book.listCards();
+  // With no number of its own, or moved aside, a row that left may look like one that ignored the write.
+  const mayBeLost = writing && (phoneIds.length < 2 || writing.parts.suffix);
+  if (isNumberLost || (mayBeLost && !near.some((card) => shows(card))))
+    seen = await book.listCards();
 
   const byId = new Map(seen.map((card) => [card.id, card]));
   const unseen = namesakes

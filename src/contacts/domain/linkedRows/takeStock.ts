@@ -2,14 +2,8 @@ import { holdsAny, phoneIdsOf } from '../book/addressBook';
 import { sameParts, spells } from '../book/storedName';
 import type { RenameRecord } from '../writing/renameLog';
 import { endsInStranger, hasSeveralRows, rowAt } from './holder';
-import { atEnd, isAltered, isOwn, newRow, rowsIn } from './rowTrail';
-import {
-  ENDS,
-  type End,
-  type Holder,
-  type Row,
-  type RowTrail,
-} from './trailSchema';
+import { atEnd, ENDS, isAltered, isOwn, newRow, rowsIn } from './rowTrail';
+import type { End, Holder, Row, RowTrail } from './trailSchema';
 
 // Android joins rows by the letters and digits of their names alone.
 const lettersOf = (name: string) =>

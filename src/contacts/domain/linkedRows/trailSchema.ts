@@ -2,10 +2,7 @@ import * as v from 'valibot';
 import type { ContactCard } from '../book/addressBook';
 import { namePartsSchema, type NameParts } from '../book/storedName';
 
-/** Only the rows at a contact's ends can be reached. The last takes a whole name in one write. */
-export const ENDS = ['last', 'first'] as const;
-
-const endSchema = v.picklist(ENDS);
+const endSchema = v.picklist(['first', 'last']);
 
 const rowSchema = v.object({
   old: namePartsSchema,
@@ -38,7 +35,7 @@ export const rowTrailSchema = v.object({
   isGuessed: v.optional(v.boolean()),
 });
 
-export type End = (typeof ENDS)[number];
+export type End = Row['end'];
 export type Row = v.InferOutput<typeof rowSchema>;
 export type RowTrail = v.InferOutput<typeof rowTrailSchema>;
 /** A contact that holds some of the person's rows. */
