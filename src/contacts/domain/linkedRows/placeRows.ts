@@ -27,6 +27,10 @@ export function placeRows(trail: RowTrail, holders: Holder[], written?: Row) {
     for (const end of ENDS)
       if (!rowAt(guess, holder, end))
         doubt += inside.some((row) => row.end === end) ? 2.5 * GRAVE : GRAVE;
+    // New ids are given out in row order.
+    const older = rows.slice(0, inside[0] && rows.indexOf(inside[0]));
+    if (isNew && older.some((row) => Number(row.contactId) > Number(holder.id)))
+      doubt += SLIGHT / 2;
 
     for (const { was, now, phoneId, foreign, isLinked } of inside) {
       const hasOwnNumber = phoneId && (foreign || allHaveNumbers);
@@ -57,7 +61,8 @@ export function placeRows(trail: RowTrail, holders: Holder[], written?: Row) {
     if (pair.every(isOwn))
       guesses.push({ rows, prior: ODD + SLIGHT, doubt: 0 });
   });
-  for (const moved of known)
+  const others = known.filter((row) => row.foreign);
+  for (const moved of [...others, ...known.filter(isOwn)])
     guesses = guesses
       .flatMap(({ rows: before, prior }) =>
         holders.map(({ id }) => {
