@@ -11,7 +11,7 @@ module.exports = {
     '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@?expo|@shopify|nativewind|p-limit|yocto-queue))',
+    'node_modules/(?!(@?react-native|@react-navigation|@?expo|nativewind|p-limit|yocto-queue))',
   ],
   // The first screen test compiles React Native.
   testTimeout: 60_000,

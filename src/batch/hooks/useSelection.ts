@@ -36,33 +36,30 @@ export function useSelection(
     [isFull],
   );
 
-  return useMemo(
-    () => ({
-      ticked,
-      tickedIds,
-      setTicked,
-      tickAll(shown: readonly ContactSummary[]) {
-        const { selected, hitLimit } = addToSelection(
-          new Set(ticked.map(({ id }) => id)),
-          shown,
-          (contact) => isInFormat(contact, templateOf(target), templates),
-        );
-        setTickedIds(selected);
-        if (hitLimit) showLimit();
-      },
-      clear() {
-        setTickedIds(new Set());
-        showToast({
-          message: t.batch.cleared(ticked.length),
-          action: {
-            label: t.common.undo,
-            onPress: () => setTickedIds(tickedIds),
-          },
-        });
-      },
-    }),
-    [ticked, tickedIds, setTicked, target, templates],
-  );
+  return {
+    ticked,
+    tickedIds,
+    setTicked,
+    tickAll(shown: readonly ContactSummary[]) {
+      const { selected, hitLimit } = addToSelection(
+        new Set(ticked.map(({ id }) => id)),
+        shown,
+        (contact) => isInFormat(contact, templateOf(target), templates),
+      );
+      setTickedIds(selected);
+      if (hitLimit) showLimit();
+    },
+    clear() {
+      setTickedIds(new Set());
+      showToast({
+        message: t.batch.cleared(ticked.length),
+        action: {
+          label: t.common.undo,
+          onPress: () => setTickedIds(tickedIds),
+        },
+      });
+    },
+  };
 }
 
 function showLimit() {

@@ -16,8 +16,11 @@ function widthOf(character: string): number {
   return character >= 'A' && character <= 'Z' ? 0.8 : 0.6;
 }
 
-const emsOf = (word: string) =>
-  [...word].reduce((ems, character) => ems + widthOf(character), 0);
+function emsOf(word: string): number {
+  let ems = 0;
+  for (const character of word) ems += widthOf(character);
+  return ems;
+}
 
 function countLines(words: readonly number[], emsInLine: number): number {
   let lines = 0;

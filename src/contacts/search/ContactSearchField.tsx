@@ -8,22 +8,24 @@ import { t } from '@/strings';
 
 interface Props {
   ref?: Ref<TextInput>;
-  value: string;
+  hasText: boolean;
+  onClear: () => void;
   onChangeText: (text: string) => void;
 }
 
-export function ContactSearchField(input: Props) {
+/** The input holds its own text, so a key never waits for the list. */
+export function ContactSearchField({ hasText, onClear, ...input }: Props) {
   return (
     <FieldFrame
       className="pl-3.5"
       leading={<Icon name="search" size={18} />}
       trailing={
-        input.value !== '' && (
+        hasText && (
           <IconButton
             icon="close-circle"
             size={18}
             label={t.contacts.clearSearch}
-            onPress={() => input.onChangeText('')}
+            onPress={onClear}
           />
         )
       }

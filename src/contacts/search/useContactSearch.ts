@@ -1,4 +1,5 @@
 import {
+  startTransition,
   useCallback,
   useDeferredValue,
   useMemo,
@@ -14,22 +15,26 @@ import { createContactSearch } from '../domain/createContactSearch';
 const NOBODY: readonly ContactSummary[] = [];
 
 export function useContactSearch(contacts = NOBODY) {
-  const [text, setText] = useState('');
+  const [query, setQuery] = useState('');
   const input = useRef<TextInput>(null);
-  // For taps in the list, which would otherwise have to render on every key.
-  const lastTyped = useRef(text);
+  // For a tap that comes before the list has caught up with the last key.
+  const lastTyped = useRef('');
 
-  // Both deferred: a key never waits for the list, and the list is painted before it is indexed.
-  const query = useDeferredValue(text);
+  const onChangeText = useCallback((text: string) => {
+    lastTyped.current = text;
+    startTransition(() => setQuery(text));
+  }, []);
+  const onClear = useCallback(() => {
+    input.current?.clear();
+    onChangeText('');
+  }, [onChangeText]);
+
+  // Deferred, so the list is painted before it is indexed.
   const indexed = useDeferredValue(contacts, NOBODY);
   const search = useMemo(() => createContactSearch(indexed), [indexed]);
 
   return {
-    field: {
-      ref: input,
-      value: text,
-      onChangeText: (typed: string) => setText((lastTyped.current = typed)),
-    },
+    field: { ref: input, hasText: query !== '', onChangeText, onClear },
     query,
     shown: useMemo(
       () => (query ? search(query) : contacts),
@@ -37,10 +42,7 @@ export function useContactSearch(contacts = NOBODY) {
     ),
     namesakes: useMemo(() => findNamesakes(indexed), [indexed]),
     /** Who matches the field now, even if the list has yet to catch up. */
-    findMatches: useCallback(
-      () => createContactSearch(contacts)(lastTyped.current),
-      [contacts],
-    ),
+    findMatches: () => createContactSearch(contacts)(lastTyped.current),
     /** Selects what was searched for, so that the next name replaces it. */
     prepareNextSearch: useCallback(() => {
       if (!lastTyped.current) return;

@@ -62,7 +62,7 @@ export function PreviewEditor({ batch, preview, onApply }: Props) {
         ref={list}
         data={items}
         keyExtractor={String}
-        initialNumToRender={6}
+        initialNumToRender={5}
         windowSize={5}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
+import { FlatList, View } from 'react-native';
 import { IconTile } from '@/components/IconTile';
 import { StatePanel } from '@/components/StatePanel';
 import { TextButton } from '@/components/TextButton';
@@ -13,9 +12,6 @@ import {
 import { t } from '@/strings';
 import type { Selection } from '../../hooks/useSelection';
 import { ChecklistRow } from './ChecklistRow';
-
-const CONTENT_PADDING = { paddingHorizontal: 16, paddingBottom: 16 };
-const KEEP_NO_POSITION = { disabled: true };
 
 interface Props {
   shown: readonly ContactSummary[];
@@ -30,7 +26,7 @@ interface Props {
   selection: Selection;
 }
 
-export const ContactChecklist = memo(function ContactChecklist({
+export function ContactChecklist({
   shown,
   query,
   namesakes,
@@ -41,7 +37,7 @@ export const ContactChecklist = memo(function ContactChecklist({
   isLimited,
   selection: { ticked, tickedIds, setTicked, tickAll, clear },
 }: Props) {
-  const list = useRef<FlashListRef<ContactSummary>>(null);
+  const list = useRef<FlatList<ContactSummary>>(null);
   const tick = useCallback(
     (id: string, isTicked: boolean) => {
       setTicked(id, isTicked);
@@ -65,13 +61,13 @@ export const ContactChecklist = memo(function ContactChecklist({
   );
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={shown}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={KEEP_NO_POSITION}
-      contentContainerStyle={CONTENT_PADDING}
+      windowSize={9}
+      contentContainerClassName="px-4 pb-4 web:block"
       ListHeaderComponent={
         <>
           <View className="flex-row flex-wrap justify-between gap-x-3">
@@ -105,4 +101,4 @@ export const ContactChecklist = memo(function ContactChecklist({
       )}
     />
   );
-});
+}

@@ -43,9 +43,8 @@ export function SelectionEditor({
       <View className="px-4 pb-1 pt-2">
         <ContactSearchField
           {...field}
-          value={review ? '' : field.value}
           onChangeText={(text) => {
-            setReview(null);
+            if (review) setReview(null);
             field.onChangeText(text);
           }}
         />
@@ -59,11 +58,13 @@ export function SelectionEditor({
         selection={selection}
       />
       <SelectionFooter
-        contacts={contacts}
-        ticked={selection.ticked}
+        count={selection.ticked.length}
         isReview={review !== null}
-        onReview={setReview}
-        onPreview={onPreview}
+        onToggleReview={() => {
+          field.onClear();
+          setReview(review ? null : selection.ticked);
+        }}
+        onPreview={() => onPreview({ contacts, ticked: selection.ticked })}
       />
     </>
   );

@@ -1,27 +1,24 @@
-import { memo } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { StickyFooter } from '@/components/StickyFooter';
 import { Tappable } from '@/components/Tappable';
-import type { ContactSummary } from '@/contacts';
 import { t } from '@/strings';
 import { MAX_BATCH_SIZE } from '../../domain/selection';
-import type { TickedContacts } from '../../types';
 
-interface Props extends TickedContacts {
+interface Props {
+  count: number;
   isReview: boolean;
-  onReview: (ticked: readonly ContactSummary[] | null) => void;
-  onPreview: (batch: TickedContacts) => void;
+  onToggleReview: () => void;
+  onPreview: () => void;
 }
 
-export const SelectionFooter = memo(function SelectionFooter({
-  contacts,
-  ticked,
+export function SelectionFooter({
+  count,
   isReview,
-  onReview,
+  onToggleReview,
   onPreview,
 }: Props) {
-  const canToggle = isReview || ticked.length > 0;
+  const canToggle = isReview || count > 0;
   const toggleLabel = isReview ? t.batch.showEveryone : t.batch.showSelected;
   return (
     <StickyFooter>
@@ -29,9 +26,9 @@ export const SelectionFooter = memo(function SelectionFooter({
         aria-live="polite"
         className="max-w-full grow justify-center"
         disabled={!canToggle}
-        onPress={() => onReview(isReview ? null : ticked)}
+        onPress={onToggleReview}
       >
-        <AppText variant="rowTitle">{t.batch.selected(ticked.length)}</AppText>
+        <AppText variant="rowTitle">{t.batch.selected(count)}</AppText>
         <AppText variant="note" tone={canToggle ? 'brass' : 'inkMuted'}>
           {canToggle ? toggleLabel : t.batch.upTo(MAX_BATCH_SIZE)}
         </AppText>
@@ -40,9 +37,9 @@ export const SelectionFooter = memo(function SelectionFooter({
         testID="preview"
         className="min-w-36 grow"
         label={t.batch.preview}
-        disabled={ticked.length === 0}
-        onPress={() => onPreview({ contacts, ticked })}
+        disabled={count === 0}
+        onPress={onPreview}
       />
     </StickyFooter>
   );
-});
+}
