@@ -6,7 +6,8 @@ import { submitOnReturn } from './submitOnReturn';
 
 // In a browser, a contained block is laid out alone, without the page around it.
 const SINGLE_LINE = 'py-0 pl-3.5 web:block web:w-full web:[contain:strict]';
-const NAME_BOX = 'pl-0 web:whitespace-pre web:[scrollbar-width:none]';
+const NAME_BOX =
+  'pl-0 web:block web:size-full web:whitespace-pre web:[scrollbar-width:none]';
 const VARIANTS = {
   entry: `${SINGLE_LINE} min-h-12 font-serif-500 text-entry web:h-[2rem]`,
   prose: `${SINGLE_LINE} min-h-11 font-sans-400 text-prose web:h-[1.75rem]`,

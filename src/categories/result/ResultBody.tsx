@@ -34,9 +34,9 @@ export function ResultBody({ children }: { children: ReactNode }) {
       tabIndex={0}
       nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
-      className="grow-0 web:!h-[4.5rem] web:[contain:strict]"
+      className="grow-0 web:block web:!h-[4.5rem] web:[contain:strict]"
       style={{ height: HEIGHT * fontScale }}
-      contentContainerClassName="grow justify-center px-4"
+      contentContainerClassName="grow justify-center px-4 web:block web:min-h-full web:content-center"
       onLayout={measure}
     >
       <ResultRoom value={room}>{children}</ResultRoom>

@@ -41,7 +41,7 @@ export function ResultPanel({
         {onCopy ? (
           <Tappable
             accessibilityHint={t.convert.copy}
-            className="grow justify-center"
+            className="grow justify-center web:block web:!min-h-[4.5rem] web:w-full web:text-left"
             onPress={onCopy}
           >
             {children}

@@ -55,7 +55,7 @@ export function NameField() {
     >
       {/* Multiline keeps the line breaks of a paste, and one height keeps Copy in its place. */}
       <View
-        className="my-0.5 ml-3.5 flex-1 web:!h-[2.75rem] web:[contain:strict]"
+        className="my-0.5 ml-3.5 flex-1 web:block web:!h-[2.75rem] web:[contain:strict]"
         style={{ height: HEIGHT * fontScale }}
       >
         <StoreInput
