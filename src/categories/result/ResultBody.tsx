@@ -36,7 +36,8 @@ export function ResultBody({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       className="grow-0 web:block web:!h-[4.5rem] web:[contain:strict]"
       style={{ height: HEIGHT * fontScale }}
-      contentContainerClassName="grow justify-center px-4 web:block web:min-h-full web:content-center"
+      // A browser lays a block out in one pass, and a flex box in two.
+      contentContainerClassName="grow justify-center px-4 web:block web:min-h-full web:content-center web:leading-[0]"
       onLayout={measure}
     >
       <ResultRoom value={room}>{children}</ResultRoom>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { SectionLabel } from '@/components/SectionLabel';
 import { TextButton } from '@/components/TextButton';
@@ -13,6 +14,8 @@ const withOpenOffers = ({ people }: Conversion) =>
 
 export function ListHeading() {
   const { drafts, convert } = useConverter();
+  // Preview, which opens over this, has a button with the same id.
+  const isShown = useIsFocused();
   const offers = useConversion(
     (conversion) => withOpenOffers(conversion).length,
   );
@@ -22,7 +25,7 @@ export function ListHeading() {
       <SectionLabel text={t.convert.oneByOne} />
       {offers > 0 && (
         <TextButton
-          testID="use-suggestions"
+          testID={isShown ? 'use-suggestions' : undefined}
           icon="cut-outline"
           className="pt-2"
           label={t.extraction.useAll(offers)}
