@@ -9,6 +9,9 @@ import type { RowResult } from '../domain/batchResult';
 import type { BatchRow } from '../domain/batchRow';
 import { requestsOf } from '../domain/requestsOf';
 
+// Drawing every write of a large batch can cost more than the write.
+const PROGRESS_STEPS = 40;
+
 export type BatchRun = ReturnType<typeof useBatchRun>;
 
 export function useBatchRun(category: Target) {
@@ -34,7 +37,10 @@ export function useBatchRun(category: Target) {
       action: 'batch',
       requests: requestsOf(rows),
       signal: stopper.current.signal,
-      onProgress: (done) => progress.setState({ done }),
+      onProgress(done) {
+        if (done % Math.ceil(rows.length / PROGRESS_STEPS) === 0)
+          progress.setState({ done });
+      },
     });
 
     if ([...outcomes.values()].includes('saved')) lightTap();

@@ -1,15 +1,15 @@
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View, type FlatList } from 'react-native';
 import { createStore } from 'zustand';
-import { CategoryChips, useTemplates, type Category } from '@/categories';
+import { useTemplates, type Category } from '@/categories';
 import { SectionLabel } from '@/components/SectionLabel';
 import type { PastedPeople } from '@/extraction/domain/reading/personReading';
-import { useChangeSettings } from '@/settings';
 import { t } from '@/strings';
 import { ConverterContext, createConverter } from '../converter';
 import type { ConvertedPerson } from '../domain/convertDraft';
 import { EMPTY_DRAFT } from '../domain/draft';
 import { useCurrentPick } from '../hooks/useCurrentPick';
+import { CategoryChooser } from './CategoryChooser';
 import { ConversionPanel } from './ConversionPanel';
 import { FirstNote } from './FirstNote';
 import { FurtherNotes } from './FurtherNotes';
@@ -31,22 +31,17 @@ interface Props {
 
 export function ConvertForm({ category, onAdd, children }: Props) {
   const templates = useTemplates();
-  const changeSettings = useChangeSettings();
   const page = useRef<FlatList<ConvertedPerson>>(null);
   const [drafts] = useState(() => createStore(() => EMPTY_DRAFT));
   const converter = useMemo(
     () => createConverter(drafts, category, templates),
     [drafts, category, templates],
   );
-  const select = useCallback(
-    (lastCategoryId: string) => changeSettings({ lastCategoryId }),
-    [changeSettings],
-  );
   useCurrentPick(drafts);
 
   const form = (
     <>
-      <CategoryChips selectedId={category.id} onSelect={select} />
+      <CategoryChooser selectedId={category.id} />
       <View className="px-4">
         <View className="flex-row flex-wrap gap-2">
           <NameField />

@@ -66,7 +66,7 @@ export function ContactChecklist({
       data={shown}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
-      windowSize={9}
+      windowSize={5}
       contentContainerClassName="px-4 pb-4 web:block"
       ListHeaderComponent={
         <>
