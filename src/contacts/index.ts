@@ -1,11 +1,10 @@
-export { openSystemSettings, shareMoreContacts } from './book/access';
+export { openSystemSettings } from './book/access';
 export { AccessDeniedPanel } from './book/components/AccessDeniedPanel';
 export { ContactName } from './book/components/ContactName';
 export { ContactSearchField } from './search/ContactSearchField';
 export { LimitedAccessNotice } from './book/components/LimitedAccessNotice';
 export { NoMatchPanel } from './search/NoMatchPanel';
 export { UndoLastRename } from './writing/components/UndoLastRename';
-export { contactListQuery } from './book/contactListQuery';
 export type {
   ContactSummary,
   ContactWithPhones,

@@ -20,14 +20,14 @@ export function useContactSearch(contacts = NOBODY) {
   // For a tap that comes before the list has caught up with the last key.
   const lastTyped = useRef('');
 
-  const onChangeText = useCallback((text: string) => {
+  function onChangeText(text: string) {
     lastTyped.current = text;
     startTransition(() => setQuery(text));
-  }, []);
-  const onClear = useCallback(() => {
+  }
+  function onClear() {
     input.current?.clear();
     onChangeText('');
-  }, [onChangeText]);
+  }
 
   // Deferred, so the list is painted before it is indexed.
   const indexed = useDeferredValue(contacts, NOBODY);

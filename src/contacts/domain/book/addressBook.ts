@@ -43,7 +43,7 @@ export const phoneIdsOf = ({ phones }: ContactCard) =>
 export const holdsAny = ({ phones }: ContactCard, phoneIds: string[]) =>
   phones.some(({ id }) => phoneIds.includes(id));
 
-const digitsOf = (number: string) => number.replace(/\D/g, '');
+export const digitsOf = (number: string) => number.replace(/\D/g, '');
 
 export const hasNumber = ({ phones }: ContactCard, wanted: string) =>
   phones.some(({ number }) => digitsOf(number) === digitsOf(wanted));
