@@ -11,6 +11,12 @@ const SIZES = [
   { width: 320, height: 568, textSize: '200%' },
 ];
 
+/** Runs in the page. `onLayout` answers a frame after a resize, and what it renders can resize again. */
+async function layoutSettles() {
+  for (let frame = 0; frame < 4; frame += 1)
+    await new Promise((next) => requestAnimationFrame(() => setTimeout(next)));
+}
+
 for (const [locale, t] of LANGUAGES) {
   test.describe(locale, () => {
     test.use({ locale });
@@ -33,6 +39,7 @@ for (const [locale, t] of LANGUAGES) {
           await page.addStyleTag({
             content: `html { font-size: ${textSize} }`,
           });
+          await page.evaluate(layoutSettles);
           await expect
             .configure({ soft: true, timeout: 3000 })
             .poll(

@@ -55,8 +55,22 @@ export function findLayoutFaults() {
     );
   }
 
+  const rangesIn = (element, pattern) =>
+    [...element.childNodes].flatMap((node) =>
+      [...(node.data ?? '').matchAll(pattern)].map(({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        return range;
+      }),
+    );
+
   for (const text of shown('[dir=auto]:not(input, textarea)')) {
-    const box = text.getBoundingClientRect();
+    // An inline box includes the space that hangs past a line's end.
+    const isInline = getComputedStyle(text).display === 'inline';
+    const boxes = (isInline ? rangesIn(text, /\S+/g) : [text]).map((part) =>
+      part.getBoundingClientRect(),
+    );
     const overflows = text.scrollWidth > text.clientWidth + SLACK;
     const isClamped =
       getComputedStyle(text).overflowY !== 'visible' &&
@@ -64,19 +78,14 @@ export function findLayoutFaults() {
     if (
       overflows ||
       isClamped ||
-      ['X', 'Y'].some((axis) => isClipped(box, text.parentElement, axis))
+      boxes.some((box) =>
+        ['X', 'Y'].some((axis) => isClipped(box, text.parentElement, axis)),
+      )
     )
       report('cut off', text);
 
-    for (const node of [...text.childNodes].filter(({ data }) => data)) {
-      for (const { 0: word, index } of node.data.matchAll(/[A-Za-z]+/g)) {
-        const range = new Range();
-        range.setStart(node, index);
-        range.setEnd(node, index + word.length);
-        if (range.getClientRects().length > 1)
-          report(`"${word}" is split`, text);
-      }
-    }
+    for (const word of rangesIn(text, /[A-Za-z]+/g))
+      if (word.getClientRects().length > 1) report(`"${word}" is split`, text);
   }
 
   const ruler = document.createElement('canvas').getContext('2d');
