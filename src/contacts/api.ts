@@ -130,6 +130,7 @@ const androidRows: LinkedRows = {
       async (contact) => void (await contact[SETTERS[part]](text || null)),
     ),
   findIds: async (name) => (await Contact.getAll({ name })).map(({ id }) => id),
+  countContacts: () => Contact.getCount(),
 };
 
 export const addressBook: AddressBook = {

@@ -1,97 +1,25 @@
 // Renaming on the model of Android's contacts.
-import * as fc from 'fast-check';
-import { Contact, nameOf, partsOf, phone } from '../../test/androidContacts';
+import { Contact, phone } from '../../test/androidContacts';
+import { allParts, startAndroid } from '../../test/androidRig';
 import {
-  allParts,
-  shownName,
-  startAndroid,
-  withMishap,
-} from '../../test/androidRig';
+  byHand,
+  DIVIDED,
+  IN_THREE,
+  keepsPromisesAtEveryCall,
+  MESSENGER,
+  NEW_NAME,
+  NICKNAME,
+  noNumber,
+  NUMBER,
+  request,
+  setUp,
+  WHOLE,
+} from '../../test/linkedPerson';
 import { upgradeFromVersion1 } from './domain/writing/upgradeRenameLog';
 
 jest.mock('expo-contacts', () =>
   jest.requireActual('../../test/androidContacts'),
 );
-
-const NEW_NAME = '밴드부/김하린';
-const DIVIDED = { familyName: '김', givenName: '하린' };
-const WHOLE = { givenName: '김하린' };
-const IN_THREE = { familyName: '김', middleName: '하', givenName: '린' };
-const NICKNAME = { prefix: 'Dr.', givenName: 'Rin' };
-const NUMBER = '010-0000-0001';
-const ACCOUNTS = ['google', 'maker', 'work', 'sim'];
-const MESSENGER = { account: 'messenger', readOnly: true };
-
-const inAccounts = (rows) =>
-  rows.map((row, index) => ({
-    account: ACCOUNTS[index],
-    phones: [NUMBER],
-    ...row,
-  }));
-const request = (contactId, originalName = '김하린', newName = NEW_NAME) => ({
-  contactId,
-  originalName,
-  newName,
-});
-
-async function setUp({ rows, namesake = null }) {
-  const people = [inAccounts(rows)];
-  if (namesake)
-    people[namesake.isOlder ? 'unshift' : 'push']([
-      { phones: ['010-9999-9999'], ...namesake },
-    ]);
-  const rig = startAndroid(...people);
-  const id = rig.ids[namesake?.isOlder ? 1 : 0];
-  const requests = [request(id, await shownName(id))];
-  return {
-    ...rig,
-    ownRows: phone.rows.filter(({ contactId }) => contactId === id),
-    rename: async () => (await rig.write(requests))[id],
-  };
-}
-
-/** Gives the outcome of a rename that nothing disturbs. In step `retry`, the rename that met the mishap is repeated. */
-async function keepsPromisesAtEveryCall(arrangement, mishap, step) {
-  for (let at = 0; ; at += 1) {
-    const { rename, undo, ownRows, log } = await setUp(arrangement);
-    const before = allParts();
-    async function expectTrue(outcome) {
-      if (outcome !== 'saved') return expect(allParts()).toEqual(before);
-      for (const row of ownRows)
-        expect(await shownName(row.contactId)).toBe(NEW_NAME);
-      expect(allParts()).toEqual(
-        phone.rows.map((row, index) =>
-          ownRows.includes(row) && row.givenName === NEW_NAME
-            ? partsOf({ givenName: NEW_NAME })
-            : before[index],
-        ),
-      );
-    }
-
-    const renaming = await withMishap(
-      mishap,
-      step === 'undo' ? Infinity : at,
-      rename,
-    );
-    const outcome = renaming.result;
-    if (outcome === 'unconfirmed') expect(mishap).toBe('outage');
-    else if (outcome) await expectTrue(outcome);
-    if (step === 'retry') await expectTrue(await rename());
-
-    const { struck } =
-      step === 'undo' ? await withMishap(mishap, at, undo) : renaming;
-    const { leftAlone } = await undo();
-    expect([allParts(), leftAlone, (await log.read()).renames]).toEqual([
-      before,
-      [],
-      [],
-    ]);
-    if (!struck) return outcome;
-  }
-}
-
-const byHand = (parts) => ({ ...parts, link: 1 });
-const noNumber = (parts) => ({ ...parts, phones: [] });
 
 test.each([
   ['one row', 'saved', [DIVIDED]],
@@ -121,187 +49,6 @@ test.each([
     expect(await keepsPromisesAtEveryCall({ rows }, 'kill', 'rename')).toBe(
       outcome,
     );
-  },
-);
-
-const isJoinedByHand = (rows) => rows.filter(({ link }) => link).length > 1;
-
-const arrangements = fc
-  .record({
-    rows: fc.array(
-      fc.record({
-        parts: fc.constantFrom(DIVIDED, WHOLE, IN_THREE),
-        link: fc.constantFrom(undefined, 1),
-        readOnly: fc.constantFrom(false, false, false, true),
-      }),
-      { minLength: 1, maxLength: 4 },
-    ),
-    numbers: fc.constantFrom('shared', 'distinct', 'none', 'first row'),
-    namesake: fc.option(
-      fc.record({
-        parts: fc.constantFrom(DIVIDED, WHOLE, { givenName: NEW_NAME }),
-        account: fc.constantFrom('google', 'school'),
-        phones: fc.constantFrom([], ['010-9999-9999']),
-        isOlder: fc.boolean(),
-      }),
-      { freq: 4 },
-    ),
-  })
-  // A link can carry off an inner row unseen. Beside a namesake, only a number then says which row is where.
-  .filter(
-    ({ rows, numbers, namesake }) =>
-      !namesake ||
-      rows.length < 3 ||
-      !isJoinedByHand(rows) ||
-      ['shared', 'distinct'].includes(numbers),
-  )
-  .map(({ rows, numbers, namesake }) => ({
-    namesake: namesake && { ...namesake, ...namesake.parts },
-    rows: rows.map(({ parts, link, readOnly }, index) => ({
-      ...parts,
-      link,
-      ...(readOnly && { readOnly, account: `messenger${index}` }),
-      ...(numbers === 'distinct' && { phones: [`010-0000-100${index}`] }),
-      ...((numbers === 'none' || (numbers === 'first row' && index > 0)) && {
-        phones: [],
-      }),
-    })),
-  }));
-
-test('whatever the rows, and whichever call fails or is the last, outcomes are true and Undo restores every part', () =>
-  fc.assert(
-    fc.asyncProperty(
-      arrangements,
-      fc.constantFrom('kill', 'fail', 'outage', 'landed'),
-      fc.constantFrom('rename', 'retry', 'undo'),
-      async (arrangement, mishap, step) => {
-        const { rows, namesake } = arrangement;
-        const outcome = await keepsPromisesAtEveryCall(
-          arrangement,
-          mishap,
-          step,
-        );
-        // Such a namesake can join at the front for good, and the contact then shows that name.
-        const mayBeCovered =
-          namesake?.isOlder &&
-          namesake.givenName !== NEW_NAME &&
-          isJoinedByHand(rows);
-        if (!mayBeCovered && !rows.some(({ readOnly }) => readOnly))
-          expect(outcome).toBe('saved');
-      },
-    ),
-    { seed: 1, numRuns: 70 },
-  ));
-
-describe.each([true, false])(
-  'a namesake in another account (older: %s)',
-  (isOlder) => {
-    const beside = (parts) =>
-      noNumber({ ...parts, account: 'school', isOlder });
-
-    test.each([DIVIDED, { givenName: NEW_NAME }])(
-      'named %j is never written',
-      async (parts) => {
-        const { rename, undo } = await setUp({
-          rows: [DIVIDED, WHOLE].map(byHand).map(noNumber),
-          namesake: beside(parts),
-        });
-        const before = allParts();
-        const names = new Set();
-        phone.beforeCall = async () =>
-          names.add(nameOf(phone.rows.at(isOlder ? 0 : -1)));
-        expect(await rename()).toBe('saved');
-        await undo();
-        expect([names.size, allParts()]).toEqual([1, before]);
-      },
-    );
-
-    test.each(['landed', 'outage'])(
-      'whom a rollback joined is spared by the retry (%s)',
-      async (mishap) => {
-        expect(
-          await keepsPromisesAtEveryCall(
-            { rows: [DIVIDED], namesake: beside(DIVIDED) },
-            mishap,
-            'retry',
-          ),
-        ).toBe('saved');
-      },
-    );
-
-    test('who has to step aside is found again after a kill', async () => {
-      const rows = [DIVIDED, { ...DIVIDED, ...MESSENGER }].map(byHand);
-      const arrangement = {
-        rows: isOlder ? rows : rows.reverse(),
-        namesake: beside(DIVIDED),
-      };
-      expect(
-        await keepsPromisesAtEveryCall(
-          arrangement,
-          'kill',
-          isOlder ? 'rename' : 'undo',
-        ),
-      ).toBe(isOlder ? 'readOnly' : 'saved');
-    });
-  },
-);
-
-test('rows that cannot be told apart are left alone, and Undo says so', async () => {
-  const { rename, undo } = await setUp({
-    rows: [
-      byHand(DIVIDED),
-      byHand(WHOLE),
-      IN_THREE,
-      { familyName: '김하', givenName: '린' },
-    ].map(noNumber),
-    namesake: noNumber({ ...DIVIDED, account: 'sim' }),
-  });
-  const before = allParts();
-  await rename();
-  expect(await undo()).toMatchObject({
-    leftAlone: [{ reason: 'unconfirmed' }],
-    canRetry: true,
-  });
-  allParts().forEach((parts, index) =>
-    expect([before[index], partsOf({ givenName: NEW_NAME })]).toContainEqual(
-      parts,
-    ),
-  );
-});
-
-test.each([true, false])(
-  'a namesake with the new name and no number is told apart (older: %s)',
-  async (isOlder) => {
-    const namesake = noNumber({
-      givenName: NEW_NAME,
-      account: 'school',
-      isOlder,
-    });
-    for (const step of ['rename', 'undo'])
-      expect(
-        await keepsPromisesAtEveryCall(
-          { rows: [noNumber(DIVIDED)], namesake },
-          'kill',
-          step,
-        ),
-      ).toBe('saved');
-  },
-);
-
-test.each(['kill', 'fail', 'outage'])(
-  'two people whom one batch gives the same name get their own back, after a %s and a retry',
-  async (mishap) => {
-    for (let at = 0, struck = true; struck; at += 1) {
-      const { ids, write, undo } = startAndroid(inAccounts([DIVIDED, WHOLE]), [
-        { ...NICKNAME, account: 'school', phones: ['010-9999-9999'] },
-      ]);
-      const before = allParts();
-      const requests = [request(ids[0]), request(ids[1], 'Dr. Rin')];
-      ({ struck } = await withMishap(mishap, at, () => write(requests)));
-      expect(Object.values(await write(requests))).toEqual(['saved', 'saved']);
-      expect(await undo()).toMatchObject({ restored: 2 });
-      expect(allParts()).toEqual(before);
-    }
   },
 );
 
@@ -379,6 +126,20 @@ describe('Undo, after the rename was followed by', () => {
     expect(allParts().slice(0, -1)).toEqual(before);
   });
 
+  test.each([[[DIVIDED]], [[DIVIDED, WHOLE]], [[DIVIDED, WHOLE].map(byHand)]])(
+    'a new number, restores %j',
+    async (rows) => {
+      const { rename, undo, ownRows } = await setUp({
+        rows: rows.map(noNumber),
+      });
+      const before = allParts();
+      await rename();
+      ownRows.at(-1).phones.push({ id: 'added', number: NUMBER });
+      await undo();
+      expect(allParts()).toEqual(before);
+    },
+  );
+
   test('a deletion, does not take a newcomer of that name for the person', async () => {
     const { rename, undo, ids } = await setUp({ rows: [DIVIDED] });
     await rename();
@@ -437,15 +198,41 @@ test('one-row contacts cost one write each, one listing a batch, and a record st
     return (pattern) => calls.filter((name) => pattern.test(name)).length;
   }
   const kinds = [/^(?!store)/, /^(patch|set)/, /getAllDetails/, /store/];
-  expect(kinds.map(await callsFor(1))).toEqual([16, 1, 0, 2]);
-  expect(kinds.map(await callsFor(20))).toEqual([20 * 14 + 1, 20, 1, 2]);
+  expect(kinds.map(await callsFor(1))).toEqual([12, 1, 0, 2]);
+  expect(kinds.map(await callsFor(20))).toEqual([20 * 10 + 1, 20, 1, 2]);
 });
 
-test('a namesake adds no search to a batch of one-row contacts, or to its Undo', async () => {
-  const { ids, write, undo } = startAndroid([DIVIDED], [DIVIDED], [DIVIDED]);
+test('one-row namesakes cost two searches each, and no further write or record', async () => {
+  const { ids, write, undo } = startAndroid(
+    ...['1', '2', '3'].map((end) => [{ ...DIVIDED, phones: [NUMBER + end] }]),
+  );
   const calls = [];
+  const count = (pattern) => calls.filter((name) => pattern.test(name)).length;
   phone.beforeCall = async (name) => calls.push(name);
-  await write([request(ids[0]), request(ids[1], '김하린', '김하린 (회사)')]);
+  await write([request(ids[0]), request(ids[1])]);
   expect(await undo()).toMatchObject({ restored: 2 });
-  expect(calls.filter((name) => name.startsWith('getAll'))).toHaveLength(1);
+  expect([/^getAll/, /^(patch|set)/, /store/].map(count)).toEqual([5, 4, 4]);
+});
+
+test('a row that stops taking writes in mid-rename is not confirmed, and Undo restores it later', async () => {
+  const { rename, undo, ownRows } = await setUp({
+    rows: [DIVIDED, WHOLE].map(byHand),
+  });
+  const before = allParts();
+  phone.beforeCall = async () =>
+    (ownRows[0].readOnly = ownRows[0].givenName !== '하린');
+  expect(await rename()).toBe('unconfirmed');
+  phone.beforeCall = async () => (ownRows[0].readOnly = false);
+  await undo();
+  expect(allParts()).toEqual(before);
+});
+
+test('Undo lists a linked row that a new messenger row has shut in, and keeps its record', async () => {
+  const { rename, undo } = await setUp({ rows: [DIVIDED, WHOLE].map(byHand) });
+  await rename();
+  await Contact.create(byHand({ ...NICKNAME, ...MESSENGER }));
+  expect(await undo()).toMatchObject({
+    leftAlone: [{ reason: 'unconfirmed' }],
+    canRetry: true,
+  });
 });

@@ -1,6 +1,6 @@
 import type { AddressBook } from './book/addressBook';
 import { explainError, type WriteOutcome } from './book/contactFailure';
-import { amongEarlier } from './linkedRows/amongEarlier';
+import { wasJoinedBy } from './linkedRows/trail/amongEarlier';
 import { attemptWrite, type Attempt } from './writing/attemptWrite';
 import { createPlanner } from './writing/createPlanner';
 import { createWriter } from './writing/createWriter';
@@ -125,13 +125,17 @@ export async function renameContacts(
   });
 
   const attempts: Attempt[] = [];
-  const attempted = () => attempts.map(({ record }) => record);
+  async function attemptNext(record: WriteRecord): Promise<Attempt> {
+    if (!isRecorded) return { record, outcome: 'notRecorded' };
+    if (attempts.some((earlier) => wasJoinedBy(earlier.record, record)))
+      return { record, outcome: 'entangled' };
+    return attemptWrite(createWriter(book, log, record), (error) =>
+      explainError(book, error),
+    );
+  }
   for (const record of planned) {
     if (signal?.aborted) break;
-    const writer = createWriter(book, log, amongEarlier(record, attempted()));
-    const attempt: Attempt = isRecorded
-      ? await attemptWrite(writer, (error) => explainError(book, error))
-      : { record, outcome: 'notRecorded' };
+    const attempt = await attemptNext(record);
     attempts.push(attempt);
     report(record, attempt.outcome);
   }
@@ -145,7 +149,8 @@ export async function renameContacts(
       [...kept.values()],
       planned.filter(isDropped),
     );
-    return withinCap(withRolledBack(next, attempted().filter(isDropped)));
+    const attempted = attempts.map(({ record }) => record);
+    return withinCap(withRolledBack(next, attempted.filter(isDropped)));
   });
 
   // A call that rejected may have landed all the same.

@@ -29,6 +29,8 @@ export const contacts = {
       'Could not store the undo record, so nothing was renamed or added',
     refused: 'The phone refused the change. Try again.',
     readOnly: 'This contact is read-only, so its name is unchanged',
+    entangled:
+      'The phone links this contact with another of the same name, so its name is unchanged. Rename it in Contacts.',
     unconfirmed: 'Could not confirm the new name. Check it in Contacts.',
   },
 };

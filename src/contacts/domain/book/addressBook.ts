@@ -70,6 +70,7 @@ export interface LinkedRows {
   readFirst(id: string): Promise<NameParts>;
   writeFirst(id: string, part: NamePart, text?: string): Promise<void>;
   findIds(nameContains: string): Promise<string[]>;
+  countContacts(): Promise<number>;
 }
 
 export interface AddressBook {

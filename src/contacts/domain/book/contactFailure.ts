@@ -9,13 +9,20 @@ export type ContactFailure =
   | 'notRecorded'
   | 'refused'
   | 'readOnly'
+  | 'entangled'
   | 'unconfirmed';
 
 export type WriteOutcome = 'saved' | ContactFailure;
 
 /** False where the same request would only fail in the same way. */
 export function canRetry(failure: ContactFailure): boolean {
-  return !['missing', 'changed', 'alreadyThere', 'readOnly'].includes(failure);
+  return ![
+    'missing',
+    'changed',
+    'alreadyThere',
+    'readOnly',
+    'entangled',
+  ].includes(failure);
 }
 
 /** iOS reports missing access as a missing contact, so only the permission tells them apart. */

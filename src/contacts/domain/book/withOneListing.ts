@@ -1,17 +1,19 @@
 import { cleanText } from '@/lib/domain/cleanText';
+import { groupInto } from '@/lib/domain/groupInto';
 import type { AddressBook, ContactCard } from './addressBook';
 
 function indexByName(cards: ContactCard[]) {
-  const byName = new Map<string, ContactCard[]>();
-  for (const card of cards) {
-    const {
-      fullName,
-      parts: { givenName = fullName },
-    } = card;
-    for (const name of [...new Set([fullName, givenName])].map(cleanText))
-      if (!byName.get(name)?.push(card)) byName.set(name, [card]);
-  }
-  return (name: string) => byName.get(cleanText(name)) ?? [];
+  const byFullName = groupInto(cards, ({ fullName }) => cleanText(fullName));
+  const byGivenName = groupInto(cards, ({ parts }) =>
+    cleanText(parts.givenName ?? ''),
+  );
+  return (name: string) => [
+    ...new Set(
+      [byFullName, byGivenName].flatMap(
+        (index) => index.get(cleanText(name)) ?? [],
+      ),
+    ),
+  ];
 }
 
 /** The same book, listed at most once, in which any number of whole or given names are looked up. */

@@ -1,41 +1,48 @@
-import type { LinkedPerson } from './followPerson';
-import { isAltered, isOwn, isUnsure, rowsIn } from './rowTrail';
-import type { Row } from './trailSchema';
+import { spells } from '../book/storedName';
+import { releaseNamesakes } from './looking/followNamesakes';
+import { look } from './looking/look';
+import { mayHideRows } from './looking/others';
+import { bearsNewName, showsEverywhere } from './looking/shownNames';
+import { partComparedRows } from './marking/compareRows';
+import { putTogether } from './marking/putTogether';
+import { reclaimRows } from './marking/reclaimRows';
+import { hadOneRow } from './oneRow';
+import { namesakesCalled } from './trail/namesakes';
+import type { LinkedPerson } from './trail/person';
+import type { RenamedRow } from './trail/rowTrail';
 
-const MAX_ROWS_MOVED_ASIDE = 6;
+export const isRestored = ({ trail }: LinkedPerson) =>
+  trail.marks.length + trail.renamed.length === 0;
 
-/** Gives its old parts back to every altered row that is still as the app left it. */
-export async function restoreRows(person: LinkedPerson): Promise<void> {
-  const { trail, findSpot, look, rewrite } = person;
-  const everMoved = new Set<Row>();
-  const aside: Row[] = [];
-  const isOwed = (row: Row) => isAltered(row) && !aside.includes(row);
-  const isInTheWay = (row: Row) =>
-    !isAltered(row) &&
-    !everMoved.has(row) &&
-    rowsIn(trail.rows, row.contactId).some(isOwed);
+/** Gives its old parts back to every row that is still as the app left it. */
+export async function restoreRows(
+  person: LinkedPerson,
+): Promise<'restored' | 'untouched' | 'changed' | 'unconfirmed'> {
+  const { trail, record } = person;
+  const wasAlone = hadOneRow(person);
+  await look(person);
+  await partComparedRows(person);
+  await reclaimRows(person);
+  const done = trail.marks.some(({ isOwn }) => isOwn)
+    ? 'restored'
+    : 'untouched';
+  const mayBeHidden = !wasAlone && mayHideRows(person);
+  await putTogether(person);
 
-  // Rows that join can shut a renamed one in between them. A passing suffix makes one step aside.
-  async function moveOneAside(): Promise<boolean> {
-    const spot =
-      findSpot((row) => isOwn(row) && isInTheWay(row)) ?? findSpot(isInTheWay);
-    if (!spot || everMoved.size === MAX_ROWS_MOVED_ASIDE) return false;
-    if (trail.isGuessed || trail.rows.some(isUnsure)) return false;
-    const { row } = spot;
-    everMoved.add(row);
-    aside.push(row);
-    let mark = 1;
-    while (trail.rows.some(({ now }) => now.suffix?.endsWith(`(${mark})`)))
-      mark += 1;
-    const suffix = `${row.old.suffix ?? ''}(${mark})`;
-    await rewrite(spot, { ...row.old, suffix });
-    return true;
+  if (isRestored(person)) {
+    releaseNamesakes(person, namesakesCalled(trail, record.newName));
+    return done;
   }
-
-  await look();
-  for (;;) {
-    const spot = findSpot(isOwed);
-    if (spot) await rewrite(spot, spot.row.old);
-    else if (!(await moveOneAside()) && !aside.pop()) return;
-  }
+  if (bearsNewName(person) || mayBeHidden) return 'unconfirmed';
+  if (!showsEverywhere(person, record.before.fullName)) return 'changed';
+  const isCovered = ({ end, phoneIds }: RenamedRow) =>
+    end &&
+    phoneIds &&
+    !person.holders.some((holder) =>
+      spells(holder[end], record.before.fullName),
+    );
+  if (trail.renamed.some(isCovered)) return 'unconfirmed';
+  // The rest were never written, or have been given the old name in Contacts.
+  Object.assign(trail, { marks: [], renamed: [] });
+  return done;
 }

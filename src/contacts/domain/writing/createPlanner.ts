@@ -1,6 +1,6 @@
+import { groupInto } from '@/lib/domain/groupInto';
 import {
   hasNumber,
-  phoneIdsOf,
   readEach,
   type AddressBook,
   type ContactCard,
@@ -8,7 +8,7 @@ import {
 import type { ContactFailure } from '../book/contactFailure';
 import { showsAs } from '../book/storedName';
 import { withOneListing } from '../book/withOneListing';
-import { joiningEnd, newestOf, toNamesake } from '../linkedRows/rowTrail';
+import { planTrail } from '../linkedRows/trail/planTrail';
 import type { WriteRecord } from './renameLog';
 import type { AddRequest, RenameRequest, WriteRequest } from './requests';
 
@@ -21,6 +21,11 @@ export function createPlanner(
   requests: readonly WriteRequest[],
 ) {
   const listed = withOneListing(book);
+  const byNewName = groupInto(requests, ({ newName }) => newName);
+  const renamedTo = (name: string) =>
+    (byNewName.get(name) ?? []).flatMap((other) =>
+      'contactId' in other ? other.contactId : [],
+    );
   const showing = async (name: string, source = listed) =>
     (await source.listCards(name)).filter((card) => showsAs(card, name));
 
@@ -44,17 +49,15 @@ export function createPlanner(
       else if ((await linkedRows.findIds(name)).some((id) => id !== card.id))
         others.push(...(await showing(name, book)));
     }
-    return {
-      ...record,
-      trail: {
-        rows: [],
-        namesakes: others
-          .filter(({ id }) => id !== card.id)
-          .map((other) => toNamesake(other, joiningEnd(other.id, card.id))),
-        phoneIds: phoneIdsOf(card),
-        newestId: newestOf([card, ...others].map(({ id }) => id)),
-      },
-    };
+    const isNameShared = byNewName.get(newName)?.length !== 1;
+    const trail = planTrail(
+      card,
+      newName,
+      others,
+      isNameShared,
+      renamedTo(newName),
+    );
+    return { ...record, trail };
   }
 
   async function planAdding({
@@ -65,14 +68,7 @@ export function createPlanner(
   }: AddRequest): Promise<Plan> {
     const namesakes = await showing(newName);
     if (namesakes.some((card) => hasNumber(card, phone))) return 'alreadyThere';
-    const namesakesToBe = await readEach(
-      book,
-      requests.flatMap((other) =>
-        'contactId' in other && other.newName === newName
-          ? other.contactId
-          : [],
-      ),
-    );
+    const namesakesToBe = await readEach(book, renamedTo(newName));
     const namesakeIds = [...namesakes, ...namesakesToBe]
       .filter((card) => card.phones.length === 0 || hasNumber(card, phone))
       .map(({ id }) => id);

@@ -1,5 +1,4 @@
 import type { AddressBook } from '../book/addressBook';
-import { followPerson } from '../linkedRows/followPerson';
 import { linkedWriter } from '../linkedRows/linkedWriter';
 import { addingWriter } from './addingWriter';
 import { plainWriter } from './plainWriter';
@@ -24,7 +23,5 @@ export function createWriter(
     tryUpdate(log, (current) =>
       withRecords(current, [{ ...progress, state: 'pending' }]),
     );
-  return linkedWriter(
-    followPerson(book, book.linkedRows, { ...record, trail }, store),
-  );
+  return linkedWriter(book, book.linkedRows, { ...record, trail }, store);
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { lenientList } from '@/lib/domain/lenientList';
 import { namePartsSchema } from '../book/storedName';
-import { rowTrailSchema } from '../linkedRows/trailSchema';
+import { mayHaveRegrouped, rowTrailSchema } from '../linkedRows/trail/rowTrail';
 
 const UNDOABLE_WRITES = 1000;
 
@@ -105,10 +105,7 @@ export function withRolledBack(
 ): RenameLog {
   const linked = records.filter(
     (record): record is RenameRecord =>
-      !isAddition(record) &&
-      !!record.trail?.rows.some(
-        ({ contactId }, index) => index > 0 || contactId !== record.contactId,
-      ),
+      !isAddition(record) && !!record.trail && mayHaveRegrouped(record.trail),
   );
   return {
     ...log,

@@ -1,7 +1,7 @@
 import type { AddressBook } from '../book/addressBook';
 import { explainError } from '../book/contactFailure';
 import { withOneListing } from '../book/withOneListing';
-import { amongEarlier } from '../linkedRows/amongEarlier';
+import { amongEarlier } from '../linkedRows/trail/amongEarlier';
 import { createWriter } from './createWriter';
 import {
   tryUpdate,
@@ -25,7 +25,11 @@ export async function settleLog(
 
   for (const record of (await log.read()).renames) {
     if (record.state !== 'pending') continue;
-    const writer = createWriter(listed, log, amongEarlier(record, kept));
+    const writer = createWriter(
+      listed,
+      log,
+      amongEarlier(record, [...kept, ...dropped]),
+    );
     const finding = await writer
       .inspect()
       .catch((error) => explainError(book, error));

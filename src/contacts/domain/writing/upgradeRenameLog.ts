@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { namePartsSchema } from '../book/storedName';
-import { newestOf, newRow } from '../linkedRows/rowTrail';
-import type { RowTrail } from '../linkedRows/trailSchema';
+import { startTrail, type RowTrail } from '../linkedRows/trail/rowTrail';
 
 const version1RecordSchema = v.object({
   groupId: v.string(),
@@ -23,16 +22,12 @@ function upgradeRecord(stored: unknown): unknown {
   if (!firstRow) return { ...stored, before };
 
   // It wrote the rows at both ends, which may be one and the same, or read-only.
-  const { contactId, newName } = stored;
   const trail: RowTrail = {
-    rows: [
-      newRow(firstRow, 'first', contactId),
-      newRow(before.parts, 'last', contactId),
-    ].map((row) => ({ ...row, now: { givenName: newName } })),
-    namesakes: [],
-    phoneIds: [],
-    newestId: newestOf([contactId]),
-    isGuessed: true,
+    ...startTrail(stored.contactId),
+    renamed: [
+      { old: firstRow, end: 'first', rank: 0 },
+      { old: before.parts, end: 'last', rank: 1 },
+    ],
   };
   return { ...stored, before, trail };
 }
