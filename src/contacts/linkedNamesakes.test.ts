@@ -1,5 +1,5 @@
 // Renaming beside people whom Android may join to the person.
-import { nameOf, phone } from '../../test/androidContacts';
+import { nameOf, partsOf, phone } from '../../test/androidContacts';
 import { allParts, startAndroid, withMishap } from '../../test/androidRig';
 import {
   byHand,
@@ -12,6 +12,7 @@ import {
   NEW_NAME,
   NICKNAME,
   noNumber,
+  NUMBER,
   request,
   setUp,
   WHOLE,
@@ -109,8 +110,26 @@ test.each([
   [
     'a namesake who splits',
     'entangled',
-    [WHOLE, READ_ONLY].map(byHand),
-    { ...DIVIDED, phones: [], more: [{ ...DIVIDED, account: 'work' }] },
+    [WHOLE, IN_THREE].map(byHand),
+    { ...DIVIDED, phones: [], more: [{ ...DIVIDED, account: 'maker' }] },
+  ],
+  [
+    'a namesake whose inner row splits off',
+    'entangled',
+    [byHand(DIVIDED), WHOLE, byHand(IN_THREE)],
+    {
+      ...DIVIDED,
+      more: [
+        { ...IN_THREE, account: 'maker' },
+        { ...DIVIDED, account: 'work' },
+      ],
+    },
+  ],
+  [
+    'a namesake of several rows who joins',
+    'entangled',
+    [DIVIDED, WHOLE].map(byHand),
+    { ...ELSEWHERE, more: [{ ...IN_THREE, account: 'sim' }] },
   ],
   [
     'a row that could be the namesake',
@@ -186,11 +205,12 @@ test.each(['kill', 'outage'])(
   'namesakes in one batch, one with no number, get their own parts back after a %s and a retry',
   async (mishap) => {
     for (let at = 0, struck = true; struck; at += 1) {
-      const { ids, write, undo } = startAndroid(inAccounts([WHOLE]), [
-        ELSEWHERE,
-      ]);
+      const { ids, write, undo } = startAndroid(
+        [ELSEWHERE],
+        inAccounts([WHOLE]),
+      );
       const before = allParts();
-      const apply = () => write(ids.map((id) => request(id)));
+      const apply = () => write([request(ids[1]), request(ids[0])]);
       ({ struck } = await withMishap(mishap, at, apply));
       await apply();
       await undo();
@@ -211,3 +231,28 @@ test('a contact that an earlier write in the batch joined to someone is left alo
   ]);
   expect(allParts()).toEqual(before);
 });
+
+test.each([
+  ['the new name', [DIVIDED], { ...withMessenger(RENAMED), isOlder: true }],
+  [
+    'the old name',
+    [DIVIDED, DIVIDED].map(byHand),
+    { ...withMessenger(ELSEWHERE), isOlder: true },
+  ],
+])(
+  'a row that is walled in by a namesake with %s is listed, and no other is taken for it',
+  async (_, rows, namesake) => {
+    const { rename, undo, ownRows, otherRows } = await setUp({
+      rows: rows.map((row, index) => ({ ...row, phones: [NUMBER + index] })),
+      namesake,
+    });
+    phone.rows = [otherRows[0], ...ownRows, otherRows[1]];
+    const before = otherRows.map(partsOf);
+    await rename();
+    expect(await undo()).toMatchObject({
+      leftAlone: [{ reason: 'unconfirmed' }],
+      canRetry: true,
+    });
+    expect(otherRows.map(partsOf)).toEqual(before);
+  },
+);

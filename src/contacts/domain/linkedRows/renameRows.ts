@@ -34,10 +34,8 @@ export async function renameRows(
       !hasMark(person, holder),
   );
   if (isAnyLeftBehind) return 'readOnly';
-  const owners = trail.marks.map((mark) => ownerOf(person, mark));
-  if (owners.includes('unknown') || !areOthersAccountedFor(person))
-    return 'entangled';
-  const own = trail.marks.filter((_, index) => owners[index] === 'person');
+  if (!areOthersAccountedFor(person)) return 'entangled';
+  const own = trail.marks.filter((mark) => ownerOf(person, mark) === 'person');
   const renames = await describeRows(person, own);
   if (!renames || isEntangled(person) || ownHolders(person).length === 0)
     return 'entangled';

@@ -1,4 +1,10 @@
-import { holdsAny, readEach, type ContactCard } from '../../book/addressBook';
+import {
+  holdsAny,
+  phoneIdsOf,
+  readEach,
+  type ContactCard,
+} from '../../book/addressBook';
+import { sameParts } from '../../book/storedName';
 import { hasSeveralRows, readHolder, type Holder } from '../trail/holder';
 import { hasMark } from '../trail/marks';
 import {
@@ -13,7 +19,7 @@ import { lookalikesOf } from './others';
 // Many separate contacts of one name share an account, and Android keeps those apart.
 const MAX_MET = 4;
 
-/** Reads both ends of each namesake of this name, while it still stands apart. */
+/** Reads both ends of each namesake of this name, while it stands apart. */
 export async function meetNamesakes(
   { book, rows, trail }: LinkedPerson,
   name: string,
@@ -52,6 +58,16 @@ export async function noteNamesakes(
       : holders.some((holder) => holdsAny(holder, namesake.phoneIds)),
   );
   const byId = new Map(wereApart.map((namesake) => [namesake.id, namesake]));
+  // It has lost a row, or gained one that may be the person's.
+  const hasRegrouped = (card: ContactCard) => {
+    const was = byId.get(card.id);
+    return (
+      was &&
+      (was.phoneIds.join() !== phoneIdsOf(card).join() ||
+        !sameParts(was.last, card.parts))
+    );
+  };
+  if (trail.writing && apart.some(hasRegrouped)) trail.hasUnknownRow = true;
   trail.namesakes = [
     ...joinedNamesakes(trail),
     ...joiners.map((namesake) => ({ ...namesake, isJoined: true })),

@@ -1,8 +1,8 @@
 import { ContactNotFoundError, phoneIdsOf } from '../../book/addressBook';
 import { sameParts } from '../../book/storedName';
-import { bears, sceneOf, type Holder } from '../trail/holder';
+import { bears, ENDS, sceneOf, type Holder } from '../trail/holder';
 import { hasMark, hasOthersMark, shutInMarks } from '../trail/marks';
-import { joinsName, seemsOneRow } from '../trail/namesakes';
+import { endOf, joinsName, seemsOneRow } from '../trail/namesakes';
 import type { LinkedPerson } from '../trail/person';
 import { findHolders } from './findHolders';
 import { noteNamesakes } from './followNamesakes';
@@ -24,7 +24,8 @@ function isUnexplained(person: LinkedPerson, holder: Holder) {
     (!joinsName(holder.last, record.before.fullName) ||
       trail.namesakes.some(
         (namesake) =>
-          !seemsOneRow(namesake) || sameParts(namesake.last, holder.last),
+          !seemsOneRow(namesake) ||
+          ENDS.some((end) => sameParts(endOf(namesake, end), holder[end])),
       ))
   );
 }

@@ -7,7 +7,12 @@ import {
   type Spot,
 } from '../trail/holder';
 import { markAt, spotOf, standsAlone } from '../trail/marks';
-import { endOf, joinedNamesakes, seemsOneRow } from '../trail/namesakes';
+import {
+  endOf,
+  isNumberless,
+  joinedNamesakes,
+  seemsOneRow,
+} from '../trail/namesakes';
 import { hasOtherNumber, hasOwnNumber, isOwnNumber } from '../trail/numbers';
 import type { LinkedPerson } from '../trail/person';
 import type { Mark } from '../trail/rowTrail';
@@ -58,13 +63,28 @@ export const areOthersAccountedFor = (person: LinkedPerson) =>
     (namesake) => lookalikesOf(person, namesake).length <= 1,
   );
 
+/** Whether this may be a row of a namesake who has not come away from the person. */
+export function mayBeNamesake(person: LinkedPerson, mark: Mark): boolean {
+  const spot = spotOf(person, mark);
+  if (!spot || mark.isOwn) return false;
+  return namesakesIn(person, spot.holder).some(
+    (namesake) =>
+      lookalikesOf(person, namesake).length === 0 &&
+      sameParts(endOf(namesake, spot.end), mark.was) &&
+      !(
+        isOwnNumber(person, phoneAt(spot)) &&
+        (standsAlone(person, mark) || !isNumberless(namesake))
+      ),
+  );
+}
+
 /** Whose a marked row is, by what moved with it. */
 export function ownerOf(
   person: LinkedPerson,
   mark: Mark,
 ): 'person' | 'other' | 'unknown' {
   const spot = spotOf(person, mark);
-  if (!spot) return 'unknown';
+  if (!spot || mayBeNamesake(person, mark)) return 'unknown';
   const { holder } = spot;
   if (isOwnNumber(person, phoneAt(spot))) return 'person';
   const isMixed = hasOtherNumber(person, holder);

@@ -1,6 +1,6 @@
 import { spells } from '../../book/storedName';
 import { mayHoldOthers } from '../looking/others';
-import { isSomeoneElse } from '../looking/ownership';
+import { isSomeoneElse, mayBeNamesake } from '../looking/ownership';
 import { hadOneRow } from '../oneRow';
 import { bears, partsAt, type Spot } from '../trail/holder';
 import type { LinkedPerson } from '../trail/person';
@@ -14,7 +14,10 @@ async function claim(person: LinkedPerson, fits: Fit) {
   const { trail } = person;
   for (const row of [...trail.renamed]) {
     const marks = trail.marks.filter(
-      (mark) => mark.isUnclaimed && fits(person, row, mark),
+      (mark) =>
+        mark.isUnclaimed &&
+        !mayBeNamesake(person, mark) &&
+        fits(person, row, mark),
     );
     const rivals = trail.renamed
       .filter((other) => marks.some((mark) => fits(person, other, mark)))
