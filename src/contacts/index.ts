@@ -13,6 +13,7 @@ export { useContactList } from './book/hooks/useContactList';
 export { useContactSearch } from './search/useContactSearch';
 export { forgetRenames } from './writing/forgetRenames';
 export { CutOffNotice } from './writing/components/CutOffNotice';
+export { mendAfterKill } from './writing/mendAfterKill';
 export { readSettledRecords } from './writing/readSettledRecords';
 export { useLastRenames } from './writing/hooks/useLastRenames';
 export { useUndoRenames } from './writing/hooks/useUndoRenames';

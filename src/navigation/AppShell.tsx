@@ -3,7 +3,7 @@ import { useCategoriesLoaded } from '@/categories';
 import { DialogHost } from '@/components/dialog/DialogHost';
 import { TapShield } from '@/components/TapShield';
 import { ToastHost } from '@/components/toast/ToastHost';
-import { SamplePickerHost } from '@/contacts';
+import { mendAfterKill, SamplePickerHost } from '@/contacts';
 import { useTypefaces } from '@/design-system';
 import { useMarkUndone } from '@/history';
 import { useSettingsLoaded, useSyncKeyPresence } from '@/settings';
@@ -15,8 +15,12 @@ export function AppShell() {
   const syncKeyPresence = useSyncKeyPresence();
   useEffect(() => syncKeyPresence(), [syncKeyPresence]);
   useMarkUndone();
+  const isReady = loaded.every(Boolean);
+  useEffect(() => {
+    if (isReady) void mendAfterKill();
+  }, [isReady]);
 
-  if (!loaded.every(Boolean)) return null;
+  if (!isReady) return null;
   return (
     <>
       <MainStack />
