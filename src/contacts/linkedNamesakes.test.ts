@@ -256,3 +256,14 @@ test.each([
     expect(otherRows.map(partsOf)).toEqual(before);
   },
 );
+
+test('a retry spares a namesake of a linked row’s other name, whom the first try joined', async () => {
+  const rows = [NICKNAME, READ_ONLY].map(byHand);
+  expect(
+    await keepsPromisesAtEveryCall(
+      { rows, namesake: ELSEWHERE },
+      'landed',
+      'retry',
+    ),
+  ).toBe('entangled');
+});

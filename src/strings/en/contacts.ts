@@ -30,7 +30,7 @@ export const contacts = {
     refused: 'The phone refused the change. Try again.',
     readOnly: 'This contact is read-only, so its name is unchanged',
     entangled:
-      'The phone links this contact with another of the same name, so its name is unchanged. Rename it in Contacts.',
+      'Not renamed, as the phone links it with another of the same name',
     unconfirmed: 'Could not confirm the new name. Check it in Contacts.',
   },
 };

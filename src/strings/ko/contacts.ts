@@ -29,8 +29,7 @@ export const contacts: Catalogue['contacts'] = {
     notRecorded: '되돌리기 기록을 보관하지 못해 연락처를 바꾸지 않았어요',
     refused: '기기가 변경을 거부했어요. 다시 시도해 주세요.',
     readOnly: '읽기 전용 연락처라 이름이 그대로예요',
-    entangled:
-      '이름이 같은 다른 연락처와 연결되어 이름을 바꾸지 않았어요. 연락처 앱에서 바꿔 주세요.',
+    entangled: '이름이 같은 다른 연락처와 연결되어 이름을 바꾸지 않았어요',
     unconfirmed: '새 이름을 확인하지 못했어요. 연락처 앱에서 확인해 주세요.',
   },
 };

@@ -9,6 +9,7 @@ import type { ContactFailure } from '../book/contactFailure';
 import { showsAs } from '../book/storedName';
 import { withOneListing } from '../book/withOneListing';
 import { planTrail } from '../linkedRows/trail/planTrail';
+import { newestOf } from '../linkedRows/trail/rowTrail';
 import type { WriteRecord } from './renameLog';
 import type { AddRequest, RenameRequest, WriteRequest } from './requests';
 
@@ -22,10 +23,7 @@ export function createPlanner(
 ) {
   const listed = withOneListing(book);
   const byNewName = groupInto(requests, ({ newName }) => newName);
-  const renamedTo = (name: string) =>
-    (byNewName.get(name) ?? []).flatMap((other) =>
-      'contactId' in other ? other.contactId : [],
-    );
+  let newestId: Promise<number> | undefined;
   const showing = async (name: string, source = listed) =>
     (await source.listCards(name)).filter((card) => showsAs(card, name));
 
@@ -49,13 +47,17 @@ export function createPlanner(
       else if ((await linkedRows.findIds(name)).some((id) => id !== card.id))
         others.push(...(await showing(name, book)));
     }
+    if (requests.length > 1)
+      newestId ??= listed
+        .listCards()
+        .then((cards) => newestOf(cards.map(({ id }) => id)));
     const isNameShared = byNewName.get(newName)?.length !== 1;
     const trail = planTrail(
       card,
       newName,
       others,
       isNameShared,
-      renamedTo(newName),
+      (await newestId) ?? 0,
     );
     return { ...record, trail };
   }
@@ -68,7 +70,12 @@ export function createPlanner(
   }: AddRequest): Promise<Plan> {
     const namesakes = await showing(newName);
     if (namesakes.some((card) => hasNumber(card, phone))) return 'alreadyThere';
-    const namesakesToBe = await readEach(book, renamedTo(newName));
+    const namesakesToBe = await readEach(
+      book,
+      (byNewName.get(newName) ?? []).flatMap((other) =>
+        'contactId' in other ? other.contactId : [],
+      ),
+    );
     const namesakeIds = [...namesakes, ...namesakesToBe]
       .filter((card) => card.phones.length === 0 || hasNumber(card, phone))
       .map(({ id }) => id);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { lenientList } from '@/lib/domain/lenientList';
 import { namePartsSchema } from '../book/storedName';
-import { mayHaveRegrouped, rowTrailSchema } from '../linkedRows/trail/rowTrail';
+import { rowTrailSchema } from '../linkedRows/trail/rowTrail';
 
 const UNDOABLE_WRITES = 1000;
 
@@ -105,7 +105,7 @@ export function withRolledBack(
 ): RenameLog {
   const linked = records.filter(
     (record): record is RenameRecord =>
-      !isAddition(record) && !!record.trail && mayHaveRegrouped(record.trail),
+      !isAddition(record) && !!record.trail?.mayHaveRegrouped,
   );
   return {
     ...log,

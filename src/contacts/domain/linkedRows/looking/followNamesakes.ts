@@ -10,21 +10,20 @@ import { hasMark } from '../trail/marks';
 import {
   isNumberless,
   joinedNamesakes,
+  lettersOf,
+  MAX_NAMESAKES,
   namesakesCalled,
   toNamesake,
 } from '../trail/namesakes';
 import type { LinkedPerson } from '../trail/person';
 import { lookalikesOf } from './others';
 
-// Many separate contacts of one name share an account, and Android keeps those apart.
-const MAX_MET = 4;
-
 /** Reads both ends of each namesake of this name, while it stands apart. */
 export async function meetNamesakes(
   { book, rows, trail }: LinkedPerson,
   name: string,
 ) {
-  for (const namesake of namesakesCalled(trail, name).slice(0, MAX_MET)) {
+  for (const namesake of namesakesCalled(trail, name).slice(0, MAX_NAMESAKES)) {
     const [card] = namesake.isJoined ? [] : await readEach(book, [namesake.id]);
     if (!card) continue;
     const holder = await readHolder(rows, card);
@@ -63,6 +62,7 @@ export async function noteNamesakes(
     const was = byId.get(card.id);
     return (
       was &&
+      lettersOf(was.fullName) === lettersOf(card.fullName) &&
       (was.phoneIds.join() !== phoneIdsOf(card).join() ||
         !sameParts(was.last, card.parts))
     );

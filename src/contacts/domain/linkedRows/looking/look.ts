@@ -14,7 +14,7 @@ function isUnexplained(person: LinkedPerson, holder: Holder) {
   const mayBeWrittenRow =
     trail.marksMade === 0
       ? bears(holder, record.newName)
-      : hasMark(person, holder) || trail.writing?.unmarking;
+      : hasMark(person, holder) || trail.writing?.renamed;
   return (
     !!trail.writing &&
     !trail.contactIds.includes(holder.id) &&

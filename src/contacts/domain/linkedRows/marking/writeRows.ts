@@ -19,6 +19,7 @@ const MAX_MARKS = 24;
 function announce(person: LinkedPerson, what?: Partial<RowTrail['writing']>) {
   const { holders, unrelated } = person;
   person.trail.writing = { scene: sceneOf(holders), unrelated, ...what };
+  person.trail.mayHaveRegrouped = true;
   return person.tryStore();
 }
 

@@ -2,6 +2,9 @@ import { phoneIdsOf, type ContactCard } from '../../book/addressBook';
 import { spells, type NameParts } from '../../book/storedName';
 import type { End, Namesake, RowTrail } from './rowTrail';
 
+/** How many get a close look. More separate contacts of one name share an account, and Android keeps those apart. */
+export const MAX_NAMESAKES = 4;
+
 /** What Android compares when it joins rows by name. */
 export const lettersOf = (name: string) =>
   name.replace(/[^\p{L}\p{N}]/gu, '').toLowerCase();

@@ -1,6 +1,6 @@
 import { phoneIdsOf, type ContactCard } from '../../book/addressBook';
 import { showsAs } from '../../book/storedName';
-import { isNumberless, toNamesake } from './namesakes';
+import { MAX_NAMESAKES, toNamesake } from './namesakes';
 import { newestOf, startTrail, type RowTrail } from './rowTrail';
 
 /** What must be on disk before the first write to this contact. */
@@ -9,7 +9,7 @@ export function planTrail(
   newName: string,
   found: ContactCard[],
   isNameShared: boolean,
-  sharerIds: string[],
+  newestId: number,
 ): RowTrail {
   const others = found.filter(({ id }) => id !== card.id);
   const isNameTaken =
@@ -17,9 +17,8 @@ export function planTrail(
   return {
     ...startTrail(card.id),
     phoneIds: phoneIdsOf(card),
-    newestId: newestOf([card.id, ...sharerIds, ...others.map(({ id }) => id)]),
-    // A namesake who has a number is given away by it.
-    namesakes: others.map(toNamesake).filter(isNumberless),
+    newestId: newestOf([card.id, newestId, ...others.map(({ id }) => id)]),
+    namesakes: others.slice(0, MAX_NAMESAKES).map(toNamesake),
     plan: {
       hasNamesakes: isNameShared || others.length > 0,
       isDirect: card.phones.length > 0 || !isNameTaken,

@@ -69,6 +69,8 @@ export const rowTrailSchema = v.object({
       isDirect: v.boolean(),
     }),
   ),
+  /** Some write may have regrouped the rows, so a retry must start from this trail. */
+  mayHaveRegrouped: flagSchema,
   /** A write that may have landed. */
   writing: v.optional(
     v.object({
@@ -92,12 +94,6 @@ export type RowTrail = v.InferOutput<typeof rowTrailSchema>;
 
 export const newestOf = (ids: (string | number)[]) =>
   ids.reduce<number>((newest, id) => Math.max(newest, Number(id) || 0), 0);
-
-export const mayHaveRegrouped = (trail: RowTrail) =>
-  trail.marksMade > 0 ||
-  trail.contactIds.length > 1 ||
-  !!trail.hasUnknownRow ||
-  trail.namesakes.some(({ isJoined }) => isJoined);
 
 export const startTrail = (contactId: string): RowTrail => ({
   contactIds: [contactId],
