@@ -267,3 +267,14 @@ test('a retry spares a namesake of a linked row’s other name, whom the first t
     ),
   ).toBe('entangled');
 });
+
+test('a row that falls between the linked rows of the new name’s bearer is dug out again', async () => {
+  const bearer = noNumber({ ...RENAMED, link: 2 });
+  const { rename, ownRows, otherRows } = await setUp({
+    rows: [noNumber(DIVIDED)],
+    namesake: { ...bearer, more: [{ ...bearer, account: 'sim' }] },
+  });
+  phone.rows = [otherRows[0], ...ownRows, otherRows[1]];
+  const before = allParts();
+  expect([await rename(), allParts()]).toEqual(['entangled', before]);
+});

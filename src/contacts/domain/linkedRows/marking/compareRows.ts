@@ -18,7 +18,7 @@ export async function sideAmong(
   return side;
 }
 
-/** Ends a comparison that was cut off. */
+/** Ends a comparison that was cut off, or that shut its row in. */
 export async function partComparedRows(person: LinkedPerson): Promise<void> {
   for (const mark of person.trail.marks) {
     const spot = spotOf(person, mark);

@@ -1,6 +1,7 @@
 import { shutInMarks, spotOf, standsAlone } from '../trail/marks';
 import type { LinkedPerson } from '../trail/person';
 import type { Mark, RenamedRow } from '../trail/rowTrail';
+import { partComparedRows } from './compareRows';
 import { takeApart } from './takeApart';
 import { unmarkStep } from './writeRows';
 
@@ -24,6 +25,7 @@ export async function putTogether(
     if (shutIn.length > 0 && digs++ < MAX_DIGS) {
       preferred = [...shutIn, ...preferred];
       await takeApart(person, () => shutInMarks(person).length > 0);
+      await partComparedRows(person);
     }
 
     // A row that stands alone stays in reach, so it waits for the linked ones.
