@@ -1,15 +1,9 @@
 import { groupInto } from '@/lib/domain/groupInto';
-import {
-  hasNumber,
-  readEach,
-  type AddressBook,
-  type ContactCard,
-} from '../book/addressBook';
+import { hasNumber, readEach, type AddressBook } from '../book/addressBook';
 import type { ContactFailure } from '../book/contactFailure';
 import { showsAs } from '../book/storedName';
 import { withOneListing } from '../book/withOneListing';
-import { planTrail } from '../linkedRows/trail/planTrail';
-import { newestOf } from '../linkedRows/trail/rowTrail';
+import { createTrailPlanner } from '../linkedRows/trail/createTrailPlanner';
 import type { WriteRecord } from './renameLog';
 import type { AddRequest, RenameRequest, WriteRequest } from './requests';
 
@@ -23,9 +17,13 @@ export function createPlanner(
 ) {
   const listed = withOneListing(book);
   const byNewName = groupInto(requests, ({ newName }) => newName);
-  let newestId: Promise<number> | undefined;
-  const showing = async (name: string, source = listed) =>
-    (await source.listCards(name)).filter((card) => showsAs(card, name));
+  const planTrail =
+    book.linkedRows &&
+    createTrailPlanner(
+      book,
+      book.linkedRows,
+      requests.length > 1 ? listed : undefined,
+    );
 
   async function planRename({
     contactId,
@@ -37,29 +35,9 @@ export function createPlanner(
     if (!showsAs(card, originalName)) return 'changed';
     const before = { fullName: card.fullName, parts: card.parts };
     const record = { groupId, contactId, before, newName, entryId };
-    const { linkedRows } = book;
-    if (!linkedRows) return record;
-
-    // A row with no number can be told from a namesake only by knowing who was there first.
-    const others: ContactCard[] = [];
-    for (const name of new Set([newName, card.fullName].filter(Boolean))) {
-      if (requests.length > 1) others.push(...(await showing(name)));
-      else if ((await linkedRows.findIds(name)).some((id) => id !== card.id))
-        others.push(...(await showing(name, book)));
-    }
-    if (requests.length > 1)
-      newestId ??= listed
-        .listCards()
-        .then((cards) => newestOf(cards.map(({ id }) => id)));
+    if (!planTrail) return record;
     const isNameShared = byNewName.get(newName)?.length !== 1;
-    const trail = planTrail(
-      card,
-      newName,
-      others,
-      isNameShared,
-      (await newestId) ?? 0,
-    );
-    return { ...record, trail };
+    return { ...record, trail: await planTrail(card, newName, isNameShared) };
   }
 
   async function planAdding({
@@ -68,7 +46,9 @@ export function createPlanner(
     phone,
     entryId,
   }: AddRequest): Promise<Plan> {
-    const namesakes = await showing(newName);
+    const namesakes = (await listed.listCards(newName)).filter((card) =>
+      showsAs(card, newName),
+    );
     if (namesakes.some((card) => hasNumber(card, phone))) return 'alreadyThere';
     const namesakesToBe = await readEach(
       book,

@@ -46,10 +46,12 @@ export async function describeRows(
   const { contactId, newName } = person.record;
   const namesakes = namesakesCalled(person.trail, newName);
   const isAnyLinked = rows.some(({ end }) => end);
-  const isAnyUnknown = rows.some((row) => !row.end && isNumberless(row));
-  if ((isAnyLinked || isAnyUnknown) && !namesakes.every(seemsOneRow)) return;
-  if (isAnyLinked && isAnyUnknown && namesakes.some(isNumberless)) return;
-  if (namesakes.length > 0 && isAnyUnknown && !isAnyLinked)
+  // With no link and no number, only its side tells a row from the namesake whom it joins.
+  const hasBareRow = rows.some((row) => !row.end && isNumberless(row));
+  // Several rows of someone else's could shut these in for good.
+  if ((isAnyLinked || hasBareRow) && !namesakes.every(seemsOneRow)) return;
+  if (isAnyLinked && hasBareRow && namesakes.some(isNumberless)) return;
+  if (namesakes.length > 0 && hasBareRow && !isAnyLinked)
     for (const row of rows) {
       row.side = await sideAmong(person, row.mark, newName);
       if (shutInMarks(person).length > 0) return;

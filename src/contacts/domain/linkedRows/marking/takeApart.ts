@@ -9,13 +9,14 @@ import type { LinkedPerson } from '../trail/person';
 import type { End, Namesake } from '../trail/rowTrail';
 import { markRow } from './writeRows';
 
-/** Reasons to mark this row before another, the weightiest first. All keep a namesake from being written. */
+/** Reasons to mark this row before another, the weightiest first. They spare a namesake, and keep the mark in reach. */
 function meritsOf(person: LinkedPerson, spot: Spot): boolean[] {
   const { trail, record } = person;
   const { holder, end } = spot;
   const isAtEnd = (namesake: Namesake) =>
     likelyEnd(namesake, record.contactId) === end;
-  // A write to a linked row draws a namesake in. One row leaves again if the end that it covers was marked first. Several may stay for good.
+  // A write to a linked row draws a namesake in. One row leaves again if the end
+  // that it covers was marked first, but several may stay for good.
   const isBestStart = (namesake: Namesake) =>
     isAtEnd(namesake) ===
     (seemsOneRow(namesake) && namesake.phoneIds.length < 2);
