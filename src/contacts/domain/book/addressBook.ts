@@ -43,6 +43,9 @@ export const phoneIdsOf = ({ phones }: ContactCard) =>
 export const holdsAny = ({ phones }: ContactCard, phoneIds: string[]) =>
   phones.some(({ id }) => phoneIds.includes(id));
 
+export const holdsExactly = (card: ContactCard, phoneIds?: string[]) =>
+  phoneIdsOf(card).join() === phoneIds?.join();
+
 export const digitsOf = (number: string) => number.replace(/\D/g, '');
 
 export const hasNumber = ({ phones }: ContactCard, wanted: string) =>

@@ -1,4 +1,4 @@
-import { phoneIdsOf, readEach, type ContactCard } from '../book/addressBook';
+import { holdsExactly, readEach, type ContactCard } from '../book/addressBook';
 import { sameParts, spells } from '../book/storedName';
 import {
   bears,
@@ -13,16 +13,14 @@ import type { LinkedPerson } from './trail/person';
 /** The contact, if it has the id and the numbers that it had when the rename was planned. */
 export async function readIfUnmoved({ book, record, trail }: LinkedPerson) {
   const cards = await readEach(book, [record.contactId]);
-  return cards.find(
-    (card) => phoneIdsOf(card).join() === trail.phoneIds?.join(),
-  );
+  return cards.find((card) => holdsExactly(card, trail.phoneIds));
 }
 
 /** Whether a contact that has a new id since the rename was planned is otherwise as it was. */
 export const hasMovedWhole = ({ holders, record, trail }: LinkedPerson) =>
   holders.every(
     (holder) =>
-      phoneIdsOf(holder).join() === trail.phoneIds?.join() &&
+      holdsExactly(holder, trail.phoneIds) &&
       ENDS.every((end) => sameParts(holder[end], record.before.parts)),
   );
 

@@ -1,7 +1,7 @@
 import type { AddressBook } from '../book/addressBook';
 import { createWriter } from './createWriter';
 import {
-  isAddition,
+  trailOf,
   tryUpdate,
   withRecords,
   type RenameLogStore,
@@ -13,8 +13,7 @@ export async function removeMarks(
   log: RenameLogStore,
 ): Promise<void> {
   for (const record of [...(await log.read()).renames].reverse()) {
-    if (isAddition(record) || record.state !== 'pending') continue;
-    if (!record.trail?.marks.length) continue;
+    if (record.state !== 'pending' || !trailOf(record)?.marks.length) continue;
     const writer = createWriter(book, log, record);
     // What fails here is left to Undo, which reports it.
     await writer.undo().catch(() => null);

@@ -68,6 +68,9 @@ export function tryUpdate(
 export const isAddition = (record: WriteRecord): record is AddRecord =>
   'rowId' in record;
 
+export const trailOf = (record: WriteRecord) =>
+  isAddition(record) ? undefined : record.trail;
+
 type Target = { rowId: string } | { contactId: string };
 
 export const keyOf = (target: Target) =>
@@ -104,8 +107,7 @@ export function withRolledBack(
   records: readonly WriteRecord[],
 ): RenameLog {
   const linked = records.filter(
-    (record): record is RenameRecord =>
-      !isAddition(record) && !!record.trail?.mayHaveRegrouped,
+    (record): record is RenameRecord => !!trailOf(record)?.mayHaveRegrouped,
   );
   return {
     ...log,

@@ -1,6 +1,6 @@
 import {
   holdsAny,
-  phoneIdsOf,
+  holdsExactly,
   readEach,
   type ContactCard,
 } from '../../book/addressBook';
@@ -8,9 +8,9 @@ import { sameParts } from '../../book/storedName';
 import { hasSeveralRows, readHolder, type Holder } from '../trail/holder';
 import { hasMark } from '../trail/marks';
 import {
+  isCalled,
   isNumberless,
   joinedNamesakes,
-  lettersOf,
   MAX_NAMESAKES,
   namesakesCalled,
   toNamesake,
@@ -62,9 +62,8 @@ export async function noteNamesakes(
     const was = byId.get(card.id);
     return (
       was &&
-      lettersOf(was.fullName) === lettersOf(card.fullName) &&
-      (was.phoneIds.join() !== phoneIdsOf(card).join() ||
-        !sameParts(was.last, card.parts))
+      isCalled(card, was.fullName) &&
+      (!holdsExactly(card, was.phoneIds) || !sameParts(was.last, card.parts))
     );
   };
   if (trail.writing && apart.some(hasRegrouped)) trail.hasUnknownRow = true;

@@ -2,9 +2,9 @@ import { hasNumber, holdsAny, type ContactCard } from '../../book/addressBook';
 import { showsAs } from '../../book/storedName';
 import { carries } from '../trail/marks';
 import {
+  isCalled,
   isNumberless,
   joinsName,
-  lettersOf,
   namesakesCalled,
 } from '../trail/namesakes';
 import type { LinkedPerson } from '../trail/person';
@@ -14,7 +14,7 @@ export const isNew = ({ trail }: LinkedPerson, { id }: ContactCard) =>
 
 export const hasEitherName = ({ record }: LinkedPerson, card: ContactCard) =>
   [record.newName, record.before.fullName].some(
-    (name) => name && lettersOf(name) === lettersOf(card.fullName),
+    (name) => name && isCalled(card, name),
   );
 
 /** Tells whether a contact may hold the person's rows. `known` are those of the last look that are still there. */

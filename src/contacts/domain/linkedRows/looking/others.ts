@@ -1,4 +1,4 @@
-import { holdsAny, phoneIdsOf } from '../../book/addressBook';
+import { holdsAny, holdsExactly, phoneIdsOf } from '../../book/addressBook';
 import { sameParts } from '../../book/storedName';
 import { partsAt, spotsIn, type Holder } from '../trail/holder';
 import { hasMark, markAt, standsAlone } from '../trail/marks';
@@ -16,7 +16,7 @@ import type { Namesake } from '../trail/rowTrail';
 export const lookalikesOf = (person: LinkedPerson, namesake: Namesake) =>
   person.holders.filter(
     (holder) =>
-      phoneIdsOf(holder).join() === namesake.phoneIds.join() &&
+      holdsExactly(holder, namesake.phoneIds) &&
       spotsIn([holder]).every((spot) => {
         const mark = markAt(person, spot);
         const isLinked = mark && !standsAlone(person, mark);

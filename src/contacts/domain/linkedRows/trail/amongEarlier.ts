@@ -1,8 +1,5 @@
-import { isAddition, type WriteRecord } from '../../writing/renameLog';
+import { trailOf, type WriteRecord } from '../../writing/renameLog';
 import { newestOf } from './rowTrail';
-
-const trailOf = (record: WriteRecord) =>
-  isAddition(record) ? undefined : record.trail;
 
 /** Tells a planned record of the contacts that earlier writes in its batch made, so that it takes none for its own. */
 export function amongEarlier(record: WriteRecord, earlier: WriteRecord[]) {

@@ -6,8 +6,11 @@ import type { End, Namesake, RowTrail } from './rowTrail';
 export const MAX_NAMESAKES = 4;
 
 /** What Android compares when it joins rows by name. */
-export const lettersOf = (name: string) =>
+const lettersOf = (name: string) =>
   name.replace(/[^\p{L}\p{N}]/gu, '').toLowerCase();
+
+export const isCalled = ({ fullName }: { fullName: string }, name: string) =>
+  lettersOf(fullName) === lettersOf(name);
 
 export const joinsName = (parts: NameParts, name: string) =>
   spells(parts, name, lettersOf);
@@ -26,7 +29,7 @@ export const endOf = (namesake: Namesake, end: End) =>
   namesake[end] ?? namesake.last;
 
 export const namesakesCalled = ({ namesakes }: RowTrail, name: string) =>
-  namesakes.filter(({ fullName }) => lettersOf(fullName) === lettersOf(name));
+  namesakes.filter((namesake) => isCalled(namesake, name));
 
 export const isNumberless = ({ phoneIds }: { phoneIds?: string[] }) =>
   !phoneIds?.length;
