@@ -21,12 +21,23 @@ test.each([
   ['ㅂㅉ', '박지진'],
   ['ㄲ', '김꽃님'],
   ['밖', '박경수'],
+  ['23기', '23기 김민지'],
+  ['컴공23', '컴공 23 김민지'],
+  ['23-김민', '컴공23김민지'],
+  ['0102345', '010-2345-6701'],
 ])('%s finds %s', (query, name) => {
   expect(finds(query, name)).toBe(true);
 });
 
 test('a doubled initial needs both syllables', () => {
   expect(finds('ㄲㅇ', '김은지')).toBe(false);
+});
+
+test.each([
+  ['23기', '23-김민지'],
+  ['2b', 'Room 2 Ben'],
+])('%s does not find %s, since a number does not run on', (query, name) => {
+  expect(finds(query, name)).toBe(false);
 });
 
 test('a name stays found at every key on the way to typing it', () => {

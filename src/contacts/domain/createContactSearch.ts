@@ -1,45 +1,27 @@
 import { cleanText } from '@/lib/domain/cleanText';
-import { wordPattern } from './search/wordPattern';
+import { foldText } from '@/lib/domain/foldText';
+import { searchPattern } from './searchPattern';
 
 const MAX_QUERY_LENGTH = 1000;
-// Most names have nothing to clean or unaccent, and skip that work.
-const PLAIN = /^[ -~가-힣]*$/;
-// Letters that Unicode does not split into a base and an accent.
-const LOOKALIKES: Record<string, string> = {
-  đ: 'd',
-  ł: 'l',
-  ø: 'o',
-  ı: 'i',
-  ħ: 'h',
-  ð: 'd',
-  þ: 'th',
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ς: 'σ',
-};
-const LOOKALIKE = new RegExp(`[${Object.keys(LOOKALIKES).join('')}]`, 'g');
 // People spell one name with and without these: Min-ji, O’Connell, 김 하린.
-const JOINERS = /[- \u2010-\u2015'’‘ʼʻ`´・·]/g;
+const JOINERS = /[- \u2010-\u2015'’‘ʼʻ`´・·]+/g;
+// The 23 of "23 김민지" must not run on, or a half-typed 23기 would find it.
+const NUMBER_END = new RegExp(`(\\d)${JOINERS.source}(?=\\p{L})`, 'gu');
 // The dot that the Cheonjiin keypad shows before a vowel is whole.
 const UNFINISHED_VOWEL = /[\u318d\u119e\u11a2]+$/;
 
-function fold(text: string): string {
-  if (PLAIN.test(text)) return text.toLowerCase();
-  return cleanText(text)
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC')
-    .replace(LOOKALIKE, (character) => LOOKALIKES[character] ?? character);
-}
+const fold = (text: string) => foldText(cleanText(text));
+
+/** Runs the words together, but for a line break after each number. */
+const runTogether = (text: string) =>
+  text.replace(NUMBER_END, '$1\n').replace(JOINERS, '');
 
 /** Indexes once. The search keeps the order of `contacts`. */
 export function createContactSearch<
   Contact extends { id: string; displayName: string },
 >(contacts: readonly Contact[]): (query: string) => readonly Contact[] {
   const keys = contacts.map(({ displayName }) =>
-    fold(displayName).replace(JOINERS, ''),
+    runTogether(fold(displayName)),
   );
 
   return (query) => {
@@ -47,10 +29,10 @@ export function createContactSearch<
     if (folded.length > MAX_QUERY_LENGTH) return [];
     const [first, ...others] = folded
       .split(' ')
-      .map((word) => word.replace(JOINERS, ''))
+      .flatMap((word) => runTogether(word).split('\n'))
       .filter(Boolean)
       .map((word, index, words) =>
-        wordPattern(word, index === words.length - 1),
+        searchPattern(word, index === words.length - 1),
       );
     if (!first) return contacts;
 

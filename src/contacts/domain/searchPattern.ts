@@ -63,7 +63,7 @@ function halfTyped(character: string): string {
 }
 
 /** The Hangul rules live in the query's pattern, so names need no taking apart. */
-export function wordPattern(word: string, isBeingTyped: boolean): RegExp {
+export function searchPattern(word: string, isBeingTyped: boolean): RegExp {
   const characters = [...word];
   const last = characters.pop() ?? '';
   return new RegExp(
