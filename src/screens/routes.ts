@@ -1,10 +1,14 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NavigatorScreenParams,
+  RouteProp,
+} from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { BatchPeople } from '@/batch';
 import type { Category, Target } from '@/categories';
 
 export type TabRoutes = {
-  Convert: undefined;
+  /** `savedList` is new each time that everyone in a list got into the address book. */
+  Convert: { savedList: string } | undefined;
   Categories: undefined;
   History: undefined;
 };
@@ -24,4 +28,8 @@ export type StackScreenProps<Name extends keyof StackRoutes> =
 /** A tab only ever opens screens of the stack around it. */
 export interface TabScreenProps {
   navigation: Pick<StackScreenProps<'Tabs'>['navigation'], 'navigate'>;
+}
+
+export interface ConvertScreenProps extends TabScreenProps {
+  route: RouteProp<TabRoutes, 'Convert'>;
 }

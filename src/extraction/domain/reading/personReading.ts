@@ -7,11 +7,16 @@ export interface PersonReading {
   reading: NameReading;
   decision: Decision | null;
   phone: PhoneNumber | null;
+  /** What the user put beside the name by Columns, which needs no look. */
+  before?: string;
+  after?: string;
 }
 
 /** What Convert hands to a batch. */
 export interface PastedPeople {
   people: readonly PersonReading[];
+  /** The names in the list that were not selected. */
+  unselected?: readonly string[];
   contacts: readonly ContactWithPhones[];
   access: 'granted' | 'limited';
 }
