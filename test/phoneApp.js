@@ -35,9 +35,9 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: async (tag) => mockDevice.wakeLocks.delete(tag),
 }));
 jest.mock('expo-secure-store', () => ({
-  getItemAsync: async () => mockDevice.cloudKey ?? null,
-  setItemAsync: async (_, key) => void (mockDevice.cloudKey = key),
-  deleteItemAsync: async () => void delete mockDevice.cloudKey,
+  getItemAsync: async (entry) => mockDevice[entry] ?? null,
+  setItemAsync: async (entry, text) => void (mockDevice[entry] = text),
+  deleteItemAsync: async (entry) => void delete mockDevice[entry],
 }));
 jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual('node:crypto').randomUUID,
