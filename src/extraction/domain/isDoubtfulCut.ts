@@ -1,3 +1,4 @@
+import type { Span } from './findLabels';
 import { isPlainName } from './isPlainName';
 import { alphabeticScript } from './words/alphabetic/alphabeticScript';
 import { bareForm, isKnownNamePart } from './words/alphabetic/nameParts';
@@ -60,7 +61,7 @@ function splitsAtSurname(seam: Seam): boolean {
 }
 
 /** Whether taking `label` off one side of `rest` may take a part of the name with it. */
-export function isDoubtfulCut(
+function cutsIntoName(
   label: string,
   rest: string,
   side: 'prefix' | 'suffix',
@@ -90,4 +91,25 @@ export function isDoubtfulCut(
   return left.script === alphabeticScript
     ? splitsWord(seam, side)
     : splitsUnspacedName(seam);
+}
+
+// Only what is near a cut is read, so a long text costs no more for each cut than a short one.
+const REACH = 30;
+
+/** Whether narrowing the text from one span to the other may take a part of the name with it. */
+export function isDoubtfulCut(text: string, from: Span, to: Span): boolean {
+  const after = (at: number, end: number) =>
+    text.slice(at, Math.min(end, at + REACH));
+  const before = (at: number, start: number) =>
+    text.slice(Math.max(start, at - REACH), at);
+  return (
+    (to.start > from.start &&
+      cutsIntoName(
+        before(to.start, from.start),
+        after(to.start, to.end),
+        'prefix',
+      )) ||
+    (to.end < from.end &&
+      cutsIntoName(after(to.end, from.end), before(to.end, to.start), 'suffix'))
+  );
 }

@@ -1,9 +1,11 @@
 import type { KnownTemplates } from '@/categories/domain/knownTemplates';
 import type { ContactSummary } from '@/contacts/domain/book/addressBook';
-import { extractName, type TemplateExtraction } from '../extractName';
+import { extractName } from '../extractName';
 import { isPlainName } from '../isPlainName';
 import { suggestName } from '../suggestName';
 import type { Concern, NameReading } from './nameReading';
+
+type TemplateExtraction = ReturnType<typeof extractName>;
 
 function concernOf({ name, doubtful }: TemplateExtraction): Concern | null {
   if (doubtful) return 'doubtfulCut';

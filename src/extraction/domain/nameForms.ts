@@ -1,0 +1,14 @@
+import { COURTESY_TITLES } from './words/alphabetic/alphabeticNames';
+import { bareForm } from './words/alphabetic/nameParts';
+import { TWO_SYLLABLE_SURNAMES } from './words/korean/koreanNames';
+
+/** Hana Seo for Dr. Hana Seo. Mr. Kim and Mrs. Kim keep theirs, as nothing else tells them apart. */
+export function withoutCourtesyTitle(name: string): string {
+  const [, first = '', rest = ''] =
+    /^(\p{L}+)(?:\. ?| )(.+ .+)$/u.exec(name) ?? [];
+  return COURTESY_TITLES.has(bareForm(first)) ? rest : name;
+}
+
+/** 민수 for 남궁민수. */
+export const koreanGivenName = (fullName: string) =>
+  fullName.slice(TWO_SYLLABLE_SURNAMES.has(fullName.slice(0, 2)) ? 2 : 1);

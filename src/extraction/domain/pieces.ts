@@ -1,0 +1,154 @@
+import { formatName } from '@/categories/domain/formatName';
+import type { KnownTemplates } from '@/categories/domain/knownTemplates';
+import { splitTemplate } from '@/categories/domain/template';
+import { extractName } from './extractName';
+import { findLabels, type LabelCut, type Span } from './findLabels';
+import { keyOf, splitPieces, type Piece } from './splitPieces';
+import { readStoredName } from './readName';
+import { readWords } from './words/readWords';
+import { isPersonWord } from './words/word';
+
+export { TITLES_KEY, type Piece } from './splitPieces';
+
+/** A label on both sides of the name is two pieces with one key. */
+function labelPieces(
+  original: string,
+  from: Span,
+  { start, end, label }: LabelCut,
+  kind: Piece['kind'],
+): Piece[] {
+  const text = [label.prefix, label.suffix].filter(Boolean).join('…').trim();
+  const before = original.slice(from.start, start);
+  const after = original.slice(end, from.end);
+  const shared = { kind, key: keyOf(text), text };
+  const sides: Piece[] = [
+    {
+      ...shared,
+      side: 'before',
+      written: before,
+      start: from.start,
+      end: from.start + before.trimEnd().length,
+    },
+    {
+      ...shared,
+      side: 'after',
+      written: after,
+      start: from.end - after.trimStart().length,
+      end: from.end,
+    },
+  ];
+  return sides.filter(({ written }) => written);
+}
+
+/** As whole words if it can be: the second Dan of "Dance/Dan". */
+function indexOfName(text: string, name: string): number {
+  const words = readWords(text);
+  const first = words.find(
+    ({ start }) =>
+      text.startsWith(name, start) &&
+      words.some(({ end }) => end === start + name.length),
+  );
+  return first?.start ?? text.indexOf(name);
+}
+
+/** All that stands around `name` in cleaned text, in order. The target's own label stays, so it is no piece. */
+export function findPieces(
+  original: string,
+  name: string,
+  target: string,
+  { current, former }: KnownTemplates,
+): Piece[] {
+  if (!name || name === original || !original.includes(name)) return [];
+  const targets = [target];
+  const pieces: Piece[] = [];
+  let span: Span = { start: 0, end: original.length };
+  let hasTarget = false;
+  const nextLabel = (templates: readonly string[]) =>
+    findLabels(original, span, templates).find(({ start, end }) =>
+      original.slice(start, end).includes(name),
+    );
+
+  for (;;) {
+    const own = nextLabel(targets);
+    const cut = own ?? nextLabel(current) ?? nextLabel(former);
+    if (!cut) break;
+    if (!own || hasTarget)
+      pieces.push(
+        ...labelPieces(original, span, cut, own ? 'repeat' : 'label'),
+      );
+    hasTarget ||= !!own;
+    span = cut;
+  }
+
+  const at =
+    span.start + indexOfName(original.slice(span.start, span.end), name);
+  return [
+    ...pieces,
+    ...splitPieces(original, { start: span.start, end: at }, 'before'),
+    ...splitPieces(
+      original,
+      { start: at + name.length, end: span.end },
+      'after',
+    ),
+  ].sort((a, b) => a.start - b.start);
+}
+
+/** The new name: each kept piece on its side of `name`, and the target's label around them once. */
+export function formatWithPieces(
+  target: string,
+  name: string,
+  pieces: readonly Piece[],
+  isKept: (piece: Piece) => boolean,
+): string {
+  const stays = (piece: Piece) => piece.kind !== 'repeat' && isKept(piece);
+  // A piece that goes from between two others leaves a space, so that they do not run together.
+  const write = (side: Piece['side']) =>
+    pieces
+      .filter((piece) => piece.side === side)
+      .map((piece, index, all) => {
+        if (stays(piece)) return piece.written;
+        const outer =
+          side === 'before'
+            ? all.slice(0, index).reverse()
+            : all.slice(index + 1);
+        const edge = outer.find(stays)?.written.at(side === 'before' ? -1 : 0);
+        return /[\p{L}\p{Nd}]/u.test(edge ?? '') ? ' ' : '';
+      })
+      .join('');
+  const { name: inside, doubt } = extractName(
+    write('before') + name + write('after'),
+    [target],
+    'typed',
+  );
+  // 장모님 already ends in the label of {name}님, while 김태형 only seems to end in that of {name}형.
+  const hasLabel =
+    doubt &&
+    isPersonWord(readWords(inside).pop()) &&
+    isInFormat(inside, target);
+  return hasLabel ? inside : formatName(target, inside);
+}
+
+/** What stands in the template's slot, if the text is exactly in its format. */
+function slotOf(text: string, target: string): string | null {
+  const { prefix = '', suffix = '' } = splitTemplate(target) ?? {};
+  const slot = text.slice(prefix.length, text.length - suffix.length);
+  return slot !== text && formatName(target, slot) === text ? slot : null;
+}
+
+/** Whether cleaned text has the target's label, exactly and only once. */
+export function isInFormat(text: string, target: string): boolean {
+  const slot = slotOf(text, target);
+  return slot !== null && extractName(slot, [target], 'typed').name === slot;
+}
+
+/** The person inside a text that is in the format, or all of its slot where the app is unsure. */
+export function nameInFormat(
+  text: string,
+  target: string,
+  templates: KnownTemplates,
+): string | null {
+  const slot = isInFormat(text, target) && slotOf(text, target);
+  if (!slot) return null;
+  const { suggestion, whole } = readStoredName(slot, templates);
+  return suggestion ?? whole;
+}
