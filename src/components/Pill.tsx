@@ -15,23 +15,19 @@ interface Props {
   label: string;
   tone: keyof typeof BOXES;
   icon?: IconName;
-  /** Says what kind of thing the label is. */
-  caption?: string;
+  /** What a screen reader says in place of the label. */
+  spoken?: string;
 }
 
-export function Pill({ label, tone, icon, caption }: Props) {
+export function Pill({ label, tone, icon, spoken }: Props) {
   return (
     <View
+      {...(spoken && { accessible: true, role: 'group', 'aria-label': spoken })}
       className={clsx(
         'max-w-full flex-row flex-wrap items-center gap-x-1 rounded-panel border px-2 py-0.5',
         BOXES[tone],
       )}
     >
-      {caption && (
-        <AppText variant="pill" tone={tone}>
-          {caption}
-        </AppText>
-      )}
       {icon && <Icon name={icon} size={12} tone={tone} />}
       <AppText variant="pill" tone={tone} className="shrink">
         {label}

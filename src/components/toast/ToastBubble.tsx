@@ -21,14 +21,15 @@ export function ToastBubble({ slot }: { slot: ToastSlot }) {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => hideToast(slot), millisecondsShown(toast));
+    const hide = () => useToastStore.setState({ [slot]: null });
+    const timer = setTimeout(hide, millisecondsShown(toast));
     return () => clearTimeout(timer);
   }, [toast, slot]);
 
   if (!toast) return null;
-  const { message, failed, action } = toast;
+  const { message, detail, failed, action } = toast;
   return (
-    // On a small phone it lies over Copy, so taps go through unless it has a button.
+    // It can lie over a list's rows, so taps go through unless it has a button.
     <View
       pointerEvents={action ? 'auto' : 'none'}
       className={clsx(
@@ -40,15 +41,22 @@ export function ToastBubble({ slot }: { slot: ToastSlot }) {
         name={failed ? 'alert-circle' : 'checkmark-circle'}
         tone={failed ? 'dangerEdge' : 'brassOnInk'}
       />
-      <AppText variant="control" tone="card" className="shrink grow py-3">
-        {message}
-      </AppText>
+      <View className="shrink grow py-1.5">
+        <AppText variant="control" tone="card">
+          {message}
+        </AppText>
+        {!!detail && (
+          <AppText variant="note" tone="card" numberOfLines={4}>
+            {detail}
+          </AppText>
+        )}
+      </View>
       {action && (
         <TextButton
           tone="brassOnInk"
           label={action.label}
           onPress={() => {
-            hideToast(slot);
+            hideToast();
             action.onPress();
           }}
         />

@@ -3,27 +3,41 @@ import { create } from 'zustand';
 
 export interface Toast {
   message: string;
+  /** A second line, such as whom it is about. */
+  detail?: string;
   failed?: boolean;
   action?: { label: string; onPress: () => void };
+  /** Names what the action works on, for `hideToast`. */
+  key?: string;
 }
 
 /** A storage warning has its own slot, so it never hides "Copied" or Undo. */
 export type ToastSlot = 'outcome' | 'storage';
 
-export const useToastStore = create<Record<ToastSlot, Toast | null>>(() => ({
+interface ToastState extends Record<ToastSlot, Toast | null> {
+  /** The height of the shown screen's footer, which toasts stay above. */
+  footer: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({
   outcome: null,
   storage: null,
+  footer: 0,
 }));
 
 export function showToast(toast: Toast, slot: ToastSlot = 'outcome'): void {
   useToastStore.setState({ [slot]: toast });
-  AccessibilityInfo.announceForAccessibility(toast.message);
+  AccessibilityInfo.announceForAccessibility(
+    [toast.message, toast.detail].filter(Boolean).join('. '),
+  );
 }
 
 export function showFailure(message: string, slot?: ToastSlot): void {
   showToast({ message, failed: true }, slot);
 }
 
-export function hideToast(slot: ToastSlot): void {
-  useToastStore.setState({ [slot]: null });
+/** Hides the last action's toast. Given a key, only if it is that toast's. */
+export function hideToast(key?: string): void {
+  if (!key || useToastStore.getState().outcome?.key === key)
+    useToastStore.setState({ outcome: null });
 }

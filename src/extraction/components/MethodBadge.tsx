@@ -10,11 +10,7 @@ const LOOKS = {
 } as const;
 
 export function MethodBadge({ method }: { method: ExtractionMethod }) {
-  return (
-    <Pill
-      caption={t.extraction.method}
-      label={t.extraction.methods[method]}
-      {...LOOKS[method]}
-    />
-  );
+  const label = t.extraction.methods[method];
+  const spoken = `${t.extraction.method} ${label}`;
+  return <Pill label={label} spoken={spoken} {...LOOKS[method]} />;
 }
