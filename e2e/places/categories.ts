@@ -29,11 +29,11 @@ export const CATEGORIES_PLACES = {
       page.getByRole('button', { name: t.editor.shapes[1].example }).click(),
     shows: (t) => t.editor.sampleProblems.empty,
   },
-  'Editor with two placeholders': {
+  'Editor with other braces': {
     taps: ['tab-categories', 'category-row'],
     reach: (page) =>
-      page.getByTestId('category-template').fill('{name}/{name}'),
-    shows: (t) => t.editor.sampleProblems.severalPlaceholders,
+      page.getByTestId('category-template').fill('{학번} {이름}'),
+    shows: (t) => t.editor.onlyText('{학번}'),
   },
   'Editor with errors': {
     taps: ['tab-categories', 'new-category', 'category-save'],

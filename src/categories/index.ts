@@ -9,8 +9,11 @@ export { ResultMessage } from './result/ResultMessage';
 export { useNameSizing } from './result/resultRoom';
 export { ResultPanel } from './result/ResultPanel';
 export type { Category } from './domain/category';
-export { useCategories, useCategoriesLoaded } from './hooks/useCategories';
-export { useDeleteCategory } from './hooks/useDeleteCategory';
-export { useMoveCategory } from './hooks/useMoveCategory';
-export { useTemplates } from './hooks/useTemplates';
+export { moveCategory, removeCategory } from './domain/savedCategories';
+export {
+  useCategories,
+  useCategoriesLoaded,
+  useChangeCategories,
+  useTemplates,
+} from './hooks/useCategories';
 export { templateOf, type Target } from './domain/target';

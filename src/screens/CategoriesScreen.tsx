@@ -1,8 +1,9 @@
 import {
   CategoryList,
+  moveCategory,
+  removeCategory,
   useCategories,
-  useDeleteCategory,
-  useMoveCategory,
+  useChangeCategories,
 } from '@/categories';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { useDetachCategory } from '@/history';
@@ -13,8 +14,7 @@ import type { TabScreenProps } from './routes';
 export function CategoriesScreen({ navigation }: TabScreenProps) {
   const categories = useCategories();
   const keepSelected = useKeepSelectedCategory();
-  const moveCategory = useMoveCategory();
-  const deleteCategory = useDeleteCategory();
+  const changeCategories = useChangeCategories();
   const detachFromHistory = useDetachCategory();
 
   return (
@@ -32,10 +32,10 @@ export function CategoriesScreen({ navigation }: TabScreenProps) {
         }
         onMove={(id, to) => {
           keepSelected(categories);
-          moveCategory({ id, to });
+          changeCategories((saved) => moveCategory(saved, id, to));
         }}
         onDelete={(id) => {
-          deleteCategory(id);
+          changeCategories((saved) => removeCategory(saved, id));
           detachFromHistory(id);
         }}
       />

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ko } from '@/strings/ko';
+import { category, WORK } from '../../e2e/app';
 import { launch, stored, tap, wait } from '../../test/phoneApp';
 
 const AsyncStorage = jest.requireMock(
@@ -38,13 +39,37 @@ test('the template follows the name until it is edited, and again once a shape i
   expect(field('template')).toHaveDisplayValue('{name} (Band 28)');
 });
 
-test('renaming a category changes neither its template nor the selected chip', async () => {
-  await launch({ documents: { settings: { lastCategoryId: 'Work' } } });
-  await tap('tab-categories', 'category-row');
-  fill('name', 'Band');
-  await tap('category-save');
-  expect(saved()[0]).toMatchObject({ name: 'Band', template: 'Club/{name}' });
-  expect(stored('settings').lastCategoryId).toBe('Work');
+test.each([
+  ['Bnad/{name}', 'Band/{name}'],
+  ['{name} (Bnad)', '{name} (Band)'],
+  ['Bnad {name}', 'Band {name}'],
+  ['Bnad 27/{name}', 'Bnad 27/{name}'],
+  ['🎸{name}', '🎸{name}'],
+])(
+  'correcting the name Bnad turns %s into %s, and selects no chip',
+  async (before, template) => {
+    await launch({
+      documents: {
+        categories: { categories: [category('Bnad', before), WORK] },
+        settings: { lastCategoryId: 'Work' },
+      },
+    });
+    await tap('tab-categories', 'category-row');
+    fill('name', '');
+    fill('name', 'Band');
+    await tap('category-save');
+    expect(saved()[0]).toMatchObject({ name: 'Band', template });
+    expect(stored('settings').lastCategoryId).toBe('Work');
+  },
+);
+
+test('other braces stay as text, and the field says so', async () => {
+  await openNew();
+  fill('template', '{ 이름 } 선배');
+  expect(screen.queryByText(/stays as text/)).toBeNull();
+  fill('template', '{학번} {이름}');
+  expect(screen.getByText(/^\{학번\} stays as text/)).toBeOnTheScreen();
+  expect(screen.getByText('{학번} Minji Kim')).toBeOnTheScreen();
 });
 
 test.each([
@@ -106,4 +131,9 @@ test('a category that cannot be stored is still there to use', async () => {
 test('Korean says {이름}, and has another word for the category’s name', () => {
   expect(JSON.stringify(ko.editor)).not.toContain('{name}');
   expect(ko.editor.name).not.toContain('이름');
+});
+
+test('Korean has the shape with only a space', () => {
+  const shapes = ko.editor.shapes.map(({ around }) => around('모임'));
+  expect(shapes).toContain('모임 {이름}');
 });

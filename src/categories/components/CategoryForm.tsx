@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { t } from '@/strings';
 import type { Category } from '../domain/category';
-import { textsOf } from '../domain/categoryDraft';
+import { findShape, textsOf } from '../domain/categoryDraft';
 import { templateToShow } from '../templateToShow';
 import { CategoryFormBody } from './CategoryFormBody';
 import { TypedTexts } from './TypedInput';
@@ -22,9 +22,10 @@ interface Props {
 /** Holds what is typed. The two inputs show a key at once, and the rest of the form follows. */
 export function CategoryForm({ existing, shapeIndex = 0, onSaved }: Props) {
   const [name, setName] = useState(existing?.name ?? '');
-  const [template, setTemplate] = useState(
+  const [template, setTemplate] = useState(() =>
     existing
-      ? templateToShow(existing.template)
+      ? (findShape(existing, t.editor.shapes) ??
+        templateToShow(existing.template))
       : (t.editor.shapes[shapeIndex] ?? ''),
   );
   const typed = useMemo(() => ({ name, template }), [name, template]);

@@ -1,5 +1,5 @@
 import { memo, useRef } from 'react';
-import { ScrollView, type TextInput } from 'react-native';
+import { ScrollView, View, type TextInput } from 'react-native';
 import { Button } from '@/components/Button';
 import { LabelledField } from '@/components/LabelledField';
 import { StickyFooter } from '@/components/StickyFooter';
@@ -34,36 +34,56 @@ export const CategoryFormBody = memo(function CategoryFormBody({
   const { name, template, colorIndex } = draft;
   const shape = typeof typed.template === 'string' ? undefined : typed.template;
   const templateInput = useRef<TextInput>(null);
+  const page = useRef<ScrollView>(null);
+  const fieldTops = useRef({ name: 0, template: 0 });
+
+  function saveOrShowFault() {
+    const faulty = submit();
+    if (faulty) page.current?.scrollTo({ y: fieldTops.current[faulty] });
+  }
 
   return (
     <>
       <ScrollView
+        ref={page}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="px-4 py-3"
       >
         <SamplePanel template={template} colorIndex={colorIndex} />
-        <LabelledField
-          label={t.editor.name}
-          counter={`${countCharacters(cleanText(name))}/${MAX_CATEGORY_NAME_LENGTH}`}
-          error={errorOf('name')}
+        <View
+          onLayout={({ nativeEvent }) =>
+            (fieldTops.current.name = nativeEvent.layout.y)
+          }
         >
-          <TypedInput
-            field="name"
-            testID="category-name"
-            autoFocus={!existing}
-            placeholder={shape && t.editor.namePlaceholder(shape.example)}
-            onChangeText={onName}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => templateInput.current?.focus()}
+          <LabelledField
+            label={t.editor.name}
+            counter={`${countCharacters(cleanText(name))}/${MAX_CATEGORY_NAME_LENGTH}`}
+            error={errorOf('name')}
+          >
+            <TypedInput
+              field="name"
+              testID="category-name"
+              autoFocus={!existing}
+              placeholder={shape && t.editor.namePlaceholder(shape.example)}
+              onChangeText={onName}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => templateInput.current?.focus()}
+            />
+          </LabelledField>
+        </View>
+        <View
+          onLayout={({ nativeEvent }) =>
+            (fieldTops.current.template = nativeEvent.layout.y)
+          }
+        >
+          <TemplateField
+            inputRef={templateInput}
+            template={template}
+            error={errorOf('template')}
+            onChange={onTemplate}
           />
-        </LabelledField>
-        <TemplateField
-          inputRef={templateInput}
-          template={template}
-          error={errorOf('template')}
-          onChange={onTemplate}
-        />
+        </View>
         <ShapePicker selected={shape} onSelect={onTemplate} />
         <ColorPicker selected={colorIndex} onSelect={setColorIndex} />
       </ScrollView>
@@ -72,7 +92,7 @@ export const CategoryFormBody = memo(function CategoryFormBody({
           testID="category-save"
           className="flex-1"
           label={t.common.save}
-          onPress={submit}
+          onPress={saveOrShowFault}
         />
       </StickyFooter>
     </>

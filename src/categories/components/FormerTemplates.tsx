@@ -5,12 +5,13 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
 import { formatName } from '../domain/formatName';
-import { useFormerTemplates } from '../hooks/useFormerTemplates';
+import { useChangeCategories, useTemplates } from '../hooks/useCategories';
 import { templateToShow } from '../templateToShow';
 
 /** The row in Settings that forgets edited and deleted templates. */
 export function FormerTemplates() {
-  const { templates, forget } = useFormerTemplates();
+  const templates = useTemplates().former;
+  const changeCategories = useChangeCategories();
   const isEmpty = templates.length === 0;
 
   async function confirmForget() {
@@ -24,7 +25,8 @@ export function FormerTemplates() {
       confirmLabel: t.settings.forgetConfirm,
       destructive: true,
     });
-    if (confirmed) forget();
+    if (confirmed)
+      changeCategories((saved) => ({ ...saved, formerTemplates: [] }));
   }
 
   return (

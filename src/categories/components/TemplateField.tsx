@@ -8,6 +8,7 @@ import { countCharacters } from '@/lib/domain/cleanText';
 import { t } from '@/strings';
 import {
   cleanTemplate,
+  findOtherBraces,
   hasPlaceholder,
   MAX_TEMPLATE_LENGTH,
 } from '../domain/template';
@@ -22,6 +23,7 @@ interface Props {
 
 export function TemplateField({ inputRef, template, error, onChange }: Props) {
   const { placeholder } = t.editor;
+  const otherBraces = findOtherBraces(template);
   const selection = useRef<{ start: number; end: number } | null>(null);
   const [insertion, setInsertion] = useState<{ end: number } | null>(null);
 
@@ -44,7 +46,9 @@ export function TemplateField({ inputRef, template, error, onChange }: Props) {
     <LabelledField
       label={t.editor.template}
       counter={`${countCharacters(cleanTemplate(template))}/${MAX_TEMPLATE_LENGTH}`}
-      hint={t.editor.templateHint}
+      hint={
+        otherBraces ? t.editor.onlyText(otherBraces) : t.editor.templateHint
+      }
       error={error}
       accessory={
         !hasPlaceholder(template) && (

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { timestampSchema } from '@/lib/domain/timestampSchema';
 import { findTemplateProblem } from './template';
 
-export const COLOR_COUNT = 12;
+const COLOR_COUNT = 12;
 
 export const colorIndexSchema = v.pipe(
   v.number(),

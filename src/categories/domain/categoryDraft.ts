@@ -1,8 +1,13 @@
 import { cleanText, countCharacters } from '@/lib/domain/cleanText';
-import { COLOR_COUNT, type Category } from './category';
-import { findTemplateProblem, hasPlaceholder } from './template';
+import type { Category } from './category';
+import { cleanTemplate, findTemplateProblem, hasPlaceholder } from './template';
 
 export const MAX_CATEGORY_NAME_LENGTH = 30;
+
+// The palette runs round the color wheel, so its neighbors look alike.
+const COLORS_FAR_APART = [6, 1, 4, 9, 2, 7, 0, 5, 8, 3, 11, 10];
+const OUTER_SEPARATORS = /^[ /\\_|:·／＿｜–—-]+|[ /\\_|:·／＿｜–—-]+$/g;
+const OUTER_PARENTHESES = /^\(([^()]*)\)$/;
 
 export type CategoryDraft = Pick<Category, 'name' | 'template' | 'colorIndex'>;
 
@@ -18,12 +23,31 @@ export interface TypedCategory {
   template: Shape | string;
 }
 
-export function textsOf({ name, template }: TypedCategory) {
-  if (typeof template === 'string') return { name, template };
-  const label = cleanText(name);
+function writeTemplate(shape: Shape, rawName: string): string {
+  const name = cleanText(rawName);
   // A name that holds a placeholder is a template already.
-  const isLabel = label !== '' && !hasPlaceholder(label);
-  return { name, template: isLabel ? template.around(label) : label };
+  if (!name || hasPlaceholder(name)) return name;
+  // The shape brings its own punctuation.
+  const label = name
+    .replace(OUTER_PARENTHESES, '$1')
+    .replace(OUTER_SEPARATORS, '');
+  return shape.around(label || name);
+}
+
+export function textsOf({ name, template }: TypedCategory) {
+  return typeof template === 'string'
+    ? { name, template }
+    : { name, template: writeTemplate(template, name) };
+}
+
+/** The shape in which a category's name gives its template, if there is one. */
+export function findShape(
+  { name, template }: Category,
+  shapes: readonly Shape[],
+): Shape | undefined {
+  return shapes.find(
+    (shape) => cleanTemplate(writeTemplate(shape, name)) === template,
+  );
 }
 
 function findNameProblem(rawName: string, others: readonly Category[]) {
@@ -45,12 +69,11 @@ export function findDraftProblems(
   } as const;
 }
 
-/** The first unused colour or, once all are taken, the first of the least used. */
+/** The first unused color or, once all are taken, the first of the least used. */
 export function nextColorIndex(categories: readonly Category[]): number {
-  const uses = Array.from(
-    { length: COLOR_COUNT },
-    (_, index) =>
-      categories.filter(({ colorIndex }) => colorIndex === index).length,
+  const uses = (color: number) =>
+    categories.filter(({ colorIndex }) => colorIndex === color).length;
+  return COLORS_FAR_APART.reduce((least, color) =>
+    uses(color) < uses(least) ? color : least,
   );
-  return uses.indexOf(Math.min(...uses));
 }

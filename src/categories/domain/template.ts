@@ -26,6 +26,13 @@ export function hasPlaceholder(text: string): boolean {
   return cleanTemplate(text).includes(PLACEHOLDER);
 }
 
+/** The first `{word}` that is not the placeholder, and so is only text. */
+export function findOtherBraces(template: string): string | undefined {
+  return cleanText(template)
+    .replace(ANY_PLACEHOLDER, '')
+    .match(/[{｛][^{}｛｝]*[}｝]/)?.[0];
+}
+
 /** The text on each side of the name, or null unless there is exactly one placeholder. */
 export function splitTemplate(template: string): TemplateLabel | null {
   const [prefix = '', suffix, ...more] =

@@ -74,11 +74,14 @@ export function useCategoryForm({
         ? MESSAGES[problem]
         : null;
     },
+    /** Saves, or else gives the first field that is at fault. */
     submit() {
       setTriedSaving(true);
       const finished = { ...textsOf(latest.current), colorIndex };
       const { name, template } = findDraftProblems(finished, others);
-      if (!name && !template) void save(finished);
+      if (name || template) return name ? 'name' : 'template';
+      void save(finished);
+      return null;
     },
   };
 }

@@ -1,11 +1,7 @@
-import { count } from './count';
-
 export const categories = {
   title: 'Categories',
   subtitle: (amount: number) =>
-    amount > 1
-      ? `${amount} formats · drag to reorder`
-      : count(amount, 'format'),
+    amount > 1 ? `${amount} formats · drag to reorder` : 'One for each group',
   sampleName: 'Minji Kim',
   add: 'New category',
   empty: 'No categories yet',

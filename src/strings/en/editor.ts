@@ -1,6 +1,6 @@
 export const editor = {
   editTitle: 'Edit category',
-  subtitle: 'Name, template and colour',
+  subtitle: 'Name, template and color',
   sample: 'Sample',
   sampleProblems: {
     empty: 'A sample shows here as you type',
@@ -14,17 +14,20 @@ export const editor = {
   namePlaceholder: (example: string) => `e.g. ${example}`,
   template: 'Template',
   templateHint: '{name} or {이름} marks the name, as in Club/{name}.',
+  onlyText: (braces: string) =>
+    `${braces} stays as text. Only {name} is filled in.`,
   placeholder: '{name}',
   insert: 'Insert {name}',
   shape: 'Shape',
   shapeLabel: 'Group',
-  /** The first is the default. Each is also a welcome example. */
+  /** The first is the default, and the first three are the welcome examples. */
   shapes: [
     { example: 'Club', around: (label: string) => `${label}/{name}` },
     { example: 'Work', around: (label: string) => `{name} (${label})` },
     { example: 'SNU 27', around: (label: string) => `${label}_{name}` },
+    { example: 'Choir', around: (label: string) => `${label} {name}` },
   ],
-  color: 'Colour',
+  color: 'Color',
   colors: [
     'Rose',
     'Brick',

@@ -3,7 +3,7 @@ import type { Catalogue } from '../en';
 export const categories: Catalogue['categories'] = {
   title: '카테고리',
   subtitle: (amount) =>
-    amount > 1 ? `형식 ${amount}개 · 끌어서 순서 변경` : `형식 ${amount}개`,
+    amount > 1 ? `${amount}개 · 끌어서 순서 변경` : '모임마다 하나씩',
   sampleName: '김민지',
   add: '새 카테고리',
   empty: '아직 카테고리가 없어요',

@@ -2,7 +2,7 @@ import type { Catalogue } from '../en';
 
 export const editor: Catalogue['editor'] = {
   editTitle: '카테고리 수정',
-  subtitle: '카테고리명, 템플릿, 색상',
+  subtitle: '카테고리명, 형식, 색상',
   sample: '예시',
   sampleProblems: {
     empty: '입력하면 여기에 예시가 보여요',
@@ -14,8 +14,10 @@ export const editor: Catalogue['editor'] = {
   },
   name: '카테고리명',
   namePlaceholder: (example) => `예: ${example}`,
-  template: '템플릿',
+  template: '형식',
   templateHint: '{이름} 자리에 사람 이름이 들어가요. 예: 밴드부/{이름}',
+  onlyText: (braces) =>
+    `${braces} 부분은 글자 그대로 남아요. {이름}만 바뀌어요.`,
   placeholder: '{이름}',
   insert: '{이름} 넣기',
   shape: '모양',
@@ -23,7 +25,8 @@ export const editor: Catalogue['editor'] = {
   shapes: [
     { example: '밴드부', around: (label) => `${label}/{이름}` },
     { example: '회사', around: (label) => `{이름} (${label})` },
-    { example: '컴공 27', around: (label) => `${label}_{이름}` },
+    { example: '컴공 27', around: (label) => `${label} {이름}` },
+    { example: '스터디', around: (label) => `${label}_{이름}` },
   ],
   color: '색상',
   colors: [
@@ -44,9 +47,9 @@ export const editor: Catalogue['editor'] = {
     nameEmpty: '카테고리명을 입력해 주세요',
     nameTooLong: (limit) => `카테고리명은 ${limit}자까지 쓸 수 있어요`,
     nameTaken: '이미 쓰고 있는 카테고리명이에요',
-    placeholderCount: '템플릿에는 {이름}이 하나 있어야 해요',
+    placeholderCount: '형식에는 {이름}이 하나 있어야 해요',
     noLabel: '{이름} 말고도 글자가 있어야 해요',
-    lineBreak: '템플릿에는 줄바꿈을 넣을 수 없어요',
-    templateTooLong: (limit) => `템플릿은 ${limit}자까지 쓸 수 있어요`,
+    lineBreak: '형식에는 줄바꿈을 넣을 수 없어요',
+    templateTooLong: (limit) => `형식은 ${limit}자까지 쓸 수 있어요`,
   },
 };
