@@ -1,7 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Category } from '@/categories/domain/category';
 import type { ContactsAccess } from '@/contacts/domain/book/addressBook';
-import type { Version1Record } from '@/contacts/domain/writing/upgradeRenameLog';
 import type { SampleContact } from '@/contacts/sample/sampleContacts';
 import type { HistoryEntry } from '@/history/domain/historyLog';
 import type { AiMode } from '@/settings/domain/settings';
@@ -9,7 +8,8 @@ import type { AiMode } from '@/settings/domain/settings';
 export interface StoredData {
   categories?: Category[];
   entries?: HistoryEntry[];
-  renames?: Version1Record[];
+  /** Undo records as version 1 stored them. */
+  renames?: object[];
   contacts?: SampleContact[];
   access?: ContactsAccess;
   aiMode?: AiMode;

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { createCloudModel } from '../src/extraction/cloud/createCloudModel';
+import { createCloudModel } from '../src/extraction/cloudModel';
 import { EXTRACTION_INSTRUCTION } from '../src/extraction/domain/aiRules';
 import { createNameAssistant } from '../src/extraction/domain/createNameAssistant';
 
@@ -22,6 +22,7 @@ for (const [reply, status, body, name] of [
 ]) {
   test(`the cloud's reply is ${reply}`, async () => {
     const requests = [];
+    const verdicts = [];
     const server = createServer(async (request, response) => {
       requests.push([
         request.method,
@@ -39,10 +40,11 @@ for (const [reply, status, body, name] of [
         model: 'm',
       },
       async () => 'k',
+      async (...verdict) => void verdicts.push(verdict),
     );
 
     const found = await createNameAssistant(
-      'cloud',
+      async () => 'cloud',
       null,
       cloud,
     )('ADA#2 Minji', new AbortController().signal);
@@ -52,6 +54,9 @@ for (const [reply, status, body, name] of [
       found: name ? { name, method: 'cloud_ai' } : null,
       ai: status === 0 ? 'cloudUnavailable' : 'idle',
     });
+    expect(verdicts).toEqual(
+      [200, 401].includes(status) ? [['k', status === 401]] : [],
+    );
     const messages = [
       { role: 'system', content: EXTRACTION_INSTRUCTION },
       { role: 'user', content: 'ADA#2 Minji' },

@@ -15,22 +15,27 @@ async function enterKey(page, t, key) {
 
 export const SETTINGS_PLACES = {
   Settings: {
-    reach: (page, t) => press(page, t.settings.title),
-    shows: (t) => t.settings.noModel,
+    reach: editTemplate,
+    shows: (t) => t.settings.forget(1),
   },
   'Settings with a key': {
     data: { aiMode: 'cloud' },
     reach: (page, t) => enterKey(page, t, 'secret'),
     shows: (t) => t.settings.keyRemove,
   },
+  'Settings with a key typed over the saved one': {
+    data: { aiMode: 'cloud' },
+    async reach(page, t) {
+      await enterKey(page, t, 'secret');
+      await page.getByText(t.settings.keySaved, { exact: true }).waitFor();
+      await page.getByLabel(t.settings.key).fill('other');
+    },
+    shows: (t) => t.settings.keyReplace,
+  },
   'Settings with a bad key': {
     data: { aiMode: 'cloud' },
     reach: (page, t) => enterKey(page, t, 'Bearer secret'),
     shows: (t) => t.settings.keyInvalid,
-  },
-  'Settings with a former template': {
-    reach: editTemplate,
-    shows: (t) => t.settings.forget(1),
   },
   'the forget dialog': {
     async reach(page, t) {

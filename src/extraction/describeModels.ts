@@ -1,5 +1,5 @@
 import { findDeviceModel } from './api';
-import { readCloudSettings } from './cloud/cloudSettings';
+import { readCloudSettings } from './cloudModel';
 
 export function describeModels() {
   const cloud = readCloudSettings();

@@ -5,15 +5,15 @@ import {
   WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 } from 'expo-secure-store';
 
-const ENTRY = 'cloudKey';
 const OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
-export function readCloudKey(): Promise<string | null> {
-  return getItemAsync(ENTRY, OPTIONS);
+export function readSecret(entry: string): Promise<string | null> {
+  return getItemAsync(entry, OPTIONS);
 }
 
-export function writeCloudKey(key: string): Promise<void> {
-  return key
-    ? setItemAsync(ENTRY, key, OPTIONS)
-    : deleteItemAsync(ENTRY, OPTIONS);
+/** An empty text removes the entry. */
+export function writeSecret(entry: string, text: string): Promise<void> {
+  return text
+    ? setItemAsync(entry, text, OPTIONS)
+    : deleteItemAsync(entry, OPTIONS);
 }

@@ -1,10 +1,10 @@
-// A browser has no secure store, so the key lasts only as long as the page.
-let keyInMemory: string | null = null;
+// A browser has no secure store, so a secret lasts only as long as the page.
+const secrets = new Map<string, string>();
 
-export async function readCloudKey(): Promise<string | null> {
-  return keyInMemory;
+export async function readSecret(entry: string): Promise<string | null> {
+  return secrets.get(entry) || null;
 }
 
-export async function writeCloudKey(key: string): Promise<void> {
-  keyInMemory = key || null;
+export async function writeSecret(entry: string, text: string): Promise<void> {
+  secrets.set(entry, text);
 }

@@ -1,7 +1,10 @@
-export { readCloudKey } from './api';
+export { noteKeyVerdict, readCloudKey, useSyncKeyPresence } from './cloudKey';
 export { SettingsButton } from './components/SettingsButton';
 export { SettingsForm } from './components/SettingsForm';
-export { useChangeSettings } from './hooks/useChangeSettings';
-export { useKeepSelectedCategory } from './hooks/useKeepSelectedCategory';
-export { useSettings, useSettingsLoaded } from './hooks/useSettings';
-export { useSyncKeyPresence } from './hooks/useSyncKeyPresence';
+export {
+  useChangeSettings,
+  useKeepSelectedCategory,
+  useSettings,
+  useSettingsLoaded,
+} from './hooks/useSettings';
+export { storedSettings } from './storedSettings';

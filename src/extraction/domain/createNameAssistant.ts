@@ -58,21 +58,28 @@ function withTimeLimit(model: NameModel | null, limitMs: number) {
   };
 }
 
-/** Null when the mode leaves no model to ask. */
+/** Asks the device's model and then the cloud's, as far as the mode allows at that moment. */
 export function createNameAssistant(
-  mode: AiMode,
+  readMode: () => Promise<AiMode>,
   device: NameModel | null,
   cloud: NameModel | null,
-): NameAssistant | null {
-  if (mode === 'off' || (mode === 'device' && !device)) return null;
+): NameAssistant {
   const sources = [
     { method: 'device_ai', ask: withTimeLimit(device, DEVICE_LIMIT_MS) },
     { method: 'cloud_ai', ask: withTimeLimit(cloud, CLOUD_LIMIT_MS) },
   ] as const;
 
+  async function isAllowed(method: FoundName['method']) {
+    const mode = await readMode();
+    return method === 'cloud_ai' ? mode === 'cloud' : mode !== 'off';
+  }
+
   return async (original, signal) => {
-    for (const { method, ask } of mode === 'cloud' ? sources : [sources[0]]) {
+    for (const { method, ask } of sources) {
+      if (!(await isAllowed(method))) break;
       const reply = await ask(original, signal);
+      // The user may have changed the mode during the wait.
+      if (!(await isAllowed(method))) break;
       if (reply === 'unavailable') {
         if (method === 'cloud_ai')
           return { found: null, ai: 'cloudUnavailable' };

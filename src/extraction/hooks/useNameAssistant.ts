@@ -1,19 +1,28 @@
 import { useCallback } from 'react';
-import { readCloudKey, useSettings } from '@/settings';
+import {
+  noteKeyVerdict,
+  readCloudKey,
+  storedSettings,
+  useSettings,
+} from '@/settings';
 import { findDeviceModel } from '../api';
-import { readCloudSettings } from '../cloud/cloudSettings';
-import { createCloudModel } from '../cloud/createCloudModel';
+import { createCloudModel, readCloudSettings } from '../cloudModel';
 import { createNameAssistant } from '../domain/createNameAssistant';
 
-/** Starts an assistant for one pick or one batch, which then counts its own timeouts. */
+/**
+ * Starts an assistant for one pick or one batch, which then counts its own
+ * timeouts. There is none when the mode leaves no model to ask.
+ */
 export function useNameAssistant() {
   const { aiMode } = useSettings();
   return useCallback(() => {
+    const device = findDeviceModel();
+    if (aiMode === 'off' || (aiMode === 'device' && !device)) return null;
     const cloud = readCloudSettings();
     return createNameAssistant(
-      aiMode,
-      findDeviceModel(),
-      cloud && createCloudModel(cloud, readCloudKey),
+      async () => (await storedSettings.read()).aiMode,
+      device,
+      cloud && createCloudModel(cloud, readCloudKey, noteKeyVerdict),
     );
   }, [aiMode]);
 }

@@ -5,8 +5,7 @@ import { Remark } from '@/components/Remark';
 import { SectionLabel } from '@/components/SectionLabel';
 import { t } from '@/strings';
 import { AI_MODES } from '../domain/settings';
-import { useChangeSettings } from '../hooks/useChangeSettings';
-import { useSettings } from '../hooks/useSettings';
+import { useChangeSettings, useSettings } from '../hooks/useSettings';
 import { AiModeRow } from './AiModeRow';
 import { CloudKeyField } from './CloudKeyField';
 

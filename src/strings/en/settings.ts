@@ -17,9 +17,13 @@ export const settings = {
   },
   noModel: 'This device has no on-device model.',
   noEndpoint: 'This build has no cloud endpoint, so nothing is sent.',
-  sendsTo: (host: string) => `Names are sent to ${host}.`,
+  sendsTo: (host: string) =>
+    `A contact’s whole saved name is sent to ${host}, with any note that you wrote in it.`,
   key: 'Cloud API key',
   keyHint: 'Kept on this device only.',
+  keyMissing: 'No key is saved, so nothing is sent yet.',
+  keyRefused: 'The cloud refused this key last time. Enter another.',
+  keyReplace: 'Replace key',
   keySaved: 'Saved',
   keyRemove: 'Remove key',
   keyInvalid:
@@ -37,5 +41,5 @@ export const settings = {
   forgetConfirm: 'Forget',
   privacy: 'Privacy',
   privacyNote:
-    'This app collects no data. Nothing leaves your phone unless you allow cloud, and then only the name is sent. Phone numbers never leave your phone through this app. Contacts you rename or add sync to your accounts like any other edit.',
+    'This app collects no data. Nothing leaves your phone unless you allow cloud, and then only a contact’s saved name is sent, never one that holds a phone number or email address. Whether a contact syncs depends on the account that your phone keeps it in.',
 };

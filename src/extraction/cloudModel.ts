@@ -1,7 +1,22 @@
 import * as v from 'valibot';
-import { promptFor } from '../domain/aiRules';
-import type { NameModel } from '../domain/createNameAssistant';
-import type { CloudSettings } from './cloudSettings';
+import { promptFor } from './domain/aiRules';
+import type { NameModel } from './domain/createNameAssistant';
+
+const cloudSettingsSchema = v.object({
+  endpoint: v.pipe(v.string(), v.trim(), v.startsWith('https://'), v.url()),
+  model: v.pipe(v.string(), v.trim(), v.nonEmpty()),
+});
+
+type CloudSettings = v.InferOutput<typeof cloudSettingsSchema>;
+
+/** Null unless this build was given an HTTPS endpoint and a model. */
+export function readCloudSettings(): CloudSettings | null {
+  const parsed = v.safeParse(cloudSettingsSchema, {
+    endpoint: process.env.EXPO_PUBLIC_CLOUD_ENDPOINT,
+    model: process.env.EXPO_PUBLIC_CLOUD_MODEL,
+  });
+  return parsed.success ? parsed.output : null;
+}
 
 const replySchema = v.pipe(
   v.string(),
@@ -16,6 +31,7 @@ const replySchema = v.pipe(
 export function createCloudModel(
   { endpoint, model }: CloudSettings,
   readKey: () => Promise<string | null>,
+  onKeyVerdict: (key: string, isRefused: boolean) => Promise<void>,
 ): NameModel {
   return {
     async extract(name, signal) {
@@ -33,6 +49,8 @@ export function createCloudModel(
         redirect: 'error',
         signal,
       });
+      const isRefused = [401, 403].includes(response.status);
+      if (response.ok || isRefused) await onKeyVerdict(key, isRefused);
       const reply = v.safeParse(replySchema, await response.text());
       return response.ok && reply.success
         ? reply.output.choices[0].message.content
