@@ -1,7 +1,7 @@
 import { cleanText, countCharacters } from '@/lib/domain/cleanText';
 import { isHyphen, isLatin, isLetter } from './characters';
 import { isPlainName } from './isPlainName';
-import type { NameReading } from './reading/nameReading';
+import type { NameReading } from './readName';
 
 const MAX_ANSWER_LENGTH = 40;
 // The hyphen of Min-ji is part of the name.
@@ -31,10 +31,10 @@ export function isWorthAsking({
   original,
   method,
   concern,
-}: NameReading): boolean {
+}: Pick<NameReading, 'original' | 'method' | 'concern'>): boolean {
   return (
     method === 'none' &&
-    concern !== null &&
+    concern === 'notPlain' &&
     SEPARATOR.test(original) &&
     /\p{L}/u.test(original) &&
     !PHONE_NUMBER.test(original) &&

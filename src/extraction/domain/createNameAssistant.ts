@@ -1,6 +1,6 @@
 import type { AiMode } from '@/settings/domain/settings';
 import { checkAnswer } from './aiRules';
-import type { FoundName } from './reading/nameReading';
+import type { FoundName } from './readName';
 
 export interface NameModel {
   /** Null when it has no answer. Rejects when it cannot be reached. */
