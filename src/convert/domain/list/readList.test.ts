@@ -10,7 +10,7 @@ import { MAX_LIST_LENGTH, MAX_LIST_PEOPLE, readList } from './readList';
 
 const read = (text, region = 'KR', templates = []) =>
   readList(text, { region, templates });
-const digitsOf = (phone) => phone?.text.replace(/\D/g, '') ?? null;
+const digitsOf = (phone) => phone?.shown.replace(/\D/g, '') ?? null;
 const pairsOf = ({ people }) =>
   people.map(({ text, phone }) => [text, digitsOf(phone)]);
 

@@ -1,5 +1,5 @@
 import { cleanText } from '@/lib/domain/cleanText';
-import { toKeypad } from '@/lib/domain/phoneNumber';
+import { withAsciiSigns } from '@/lib/domain/phoneNumber';
 import { hasLetter, holdsFullName, withoutLabel } from '../names';
 import type { ListSettings } from '../pastedList';
 
@@ -31,7 +31,7 @@ export function peel(
   const marks: string[] = [];
   for (const wrapping of wrappings) {
     const [opening, closing] = wrapping;
-    const keys = toKeypad(text);
+    const keys = withAsciiSigns(text);
     const start = opening.exec(keys)?.[0].length;
     if (start === undefined) continue;
     const end = start + keys.slice(start).search(closing);

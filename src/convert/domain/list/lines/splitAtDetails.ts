@@ -1,6 +1,6 @@
 import {
   readPhoneNumber,
-  toKeypad,
+  withAsciiSigns,
   type PhoneNumber,
 } from '@/lib/domain/phoneNumber';
 
@@ -115,7 +115,7 @@ export function splitAtDetails(
 ): Stretch[] {
   if (text.length > MAX_LENGTH || !/[\p{Nd}@]|:\/\//u.test(text))
     return [{ text, phone: null, isDetail: false }];
-  const keys = toKeypad(text);
+  const keys = withAsciiSigns(text);
   const stretches: Stretch[] = [];
   let position = 0;
   const cut = (end: number, phone: PhoneNumber | null, isDetail: boolean) => {
