@@ -67,6 +67,7 @@ export function CategoryList({ onCreate, onOpen, onMove, onDelete }: Props) {
       </View>
       <DraggableFlatList
         key={key}
+        testID="category-list"
         {...listProps}
         data={categories}
         keyExtractor={({ id }) => id}
