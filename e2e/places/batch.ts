@@ -13,7 +13,7 @@ export const BATCH_PLACES = {
     taps: ['batch-convert', 'contact-row'],
     shows: (t) => t.batch.selected(1),
   },
-  'Select with only the ticked': {
+  'Select with only the selected': {
     taps: ['batch-convert', 'contact-row'],
     reach: (page, t) => page.getByText(t.batch.showSelected).click(),
     shows: (t) => t.batch.showEveryone,
@@ -23,10 +23,10 @@ export const BATCH_PLACES = {
     reach: (page, t) => press(page, t.batch.clear),
     shows: (t) => t.batch.cleared(1),
   },
-  'the dialog on dropping ticks': {
+  'the dialog on dropping a selection': {
     taps: ['batch-convert', 'contact-row'],
     reach: (page, t) => press(page, t.common.back),
-    shows: (t) => t.batch.dropTicksBody,
+    shows: (t) => t.batch.dropSelectionBody,
   },
   'the target sheet': {
     taps: ['batch-convert', 'category-strip'],

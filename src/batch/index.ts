@@ -5,4 +5,4 @@ export { ContactSelector } from './components/select/ContactSelector';
 export { PreviewEditor } from './components/preview/PreviewEditor';
 export { useBatch } from './hooks/useBatch';
 export type { BatchPeople } from './types';
-export { MAX_BATCH_SIZE } from './domain/selection';
+export { MAX_BATCH_SIZE } from './hooks/useSelection';

@@ -2,11 +2,6 @@ import type { Question } from '@/components/dialog/dialogStore';
 import { discardQuestion } from '@/components/dialog/discardQuestion';
 import { t } from '@/strings';
 
-export const dropTicksQuestion: Question = {
-  ...discardQuestion,
-  body: t.batch.dropTicksBody,
-};
-
 export const dropChoicesQuestion: Question = {
   ...discardQuestion,
   body: t.batch.dropChoicesBody,

@@ -9,8 +9,8 @@ export type {
   ContactSummary,
   ContactWithPhones,
 } from './domain/book/addressBook';
-export { useContactList } from './book/hooks/useContactList';
-export { useContactSearch } from './search/useContactSearch';
+export { useContactList } from './book/contactListQuery';
+export { sortByName, useContactSearch } from './search/useContactSearch';
 export { forgetRenames } from './writing/forgetRenames';
 export { CutOffNotice } from './writing/components/CutOffNotice';
 export { mendAfterKill } from './writing/mendAfterKill';

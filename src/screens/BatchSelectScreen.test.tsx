@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { phone } from '../../test/fakeExpoContacts';
 import { launch, returnToApp, tap } from '../../test/phoneApp';
+import { useContactSearch } from '@/contacts';
 
 test('the list shows once access was granted in Settings', async () => {
   await launch({ names: ['Ara'], access: 'none' });
@@ -38,7 +39,7 @@ test('Select all shown takes those not yet in the format first', async () => {
   expect(screen.getByText('2 to rename')).toBeOnTheScreen();
 });
 
-test('a tick leaves the search ready for the next name, and the count shows who is ticked', async () => {
+test('selecting leaves the search ready for the next name, and the count shows who is selected', async () => {
   TextInput.prototype.setSelection = jest.fn();
   await launch({ names: ['Ara', 'Bomi', 'Chan'] });
   await tap('batch-convert');
@@ -55,10 +56,34 @@ test('a tick leaves the search ready for the next name, and the count shows who 
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
 });
 
-test('ticks are cleared only undoably, and going back asks first', async () => {
+test('a selection is cleared only undoably, and going back asks first', async () => {
   await launch({ names: ['Ara', 'Bomi'] });
-  await tap('batch-convert', 'select-all', 'Clear all ticks');
-  expect(screen.getByText('0 selected')).toBeOnTheScreen();
+  await tap('batch-convert', 'select-all', 'Clear selection');
+  expect(screen.getByText('None selected')).toBeOnTheScreen();
   await tap('Undo', 'Back', 'Keep editing');
   expect(screen.getByText('2 selected')).toBeOnTheScreen();
+});
+
+test('undoing Clear keeps those selected since', async () => {
+  await launch({ names: ['Ara', 'Bomi', 'Chan'] });
+  await tap('batch-convert', 'contact-row', 'Clear selection');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Chan' }));
+  await tap('Undo');
+  expect(screen.getByRole('checkbox', { checked: false })).toHaveTextContent(
+    'Bomi',
+  );
+});
+
+test('the rows painted before the book is sorted are the top of the sorted list', () => {
+  const contacts = Array.from({ length: 1000 }, (_, index) => ({
+    id: `${index}`,
+    displayName: `Person ${(index * 37) % 400}`,
+  }));
+  const painted = [];
+  renderHook(() => painted.push(useContactSearch(contacts).shown));
+  const [top, whole] = painted;
+  expect(whole.map(({ displayName }) => Number(displayName.slice(7)))).toEqual(
+    contacts.map((_, index) => (index * 37) % 400).sort((a, b) => a - b),
+  );
+  expect(top).toEqual(whole.slice(0, 60));
 });

@@ -1,6 +1,6 @@
 import { EntryCard } from '@/components/EntryCard';
 import { t } from '@/strings';
-import { MAX_BATCH_SIZE } from '../domain/selection';
+import { MAX_BATCH_SIZE } from '../hooks/useSelection';
 
 interface Props {
   categoryName: string;

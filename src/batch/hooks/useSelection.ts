@@ -1,67 +1,58 @@
-import { useCallback, useMemo, useState } from 'react';
-import { templateOf, useTemplates, type Target } from '@/categories';
+import { useEffect, useState } from 'react';
+import { createStore } from 'zustand';
 import { showFailure, showToast } from '@/components/toast/toastStore';
 import type { ContactSummary } from '@/contacts';
+import { isInFormat } from '@/extraction/domain/pieces';
 import { t } from '@/strings';
-import {
-  addToSelection,
-  isInFormat,
-  MAX_BATCH_SIZE,
-} from '../domain/selection';
 
-export type Selection = ReturnType<typeof useSelection>;
+export const MAX_BATCH_SIZE = 200;
 
-export function useSelection(
-  contacts: readonly ContactSummary[],
-  target: Target,
-) {
-  const templates = useTemplates();
-  const [tickedIds, setTickedIds] = useState<ReadonlySet<string>>(new Set());
-  // The list is read again on each return to the app, and someone ticked may be gone.
-  const ticked = useMemo(
-    () => contacts.filter(({ id }) => tickedIds.has(id)),
-    [contacts, tickedIds],
-  );
-  const isFull = ticked.length >= MAX_BATCH_SIZE;
+export type Selection = ReturnType<typeof createSelection>;
 
-  const setTicked = useCallback(
-    (id: string, isTicked: boolean) => {
-      if (isTicked && isFull) return showLimit();
-      setTickedIds((ids) =>
-        isTicked
-          ? new Set([...ids, id])
-          : new Set([...ids].filter((other) => other !== id)),
-      );
-    },
-    [isFull],
-  );
+function createSelection() {
+  const store = createStore(() => ({ ids: new Set<string>() }));
+  const current = () => [...store.getState().ids];
+
+  function select(wanted: string[]) {
+    const ids = [...new Set(wanted)];
+    store.setState({ ids: new Set(ids.slice(0, MAX_BATCH_SIZE)) });
+    if (ids.length > MAX_BATCH_SIZE)
+      showFailure(t.batch.limitReached(MAX_BATCH_SIZE));
+  }
+  const add = (ids: string[]) => select([...current(), ...ids]);
+  const keep = (isKept: (id: string) => boolean) =>
+    select(current().filter(isKept));
 
   return {
-    ticked,
-    tickedIds,
-    setTicked,
-    tickAll(shown: readonly ContactSummary[]) {
-      const { selected, hitLimit } = addToSelection(
-        new Set(ticked.map(({ id }) => id)),
-        shown,
-        (contact) => isInFormat(contact, templateOf(target), templates),
+    store,
+    keep,
+    toggle: (id: string) =>
+      store.getState().ids.has(id) ? keep((other) => other !== id) : add([id]),
+    /** Those already in the format come last, in case the batch fills up. */
+    addAll(contacts: readonly ContactSummary[], template: string) {
+      const toRename = contacts.filter(
+        ({ displayName }) => !isInFormat(displayName, template),
       );
-      setTickedIds(selected);
-      if (hitLimit) showLimit();
+      add([...toRename, ...contacts].map(({ id }) => id));
     },
     clear() {
-      setTickedIds(new Set());
+      const cleared = current();
+      select([]);
       showToast({
-        message: t.batch.cleared(ticked.length),
-        action: {
-          label: t.common.undo,
-          onPress: () => setTickedIds(tickedIds),
-        },
+        message: t.batch.cleared(cleared.length),
+        action: { label: t.common.undo, onPress: () => add(cleared) },
       });
     },
   };
 }
 
-function showLimit() {
-  showFailure(t.batch.limitReached(MAX_BATCH_SIZE));
+/** Each row follows the store by itself, so selecting one renders only that row and the count. */
+export function useSelection(contacts: readonly ContactSummary[]): Selection {
+  const [selection] = useState(createSelection);
+  // The list is read again on each return to the app, and someone selected may be gone.
+  useEffect(
+    () => selection.keep((id) => contacts.some((other) => other.id === id)),
+    [contacts, selection],
+  );
+  return selection;
 }

@@ -1,8 +1,5 @@
-import { queryOptions } from '@tanstack/react-query';
-import { languageTag } from '@/strings';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { addressBook } from '../api';
-
-const collator = new Intl.Collator(languageTag, { numeric: true });
 
 export const contactListQuery = queryOptions({
   queryKey: ['contacts'],
@@ -13,11 +10,8 @@ export const contactListQuery = queryOptions({
       ? addressBook.getAccess()
       : addressBook.requestAccess());
     const contacts = access === 'denied' ? [] : await addressBook.list();
-    return {
-      access,
-      contacts: contacts.sort((a, b) =>
-        collator.compare(a.displayName, b.displayName),
-      ),
-    };
+    return { access, contacts };
   },
 });
+
+export const useContactList = () => useQuery(contactListQuery);

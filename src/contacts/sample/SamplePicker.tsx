@@ -6,7 +6,7 @@ import { t } from '@/strings';
 import { ContactName } from '../book/components/ContactName';
 import { ContactSearchField } from '../search/ContactSearchField';
 import { NoMatchPanel } from '../search/NoMatchPanel';
-import { useContactList } from '../book/hooks/useContactList';
+import { useContactList } from '../book/contactListQuery';
 import { useContactSearch } from '../search/useContactSearch';
 import { SampleNotice } from './SampleNotice';
 

@@ -8,11 +8,31 @@ import {
 } from 'react';
 import type { TextInput } from 'react-native';
 import { selectRange } from '@/components/selectRange';
+import { languageTag } from '@/strings';
 import type { ContactSummary } from '../domain/book/addressBook';
 import { findNamesakes } from '../domain/book/findNamesakes';
 import { createContactSearch } from '../domain/createContactSearch';
 
 const NOBODY: readonly ContactSummary[] = [];
+const FIRST_SCREENS = 60;
+
+const { compare } = new Intl.Collator(languageTag, { numeric: true });
+
+export const sortByName = (contacts: readonly ContactSummary[]) =>
+  [...contacts].sort((a, b) => compare(a.displayName, b.displayName));
+
+/** The top of the sorted list, for about one comparison a contact. */
+function firstByName(contacts: readonly ContactSummary[]) {
+  let first: ContactSummary[] = [];
+  let last: ContactSummary | undefined;
+  for (const contact of contacts) {
+    if (last && compare(contact.displayName, last.displayName) >= 0) continue;
+    if (first.push(contact) < 2 * FIRST_SCREENS) continue;
+    first = sortByName(first).slice(0, FIRST_SCREENS);
+    last = first.at(-1);
+  }
+  return sortByName(first).slice(0, FIRST_SCREENS);
+}
 
 export function useContactSearch(contacts = NOBODY) {
   const [query, setQuery] = useState('');
@@ -29,20 +49,26 @@ export function useContactSearch(contacts = NOBODY) {
     onChangeText('');
   }
 
-  // Deferred, so the list is painted before it is indexed.
+  // Deferred, so the top of the list is painted before all of it is sorted and indexed.
   const indexed = useDeferredValue(contacts, NOBODY);
-  const search = useMemo(() => createContactSearch(indexed), [indexed]);
+  const search = useMemo(
+    () =>
+      indexed === NOBODY ? null : createContactSearch(sortByName(indexed)),
+    [indexed],
+  );
 
   return {
     field: { ref: input, hasText: query !== '', onChangeText, onClear },
     query,
     shown: useMemo(
-      () => (query ? search(query) : contacts),
+      () => search?.(query) ?? firstByName(contacts),
       [contacts, query, search],
     ),
     namesakes: useMemo(() => findNamesakes(indexed), [indexed]),
     /** Who matches the field now, even if the list has yet to catch up. */
-    findMatches: () => createContactSearch(contacts)(lastTyped.current),
+    findMatches: () =>
+      search?.(lastTyped.current) ??
+      sortByName(createContactSearch(contacts)(lastTyped.current)),
     /** Selects what was searched for, so that the next name replaces it. */
     prepareNextSearch: useCallback(() => {
       if (!lastTyped.current) return;

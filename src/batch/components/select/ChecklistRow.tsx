@@ -1,45 +1,50 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { GroupedRow, type RowPlace } from '@/components/GroupedRow';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { ContactName, type ContactSummary } from '@/contacts';
+import type { Selection } from '../../hooks/useSelection';
 
 interface Props extends RowPlace {
   contact: ContactSummary;
   hasNamesake: boolean;
-  ticked: boolean;
-  onTick: (id: string, isTicked: boolean) => void;
+  selection: Selection;
+  onToggle: (id: string) => void;
 }
 
 export const ChecklistRow = memo(function ChecklistRow({
   contact,
   hasNamesake,
-  ticked,
-  onTick,
+  selection,
+  onToggle,
   ...place
 }: Props) {
+  const isSelected = useStore(selection.store, ({ ids }) =>
+    ids.has(contact.id),
+  );
   return (
     <GroupedRow {...place}>
       <Tappable
         repeatable
         testID="contact-row"
         role="checkbox"
-        aria-checked={ticked}
+        aria-checked={isSelected}
         className={clsx(
           'flex-row items-center gap-3 p-3.5',
-          ticked && 'bg-brassTint',
+          isSelected && 'bg-brassTint',
         )}
-        onPress={() => onTick(contact.id, !ticked)}
+        onPress={() => onToggle(contact.id)}
       >
         <View
           className={clsx(
             'h-6 w-6 items-center justify-center rounded-[8px] border',
-            ticked ? 'border-ink bg-ink' : 'border-outline',
+            isSelected ? 'border-ink bg-ink' : 'border-outline',
           )}
         >
-          {ticked && <Icon name="checkmark" size={18} tone="card" />}
+          {isSelected && <Icon name="checkmark" size={18} tone="card" />}
         </View>
         <ContactName contact={contact} hasNamesake={hasNamesake} />
       </Tappable>

@@ -1,104 +1,126 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { templateOf, type Target } from '@/categories';
 import { IconTile } from '@/components/IconTile';
 import { StatePanel } from '@/components/StatePanel';
-import { TextButton } from '@/components/TextButton';
 import {
+  ContactSearchField,
   LimitedAccessNotice,
   NoMatchPanel,
   SampleNotice,
+  sortByName,
+  useContactSearch,
   type ContactSummary,
 } from '@/contacts';
 import { t } from '@/strings';
-import type { Selection } from '../../hooks/useSelection';
+import { useSelection } from '../../hooks/useSelection';
+import type { TickedContacts } from '../../types';
 import { ChecklistRow } from './ChecklistRow';
+import { SelectionButtons } from './SelectionButtons';
+import { SelectionFooter } from './SelectionFooter';
 
 interface Props {
-  shown: readonly ContactSummary[];
-  query: string;
-  namesakes: ReadonlySet<string>;
-  findMatches: () => readonly ContactSummary[];
-  prepareNextSearch: () => void;
-  /** Only the ticked people are shown. */
-  isReview: boolean;
-  isBookEmpty: boolean;
+  contacts: readonly ContactSummary[];
   isLimited: boolean;
-  selection: Selection;
+  target: Target;
+  onPreview: (batch: TickedContacts) => void;
 }
 
 export function ContactChecklist({
-  shown,
-  query,
-  namesakes,
-  findMatches,
-  prepareNextSearch,
-  isReview,
-  isBookEmpty,
+  contacts,
   isLimited,
-  selection: { ticked, tickedIds, setTicked, tickAll, clear },
+  target,
+  onPreview,
 }: Props) {
+  const search = useContactSearch(contacts);
+  const selection = useSelection(contacts);
+  // Those who were selected when it opened, so that one deselected by mistake stays in view.
+  const [review, setReview] = useState<readonly ContactSummary[] | null>(null);
   const list = useRef<FlatList<ContactSummary>>(null);
-  const tick = useCallback(
-    (id: string, isTicked: boolean) => {
-      setTicked(id, isTicked);
-      if (!isReview) prepareNextSearch();
+  const { field, query, prepareNextSearch } = search;
+  const shown = review ?? search.shown;
+
+  const selectedContacts = () =>
+    sortByName(
+      contacts.filter(({ id }) => selection.store.getState().ids.has(id)),
+    );
+  const toggle = useCallback(
+    (id: string) => {
+      selection.toggle(id);
+      prepareNextSearch();
     },
-    [setTicked, isReview, prepareNextSearch],
+    [selection, prepareNextSearch],
   );
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, isReview]);
+  }, [query, review]);
 
-  const nobody = isBookEmpty ? (
-    <StatePanel
-      picture={<IconTile name="people-outline" />}
-      title={t.batch.empty}
-      body={t.batch.emptyBody}
-    />
-  ) : (
-    <NoMatchPanel />
-  );
+  const nobody =
+    contacts.length === 0 ? (
+      <StatePanel
+        picture={<IconTile name="people-outline" />}
+        title={t.batch.empty}
+        body={t.batch.emptyBody}
+      />
+    ) : (
+      <NoMatchPanel />
+    );
 
   return (
-    <FlatList
-      ref={list}
-      data={shown}
-      keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      windowSize={5}
-      contentContainerClassName="px-4 pb-4 web:block"
-      ListHeaderComponent={
-        <>
-          <View className="flex-row flex-wrap justify-between gap-x-3">
-            <TextButton
-              repeatable
-              testID="select-all"
-              label={t.batch.selectAll}
-              disabled={shown.length === 0}
-              onPress={() => tickAll(isReview ? shown : findMatches())}
-            />
-            <TextButton
-              label={t.batch.clear}
-              disabled={ticked.length === 0}
-              onPress={clear}
-            />
-          </View>
-          <SampleNotice />
-          {isLimited && <LimitedAccessNotice />}
-        </>
-      }
-      ListEmptyComponent={nobody}
-      renderItem={({ item, index }) => (
-        <ChecklistRow
-          contact={item}
-          hasNamesake={namesakes.has(item.displayName)}
-          ticked={tickedIds.has(item.id)}
-          onTick={tick}
-          first={index === 0}
-          last={index === shown.length - 1}
+    <>
+      <View className="px-4 pb-1 pt-2">
+        <ContactSearchField
+          {...field}
+          onChangeText={(text) => {
+            if (review) setReview(null);
+            field.onChangeText(text);
+          }}
         />
-      )}
-    />
+      </View>
+      <FlatList
+        ref={list}
+        data={shown}
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        contentContainerClassName="px-4 pb-4 web:block"
+        ListHeaderComponent={
+          <>
+            <SelectionButtons
+              selection={selection}
+              isAnyoneShown={shown.length > 0}
+              onSelectAll={() =>
+                selection.addAll(
+                  review ?? search.findMatches(),
+                  templateOf(target),
+                )
+              }
+            />
+            <SampleNotice />
+            {isLimited && <LimitedAccessNotice />}
+          </>
+        }
+        ListEmptyComponent={nobody}
+        renderItem={({ item, index }) => (
+          <ChecklistRow
+            contact={item}
+            hasNamesake={search.namesakes.has(item.displayName)}
+            selection={selection}
+            onToggle={toggle}
+            first={index === 0}
+            last={index === shown.length - 1}
+          />
+        )}
+      />
+      <SelectionFooter
+        selection={selection}
+        isReview={review !== null}
+        onToggleReview={() => {
+          field.onClear();
+          setReview(review ? null : selectedContacts());
+        }}
+        onPreview={() => onPreview({ contacts, ticked: selectedContacts() })}
+      />
+    </>
   );
 }

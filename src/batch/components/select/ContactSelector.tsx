@@ -7,7 +7,7 @@ import { AccessDeniedPanel, useContactList } from '@/contacts';
 import { theme } from '@/design-system';
 import { t } from '@/strings';
 import type { TickedContacts } from '../../types';
-import { SelectionEditor } from './SelectionEditor';
+import { ContactChecklist } from './ContactChecklist';
 
 interface Props {
   target: Target;
@@ -40,7 +40,7 @@ export function ContactSelector(props: Props) {
   if (data.access === 'denied') return <AccessDeniedPanel />;
 
   return (
-    <SelectionEditor
+    <ContactChecklist
       contacts={data.contacts}
       isLimited={data.access === 'limited'}
       {...props}

@@ -1,23 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
+import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { discardQuestion } from '@/components/dialog/discardQuestion';
+import { useLeaveQuestion } from '@/components/dialog/useLeaveQuestion';
 import { StickyFooter } from '@/components/StickyFooter';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
-import { MAX_BATCH_SIZE } from '../../domain/selection';
+import { MAX_BATCH_SIZE, type Selection } from '../../hooks/useSelection';
+
+const LEAVE_QUESTION = { ...discardQuestion, body: t.batch.dropSelectionBody };
 
 interface Props {
-  count: number;
+  selection: Selection;
   isReview: boolean;
   onToggleReview: () => void;
   onPreview: () => void;
 }
 
 export function SelectionFooter({
-  count,
+  selection,
   isReview,
   onToggleReview,
   onPreview,
 }: Props) {
+  const count = useStore(selection.store, ({ ids }) => ids.size);
+  // A batch that is applied takes this screen away from underneath it.
+  const isFocused = useIsFocused();
+  // Guarding the screen renders the navigator, which the first tap need not wait for.
+  const isGuarded = useDeferredValue(count > 0);
+  useLeaveQuestion(isFocused && isGuarded ? LEAVE_QUESTION : null);
+
   const canToggle = isReview || count > 0;
   const toggleLabel = isReview ? t.batch.showEveryone : t.batch.showSelected;
   return (
