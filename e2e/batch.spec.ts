@@ -78,7 +78,7 @@ test('Stop leaves the rest alone until it is asked for', async ({ page }) => {
     'Chan',
     'Dain',
   ]);
-  await press(page, 'Rename the rest (2)');
+  await press(page, 'Save the rest (2)');
   await expect.poll(() => givenNames(page)).toEqual(RENAMED);
 });
 

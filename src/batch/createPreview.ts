@@ -1,159 +1,254 @@
 import { createStore } from 'zustand';
-import type { ContactSummary } from '@/contacts/domain/book/addressBook';
-import { findNamesakes } from '@/contacts/domain/book/findNamesakes';
+import { shallow } from 'zustand/shallow';
+import type { KnownTemplates } from '@/categories/domain/knownTemplates';
+import { isWorthAsking } from '@/extraction/domain/aiRules';
 import {
   stopAsking,
   type NameAssistant,
 } from '@/extraction/domain/createNameAssistant';
-import type { Decision } from '@/extraction/domain/reading/decision';
-import { withAnswer } from '@/extraction/domain/reading/withAnswer';
+import { readContactName, withAnswer } from '@/extraction/domain/readName';
+import { cleanText } from '@/lib/domain/cleanText';
+import { groupInto } from '@/lib/domain/groupInto';
+import { readPhoneNumber } from '@/lib/domain/phoneNumber';
 import { arrangeRows } from './domain/arrangeRows';
-import type { BatchRow, RowInput, RowSource } from './domain/batchRow';
-import { findShortcuts } from './domain/findShortcuts';
-import { approvalOf, risksOf } from './domain/inclusion';
-import { markClashes } from './domain/markClashes';
-import { nameRow, retargetEdit, type Naming } from './domain/nameRow';
+import type {
+  BatchPeople,
+  BatchRow,
+  RowInput,
+  RowPiece,
+  RowStatus,
+  WayIn,
+} from './domain/batchRow';
+import { createCandidateFinder } from './domain/findCandidates';
+import { isUndecided, markIncluded } from './domain/inclusion';
+import { matchRows } from './domain/matchRows';
 import {
-  hasOpenNameMatch,
-  hasOpenOffer,
-  isUndecided,
-  tallyRows,
-} from './domain/tallyRows';
+  nameRow,
+  retargetEdit,
+  withTyped,
+  type Naming,
+} from './domain/nameRow';
+import { pillKeyOf } from './domain/pills';
+import { isOpenTo, take, takeBack, type Shortcut } from './domain/shortcuts';
 
-interface PreviewSource {
-  /** The whole address book. */
-  contacts: readonly ContactSummary[];
-  sources: readonly RowSource[];
+interface Setting {
   template: string;
+  templates: KnownTemplates;
+  region: string | null;
+  assistant: NameAssistant | null;
 }
 
-type RowChange = (row: BatchRow) => Partial<RowInput>;
+/** The fields to change in a row, if any. */
+type RowChange = (row: BatchRow, index: number) => Partial<RowInput> | false;
 
-const UNTOUCHED = {
-  typed: null,
-  keepsOtherLabel: false,
-  switched: null,
-  clashes: false,
-};
+const statusOf = ({ typed, newName, ...status }: BatchRow): RowStatus => status;
+
+const isSameStatus = (a: RowStatus, b: RowStatus) =>
+  shallow(a.comingOff, b.comingOff) &&
+  shallow(a, { ...b, comingOff: a.comingOff });
+
+const keeping = (row: BatchRow, pieces: RowPiece[], isKept?: boolean) => ({
+  ownPieces: new Map([
+    ...(row.ownPieces ?? []),
+    ...pieces.map(({ text }) => [text, isKept] as const),
+  ]),
+});
 
 export type Preview = ReturnType<typeof createPreview>;
 
 /** The rows of a batch and everything that can change them. */
-export function createPreview({ contacts, sources, template }: PreviewSource) {
-  const rowIds = new Set(sources.map(({ id }) => id));
-  const namesOutsideBatch = new Set(
-    contacts
-      .filter(({ id }) => !rowIds.has(id))
-      .map(({ displayName }) => displayName),
-  );
+export function createPreview(
+  batch: BatchPeople,
+  { template, templates, region, assistant }: Setting,
+) {
+  const contactsByName = groupInto(batch.contacts, (one) => one.displayName);
+  const findCandidates =
+    'people' in batch
+      ? createCandidateFinder(batch.contacts, batch.people, templates, region)
+      : null;
 
-  function checked(named: readonly BatchRow[]) {
-    const rows = markClashes(named, namesOutsideBatch);
-    return { rows, tally: tallyRows(rows) };
-  }
-  const namedBy = (naming: Naming, inputs: readonly RowInput[]) => ({
-    naming,
-    ...checked(inputs.map((input) => nameRow(input, naming))),
+  const inputs: RowInput[] =
+    'people' in batch
+      ? batch.people.map((person, index) => ({
+          ...person,
+          id: `listed ${index}`,
+          candidates: findCandidates?.(person),
+          ai: 'idle',
+        }))
+      : batch.selected.map((selected) => {
+          const reading = readContactName(selected, templates);
+          const ai = assistant && isWorthAsking(reading) ? 'asking' : 'idle';
+          const { id } = selected;
+          return { id, selected, reading, ai, decision: null, phone: null };
+        });
+
+  const store = createStore(() => {
+    const naming: Naming = { template, templates, keptPills: new Map() };
+    const rows = markIncluded(
+      matchRows(inputs, template).map((input) => nameRow(input, naming)),
+      contactsByName,
+    );
+    return {
+      naming,
+      rows,
+      // The screen follows these, so a key renders only its field.
+      statuses: rows.map(statusOf),
+      // Only a new target arranges the rows again, so none jumps while the user works.
+      items: arrangeRows(rows),
+      isTouched: false,
+    };
   });
 
-  const initial = namedBy(
-    { template, keepsTitles: false },
-    sources.map((source) => ({ ...source, ...UNTOUCHED })),
-  );
-  // Only a new target arranges the rows again, so none jumps while the user works.
-  const store = createStore(() => ({
-    ...initial,
-    items: arrangeRows(initial.rows),
-    shortcuts: findShortcuts(sources),
-    isTouched: false,
-  }));
-
-  function change(
-    isChanged: (row: BatchRow, index: number) => boolean,
-    fieldsOf: RowChange,
-  ) {
-    const { rows, naming } = store.getState();
-    return checked(
-      rows.map((row, index) =>
-        isChanged(row, index)
-          ? nameRow(
-              { ...row, ai: stopAsking(row.ai), ...fieldsOf(row) },
-              naming,
-            )
-          : row,
-      ),
+  function show(named: BatchRow[]) {
+    const before = store.getState();
+    const rows = markIncluded(named, contactsByName);
+    const statuses = rows.map((row, index) => {
+      const old = before.statuses[index];
+      const isSame =
+        old && (row === before.rows[index] || isSameStatus(old, statusOf(row)));
+      return isSame ? old : statusOf(row);
+    });
+    store.setState(
+      statuses.every((status, index) => status === before.statuses[index])
+        ? { rows }
+        : { rows, statuses },
     );
   }
-  const touch = (...changes: Parameters<typeof change>) =>
-    store.setState({ ...change(...changes), isTouched: true });
-  const at = (target: number) => (_: BatchRow, index: number) =>
-    index === target;
+
+  function change(fieldsOf: RowChange) {
+    const { rows, naming } = store.getState();
+    const changed = rows.map((row, index) => {
+      const fields = fieldsOf(row, index);
+      return fields ? { ...row, ...fields } : row;
+    });
+    show(
+      matchRows(changed, naming.template).map((input, index) => {
+        const row = rows[index];
+        return row && input === row ? row : nameRow(input, naming);
+      }),
+    );
+  }
+
+  /** Once the user has acted on a row, a model's late answer must not change it. */
+  function act(fieldsOf: RowChange) {
+    store.setState({ isTouched: true });
+    change((row, index) => {
+      const fields = fieldsOf(row, index);
+      return fields && { ai: stopAsking(row.ai), ...fields };
+    });
+  }
+  const actOn = (at: number, fieldsOf: RowChange) =>
+    act((row, index) => index === at && fieldsOf(row, index));
 
   return {
     store,
-    namesakes: findNamesakes(contacts),
-    edit: (index: number, typed: string) => touch(at(index), () => ({ typed })),
+    includedRows: () => store.getState().rows.filter((row) => row.isIncluded),
+    hasNamesake: ({ contact }: Pick<BatchRow, 'contact'>) =>
+      !!contact && contactsByName.get(contact.displayName)?.length !== 1,
+
+    edit(at: number, typed: string) {
+      const { rows, isTouched } = store.getState();
+      if (!isTouched) store.setState({ isTouched: true });
+      show(
+        rows.map((row, index) => {
+          if (index !== at) return row;
+          // Typing that ends where it began decides nothing.
+          const isEdited = cleanText(typed) !== row.proposed;
+          return withTyped({ ...row, isEdited, ai: stopAsking(row.ai) }, typed);
+        }),
+      );
+    },
+
+    /** Switching a row on accepts it as it is shown, by its first way in. */
     include: (index: number, isOn: boolean) =>
-      touch(at(index), (row) => ({
-        switched: isOn ? approvalOf(row, risksOf(row)) : 'off',
+      actOn(index, (row) => ({
+        switched: isOn,
+        approvedClash: isOn && row.clashes ? row.newName : undefined,
+        ...(isOn && isUndecided(row) && { decision: row.name }),
+        ...(row.match?.way === null && {
+          chosenWay: row.match.offered[0],
+          switched: undefined,
+        }),
       })),
-    decide: (index: number, decision: Decision | null) =>
-      touch(at(index), ({ switched }) => ({
+
+    decide: (index: number, decision: string | null) =>
+      actOn(index, ({ switched }) => ({
         decision,
-        typed: null,
-        switched: switched === 'off' ? null : switched,
+        isEdited: false,
+        switched: switched || undefined,
+        takenBy: [],
       })),
-    keepOtherLabel: (index: number, keepsOtherLabel: boolean) =>
-      touch(at(index), () => ({ keepsOtherLabel, typed: null })),
-    takeAllOffers: () =>
-      touch(hasOpenOffer, () => ({ decision: 'offer', typed: null })),
-    keepAllTexts: () =>
-      touch(isUndecided, () => ({ decision: 'whole', typed: null })),
-    approveNameMatches: () =>
-      touch(hasOpenNameMatch, (row) => ({
-        switched: approvalOf(row, ['nameOnly']),
+
+    chooseWay: (index: number, way: WayIn | null) =>
+      actOn(index, ({ contact }) => ({
+        chosenWay: way,
+        switched: undefined,
+        takenBy: [],
+        // The row showed who has this name, so adding it anyway needs no second approval.
+        approvedClash: way === 'new' ? contact?.displayName : undefined,
       })),
-    keepTitles: (keepsTitles: boolean) =>
-      store.setState(({ rows, naming }) =>
-        namedBy(
-          { ...naming, keepsTitles },
-          rows.map((row) => (row.isEdited ? row : { ...row, typed: null })),
-        ),
-      ),
-    skipAnswers: () =>
-      store.setState(
-        change(
-          ({ ai }) => ai === 'asking',
-          () => ({}),
-        ),
+
+    typeNumber(index: number, text: string) {
+      const read = readPhoneNumber(text, region);
+      const phone = read?.isComplete ? read : null;
+      actOn(
+        index,
+        (row) =>
+          (!row.hasTypedNumber || phone?.text !== row.phone?.text) && {
+            phone,
+            hasTypedNumber: true,
+            candidates: findCandidates?.({ ...row, phone }),
+            chosenWay: null,
+            switched: undefined,
+          },
+      );
+    },
+
+    keepInRow: (index: number, piece: RowPiece, isKept: boolean) =>
+      actOn(index, (row) => keeping(row, [piece], isKept)),
+
+    keepInAll(pillKey: string, isKept: boolean) {
+      const { naming } = store.getState();
+      const keptPills = new Map(naming.keptPills).set(pillKey, isKept);
+      store.setState({ naming: { ...naming, keptPills }, isTouched: true });
+      change((row) => {
+        const own = row.pieces.filter((one) => pillKeyOf(row, one) === pillKey);
+        // A name that needs a look stays whole until it is decided.
+        return (
+          own.length > 0 && keeping(row, own, row.concern ? undefined : isKept)
+        );
+      });
+    },
+
+    take: (shortcut: Shortcut) =>
+      act((row) => isOpenTo(shortcut, row) && take(shortcut, row)),
+
+    takeBack: (shortcut: Shortcut) =>
+      act(
+        (row) => !!row.takenBy?.includes(shortcut) && takeBack(shortcut, row),
       ),
 
     retarget(to: string) {
-      const { rows, naming } = store.getState();
-      const next = namedBy(
-        { ...naming, template: to },
-        rows.map((row) => ({
-          ...row,
-          typed: retargetEdit(row, naming.template, to),
-        })),
+      const { naming } = store.getState();
+      store.setState({ naming: { ...naming, template: to } });
+      change((row) =>
+        row.isEdited ? { typed: retargetEdit(row, naming.template, to) } : {},
       );
-      store.setState({ ...next, items: arrangeRows(next.rows) });
+      store.setState(({ rows }) => ({ items: arrangeRows(rows) }));
     },
 
-    /** Asks about each waiting row in turn. A row that the user acted on meanwhile keeps what it has. */
-    async fillInAnswers(assistant: NameAssistant, signal: AbortSignal) {
+    skipAnswers: () => change(({ ai }) => ai === 'asking' && { ai: 'idle' }),
+
+    /** Asks about each waiting row in turn. */
+    async fillInAnswers(signal: AbortSignal) {
       const isAsking = (index: number) =>
         store.getState().rows[index]?.ai === 'asking';
-      for (const [index, { reading }] of sources.entries()) {
-        if (!isAsking(index)) continue;
+      for (const [at, { reading }] of inputs.entries()) {
+        if (!assistant || !isAsking(at)) continue;
         const { found, ai } = await assistant(reading.original, signal);
         if (signal.aborted) return;
-        if (!isAsking(index)) continue;
-        const next = change(at(index), () => ({
-          reading: withAnswer(reading, found),
-          ai,
-        }));
-        store.setState({ ...next, shortcuts: findShortcuts(next.rows) });
+        const answered = { reading: withAnswer(reading, found), ai };
+        if (isAsking(at)) change((_, index) => index === at && answered);
       }
     },
   };

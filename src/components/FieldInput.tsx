@@ -15,7 +15,7 @@ const VARIANTS = {
   oneName: `${NAME_BOX} py-[0.5rem] font-serif-500 text-entry`,
   lines: `${NAME_BOX} py-0 font-sans-400 text-prose`,
   wrapping:
-    'min-h-11 py-2.5 pl-1.5 font-serif-500 text-rowTitle web:break-keep web:[field-sizing:content]',
+    'min-h-11 pb-4 pl-0 pt-1 font-serif-500 text-rowTitle web:break-keep web:[field-sizing:content]',
 };
 
 export interface FieldInputProps extends TextInputProps {

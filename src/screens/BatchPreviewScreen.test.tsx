@@ -61,7 +61,7 @@ test('limited access is explained before anyone is added', async () => {
     screen.getByText(/cannot see who else has these numbers/),
   ).toBeOnTheScreen();
   await tap('apply');
-  expect(screen.getByText('1 added, 0 renamed, 0 failed')).toBeOnTheScreen();
+  expect(screen.getByText('1 added, 0 failed')).toBeOnTheScreen();
   expect(givenNames()).toEqual(['Club/Nora Pike']);
 });
 

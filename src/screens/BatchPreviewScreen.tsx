@@ -2,6 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { BatchProgress, BatchSummary, PreviewEditor, useBatch } from '@/batch';
 import { CategoryStrip, templateOf, type Target } from '@/categories';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { t } from '@/strings';
 import type { StackScreenProps } from './routes';
 
 export function BatchPreviewScreen({
@@ -9,7 +10,9 @@ export function BatchPreviewScreen({
   route,
 }: StackScreenProps<'BatchPreview'>) {
   const { batch, target } = route.params;
-  const { preview, run, heading } = useBatch(batch, target);
+  const run = useBatch(batch, target);
+  const { preview, phase } = run;
+  const list = 'people' in batch ? batch : null;
 
   function changeTarget(next: Target) {
     preview.retarget(templateOf(next));
@@ -33,29 +36,36 @@ export function BatchPreviewScreen({
       });
     });
 
+  const finish = (isEveryoneIn: boolean) =>
+    navigation.popTo(
+      'Tabs',
+      list && isEveryoneIn
+        ? { screen: 'Convert', params: { savedList: run.groupId } }
+        : undefined,
+    );
+
   return (
-    <ScreenFrame {...heading} onBack={navigation.goBack}>
+    <ScreenFrame {...t.batch.headings[phase]} onBack={navigation.goBack}>
       <CategoryStrip
         target={target}
-        onChange={run.phase === 'editing' ? changeTarget : undefined}
+        onChange={phase === 'editing' ? changeTarget : undefined}
       />
-      {run.phase === 'editing' && (
+      {phase === 'editing' && (
         <PreviewEditor
-          batch={batch}
+          // A new target arranges the rows again, so the list starts from its top.
+          key={target?.id}
           preview={preview}
-          onApply={(rows) => {
+          target={target}
+          isLimited={list?.access === 'limited'}
+          onApply={() => {
             dropSelectScreen();
-            void run.apply(rows);
+            void run.apply(preview.includedRows());
           }}
         />
       )}
-      {run.phase === 'applying' && <BatchProgress run={run} />}
-      {run.phase === 'finished' && (
-        <BatchSummary
-          run={run}
-          namesakes={preview.namesakes}
-          onDone={() => navigation.popTo('Tabs')}
-        />
+      {phase === 'applying' && <BatchProgress run={run} />}
+      {(phase === 'finished' || phase === 'stopped') && (
+        <BatchSummary run={run} unselected={list?.unselected} onDone={finish} />
       )}
     </ScreenFrame>
   );

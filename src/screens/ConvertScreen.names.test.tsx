@@ -54,7 +54,7 @@ test('a kept label lasts while typing on, and not for another name', async () =>
 });
 
 test.each([
-  [['김태형'], /'김태형' will become 'Club\/김태'.*cut off/],
+  [['김태형'], /'김태형' will become 'Club\/김태'.*part of this name/],
   [['Robotics/Sumi'], /'Club\/Robotics\/Sumi'.*more than a name/],
   [['010-5555-1234'], /more than a name/],
   [[{ company: 'Daon' }], /no name of its own/],
@@ -72,7 +72,7 @@ test.each([
 
 test('a doubtful cut that was taken back is saved without a question', async () => {
   await launch({ names: ['김태형'], documents });
-  await tap('pick-contact', /Keep 김태형/, 'save');
+  await tap('pick-contact', /Use 김태형/, 'save');
   expect(firstRow().givenName).toBe('Club/김태형');
 });
 

@@ -1,24 +1,40 @@
 import type { BatchRow } from './batchRow';
 import { needsLook } from './inclusion';
+import { isOpenTo, type Shortcut } from './shortcuts';
 
-const SECTIONS = ['look', 'rest', 'unmatched'] as const;
-type Section = (typeof SECTIONS)[number];
+const SECTIONS = [
+  ['look', ['nameMatches', 'suggestions', 'wholeNames']],
+  ['ready', []],
+  ['unchanged', ['listedNames']],
+] as const;
+
+export interface Section {
+  name: (typeof SECTIONS)[number][0];
+  shortcuts: Shortcut[];
+  /** How many of its rows may hold more than a name. */
+  notPlain: number;
+}
 
 /** A section's heading, or the index of a row. */
 export type PreviewItem = Section | number;
 
-function sectionOf(row: BatchRow): Section {
-  if (row.unmatched) return 'unmatched';
-  return needsLook(row) ? 'look' : 'rest';
+function sectionOf(row: BatchRow): Section['name'] {
+  if (needsLook(row)) return 'look';
+  if (row.blocker === 'unchanged') return 'unchanged';
+  return row.blocker ? 'look' : 'ready';
 }
 
-/** Rows that need a look come first. A batch of only sure rows needs no heading. */
 export function arrangeRows(rows: readonly BatchRow[]): PreviewItem[] {
-  const items = SECTIONS.flatMap((section) => {
-    const indexes = rows.flatMap((row, index) =>
-      sectionOf(row) === section ? index : [],
-    );
-    return indexes.length > 0 ? [section, ...indexes] : [];
+  return SECTIONS.flatMap(([name, shortcuts]) => {
+    const members = rows.filter((row) => sectionOf(row) === name);
+    if (members.length === 0) return [];
+    const section: Section = {
+      name,
+      shortcuts: shortcuts.filter((shortcut) =>
+        members.some((row) => isOpenTo(shortcut, row)),
+      ),
+      notPlain: members.filter(({ concern }) => concern === 'notPlain').length,
+    };
+    return [section, ...members.map((row) => rows.indexOf(row))];
   });
-  return items[0] === 'rest' ? items.slice(1) : items;
 }

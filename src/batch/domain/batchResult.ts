@@ -1,25 +1,57 @@
-import {
-  canRetry,
-  type WriteOutcome,
-} from '@/contacts/domain/book/contactFailure';
+import type { WriteOutcome } from '@/contacts/domain/book/contactFailure';
+import type {
+  AddRequest,
+  RenameRequest,
+} from '@/contacts/domain/renameContacts';
 import type { BatchRow } from './batchRow';
+import { needsLook } from './inclusion';
+
+type NamedRequest = (RenameRequest | AddRequest) & { inputName: string };
+
+export function requestsOf(rows: readonly BatchRow[]): NamedRequest[] {
+  return rows.flatMap<NamedRequest>((row) => {
+    const { contact, phone } = row;
+    const names = { inputName: row.name, newName: row.newName };
+    if (contact)
+      return {
+        ...names,
+        contactId: contact.id,
+        originalName: contact.displayName,
+      };
+    if (!phone) return [];
+    // Only a row that showed who has its number may add it again.
+    const sharesNumber = !!row.candidates?.owners.length;
+    return { ...names, rowId: row.id, phone: phone.text, sharesNumber };
+  });
+}
+
+export type ResultStatus =
+  'failed' | 'pending' | 'leftOut' | 'added' | 'renamed' | 'unchanged';
 
 export interface RowResult {
   row: BatchRow;
-  /** Undefined if the batch was stopped before this row. */
+  status: ResultStatus;
   outcome?: WriteOutcome;
 }
 
-export function groupByStatus(results: readonly RowResult[]) {
-  const saved = results.filter(({ outcome }) => outcome === 'saved');
-  return {
-    failed: results.filter(({ outcome }) => outcome && outcome !== 'saved'),
-    pending: results.filter(({ outcome }) => !outcome),
-    added: saved.filter(({ row }) => !row.contact),
-    renamed: saved.filter(({ row }) => row.contact),
-  };
+function statusOf(row: BatchRow, outcome?: WriteOutcome): ResultStatus {
+  if (outcome === 'saved') return row.contact ? 'renamed' : 'added';
+  if (row.isIncluded) return outcome ? 'failed' : 'pending';
+  // Where "Add as new" was offered, the unchanged contact may be someone else.
+  const isThere =
+    row.blocker === 'unchanged' && !row.match?.offered.includes('new');
+  return isThere && !needsLook(row) ? 'unchanged' : 'leftOut';
 }
 
-export function isWorthRetrying({ outcome }: RowResult): boolean {
-  return outcome !== undefined && outcome !== 'saved' && canRetry(outcome);
+export function resultsOf(
+  rows: readonly BatchRow[],
+  outcomes: ReadonlyMap<string, WriteOutcome>,
+): RowResult[] {
+  return rows.map((row) => {
+    const outcome = outcomes.get(row.contact?.id ?? row.id);
+    return { row, outcome, status: statusOf(row, outcome) };
+  });
 }
+
+export const gotIn = ({ status }: RowResult) =>
+  status === 'added' || status === 'renamed' || status === 'unchanged';

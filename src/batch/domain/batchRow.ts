@@ -1,57 +1,102 @@
-import type { ContactSummary } from '@/contacts/domain/book/addressBook';
-import type { AiProgress } from '@/extraction/domain/createNameAssistant';
-import type { RenameRisk } from '@/extraction/domain/reading/contactRisks';
-import type { PersonReading } from '@/extraction/domain/reading/personReading';
 import type {
-  JudgedName,
-  NameReading,
-} from '@/extraction/domain/reading/nameReading';
+  ContactSummary,
+  ContactWithPhones,
+} from '@/contacts/domain/book/addressBook';
+import type { RenameRisk } from '@/extraction/domain/contactRisks';
+import type { AiProgress } from '@/extraction/domain/createNameAssistant';
+import type {
+  PastedPeople,
+  PersonReading,
+} from '@/extraction/domain/personReading';
+import type { Piece } from '@/extraction/domain/pieces';
+import type { FoundName, JudgedName } from '@/extraction/domain/readName';
 
-export type MatchRisk =
-  | 'someoneElse'
-  | 'sharedNumber'
-  | 'repeatedNumber'
-  | 'incompleteNumber'
-  | 'nameOnly';
-export type Risk = RenameRisk | MatchRisk;
+export interface SelectedContacts {
+  contacts: readonly ContactSummary[];
+  selected: readonly ContactSummary[];
+}
 
-/** Why a listed person with no number has no contact to rename. */
-export type Unmatched = 'noMatch' | 'severalMatches' | 'matchTaken';
+/** Who is in a batch, with the address book that they were found in. */
+export type BatchPeople = SelectedContacts | PastedPeople;
 
-/** Whom a row is about: the contact to rename or, with none, the number to add. */
-export interface RowSource extends PersonReading {
+/** A contact that a listed person may be. `name` is the part of its name that the listed one would replace. */
+export interface Candidate extends FoundName {
+  contact: ContactWithPhones;
+  /**
+   * `same` is the listed name and saved labels. `likely` has other pieces too.
+   * `possible` holds the name but may be someone else: 정예린(모).
+   */
+  likeness: 'same' | 'likely' | 'possible' | 'none';
+  /** Whether `name` is already written as the list has it. */
+  isAsListed: boolean;
+}
+
+/** The contacts that have a listed person's number, and the others that have their name. */
+export interface Candidates {
+  owners: readonly Candidate[];
+  namesakes: readonly Candidate[];
+}
+
+/** How a listed person gets in: by renaming a contact, or as a new one. */
+export type WayIn = Candidate | 'new';
+
+export interface Match {
+  /** Null until the user has chosen. */
+  way: WayIn | null;
+  offered: readonly WayIn[];
+  /** Its contact is already in the format, and keeps its name unless the user says otherwise. */
+  isSettled: boolean;
+  /** Someone else in the list who has this number. */
+  listedWith: string | null;
+}
+
+/** Whom a row is about, and all that the user has chosen for it. */
+export interface RowInput extends PersonReading {
   id: string;
-  contact: ContactSummary | null;
-  /** The contact's present name or, with no contact, the pasted one. */
-  present: NameReading;
-  /** The risks that no choice of name removes. */
-  standingRisks: readonly Risk[];
-  unmatched: Unmatched | null;
+  /** The contact from Select. A listed person has the next two instead. */
+  selected?: ContactSummary;
+  candidates?: Candidates;
+  match?: Match;
   ai: AiProgress;
+  chosenWay?: WayIn | null;
+  hasTypedNumber?: boolean;
+  /** Whether a piece stays in this row, by its text. */
+  ownPieces?: ReadonlyMap<string, boolean | undefined>;
+  /** Exactly what was typed. It is an edit only if it differs from the app's name. */
+  typed?: string;
+  isEdited?: boolean;
+  /** The user's own switch. Without it, the app decides. */
+  switched?: boolean;
+  /** The name that the row was switched on with, though another person has it. */
+  approvedClash?: string;
+  /** The shortcuts that chose for this row, and can take that back. */
+  takenBy?: readonly string[];
 }
 
-/** What the user had before them when they switched a row on. */
-export interface Approval {
-  risks: readonly Risk[];
-  newName: string;
-}
-
-export interface RowInput extends RowSource {
-  /** Exactly what was typed, or null until the row is edited by hand. */
-  typed: string | null;
-  keepsOtherLabel: boolean;
-  /** The user's own switch, or null while the app decides. */
-  switched: Approval | 'off' | null;
-  clashes: boolean;
+export interface RowPiece extends Piece {
+  /** Whether it stands in the pasted text, and not in the contact's name. */
+  isListed?: boolean;
+  isKept: boolean;
+  /** Whether it would be kept once the row's suggestion is taken. */
+  isWanted: boolean;
 }
 
 export interface BatchRow extends RowInput, JudgedName {
+  /** The contact to rename. With none, the row adds `phone`. */
+  contact: ContactSummary | null;
+  isInFormat: boolean;
+  pieces: readonly RowPiece[];
+  comingOff: readonly RowPiece[];
+  /** The new name before any hand edit. */
+  proposed: string;
   newName: string;
-  isEdited: boolean;
   /** Why the row cannot be applied at all. */
-  blocker: Unmatched | 'empty' | 'tooLong' | 'unchanged' | null;
+  blocker: 'noWayIn' | 'empty' | 'tooLong' | 'unchanged' | null;
+  /** The risks that no choice of name removes. */
+  risks: readonly RenameRisk[];
+  clashes?: boolean;
+  isIncluded?: boolean;
 }
 
-export interface RowStatus extends Omit<BatchRow, 'typed' | 'newName'> {
-  included: boolean;
-}
+/** All of a row that most keys leave as it is. */
+export type RowStatus = Omit<BatchRow, 'typed' | 'newName'>;

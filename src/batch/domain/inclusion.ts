@@ -1,52 +1,64 @@
-import type { Approval, BatchRow, Risk } from './batchRow';
+import { groupInto } from '@/lib/domain/groupInto';
+import type { BatchRow, RowStatus } from './batchRow';
 
-/** The risks that do not depend on any other row. */
-export function ownRisksOf({
-  concern,
-  standingRisks,
-}: BatchRow): readonly Risk[] {
-  return concern ? [concern, ...standingRisks] : standingRisks;
-}
+/** A name that needs a look is decided by a choice or by a hand edit. */
+export const isUndecided = ({ concern, isEdited }: RowStatus) =>
+  concern !== null && !isEdited;
 
-export function risksOf(row: BatchRow): readonly Risk[] {
-  return row.clashes ? [...ownRisksOf(row), 'clash'] : ownRisksOf(row);
-}
-
-/** Switching a row on approves only the risks that it showed, and a clash only of that name. */
-export function isApproved(
-  { switched, newName }: BatchRow,
-  risk: Risk,
-): boolean {
-  if (switched === null || switched === 'off') return false;
-  return (
-    switched.risks.includes(risk) &&
-    (risk !== 'clash' || switched.newName === newName)
-  );
-}
-
-export function isIncluded(row: BatchRow): boolean {
-  return (
-    !row.blocker &&
-    row.switched !== 'off' &&
-    risksOf(row).every((risk) => isApproved(row, risk))
-  );
-}
-
-/** Held back by a risk that the user has yet to decide on. */
-export function needsLook(row: BatchRow): boolean {
-  const { blocker, concern, reading, switched } = row;
-  if (switched === 'off') return false;
-  // The right label can sit on top of a wrong one: Club/[Lab] Ivy Chen.
+/** Held back by something that the user has yet to decide. */
+export function needsLook(row: RowStatus): boolean {
+  const { blocker, reading } = row;
+  if (row.isIncluded || row.switched === false) return false;
+  // Under "No label", a name such as [Lab] Ivy Chen is unchanged until its offer is taken.
   if (blocker === 'unchanged')
-    return (
-      concern === 'doubtfulCut' || (concern !== null && reading.offer !== null)
-    );
-  return !blocker && !isIncluded(row);
+    return isUndecided(row) && reading.offers.length > 0;
+  return blocker === null || blocker === 'noWayIn';
 }
 
-export function approvalOf(
-  { newName }: BatchRow,
-  risks: readonly Risk[],
-): Approval {
-  return { risks, newName };
+const isReady = (row: BatchRow) =>
+  !row.blocker && !isUndecided(row) && (row.switched ?? row.risks.length === 0);
+
+/** Contacts that already share a name count as one, since renaming both confuses nobody further. */
+const personOf = (row: BatchRow) => row.contact?.displayName ?? row;
+
+/**
+ * Decides which rows are applied, and marks those that would get another
+ * person's name. A row whose marks are the same keeps its identity.
+ */
+export function markIncluded(
+  rows: readonly BatchRow[],
+  contactsByName: ReadonlyMap<string, readonly { id: string }[]>,
+): BatchRow[] {
+  const wanting = groupInto(
+    rows.filter(({ blocker, switched }) => !blocker && switched !== false),
+    ({ newName }) => newName,
+  );
+  // An edit holds back only its own row, so that no row above it grows while the user types.
+  const hasRival = (row: BatchRow) =>
+    !!wanting
+      .get(row.newName)
+      ?.some(
+        (other) =>
+          personOf(other) !== personOf(row) &&
+          (row.isEdited || !other.isEdited),
+      );
+  const isSurelyRenamed = ({ id }: { id: string }) =>
+    rows.some(
+      (row) =>
+        row.contact?.id === id &&
+        isReady(row) &&
+        !hasRival(row) &&
+        !contactsByName.has(row.newName),
+    );
+  const isTaken = ({ newName }: BatchRow) =>
+    contactsByName.get(newName)?.every(isSurelyRenamed) === false;
+
+  return rows.map((row) => {
+    const clashes = !row.blocker && (hasRival(row) || isTaken(row));
+    const isIncluded =
+      isReady(row) && (!clashes || row.approvedClash === row.newName);
+    return clashes === row.clashes && isIncluded === row.isIncluded
+      ? row
+      : { ...row, clashes, isIncluded };
+  });
 }

@@ -1,100 +1,154 @@
 import { formatName, isResultTooLong } from '@/categories/domain/formatName';
+import type { KnownTemplates } from '@/categories/domain/knownTemplates';
 import { PLACEHOLDER } from '@/categories/domain/template';
+import { contactRisks, hasOnlyNumber } from '@/extraction/domain/contactRisks';
 import { extractName } from '@/extraction/domain/extractName';
-import { decideName } from '@/extraction/domain/reading/decision';
-import type {
-  JudgedName,
-  NameReading,
-} from '@/extraction/domain/reading/nameReading';
-import { withTitle } from '@/extraction/domain/withTitle';
+import { withColumns } from '@/extraction/domain/personReading';
+import {
+  findPieces,
+  formatWithPieces,
+  nameInFormat,
+  type Piece,
+} from '@/extraction/domain/pieces';
+import { decideName, type JudgedName } from '@/extraction/domain/readName';
 import { cleanText } from '@/lib/domain/cleanText';
-import type { BatchRow, RowInput } from './batchRow';
+import type { BatchRow, RowInput, RowPiece, RowStatus } from './batchRow';
+import { pillKeyOf } from './pills';
 
-/** What the user sets for the whole batch. */
+/** What holds for the whole batch. */
 export interface Naming {
   template: string;
-  keepsTitles: boolean;
+  templates: KnownTemplates;
+  /** Whether each pill that was tapped is kept. */
+  keptPills: ReadonlyMap<string, boolean>;
 }
 
-/** The name with its other groups' labels still on, if it has any. */
-export function withOtherLabels(
-  { original, whole }: NameReading,
-  template: string,
-): string | null {
-  if (whole === original) return null;
-  const { name } = extractName(original, [template], 'typed');
-  return name === whole ? null : name;
-}
+type PieceOwner = Pick<RowStatus, 'reading' | 'ownPieces' | 'isInFormat'>;
 
-export function titledOffer({ whole, offer }: NameReading): string | null {
-  return offer && withTitle(whole, offer.name);
-}
+const isWanted = (row: PieceOwner, piece: Piece, { keptPills }: Naming) =>
+  row.ownPieces?.get(piece.text) ??
+  keptPills.get(pillKeyOf(row, piece)) ??
+  row.isInFormat;
 
-/** The reading as the row shows it. */
-export function withTitlesKept(
-  reading: NameReading,
-  keepsTitles: boolean,
-): NameReading {
-  const { name, offer } = reading;
-  const titled = keepsTitles && titledOffer(reading);
-  if (!offer || !titled) return reading;
-  return {
-    ...reading,
-    name: name === offer.name ? titled : name,
-    offer: { ...offer, name: titled },
-  };
-}
-
-function chooseName(row: RowInput, naming: Naming): JudgedName {
-  const judged = decideName(
-    withTitlesKept(row.reading, naming.keepsTitles),
-    row.decision,
+const withKept = (template: string, name: string, pieces: RowPiece[]) =>
+  formatWithPieces(template, name, pieces, (piece) =>
+    pieces.some((other) => other === piece && other.isKept),
   );
-  const labelled =
-    row.keepsOtherLabel && withOtherLabels(row.present, naming.template);
-  const name = labelled
-    ? labelled.replace(row.present.whole, () => judged.name)
-    : judged.name;
-  // A kept title can be the target's own label: 선생님 under {name}님.
-  return {
-    ...judged,
-    name: naming.keepsTitles
-      ? extractName(name, [naming.template], 'typed').name
-      : name,
-  };
+
+/** What choosing this name would give, with the pieces that are being kept. */
+export function resultOfOffer(row: PieceOwner, name: string, naming: Naming) {
+  const { original, whole } = row.reading;
+  if (name === whole) return name;
+  const pieces = findPieces(original, name, naming.template, naming.templates);
+  return formatWithPieces(PLACEHOLDER, name, pieces, (piece) =>
+    isWanted(row, piece, naming),
+  );
 }
 
-function blockerOf(row: RowInput, newName: string): BatchRow['blocker'] {
-  if (row.unmatched) return row.unmatched;
+/** Derives a row's new name from what was read and what the user chose. */
+export function nameRow(input: RowInput, naming: Naming): BatchRow {
+  const { template, templates } = naming;
+  const { reading, match } = input;
+  const candidate = match?.way === 'new' ? null : match?.way;
+  const contact = input.selected ?? candidate?.contact ?? null;
+  const stored = contact?.displayName ?? '';
+  const formatted = nameInFormat(stored, template, templates);
+  const row = { ...input, contact, isInFormat: formatted !== null };
+
+  /** What stands around `name`. A piece that is part of the `chosen` name stays unless it was tapped. */
+  function piecesOf(text: string, name: string, chosen = name): RowPiece[] {
+    const start = text.indexOf(chosen);
+    const isInChosen = (piece: Piece) =>
+      chosen !== name &&
+      piece.start >= start &&
+      piece.end <= start + chosen.length;
+    return findPieces(text, name, template, templates).map((piece) => {
+      const wanted = piece.kind !== 'repeat' && isWanted(row, piece, naming);
+      return {
+        ...piece,
+        isWanted: wanted,
+        isKept: isInChosen(piece)
+          ? (row.ownPieces?.get(piece.text) ?? true)
+          : wanted,
+      };
+    });
+  }
+
+  const finish = (judged: JudgedName, pieces: RowPiece[], proposed: string) =>
+    withTyped(
+      {
+        ...row,
+        ...judged,
+        pieces,
+        proposed,
+        // A contact that is only a number has nothing to lose to a listed name.
+        risks:
+          !contact || (candidate && hasOnlyNumber(contact))
+            ? []
+            : contactRisks(contact),
+      },
+      row.isEdited ? row.typed : undefined,
+    );
+
+  // A contact that is already in the format keeps its name, as an earlier choice.
+  if (match ? match.isSettled : row.isInFormat) {
+    const name = formatted ?? stored;
+    const pieces = piecesOf(stored, name);
+    const isWhole = pieces.every(({ isKept }) => isKept);
+    return finish(
+      { name, method: formatted ? 'pattern' : 'none', concern: null },
+      pieces,
+      isWhole ? stored : withKept(template, name, pieces),
+    );
+  }
+
+  const judged = decideName(reading, row.decision);
+  // Splitting around the suggestion gives its pieces their pills before it is taken.
+  const { original, suggestion } = reading;
+  const core =
+    suggestion && judged.name.includes(suggestion) ? suggestion : judged.name;
+  const pieces = piecesOf(original, core, judged.name);
+  if (!match) return finish(judged, pieces, withKept(template, core, pieces));
+
+  const listedName = withColumns(row, withKept(PLACEHOLDER, core, pieces));
+  const storedPieces = piecesOf(stored, candidate?.name ?? '');
+  const notListed = storedPieces.filter(({ text }) =>
+    pieces.every((listed) => listed.text !== text),
+  );
+  return finish(
+    judged.method === 'none'
+      ? { ...judged, method: candidate?.method ?? 'none' }
+      : judged,
+    [...storedPieces, ...pieces.map((piece) => ({ ...piece, isListed: true }))],
+    withKept(template, listedName, notListed),
+  );
+}
+
+type Proposal = Omit<BatchRow, 'newName' | 'blocker' | 'comingOff'>;
+
+function blockerOf(row: Proposal, newName: string): BatchRow['blocker'] {
+  if (row.match?.way === null) return 'noWayIn';
   if (!newName) return 'empty';
   if (newName === row.contact?.displayName) return 'unchanged';
   return isResultTooLong(newName) ? 'tooLong' : null;
 }
 
-/** Derives a row's new name from what was read and what the user chose. */
-export function nameRow(row: RowInput, naming: Naming): BatchRow {
-  const judged = chooseName(row, naming);
-  const proposed = formatName(naming.template, judged.name);
-  const newName = row.typed === null ? proposed : cleanText(row.typed);
-  // Typing that ends where it began decides nothing.
-  const isEdited = newName !== proposed;
+/** All that a key changes in its own row. */
+export function withTyped(row: Proposal, typed?: string): BatchRow {
+  const newName = typed === undefined ? row.proposed : cleanText(typed);
   return {
     ...row,
-    ...judged,
-    concern: isEdited ? null : judged.concern,
+    typed,
     newName,
-    isEdited,
     blocker: blockerOf(row, newName),
+    comingOff: row.pieces.filter(({ isKept, written }) =>
+      row.isEdited ? !newName.includes(written.trim()) : !isKept,
+    ),
   };
 }
 
 /** A hand edit inside the old label moves into the new one. Any other stays as typed. */
-export function retargetEdit(
-  row: BatchRow,
-  from: string,
-  to: string,
-): string | null {
-  if (!row.isEdited) return null;
+export function retargetEdit(row: BatchRow, from: string, to: string) {
   const edited = extractName(row.newName, [from, to], 'typed');
   const isInFormat = from === PLACEHOLDER || edited.method === 'pattern';
   return isInFormat ? formatName(to, edited.name) : row.typed;

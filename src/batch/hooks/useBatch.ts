@@ -1,38 +1,91 @@
-import { useStore } from 'zustand';
-import { templateOf, type Target } from '@/categories';
+import { useEffect, useRef, useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import { templateOf, useTemplates, type Target } from '@/categories';
+import { discardQuestion } from '@/components/dialog/discardQuestion';
 import { useLeaveQuestion } from '@/components/dialog/useLeaveQuestion';
+import type { WriteOutcome } from '@/contacts/domain/book/contactFailure';
+import { useNameAssistant } from '@/extraction';
+import { saveNames } from '@/history';
+import { deviceRegion } from '@/lib/deviceRegion';
+import { lightTap } from '@/lib/lightTap';
+import { newId } from '@/lib/newId';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 import { t } from '@/strings';
-import { dropChoicesQuestion, stopQuestion } from '../leaveQuestions';
-import type { BatchPeople } from '../types';
-import { useBatchRun } from './useBatchRun';
-import { usePreview } from './usePreview';
+import { createPreview } from '../createPreview';
+import { requestsOf } from '../domain/batchResult';
+import type { BatchPeople, BatchRow } from '../domain/batchRow';
 
-export function useBatch(batch: BatchPeople, target: Target) {
-  const preview = usePreview(batch, templateOf(target));
-  const run = useBatchRun(target);
-  const isTouched = useStore(preview.store, (state) => state.isTouched);
+// Drawing every write of a large batch can cost more than the write.
+const PROGRESS_STEPS = 40;
 
-  useLeaveQuestion(
-    {
-      editing: isTouched ? dropChoicesQuestion : null,
-      applying: stopQuestion,
-      finished: null,
-    }[run.phase],
+const DISCARD_QUESTION = { ...discardQuestion, body: t.batch.dropChoicesBody };
+const STOP_QUESTION = {
+  title: t.batch.leaveTitle,
+  body: t.batch.leaveBody,
+  confirmLabel: t.batch.leave,
+  cancelLabel: t.batch.stay,
+  destructive: true,
+};
+
+type Phase = 'editing' | 'applying' | 'stopped' | 'finished';
+
+export type BatchRun = ReturnType<typeof useBatch>;
+
+/** A batch from its preview to its summary. A later target reaches the preview through `retarget`. */
+export function useBatch(batch: BatchPeople, category: Target) {
+  const templates = useTemplates();
+  const startAssistant = useNameAssistant();
+  const [preview] = useState(() =>
+    createPreview(batch, {
+      template: templateOf(category),
+      templates,
+      region: deviceRegion(),
+      assistant: startAssistant(),
+    }),
   );
+  const [groupId] = useState(newId);
+  const [progress] = useState(() => createStore(() => ({ done: 0, total: 0 })));
+  const [phase, setPhase] = useState<Phase>('editing');
+  const [outcomes, setOutcomes] = useState(new Map<string, WriteOutcome>());
+  const stopper = useRef<AbortController>(null);
 
-  const wasStopped = run.results.some(({ outcome }) => !outcome);
-  const heading = {
-    editing: {
-      title: t.batch.preview,
-      subtitle:
-        'people' in batch ? t.convert.addToContacts : t.batch.previewStep,
-    },
-    applying: { title: t.batch.applyingTitle, subtitle: t.batch.applyingStep },
-    finished: {
-      title: t.batch.summaryTitle,
-      subtitle: wasStopped ? t.batch.stopped : t.batch.finished,
-    },
-  }[run.phase];
+  useEffect(() => {
+    const onLeave = new AbortController();
+    void preview.fillInAnswers(onLeave.signal);
+    return () => {
+      onLeave.abort();
+      stopper.current?.abort();
+    };
+  }, [preview]);
 
-  return { preview, run, heading };
+  const isTouched = useStore(preview.store, (state) => state.isTouched);
+  const ifEditing = phase === 'editing' && isTouched ? DISCARD_QUESTION : null;
+  useLeaveQuestion(phase === 'applying' ? STOP_QUESTION : ifEditing);
+
+  /** The first call gives the whole batch. A later one retries some of its rows. */
+  const apply = useSingleFlight(async (rows: readonly BatchRow[]) => {
+    stopper.current = new AbortController();
+    progress.setState({ done: 0, total: rows.length });
+    setPhase('applying');
+
+    const latest = await saveNames({
+      groupId,
+      category,
+      action: 'batch',
+      requests: requestsOf(rows),
+      signal: stopper.current.signal,
+      onProgress(done) {
+        if (done % Math.ceil(rows.length / PROGRESS_STEPS) === 0)
+          progress.setState({ done });
+      },
+    });
+
+    if ([...latest.values()].includes('saved')) lightTap();
+    const all = new Map([...outcomes, ...latest]);
+    setOutcomes(all);
+    setPhase(all.size < preview.includedRows().length ? 'stopped' : 'finished');
+  });
+
+  const stop = () => stopper.current?.abort();
+  return { preview, groupId, phase, progress, outcomes, apply, stop };
 }

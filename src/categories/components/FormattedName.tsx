@@ -13,7 +13,7 @@ interface Props {
   testID?: string;
 }
 
-/** A name in a format, with the label in the category's colour. */
+/** A name in a format, with the label in the category's color. */
 export function FormattedName({
   template,
   colorIndex,
@@ -22,7 +22,7 @@ export function FormattedName({
   testID,
 }: Props) {
   const label = splitTemplate(template);
-  const coloured = (text?: string) =>
+  const colored = (text?: string) =>
     text && (
       <AppText
         variant={variant}
@@ -34,9 +34,9 @@ export function FormattedName({
 
   return (
     <AppText testID={testID} variant={variant}>
-      {coloured(label?.prefix)}
+      {colored(label?.prefix)}
       {name}
-      {coloured(label?.suffix)}
+      {colored(label?.suffix)}
     </AppText>
   );
 }

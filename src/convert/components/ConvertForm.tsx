@@ -3,7 +3,7 @@ import { View, type FlatList } from 'react-native';
 import { createStore } from 'zustand';
 import { useTemplates, type Category } from '@/categories';
 import { SectionLabel } from '@/components/SectionLabel';
-import type { PastedPeople } from '@/extraction/domain/reading/personReading';
+import type { PastedPeople } from '@/extraction/domain/personReading';
 import { t } from '@/strings';
 import { ConverterContext, createConverter } from '../converter';
 import type { ConvertedPerson } from '../domain/convertDraft';

@@ -17,7 +17,7 @@ const WORDS: Record<
   riskyOffer: (name) => [t.convert.maybeLabelled, t.extraction.use(name)],
   doubtful: (whole) => [
     t.convert.extractedFrom(whole),
-    t.extraction.keep(whole),
+    t.extraction.use(whole),
   ],
   extracted: (original) => [
     t.convert.extractedFrom(original),

@@ -1,11 +1,15 @@
 import { formatName } from '@/categories/domain/formatName';
 import type { KnownTemplates } from '@/categories/domain/knownTemplates';
-import { decideName } from '@/extraction/domain/reading/decision';
+import {
+  decideName,
+  type Decision,
+} from '@/extraction/domain/reading/decision';
 import type {
   JudgedName,
   NameReading,
 } from '@/extraction/domain/reading/nameReading';
-import type { PersonReading } from '@/extraction/domain/reading/personReading';
+import type { PersonReading } from '@/extraction/domain/personReading';
+import { readTypedName as readListedName } from '@/extraction/domain/readName';
 import {
   readContactName,
   readTypedName,
@@ -24,7 +28,11 @@ export interface ConvertSettings {
   region: string | null;
 }
 
-export interface ConvertedPerson extends PersonReading, JudgedName {
+export interface ConvertedPerson extends JudgedName {
+  reading: NameReading;
+  decision: Decision | null;
+  phone: PhoneNumber | null;
+  handOver: () => PersonReading;
   result: string;
 }
 
@@ -63,6 +71,11 @@ export function convertDraft(
       reading,
       decision,
       phone,
+      handOver: () => ({
+        reading: readListedName(reading.original, templates),
+        decision: decision && judged.name,
+        phone,
+      }),
       result: formatName(template, judged.name),
     };
   }

@@ -4,7 +4,8 @@ import { Tappable } from '@/components/Tappable';
 
 interface Props {
   label: string;
-  isChosen: boolean;
+  /** Left out for a plain button. */
+  isChosen?: boolean;
   onPress: () => void;
 }
 
@@ -21,7 +22,7 @@ export function NameChoice({ label, isChosen, onPress }: Props) {
         variant="control"
         tone={isChosen ? 'card' : 'brass'}
         className={clsx(
-          'overflow-hidden rounded-card border px-2.5 py-1',
+          'overflow-hidden rounded-panel border px-3 py-1',
           isChosen ? 'border-brass bg-brass' : 'border-brassEdge bg-brassTint',
         )}
       >

@@ -1,43 +1,52 @@
 import { View } from 'react-native';
 import { t } from '@/strings';
-import type { Decision } from '../domain/reading/decision';
-import type { NameReading } from '../domain/reading/nameReading';
+import type { FoundName, NameReading } from '../domain/readName';
 import { NameChoice } from './NameChoice';
 
 interface Props {
   reading: NameReading;
-  decision: Decision | null;
+  decision: string | null;
   /** Null when a choice is tapped again, which takes it back. */
-  onDecide: (decision: Decision | null) => void;
+  onDecide: (name: string | null) => void;
+  /** False where another control already takes the whole text. */
+  offersWhole?: boolean;
+  /** What choosing a name gives, where that is more than the name. */
+  resultOf?: (name: string) => string;
 }
 
+const isByModel = ({ method }: FoundName) => method.endsWith('_ai');
+
 /** Each way to settle a name that needs a look, one tap apiece. */
-export function NameChoices({ reading, decision, onDecide }: Props) {
-  const { offer, riskyOffer, whole, concern } = reading;
-  const choices = [
-    ['offer', offer && t.extraction.use(offer.name)],
-    [
-      'whole',
-      concern === 'doubtfulCut'
-        ? t.extraction.keep(whole)
-        : t.extraction.keepText,
-    ],
-    ['riskyOffer', riskyOffer && t.extraction.use(riskyOffer.name)],
-  ] as const;
+export function NameChoices({
+  reading: { offers, whole },
+  decision,
+  onDecide,
+  offersWhole = true,
+  resultOf = (name) => name,
+}: Props) {
+  const choices = offers.map((offer) => {
+    const label = t.extraction.use(resultOf(offer.name));
+    const source = isByModel(offer)
+      ? t.extraction.methods[offer.method]
+      : t.extraction.byApp;
+    return {
+      name: offer.name,
+      label: offers.some(isByModel) ? `${label} · ${source}` : label,
+    };
+  });
+  if (offersWhole)
+    choices.push({ name: whole, label: t.extraction.use(whole) });
 
   return (
-    <View className="flex-row flex-wrap gap-x-2">
-      {choices.map(
-        ([choice, label]) =>
-          label && (
-            <NameChoice
-              key={choice}
-              label={label}
-              isChosen={choice === decision}
-              onPress={() => onDecide(choice === decision ? null : choice)}
-            />
-          ),
-      )}
+    <View className="max-w-full flex-row flex-wrap gap-x-2">
+      {choices.map(({ name, label }) => (
+        <NameChoice
+          key={name}
+          label={label}
+          isChosen={name === decision}
+          onPress={() => onDecide(name === decision ? null : name)}
+        />
+      ))}
     </View>
   );
 }

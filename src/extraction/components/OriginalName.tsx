@@ -1,31 +1,43 @@
 import { AppText } from '@/components/AppText';
+import type { Span } from '../domain/findLabels';
 
 interface Props {
   original: string;
-  name: string;
+  /** The name that was found in it. All around it is struck out, unless `dropped` says what is. */
+  name?: string;
+  /** In order, and not overlapping. */
+  dropped?: readonly Span[];
 }
 
-/** The text that a name was found in, with what was dropped struck out. */
-export function OriginalName({ original, name }: Props) {
-  const start = name && name !== original ? original.indexOf(name) : -1;
-  const dropped = (text: string) =>
-    text && (
-      <AppText variant="note" tone="inkMuted" className="line-through">
-        {text}
-      </AppText>
-    );
+function spansAround(original: string, name = original): Span[] {
+  const at = original.indexOf(name);
+  return [
+    { start: 0, end: at },
+    { start: at + name.length, end: original.length },
+  ].filter(({ start, end }) => at >= 0 && start < end);
+}
 
+/** The text that a name was found in, with what comes off struck out. */
+export function OriginalName({
+  original,
+  name,
+  dropped = spansAround(original, name),
+}: Props) {
   return (
-    <AppText variant="note" tone="inkSoft" className="max-w-full">
-      {start < 0 ? (
-        original
-      ) : (
-        <>
-          {dropped(original.slice(0, start))}
-          <AppText variant="note">{name}</AppText>
-          {dropped(original.slice(start + name.length))}
-        </>
-      )}
+    <AppText variant="note" tone="inkSoft" className="max-w-full shrink">
+      {dropped.flatMap(({ start, end }, index) => [
+        original.slice(dropped[index - 1]?.end, start),
+        <AppText
+          key={start}
+          testID="struck"
+          variant="note"
+          tone="inkMuted"
+          className="line-through"
+        >
+          {original.slice(start, end)}
+        </AppText>,
+      ])}
+      {original.slice(dropped.at(-1)?.end)}
     </AppText>
   );
 }

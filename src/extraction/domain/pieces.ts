@@ -129,7 +129,7 @@ export function formatWithPieces(
 }
 
 /** What stands in the template's slot, if the text is exactly in its format. */
-function slotOf(text: string, target: string): string | null {
+export function slotOf(text: string, target: string): string | null {
   const { prefix = '', suffix = '' } = splitTemplate(target) ?? {};
   const slot = text.slice(prefix.length, text.length - suffix.length);
   return slot !== text && formatName(target, slot) === text ? slot : null;

@@ -10,11 +10,10 @@ export const extraction = {
   cloudUnavailable: 'cloud unavailable',
   asking: 'Looking for the name…',
   use: (name: string) => `Use ${name}`,
-  keep: (name: string) => `Keep ${name}`,
-  keepText: 'Keep as it is',
+  byApp: 'this app',
   useAll: (amount: number) => `Use suggested names (${amount})`,
   risks: {
-    doubtfulCut: 'Part of the name may have been cut off.',
+    doubtfulCut: 'A saved label may be part of this name.',
     notPlain: 'This may hold more than a name.',
     noNameParts:
       'This contact has no name of its own, only a company or number.',

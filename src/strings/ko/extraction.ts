@@ -12,11 +12,10 @@ export const extraction: Catalogue['extraction'] = {
   cloudUnavailable: '클라우드 사용 불가',
   asking: '이름을 찾는 중…',
   use: (name) => `${name} 사용`,
-  keep: (name) => `${name} 그대로`,
-  keepText: '그대로 쓰기',
+  byApp: '앱 추천',
   useAll: (amount) => `추천 이름 사용 (${amount})`,
   risks: {
-    doubtfulCut: '이름 일부가 잘렸을 수 있어요.',
+    doubtfulCut: '라벨처럼 보이지만 이름의 일부일 수 있어요.',
     notPlain: '이름이 아닌 말이 섞인 것 같아요.',
     noNameParts: '이름 없이 회사나 번호만 있는 연락처예요.',
     hidden: '메신저에 뜨지 않게 하는 #으로 시작해요.',

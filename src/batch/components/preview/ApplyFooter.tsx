@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Remark } from '@/components/Remark';
@@ -8,21 +7,25 @@ import { StickyFooter } from '@/components/StickyFooter';
 import { TextButton } from '@/components/TextButton';
 import { t } from '@/strings';
 import type { Preview } from '../../createPreview';
-import type { BatchRow } from '../../domain/batchRow';
-import { isIncluded } from '../../domain/inclusion';
 
 interface Props {
   preview: Preview;
-  onApply: (rows: BatchRow[]) => void;
+  onApply: () => void;
 }
 
 export function ApplyFooter({ preview, onApply }: Props) {
-  const { toAdd, toRename, leftOut, asking } = useStore(
-    preview.store,
-    useShallow(({ tally }) => tally),
-  );
-  const renames = t.batch.toRename(toRename);
-  const rest = t.batch.leftOut(leftOut);
+  const rows = useStore(preview.store, ({ statuses }) => statuses);
+  const included = rows.filter(({ isIncluded }) => isIncluded);
+  const toAdd = included.filter(({ contact }) => !contact).length;
+  const toRename = included.length - toAdd;
+  const leftOut = rows.length - included.length;
+  const asking = rows.filter(({ ai }) => ai === 'asking').length;
+  const [title, ...notes] = [
+    included.length === 0 && t.batch.noChanges,
+    toAdd > 0 && t.batch.toAdd(toAdd),
+    toRename > 0 && t.batch.toRename(toRename),
+    leftOut > 0 && t.batch.leftOut(leftOut),
+  ].filter(Boolean);
 
   return (
     <>
@@ -43,21 +46,19 @@ export function ApplyFooter({ preview, onApply }: Props) {
       )}
       <StickyFooter>
         <View aria-live="polite" className="max-w-full grow">
-          <AppText variant="rowTitle">
-            {toAdd > 0 ? t.batch.toAdd(toAdd) : renames}
-          </AppText>
-          <AppText variant="note" tone="inkMuted">
-            {toAdd > 0 ? `${renames} · ${rest}` : rest}
-          </AppText>
+          <AppText variant="rowTitle">{title}</AppText>
+          {notes.length > 0 && (
+            <AppText variant="note" tone="inkMuted">
+              {notes.join(' · ')}
+            </AppText>
+          )}
         </View>
         <Button
           testID="apply"
           className="min-w-28 grow"
           label={t.batch.apply}
-          disabled={toAdd + toRename === 0 || asking > 0}
-          onPress={() =>
-            onApply(preview.store.getState().rows.filter(isIncluded))
-          }
+          disabled={included.length === 0 || asking > 0}
+          onPress={onApply}
         />
       </StickyFooter>
     </>

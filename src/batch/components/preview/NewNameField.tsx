@@ -1,37 +1,68 @@
 import { clsx } from 'clsx';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { useStore } from 'zustand';
+import { FormattedName, type Target } from '@/categories';
 import { StoreInput } from '@/components/StoreInput';
+import { slotOf } from '@/extraction/domain/pieces';
 import type { Preview } from '../../createPreview';
+
+// Android takes plain `transparent` for no color at all.
+const UNSEEN = { color: '#ffffff00' };
 
 interface Props {
   preview: Preview;
   index: number;
+  target: Target;
   label: string;
   onEditing: (index: number | null) => void;
 }
 
-export function NewNameField({ preview, index, label, onEditing }: Props) {
+/** A field's text has one color, so at rest the name is drawn over it with its label in the category's. */
+export const NewNameField = memo(function NewNameField({
+  preview,
+  index,
+  target,
+  label,
+  onEditing,
+}: Props) {
   const [isFocused, setIsFocused] = useState(false);
+  const name = useStore(preview.store, ({ rows }) =>
+    target && !isFocused
+      ? slotOf(rows[index]?.newName ?? '', target.template)
+      : null,
+  );
   function noteFocus(hasFocus: boolean) {
     setIsFocused(hasFocus);
     onEditing(hasFocus ? index : null);
   }
 
   return (
-    <View
-      className={clsx(
-        'ml-1.5 shrink grow basis-32 flex-row items-center rounded-tile pl-2 web:!basis-[8rem]',
-        isFocused && 'bg-brassTint',
-      )}
-    >
-      <Icon name="pencil" size={14} tone={isFocused ? 'brass' : 'outline'} />
+    <View className="shrink grow basis-32 flex-row web:!basis-[8rem]">
+      <View
+        aria-hidden
+        pointerEvents="none"
+        className="absolute inset-0 pr-1 pt-1"
+      >
+        {target && name !== null && (
+          <FormattedName {...target} name={name} variant="rowTitle" />
+        )}
+        {/* iOS dashes only a whole border, so all but the top of one is cut off. */}
+        <View className="absolute inset-x-0 bottom-3 h-[1px] overflow-hidden">
+          <View
+            className={clsx(
+              'h-1 border',
+              isFocused ? 'border-brass' : 'border-dashed border-brassEdge',
+            )}
+          />
+        </View>
+      </View>
       <StoreInput
         multiline
         testID="new-name"
         variant="wrapping"
         aria-label={label}
+        style={name !== null && UNSEEN}
         store={preview.store}
         textOf={({ rows }) => rows[index]?.typed ?? rows[index]?.newName ?? ''}
         onChangeText={(text) => preview.edit(index, text)}
@@ -41,4 +72,4 @@ export function NewNameField({ preview, index, label, onEditing }: Props) {
       />
     </View>
   );
-}
+});

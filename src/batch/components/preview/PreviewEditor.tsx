@@ -1,34 +1,48 @@
 import { clsx } from 'clsx';
-import { useCallback, useRef } from 'react';
-import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { useStore } from 'zustand';
+import type { Target } from '@/categories';
 import { Remark } from '@/components/Remark';
-import { SectionLabel } from '@/components/SectionLabel';
 import { t } from '@/strings';
 import type { Preview } from '../../createPreview';
 import type { PreviewItem } from '../../domain/arrangeRows';
-import type { BatchRow } from '../../domain/batchRow';
-import type { BatchPeople } from '../../types';
 import { ApplyFooter } from './ApplyFooter';
+import { PieceStrip } from './PieceStrip';
 import { PreviewRow } from './PreviewRow';
-import { PreviewShortcuts } from './PreviewShortcuts';
+import { SectionHeading } from './SectionHeading';
 
 interface Props {
-  batch: BatchPeople;
   preview: Preview;
-  onApply: (rows: BatchRow[]) => void;
+  target: Target;
+  /** A list is being added to an address book that the app sees only part of. */
+  isLimited: boolean;
+  onApply: () => void;
 }
 
-export function PreviewEditor({ batch, preview, onApply }: Props) {
+export function PreviewEditor({ preview, target, isLimited, onApply }: Props) {
   const items = useStore(preview.store, (state) => state.items);
-  const naming = useStore(preview.store, (state) => state.naming);
   const list = useRef<FlatList<PreviewItem>>(null);
   const editedRow = useRef<number | null>(null);
   const noteEditing = useCallback(
     (row: number | null) => void (editedRow.current = row),
     [],
   );
-  const isPasted = 'people' in batch;
+
+  // A choice in a row can bring the batch its first pills. The list then scrolls by their height, so the row stays put.
+  const hasPills = useStore(preview.store, ({ statuses }) =>
+    statuses.some((row) => !row.isInFormat && row.pieces.length > 0),
+  );
+  const [hadPills] = useState(hasPills);
+  const header = useRef<View>(null);
+  const seen = useRef({ headerHeight: 0, offset: 0, hasPills });
+  useLayoutEffect(() => {
+    const { headerHeight, offset } = seen.current;
+    if (seen.current.hasPills === hasPills) return;
+    seen.current.hasPills = hasPills;
+    const growth = (header.current?.offsetHeight ?? 0) - headerHeight;
+    list.current?.scrollToOffset({ offset: offset + growth, animated: false });
+  }, [hasPills]);
 
   function revealEditedRow() {
     if (editedRow.current !== null)
@@ -39,15 +53,13 @@ export function PreviewEditor({ batch, preview, onApply }: Props) {
   }
 
   function renderItem({ item, index }: ListRenderItemInfo<PreviewItem>) {
-    if (item === 'look') return <PreviewShortcuts preview={preview} />;
-    if (typeof item === 'string')
-      return <SectionLabel text={t.batch.sections[item]} />;
+    if (typeof item !== 'number')
+      return <SectionHeading preview={preview} {...item} />;
     return (
       <PreviewRow
         preview={preview}
+        target={target}
         index={item}
-        naming={naming}
-        isPasted={isPasted}
         onEditing={noteEditing}
         first={typeof items[index - 1] !== 'number'}
         last={typeof items[index + 1] !== 'number'}
@@ -61,27 +73,41 @@ export function PreviewEditor({ batch, preview, onApply }: Props) {
       <FlatList
         ref={list}
         data={items}
-        keyExtractor={String}
-        initialNumToRender={5}
+        keyExtractor={(item) =>
+          typeof item === 'number' ? `${item}` : item.name
+        }
+        initialNumToRender={6}
         windowSize={5}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName={clsx(
           'px-4 pb-4 web:block',
-          items[0] !== 'look' && 'pt-4',
+          hasPills && !hadPills && 'min-h-[125%]',
         )}
+        onScroll={({ nativeEvent }) => {
+          seen.current.offset = nativeEvent.contentOffset.y;
+        }}
         // The list shrinks when the keyboard opens.
         onLayout={revealEditedRow}
         onScrollToIndexFailed={() => noteEditing(null)}
         ListHeaderComponent={
-          isPasted && batch.access === 'limited' ? (
-            <Remark
-              icon="information-circle-outline"
-              tone="ink"
-              text={t.batch.limitedAdding}
-              className="my-2 rounded-field border border-brassEdge bg-brassTint px-3 py-2.5"
-            />
-          ) : null
+          <View
+            ref={header}
+            onLayout={({ nativeEvent }) => {
+              seen.current.headerHeight = nativeEvent.layout.height;
+            }}
+          >
+            {isLimited && (
+              <Remark
+                icon="information-circle-outline"
+                tone="ink"
+                text={t.batch.limitedAdding}
+                className="mt-3 rounded-field border border-brassEdge bg-brassTint px-3 py-2.5"
+              />
+            )}
+            <PieceStrip preview={preview} isInFormat={false} />
+            <PieceStrip preview={preview} isInFormat />
+          </View>
         }
         renderItem={renderItem}
       />

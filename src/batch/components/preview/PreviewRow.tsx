@@ -1,12 +1,111 @@
-import { memo } from 'react';
+import { clsx } from 'clsx';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { isIncluded } from '../../domain/inclusion';
-import { PreviewCard, type PreviewRowProps } from './PreviewCard';
+import type { Target } from '@/categories';
+import { GroupedRow, type RowPlace } from '@/components/GroupedRow';
+import { Remark } from '@/components/Remark';
+import { Toggle } from '@/components/Toggle';
+import { nameToShow } from '@/contacts';
+import { t } from '@/strings';
+import type { Preview } from '../../createPreview';
+import { BLOCKERS } from '../../describeRow';
+import { NewNameField } from './NewNameField';
+import { PiecePill } from './PiecePill';
+import { RowOffers } from './RowOffers';
+import { RowOrigin } from './RowOrigin';
 
-/** Hands the card all of a row but its new name, so typing renders it only if something else changes. */
-export const PreviewRow = memo(function PreviewRow(props: PreviewRowProps) {
-  const row = useStore(props.preview.store, ({ rows }) => rows[props.index]);
+interface Props extends RowPlace {
+  preview: Preview;
+  target: Target;
+  index: number;
+  onEditing: (index: number | null) => void;
+}
+
+export const PreviewRow = memo(function PreviewRow({
+  preview,
+  target,
+  index,
+  onEditing,
+  ...place
+}: Props) {
+  const row = useStore(preview.store, ({ statuses }) => statuses[index]);
+  const [isOpen, setIsOpen] = useState(false);
   if (!row) return null;
-  const { typed, newName, ...status } = row;
-  return <PreviewCard {...props} {...status} included={isIncluded(row)} />;
+
+  const { blocker, isIncluded = false } = row;
+  const original = nameToShow(row.reading.original);
+  const risks = [...row.risks, ...(row.clashes ? ['clash' as const] : [])];
+  // Both halves of a label such as [{name}] are one pill.
+  const pieces = row.pieces.filter(
+    (piece, at, all) =>
+      !row.isEdited &&
+      piece.kind !== 'repeat' &&
+      all.findIndex(({ text }) => text === piece.text) === at,
+  );
+
+  return (
+    <GroupedRow {...place}>
+      <View
+        testID="preview-row"
+        className={clsx('pl-3.5 pr-3', !isIncluded && 'bg-well')}
+      >
+        <RowOrigin
+          row={row}
+          hasNamesake={preview.hasNamesake(row)}
+          isOpen={isOpen}
+          onPress={pieces.length > 0 ? () => setIsOpen(!isOpen) : undefined}
+        />
+        <View className="flex-row flex-wrap items-start justify-end gap-x-3">
+          <NewNameField
+            preview={preview}
+            index={index}
+            target={target}
+            label={t.batch.newNameFor(original)}
+            onEditing={onEditing}
+          />
+          <Toggle
+            on={isIncluded}
+            disabled={
+              blocker === 'noWayIn' ? !row.match?.offered.length : !!blocker
+            }
+            aria-label={t.batch.include(original)}
+            onPress={() => preview.include(index, !isIncluded)}
+          />
+        </View>
+        <RowOffers
+          preview={preview}
+          index={index}
+          row={row}
+          onEditing={onEditing}
+        />
+        {isOpen && (
+          <View className="flex-row flex-wrap gap-x-2">
+            {pieces.map((piece) => (
+              <PiecePill
+                key={piece.text}
+                testID="row-piece"
+                text={piece.text}
+                isKept={piece.isKept}
+                onPress={() => preview.keepInRow(index, piece, !piece.isKept)}
+              />
+            ))}
+          </View>
+        )}
+        {!blocker &&
+          risks.map((risk) => (
+            <Remark
+              key={risk}
+              icon="warning-outline"
+              tone="brass"
+              className="pb-2.5"
+              text={t.extraction.risks[risk]}
+            />
+          ))}
+        {(blocker === 'empty' || blocker === 'tooLong') && (
+          <Remark tone="danger" className="pb-2.5" text={BLOCKERS[blocker]} />
+        )}
+      </View>
+    </GroupedRow>
+  );
 });

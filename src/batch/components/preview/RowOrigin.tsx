@@ -1,46 +1,70 @@
 import { View } from 'react-native';
-import { Remark } from '@/components/Remark';
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
 import { nameToShow, NumberEnding } from '@/contacts';
 import { MethodBadge, OriginalName } from '@/extraction';
 import { t } from '@/strings';
+import { describeMatch } from '../../describeRow';
 import type { RowStatus } from '../../domain/batchRow';
+
+const NAME_BOX =
+  'shrink grow basis-32 flex-row items-end gap-1 pt-2.5 web:!basis-[8rem]';
 
 interface Props {
   row: RowStatus;
-  isPasted: boolean;
   hasNamesake: boolean;
+  isOpen: boolean;
+  /** Shows or hides the row's own pieces, if it has any. */
+  onPress?: () => void;
 }
 
-/** Whom a row is about, and where its name came from. */
-export function RowOrigin({ row, isPasted, hasNamesake }: Props) {
-  const { contact, phone, reading, name, method } = row;
+/** One line of what was found, the contact's name and the pasted text, each only if it says something more. */
+function lineOf(row: RowStatus, found: string | null) {
+  const { contact, reading, match } = row;
+  const stored = contact ? nameToShow(contact.displayName) : '';
+  const mayBeCut = reading.offers.length > 0 || reading.method !== 'none';
+  const pasted = match && mayBeCut ? reading.original : '';
+  const head = [found, !found?.includes(stored) && stored]
+    .filter(Boolean)
+    .join(' · ');
+  const original = pasted ? `${head} · ${pasted}` : head;
+  const dropped = row.comingOff.map(({ start, end, isListed }) => {
+    const at = isListed
+      ? original.length - pasted.length
+      : head.lastIndexOf(stored);
+    return { start: at + start, end: at + end };
+  });
+  return { original, dropped };
+}
+
+/** Whom a row is about, with all that comes off their name struck out. */
+export function RowOrigin({ row, hasNamesake, isOpen, onPress }: Props) {
+  const found = describeMatch(row);
+  const line = <OriginalName {...lineOf(row, found)} />;
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 pl-3.5">
-      {isPasted && contact && (
-        <Remark
-          icon="person-outline"
-          tone="inkSoft"
-          className="max-w-full"
-          text={t.batch.renames(nameToShow(contact.displayName))}
-        />
+    <View className="min-h-11 flex-row flex-wrap items-end gap-x-2">
+      {onPress ? (
+        <Tappable
+          testID="old-name"
+          aria-expanded={isOpen}
+          accessibilityHint={t.batch.showPieces}
+          className={NAME_BOX}
+          onPress={onPress}
+        >
+          {line}
+          <Icon
+            name={isOpen ? 'chevron-up' : 'chevron-down'}
+            size={14}
+            tone="outline"
+          />
+        </Tappable>
+      ) : (
+        <View className={NAME_BOX}>{line}</View>
       )}
-      {phone && !contact && (
-        <Remark
-          icon="person-add-outline"
-          tone="success"
-          className="max-w-full"
-          text={t.batch.adds(phone.text)}
-        />
+      {!found && row.contact && hasNamesake && (
+        <NumberEnding contactId={row.contact.id} />
       )}
-      {(!isPasted || name !== reading.original) && (
-        <>
-          <OriginalName original={nameToShow(reading.original)} name={name} />
-          <MethodBadge method={method} />
-        </>
-      )}
-      {contact && (hasNamesake || row.clashes) && (
-        <NumberEnding contactId={contact.id} />
-      )}
+      {!found && <MethodBadge method={row.method} />}
     </View>
   );
 }

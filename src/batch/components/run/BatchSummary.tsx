@@ -5,53 +5,90 @@ import { Button } from '@/components/Button';
 import { SectionLabel } from '@/components/SectionLabel';
 import { StickyFooter } from '@/components/StickyFooter';
 import { TextButton } from '@/components/TextButton';
-import { openSystemSettings, useLastRenames, useUndoRenames } from '@/contacts';
-import { t } from '@/strings';
 import {
-  groupByStatus,
-  isWorthRetrying,
+  NumberEnding,
+  openSystemSettings,
+  useLastRenames,
+  useUndoRenames,
+} from '@/contacts';
+import { canRetry } from '@/contacts/domain/book/contactFailure';
+import { t } from '@/strings';
+import { describeResult } from '../../describeRow';
+import {
+  gotIn,
+  resultsOf,
+  type ResultStatus,
   type RowResult,
 } from '../../domain/batchResult';
-import type { BatchRun } from '../../hooks/useBatchRun';
+import type { BatchRun } from '../../hooks/useBatch';
 import { ResultRow } from './ResultRow';
 import { TallyCard } from './TallyCard';
 
 const CONTENT_PADDING = { padding: 16, paddingTop: 12 };
+const SECTIONS: ResultStatus[] = [
+  'failed',
+  'pending',
+  'leftOut',
+  'added',
+  'renamed',
+  'unchanged',
+];
 
 interface Props {
   run: BatchRun;
-  namesakes: ReadonlySet<string>;
-  onDone: () => void;
+  /** Those in a list who never reached the preview. */
+  unselected?: readonly string[];
+  onDone: (isEveryoneIn: boolean) => void;
 }
 
-export function BatchSummary({ run, namesakes, onDone }: Props) {
+export function BatchSummary({ run, unselected = [], onDone }: Props) {
   const { confirmUndo, isUndoing } = useUndoRenames();
   const canUndo = useLastRenames(run.groupId).length > 0;
-  const groups = groupByStatus(run.results);
-  const { added, renamed, failed, pending } = groups;
-  const toRetry = failed.filter(isWorthRetrying);
-  const hasNumbers = run.results.some(({ row }) => row.phone);
-  const savedText = hasNumbers
-    ? t.batch.addedAndRenamed(added.length, renamed.length)
-    : t.batch.savedCount(renamed.length);
+  const { preview } = run;
+  const results = resultsOf(preview.store.getState().rows, run.outcomes);
+  const withStatus = (wanted: ResultStatus) =>
+    results.filter(({ status }) => status === wanted);
+  const failed = withStatus('failed');
+  const pending = withStatus('pending');
+  const added = withStatus('added').length;
+  const renamed = withStatus('renamed').length;
+  const toRetry = failed.filter(
+    ({ outcome }) => outcome && outcome !== 'saved' && canRetry(outcome),
+  );
+  const lines = [
+    ...results.map((result) => ({ ...result, ...describeResult(result) })),
+    ...unselected.map((title) => ({
+      row: null,
+      status: 'leftOut' as const,
+      title,
+      note: t.batch.notSelected,
+    })),
+  ];
+
+  const isList = results.some(({ row }) => row.match);
+  const savedText = [
+    added > 0 && t.batch.addedCount(added),
+    renamed > 0 && t.batch[isList ? 'renamedCount' : 'savedCount'](renamed),
+  ]
+    .flatMap((text) => (text ? `${text}, ` : []))
+    .join('');
   const failedText = t.batch.failedCount(failed.length);
   const applyAgain = (results: RowResult[]) =>
     run.apply(results.map(({ row }) => row));
 
   useEffect(
-    () =>
-      AccessibilityInfo.announceForAccessibility(`${savedText}, ${failedText}`),
+    () => AccessibilityInfo.announceForAccessibility(savedText + failedText),
     [savedText, failedText],
   );
 
   const header = (
     <View className="gap-1">
       <TallyCard
-        good={added.length + renamed.length}
+        good={added + renamed}
         failed={failed.length}
         remaining={pending.length}
       >
-        {`${savedText}, `}
+        {savedText}
         <AppText
           variant="result"
           className="web:whitespace-nowrap"
@@ -71,9 +108,7 @@ export function BatchSummary({ run, namesakes, onDone }: Props) {
         {pending.length > 0 && (
           <TextButton
             icon="play-outline"
-            label={t.batch[hasNumbers ? 'resumeList' : 'resume'](
-              pending.length,
-            )}
+            label={t.batch.resume(pending.length)}
             disabled={isUndoing}
             onPress={() => applyAgain(pending)}
           />
@@ -83,7 +118,9 @@ export function BatchSummary({ run, namesakes, onDone }: Props) {
             icon="arrow-undo-outline"
             label={isUndoing ? t.undo.running : t.common.undo}
             disabled={isUndoing}
-            onPress={async () => (await confirmUndo(run.groupId)) && onDone()}
+            onPress={async () =>
+              (await confirmUndo(run.groupId)) && onDone(false)
+            }
           />
         )}
       </View>
@@ -94,10 +131,10 @@ export function BatchSummary({ run, namesakes, onDone }: Props) {
     <>
       <SectionList
         tabIndex={0}
-        sections={(['failed', 'pending', 'added', 'renamed'] as const)
-          .map((key) => ({ key, data: groups[key] }))
-          .filter(({ data }) => data.length > 0)}
-        keyExtractor={({ row }) => row.id}
+        sections={SECTIONS.map((key) => ({
+          key,
+          data: lines.filter(({ status }) => status === key),
+        })).filter(({ data }) => data.length > 0)}
         windowSize={7}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={CONTENT_PADDING}
@@ -105,13 +142,22 @@ export function BatchSummary({ run, namesakes, onDone }: Props) {
         renderSectionHeader={({ section }) => (
           <SectionLabel text={t.batch.sections[section.key]} />
         )}
-        renderItem={({ item, index, section }) => (
+        renderItem={({
+          item: { row, status, title, note },
+          index,
+          section,
+        }) => (
           <ResultRow
-            result={item}
-            namesakes={namesakes}
+            status={status}
+            title={title}
+            note={note}
             first={index === 0}
             last={index === section.data.length - 1}
-          />
+          >
+            {row?.contact && (row.clashes || preview.hasNamesake(row)) && (
+              <NumberEnding contactId={row.contact.id} />
+            )}
+          </ResultRow>
         )}
       />
       <StickyFooter>
@@ -129,7 +175,7 @@ export function BatchSummary({ run, namesakes, onDone }: Props) {
           className="min-w-28 grow"
           label={t.batch.done}
           disabled={isUndoing}
-          onPress={onDone}
+          onPress={() => onDone(results.every(gotIn))}
         />
       </StickyFooter>
     </>

@@ -1,57 +1,46 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { GroupedRow, type RowPlace } from '@/components/GroupedRow';
 import { Icon } from '@/components/Icon';
-import { nameToShow, NumberEnding } from '@/contacts';
-import { t } from '@/strings';
-import type { RowResult } from '../../domain/batchResult';
+import type { ResultStatus } from '../../domain/batchResult';
 
-function describe({ row, outcome }: RowResult) {
-  const oldName = row.contact && nameToShow(row.contact.displayName);
-  const title = oldName ?? row.newName;
-  if (!outcome)
-    return {
-      icon: 'ellipse-outline',
-      tone: 'inkMuted',
-      title,
-      note: oldName ? `→ ${row.newName}` : row.phone?.text,
-    } as const;
-  if (outcome === 'saved') {
-    return {
-      icon: 'checkmark-circle',
-      tone: 'success',
-      title: row.newName,
-      note: oldName ? t.batch.was(oldName) : row.phone?.text,
-    } as const;
-  }
-  return {
-    icon: 'alert-circle',
-    tone: 'danger',
-    title,
-    note: t.contacts.failures[outcome],
-  } as const;
-}
+const ICONS = {
+  failed: { name: 'alert-circle', tone: 'danger' },
+  pending: { name: 'ellipse-outline', tone: 'inkMuted' },
+  leftOut: { name: 'remove-circle-outline', tone: 'brass' },
+  added: { name: 'checkmark-circle', tone: 'success' },
+  renamed: { name: 'checkmark-circle', tone: 'success' },
+  unchanged: { name: 'checkmark-circle-outline', tone: 'inkMuted' },
+} as const;
 
 interface Props extends RowPlace {
-  result: RowResult;
-  namesakes: ReadonlySet<string>;
+  status: ResultStatus;
+  title: string;
+  note?: string | null;
+  children: ReactNode;
 }
 
-export function ResultRow({ result, namesakes, ...place }: Props) {
-  const { contact, clashes } = result.row;
-  const { icon, tone, title, note } = describe(result);
+export function ResultRow({ status, title, note, children, ...place }: Props) {
   return (
     <GroupedRow {...place}>
-      <View accessible className="flex-row items-center gap-3 px-3.5 py-2.5">
-        <Icon name={icon} size={22} tone={tone} />
+      <View
+        accessible
+        testID="result-row"
+        className="flex-row items-center gap-3 px-3.5 py-2.5"
+      >
+        <Icon size={22} {...ICONS[status]} />
         <View className="flex-1">
           <AppText variant="rowTitle">{title}</AppText>
-          <AppText variant="note" tone={tone === 'danger' ? tone : 'inkMuted'}>
-            {note}
-          </AppText>
-          {contact && (clashes || namesakes.has(contact.displayName)) && (
-            <NumberEnding contactId={contact.id} />
+          {!!note && (
+            <AppText
+              variant="note"
+              tone={status === 'failed' ? 'danger' : 'inkMuted'}
+            >
+              {note}
+            </AppText>
           )}
+          {children}
         </View>
       </View>
     </GroupedRow>

@@ -1,9 +1,8 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { Checkbox } from '@/components/Checkbox';
 import { GroupedRow, type RowPlace } from '@/components/GroupedRow';
-import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { ContactName, type ContactSummary } from '@/contacts';
 import type { Selection } from '../../hooks/useSelection';
@@ -38,14 +37,7 @@ export const ChecklistRow = memo(function ChecklistRow({
         )}
         onPress={() => onToggle(contact.id)}
       >
-        <View
-          className={clsx(
-            'h-6 w-6 items-center justify-center rounded-[8px] border',
-            isSelected ? 'border-ink bg-ink' : 'border-outline',
-          )}
-        >
-          {isSelected && <Icon name="checkmark" size={18} tone="card" />}
-        </View>
+        <Checkbox checked={isSelected} />
         <ContactName contact={contact} hasNamesake={hasNamesake} />
       </Tappable>
     </GroupedRow>

@@ -14,7 +14,7 @@ import {
 } from '@/contacts';
 import { t } from '@/strings';
 import { useSelection } from '../../hooks/useSelection';
-import type { TickedContacts } from '../../types';
+import type { SelectedContacts } from '../../domain/batchRow';
 import { ChecklistRow } from './ChecklistRow';
 import { SelectionButtons } from './SelectionButtons';
 import { SelectionFooter } from './SelectionFooter';
@@ -23,7 +23,7 @@ interface Props {
   contacts: readonly ContactSummary[];
   isLimited: boolean;
   target: Target;
-  onPreview: (batch: TickedContacts) => void;
+  onPreview: (batch: SelectedContacts) => void;
 }
 
 export function ContactChecklist({
@@ -119,7 +119,7 @@ export function ContactChecklist({
           field.onClear();
           setReview(review ? null : selectedContacts());
         }}
-        onPreview={() => onPreview({ contacts, ticked: selectedContacts() })}
+        onPreview={() => onPreview({ contacts, selected: selectedContacts() })}
       />
     </>
   );

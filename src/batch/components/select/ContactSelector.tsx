@@ -6,12 +6,12 @@ import { StatePanel } from '@/components/StatePanel';
 import { AccessDeniedPanel, useContactList } from '@/contacts';
 import { theme } from '@/design-system';
 import { t } from '@/strings';
-import type { TickedContacts } from '../../types';
+import type { SelectedContacts } from '../../domain/batchRow';
 import { ContactChecklist } from './ContactChecklist';
 
 interface Props {
   target: Target;
-  onPreview: (batch: TickedContacts) => void;
+  onPreview: (batch: SelectedContacts) => void;
 }
 
 export function ContactSelector(props: Props) {

@@ -1,6 +1,6 @@
 import { Button } from '@/components/Button';
 import { readContactsWithPhones } from '@/contacts';
-import type { PastedPeople } from '@/extraction/domain/reading/personReading';
+import type { PastedPeople } from '@/extraction/domain/personReading';
 import { useSingleFlight } from '@/lib/useSingleFlight';
 import { t } from '@/strings';
 import { useConversion, useConverter } from '../../hooks/useConverter';
@@ -17,7 +17,8 @@ export function AddToContactsButton({
   const add = useSingleFlight(async () => {
     const { people } = convert();
     const book = await readContactsWithPhones();
-    if (book) onAdd({ ...book, people });
+    if (book)
+      onAdd({ ...book, people: people.map((person) => person.handOver()) });
   });
 
   if (!isOffered) return null;

@@ -61,11 +61,25 @@ export function ListRow({ person, isTicked, onCopy, ...place }: Props) {
       {(reading.concern || reading.riskyOffer) && (
         <View className="px-3.5 pb-1">
           <NameChoices
-            reading={reading}
-            decision={person.decision}
-            onDecide={(decision) =>
+            reading={{
+              ...reading,
+              suggestion: null,
+              offers: [reading.offer, reading.riskyOffer].flatMap(
+                (offer) => offer ?? [],
+              ),
+            }}
+            decision={person.decision && person.name}
+            onDecide={(chosen) =>
               drafts.setState((draft) =>
-                withDecision(draft, [reading.original], decision),
+                withDecision(
+                  draft,
+                  [reading.original],
+                  chosen
+                    ? ((['offer', 'riskyOffer'] as const).find(
+                        (kind) => reading[kind]?.name === chosen,
+                      ) ?? 'whole')
+                    : null,
+                ),
               )
             }
           />

@@ -1,11 +1,11 @@
 import type { ContactWithPhones } from '@/contacts/domain/book/addressBook';
 import type { PhoneNumber } from '@/lib/domain/phoneNumber';
-import type { Decision } from './decision';
-import type { NameReading } from './nameReading';
+import type { NameReading } from './readName';
 
 export interface PersonReading {
   reading: NameReading;
-  decision: Decision | null;
+  /** The name that the user chose, if they have. */
+  decision: string | null;
   phone: PhoneNumber | null;
   /** What the user put beside the name by Columns, which needs no look. */
   before?: string;
@@ -20,3 +20,8 @@ export interface PastedPeople {
   contacts: readonly ContactWithPhones[];
   access: 'granted' | 'limited';
 }
+
+export const withColumns = (
+  { before, after }: Pick<PersonReading, 'before' | 'after'>,
+  name: string,
+) => [before, name, after].filter(Boolean).join(' ');

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+import { SectionLabel } from '@/components/SectionLabel';
+import { TextButton } from '@/components/TextButton';
+import { t } from '@/strings';
+import type { Preview } from '../../createPreview';
+import { gatherPills } from '../../domain/pills';
+import { PiecePill } from './PiecePill';
+
+const PILLS_IN_A_LINE = 12;
+
+interface Props {
+  preview: Preview;
+  /** For the contacts that are already in the format, or for the others. */
+  isInFormat: boolean;
+}
+
+/** The commonest pieces in a line that scrolls sideways, or all of them wrapped. */
+export function PieceStrip({ preview, isInFormat }: Props) {
+  const rows = useStore(preview.store, ({ statuses }) => statuses);
+  const [showsAll, setShowsAll] = useState(false);
+  const all = gatherPills(rows.filter((row) => row.isInFormat === isInFormat));
+  if (all.length === 0) return null;
+
+  const pills = (showsAll ? all : all.slice(0, PILLS_IN_A_LINE)).map(
+    ({ key, piece, count, isKept }) => (
+      <PiecePill
+        key={key}
+        testID="piece"
+        text={piece.kind === 'title' ? t.batch.titles : piece.text}
+        count={count}
+        isKept={isKept}
+        onPress={() => preview.keepInAll(key, !isKept)}
+      />
+    ),
+  );
+
+  return (
+    <>
+      <View className="flex-row flex-wrap items-end justify-between">
+        <SectionLabel text={isInFormat ? t.batch.staying : t.batch.comingOff} />
+        {all.length > PILLS_IN_A_LINE / 2 && (
+          <TextButton
+            label={
+              showsAll ? t.batch.fewerPieces : t.batch.allPieces(all.length)
+            }
+            onPress={() => setShowsAll(!showsAll)}
+          />
+        )}
+      </View>
+      {showsAll ? (
+        <View className="flex-row flex-wrap gap-x-2">{pills}</View>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          className="-mx-4 -my-1.5"
+          contentContainerClassName="gap-2 px-4"
+        >
+          {pills}
+        </ScrollView>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { MAX_RESULT_LENGTH } from '@/categories/domain/formatName';
+import { nameToShow } from '@/contacts';
+import { t } from '@/strings';
+import type { RowResult } from './domain/batchResult';
+import type { RowStatus } from './domain/batchRow';
+import { isUndecided } from './domain/inclusion';
+
+const { found } = t.batch;
+
+export const BLOCKERS = {
+  empty: t.batch.noName,
+  tooLong: t.batch.tooLong(MAX_RESULT_LENGTH),
+};
+
+/** What the address book holds of a listed person. Null where their contact's name says it all. */
+export function describeMatch(row: RowStatus): string | null {
+  const { match, candidates, phone } = row;
+  if (!match || !candidates) return null;
+  if (row.contact && match.offered.length === 0) return null;
+  const { owners, namesakes } = candidates;
+  const names = (owners.length > 0 ? owners : namesakes).map(({ contact }) =>
+    nameToShow(contact.displayName),
+  );
+  const [name, another] = names;
+
+  if (!phone?.isComplete) {
+    const lack = phone ? found.incomplete(phone.shown) : found.noNumber;
+    return name && !another ? `${lack} · ${found.byName(name)}` : lack;
+  }
+  const number = phone.shown;
+  if (!name)
+    return match.listedWith
+      ? found.listedTwice(number, match.listedWith)
+      : found.nothing(number);
+  if (owners.length > 0)
+    return another
+      ? found.owners(number, names.length)
+      : found.owner(number, name);
+  if (another) return found.namesakes(names.length);
+  return namesakes[0]?.contact.phones.length
+    ? found.withOtherNumber(name)
+    : found.withoutNumber(name);
+}
+
+function whyLeftOut(row: RowStatus): string | null {
+  const { blocker, match } = row;
+  if (match && (blocker === 'noWayIn' || blocker === 'unchanged'))
+    return describeMatch(row);
+  if (blocker === 'empty' || blocker === 'tooLong') return BLOCKERS[blocker];
+  const risk = isUndecided(row) ? row.concern : row.risks[0];
+  return row.switched === false
+    ? t.batch.switchedOff
+    : t.extraction.risks[risk ?? 'clash'];
+}
+
+/** A row's two lines in the summary. */
+export function describeResult({ row, status, outcome }: RowResult) {
+  const oldName = row.contact && nameToShow(row.contact.displayName);
+  const number = row.phone?.shown;
+  if (outcome === 'saved')
+    return {
+      title: row.newName,
+      note: oldName ? t.batch.was(oldName) : number,
+    };
+  if (status === 'leftOut')
+    return { title: nameToShow(row.reading.original), note: whyLeftOut(row) };
+  const title = oldName ?? row.newName;
+  if (outcome) return { title, note: t.contacts.failures[outcome] };
+  if (status === 'unchanged') return { title };
+  return { title, note: oldName ? `→ ${row.newName}` : number };
+}
