@@ -69,6 +69,11 @@ test.each([
   ['YU - {name}', 'YU - Jin Kim', 'Jin Kim'],
   ['{name}-A', '김민지-A', '김민지'],
   ['Dr. {name}', 'Dr. Stone', 'Stone'],
+  ['{name} Church', 'Odette Marlowe Church', 'Odette Marlowe'],
+  ['Hikers {name}', 'Hikers Tom Thomas', 'Tom Thomas'],
+  ['{name} Gym', 'Dave Gym', 'Dave'],
+  ['Red Cross {name}', 'Red Cross Dave', 'Dave'],
+  ['{name}, Hikers', 'Dave, Hikers', 'Dave'],
 ])('%s comes off %s safely', (template, text, name) => {
   expect(extractName(text, [template], 'typed')).toEqual({
     name,
@@ -104,6 +109,20 @@ test.each([
   ['{name} - Grant', 'Mary Ellis-Grant', 'Mary Ellis'],
   ['{name} Han', 'Eunwoo Han', 'Eunwoo'],
   ['Grace {name}', 'Grace Kim', 'Kim'],
+  ['Grace {name}', 'Grace Tully', 'Tully'],
+  ['{name} Church', 'Colin Church', 'Colin'],
+  ['{name} Church', 'Dr. Colin J. Church', 'Dr. Colin J.'],
+  ['{name} Church', '[Lab] Colin Church', '[Lab] Colin'],
+  ['{name} Law', 'Mary Jane Law', 'Mary Jane'],
+  ['{name} Sales', 'Inês Sales', 'Inês'],
+  ['{name}-Church', 'Anna Price-Church', 'Anna Price'],
+  ['Church, {name}', 'Church, Colin', 'Colin'],
+  ['ADA {name}', 'ADA LOVELACE', 'LOVELACE'],
+  ['{name}님', '장모님', '장모'],
+  ['{name}님', '도운스님', '도운스'],
+  ['{name}님', '김민지 선생님', '김민지 선생'],
+  ['{name}팀장', '강민호 영업팀장', '강민호 영업'],
+  ['{name}경영', '남궁경영', '남궁'],
 ])('%s may cut into %s', (template, whole, cut) => {
   const doubt = { cut, whole };
   expect(extractName(whole, [template], 'contact')).toEqual({

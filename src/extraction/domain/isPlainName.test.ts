@@ -13,7 +13,7 @@ test.each(
   NISHIMURA Kenji | Samantha Barber | Grace Church | Ann Blankenship | Jackie Chan | John smith | JJ Smith
   Pike, Nora | van der Berg, Anna | Dr. Ida Stone | Owen Marsh Jr. | Owen Marsh, Jr. | J.K. Marsh | Ta Minh Anh
   Nguyen The Anh | María José de la Cruz | Liam O’Connell | DeShawn McDonald | Kevin 김 | Mom
-  Mary Jane Pine | Dr. Ida Frame Jr.
+  Mary Jane Pine | CARLOS MELO | Thế Huấn Đỗ | Božetěch Novák | Dr. Ida Frame Jr.
   김한샘 | 남궁민수 | 김형수 | 김동기 | 박새로이 | 김 하린 | 하린 김 | 김 하 린 | 제임스 스미스 | 엄마 | 사장님
   阿部 寛 | 伊藤さくら | 𠮷田 花 | 部谷 花子 | ジョン・スミス | 欧阳娜 | 王清华 | Иван Петров | محمد بن علي | राहुल शर्मा | สมชาย ใจดี
 `),
@@ -25,7 +25,7 @@ test.each([
   '',
   ...cells(`
   23 류하은 | Robotics/Sumi | SNU Jiho | ACME Nora Pike | Nora Pike (Work) | Lena Voss, Northwind | Minji Mom
-  Kannen Guha Snowflake | Ji Young Park, Hooli
+  MIT-Owen Lane | Tom Reed Church | Ji Young Park, Hooli
   Tess Quill she/her | Minsu hyung | Tanaka-san | MinjiWork | Likelion Chaewon Lim | Nora Pike, Owen Marsh
   nora@example.com | 010-5555-1234 | ADA#2 | ❤️Mom | ❤️ | 양준오 대리 | 양준오대리 | 김대리 | 박지수 엄마 | 지우맘
   민수형 | 정우형 | 블루문 김하린 | 블루문김하린 | 김민지A | 김민지 박서준 | 경영학과 | 田中さん | 华为 李思远

@@ -1,6 +1,6 @@
-import { COURTESY_TITLES } from './words/alphabetic/alphabeticNames';
-import { bareForm } from './words/alphabetic/nameParts';
-import { TWO_SYLLABLE_SURNAMES } from './words/korean/koreanNames';
+import { COURTESY_TITLES } from './words/alphabeticNames';
+import { bareForm } from './words/alphabeticNames';
+import { TWO_SYLLABLE_SURNAMES } from './words/koreanNames';
 
 /** Hana Seo for Dr. Hana Seo. Mr. Kim and Mrs. Kim keep theirs, as nothing else tells them apart. */
 export function withoutCourtesyTitle(name: string): string {

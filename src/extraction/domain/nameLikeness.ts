@@ -17,5 +17,5 @@ export function nameLikeness(text: string): number {
   const [best] = weighNames(text, readWords(text));
   if (!best) return 0;
   const likeness = Math.max(0, best.score) / SCORE.certain;
-  return best.run.text === text ? likeness : likeness * LABELLED_SHARE;
+  return best.text === text ? likeness : likeness * LABELLED_SHARE;
 }

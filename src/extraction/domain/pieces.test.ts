@@ -83,6 +83,19 @@ test.each([
     'Elodie Garnier, VP of Sales',
   ],
   ['営業部 田中さん', '田中', '田中さん'],
+  ['(전)한빛전자 강민호 영업팀장', '강민호', '강민호 영업팀장'],
+  ['강민호 품증팀장 한빛', '강민호', '강민호 품증팀장'],
+  ['연구소장/한빛/윤도현', '윤도현', '연구소장/윤도현'],
+  ['한빛 오세린 PM', '오세린', '오세린 PM'],
+  ['Tom Reed Acme CEO', 'Tom Reed', 'Tom Reed CEO'],
+  [
+    'Tom Reed - Senior Sales Manager, Acme',
+    'Tom Reed',
+    'Tom Reed - Senior Sales Manager',
+  ],
+  ['Tom Reed (Acme) Head of Sales', 'Tom Reed', 'Tom Reed Head of Sales'],
+  ['Tom Reed, Cardiologist, Mercy', 'Tom Reed', 'Tom Reed, Cardiologist'],
+  ['병원 Dr. 김민지', '김민지', 'Dr. 김민지'],
 ])('%s, as %s with titles kept, is %s', (stored, name, titled) => {
   expect(renamed(stored, name, ({ key }) => key === TITLES_KEY)).toBe(
     `새봄/${titled}`,

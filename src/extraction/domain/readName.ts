@@ -2,8 +2,9 @@ import type { KnownTemplates } from '@/categories/domain/knownTemplates';
 import type { ContactSummary } from '@/contacts/domain/book/addressBook';
 import { cleanText } from '@/lib/domain/cleanText';
 import { extractName, type ExtractionMethod } from './extractName';
+import { guessPerson } from './guessPerson';
 import { isPlainName } from './isPlainName';
-import { suggestName } from './suggestName';
+import { isFullName } from './nameLikeness';
 
 export interface FoundName {
   name: string;
@@ -29,23 +30,35 @@ export interface NameReading extends JudgedName {
   suggestion: string | null;
 }
 
-/** The one verdict, for Convert, Save and Batch. */
+/** The one verdict on cleaned text, for Convert, Save and Batch. */
 export function readStoredName(
   original: string,
-  { current, former }: KnownTemplates,
+  templates: KnownTemplates,
 ): NameReading {
-  const { name, doubt } = extractName(original, current, 'contact', former);
-  const whole = doubt?.whole ?? name;
-  const method = whole === original ? 'none' : 'pattern';
-  const concern = doubt
-    ? 'doubtfulCut'
-    : isPlainName(whole)
-      ? null
-      : 'notPlain';
-  const suggestion = concern && suggestName(whole);
-  const offers = [...new Set([suggestion, doubt?.cut])].flatMap(
-    (name): FoundName[] => (name ? [{ name, method }] : []),
+  const { name: extracted, doubt } = extractName(
+    original,
+    templates.current,
+    'contact',
+    templates.former,
   );
+  const whole = doubt?.whole ?? extracted;
+  const method = whole === original ? 'none' : 'pattern';
+  const guess = guessPerson(whole, templates);
+  const [person] = guess?.isSure ? guess.people : [];
+  // Where a label may be part of the name, as in 도운스님, no less than a full name will do.
+  const suggestion =
+    person && (!doubt || (person !== doubt.cut && isFullName(person)))
+      ? person
+      : null;
+  // Beside the suggestion 김태형 for 회사김태형, nobody wants 회사김태.
+  const cut =
+    doubt && (!suggestion || isPlainName(doubt.cut)) ? doubt.cut : null;
+
+  const offers = (guess?.people ?? [])
+    .filter((name) => name !== cut)
+    .map((name): FoundName => ({ name, method }));
+  if (cut) offers.push({ name: cut, method: 'pattern' });
+  const concern = cut ? 'doubtfulCut' : guess && 'notPlain';
   return { original, whole, name: whole, method, concern, offers, suggestion };
 }
 

@@ -1,7 +1,9 @@
 import { foldText } from '@/lib/domain/foldText';
 import type { Span } from './findLabels';
+import { bareForm, COURTESY_TITLES } from './words/alphabeticNames';
+import { OFTEN_NAMES } from './words/alphabeticWords';
 import { readWords } from './words/readWords';
-import { isTitle } from './words/word';
+import { isTitle, type Word } from './words/word';
 
 /** Something that the user typed beside a person's name. Its span is what to strike out. */
 export interface Piece extends Span {
@@ -39,10 +41,21 @@ const PART = new RegExp(
   'g',
 );
 const NOT_IN_A_KEY = new RegExp(`[${PUNCTUATION}]|\\ufe0f`, 'g');
+const TITLE_GOES_ON = / of |^(?:senior|chief|head|lead|assistant) /i;
 const SPACED_WORDS = /[\p{Ll}\p{Lu}&.] [\p{Ll}\p{Lu}&]/u;
 
 export const keyOf = (text: string) =>
   foldText(text).replace(NOT_IN_A_KEY, '') || text;
+
+/** Away from the name, Nurse and Dr. can only be titles. */
+function readsAsTitle(word: Word): boolean {
+  const bare = bareForm(word.text);
+  return (
+    isTitle(word) ||
+    OFTEN_NAMES.get(bare) === 'title' ||
+    COURTESY_TITLES.has(bare)
+  );
+}
 
 /** The pieces in a span of the text that holds no saved label. */
 export function splitPieces(
@@ -52,16 +65,21 @@ export function splitPieces(
 ): Piece[] {
   const textOf = ({ start, end }: Span) => original.slice(start, end);
   if (!textOf(span).trim()) return [];
-  const titles = readWords(original).filter(isTitle);
+  const words = readWords(original);
+  const titles = words.filter(readsAsTitle);
   const holdsTitle = ({ start, end }: Span) =>
     titles.some((title) => start < title.end && title.end <= end);
 
-  // (전)한빛전자, Morgan Stanley and VP of Sales are one piece each, and "인사팀 대리" two.
-  const belongTogether = (left: Span, right: Span) =>
-    (left.end === right.start ||
-      SPACED_WORDS.test(original.slice(left.end - 1, right.start + 1))) &&
-    (holdsTitle(left) === holdsTitle(right) ||
-      original.slice(left.start, right.end + 1).includes(' of '));
+  /** (전)한빛전자, Morgan Stanley, VP of Sales and Sales Manager, but not "인사팀 대리" or "Acme CEO". */
+  function belongTogether(left: Span, right: Span): boolean {
+    const seam = original.slice(left.end - 1, right.start + 1);
+    if (left.end < right.start && !SPACED_WORDS.test(seam)) return false;
+    if (holdsTitle(left) === holdsTitle(right)) return true;
+    return holdsTitle(left)
+      ? TITLE_GOES_ON.test(original.slice(left.start, right.end + 1))
+      : /^\w[a-z]/.test(textOf(right)) &&
+          words.some(({ kind, end }) => kind === 'label' && end === left.end);
+  }
 
   const parts: Span[] = [];
   for (const { 0: text, index } of textOf(span).matchAll(PART)) {

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { cleanText } from '@/lib/domain/cleanText';
 import { isPlainName } from './isPlainName';
-import { suggestName } from './suggestName';
+import { findPeople, suggestName } from './suggestName';
 
 const NOBODY = '-';
 const readCases = (file) =>
@@ -26,8 +26,13 @@ test.each([
   ['Sean (한소율), 카카오', '한소율'],
   ['Acme 김 하린', '김 하린'],
   ['Kim Min Su hyung', 'Kim Min Su'],
-  ['Hugo Jackson Red Cross', 'Hugo Jackson'],
-  ['小米李志强', '李志强'],
+  ['MIT-Owen Lane', 'Owen Lane'],
+  ['Kevin Law School', 'Kevin'],
+  ['Emma Walsh (mom of Liam)', 'Emma Walsh'],
+  ['Minji Kim (Jenny)', 'Minji Kim'],
+  ['篮球队李志强', '李志强'],
+  ['이성원병원장', '이성원'],
+  ['윤하 부소장', '윤하'],
   ['김지수간호사', '김지수'],
   ['컴공 김한샘', '김한샘'],
   ['[Lab] Tae-hyung Kim', 'Tae-hyung Kim'],
@@ -54,7 +59,7 @@ test.each([
   "Minji's teacher",
   'friend of Minji',
   '小明妈妈',
-  'Mẹ Minh',
+  'Minji sister',
 ])('%s is not turned into someone else', (stored) => {
   expect(suggestName(stored)).toBeNull();
 });
@@ -76,8 +81,28 @@ test.each([
   'Nora and Owen Pike',
   'Ali Sandberg, Simon',
   '김민지/박서준',
+  'Tom Reed Oak Hill School',
+  'Mary Lee Church',
 ])('%s loses no word that could belong to the name', (stored) => {
   expect(suggestName(stored)).toBeNull();
+});
+
+test.each([
+  ['Dave - Morgan Stanley', 'Dave', 'Morgan Stanley'],
+  ['John Lewis (Sue)', 'John Lewis', 'Sue'],
+  ['민지 @ Charles Schwab', '민지', 'Charles Schwab'],
+  ['Siobhan - Charles Schwab', 'Siobhan', 'Charles Schwab'],
+  ['Odette Marlowe | John Lewis', 'Odette Marlowe', 'John Lewis'],
+  ['Wells Fargo/Siobhan', 'Wells Fargo', 'Siobhan'],
+])('in %s, either side could be the person', (stored, ...people) => {
+  expect(findPeople(stored)).toEqual(people);
+  expect(suggestName(stored)).toBeNull();
+});
+
+test('a name is suggested only with a clear lead over the next', () => {
+  // Brackets leave 김민수 half a point ahead of 지훈, and a rare syllable leaves 지훈 a whole one ahead of 탁영.
+  expect(suggestName('지훈(김민수)')).toBeNull();
+  expect(suggestName('지훈/탁영')).toBe('지훈');
 });
 
 test('with the suggestions taken, at least 93% of further names are right and at most 1.5% wrong', () => {

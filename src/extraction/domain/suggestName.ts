@@ -1,37 +1,39 @@
 import { cleanText } from '@/lib/domain/cleanText';
 import { isPlainName } from './isPlainName';
 import { ENDS_INSIDE_BRACKETS, weighNames, type Candidate } from './weighNames';
-import { alphabeticScript } from './words/alphabetic/alphabeticScript';
+import { holdsKoreanFullName, isGivenName } from './words/alphabeticNames';
+import { alphabeticScript, mainWords } from './words/alphabeticScript';
 import { readWords } from './words/readWords';
 import { SCORE } from './words/word';
 
+// By how much the likeliest name must beat another, and one that stands before it.
 const MIN_LEAD = 1;
+const MIN_LEAD_OVER_FIRST = 2.5;
+const AFTER_A_LABEL = /^ ?[-–—/:] ?$/;
+const BEFORE_A_FIRM = /^(?: [-–—|] | ?[@(,] ?)$/;
 // These part a name from a label. Others may stand inside one: Nora_Pike, Robert "Bob" Pike.
 const SEPARATOR = /[-/|:;@#~·•–—／｜：]/;
 // These surnames also mean former, old, present, Inc., male and female.
 const KOREAN_NOTE = /^[전구현주남여]$/;
 const AND = /^ ?(?:[&+]|and) ?$/;
 
-const gapBetween = (
-  text: string,
-  { run: a }: Candidate,
-  { run: b }: Candidate,
-) => text.slice(Math.min(a.end, b.end), Math.max(a.start, b.start));
-
 /** Whether `other` could be the rest of the name that `best` is a part of. */
-function mayBelongTo(text: string, best: Candidate, other: Candidate): boolean {
-  const { script } = best.run;
-  if (other.run.script !== script || KOREAN_NOTE.test(other.run.text))
+function mayBelongTo(best: Candidate, gap: string, other: Candidate): boolean {
+  const { script } = best;
+  if (
+    best.alone >= SCORE.certain ||
+    other.script !== script ||
+    KOREAN_NOTE.test(other.text)
+  )
     return false;
-  if (script.rate(best.run.text).isFull) {
+  if (best.isFull) {
     // Only an alphabetic name goes on after a family and a given name.
     if (script !== alphabeticScript || other.isInTerm) return false;
-  } else if (script.isSurname(other.run.text)) return true;
+  } else if (script.isSurname(other.text)) return true;
 
-  const follows = other.run.start > best.run.start;
-  if (other.alone === 0 || (!follows && !script.isSurname(best.run.text)))
+  const follows = other.start > best.start;
+  if (other.alone === 0 || (!follows && !script.isSurname(best.text)))
     return false;
-  const gap = gapBetween(text, best, other);
   return !(
     SEPARATOR.test(gap) ||
     ENDS_INSIDE_BRACKETS.test(gap) ||
@@ -40,54 +42,72 @@ function mayBelongTo(text: string, best: Candidate, other: Candidate): boolean {
   );
 }
 
-function isRival(text: string, best: Candidate, other: Candidate): boolean {
-  if (other.run.text === best.run.text) return false;
-  if (best.score - other.score < MIN_LEAD) return true;
-  if (other.alone < SCORE.givenName) return false;
-  const gap = gapBetween(text, best, other);
-  // In "Ali Sandberg, Gustav", all before the comma may be his surname.
-  const mayBeGivenName =
-    gap === ', ' &&
-    other.run.script === best.run.script &&
-    /^[A-Z]\S+$/.test(other.run.text);
-  return mayBeGivenName || AND.test(gap);
+/** Whether `other` could be the person as well as `best`. */
+function isRival(best: Candidate, gap: string, other: Candidate): boolean {
+  if (other.text === best.text) return false;
+  const lead = best.score - other.score;
+  if (lead < MIN_LEAD) return true;
+  if (other.alone >= SCORE.givenName && AND.test(gap)) return true;
+
+  // A firm can have a person's whole name, as John Lewis has, but not a Korean one.
+  const mayBeFirm =
+    best.script === alphabeticScript &&
+    best.isFull &&
+    !holdsKoreanFullName(mainWords(best.text));
+  if (!mayBeFirm || other.relation || other.isInTerm) return false;
+  const isKnownName =
+    other.alone >= SCORE.givenName &&
+    (other.script !== alphabeticScript ||
+      mainWords(other.text).some(isGivenName));
+  // An unknown word may be the person where people put one: "Siobhan - John Lewis", "Wells Fargo/Siobhan".
+  const isInPlace =
+    other.start < best.start
+      ? BEFORE_A_FIRM.test(gap) && lead < MIN_LEAD_OVER_FIRST
+      : AFTER_A_LABEL.test(gap) && best.alone < SCORE.wholeName;
+  return isKnownName || (isInPlace && other.alone >= SCORE.possible);
 }
 
-function findOffer(text: string): string | null {
+/** Each part of cleaned text that could be the person's whole name, in order. None if any may lack a word. */
+export function findPeople(text: string): string[] {
   const words = readWords(text);
   const [best, ...others] = weighNames(text, words);
   const opener = words.find(
     ({ kind }) => kind === 'name' || kind === 'relative',
   );
-  // In "Mom Minji" and "Mẹ Minh", the name may be the child's.
+  // In "Mom Minji", the name may be the child's.
   if (opener?.kind === 'relative')
-    return words.length === 1 ? opener.text : null;
-  if (!best || best.score < SCORE.possible) return null;
-  if (words.some(({ kind }) => kind === 'unclear')) return null;
+    return words.length === 1 ? [opener.text] : [];
+  if (!best || best.score < SCORE.possible) return [];
 
-  const { run, relation } = best;
-  const hasRival = others.some((other) => isRival(text, best, other));
-  const mayLackAPart =
-    best.alone < SCORE.certain &&
-    (words.some(({ kind }) => kind === 'unlikely') ||
-      others.some((other) => mayBelongTo(text, best, other)));
-  if (hasRival || mayLackAPart) return null;
-  if (!relation) return isPlainName(run.text) ? run.text : null;
+  const gapTo = ({ start, end }: Candidate) =>
+    text.slice(Math.min(best.end, end), Math.max(best.start, start));
+  const mayLackAWord =
+    words.some(
+      ({ kind }) =>
+        kind === 'unclear' ||
+        (kind === 'unlikely' && best.alone < SCORE.certain),
+    ) || others.some((other) => mayBelongTo(best, gapTo(other), other));
+  if (mayLackAWord) return [];
 
+  const people = [
+    best,
+    ...others.filter((other) => isRival(best, gapTo(other), other)),
+  ].sort((a, b) => a.start - b.start);
   // 박지수 엄마 is offered whole, if only spaces stand between its words.
-  const kept = words.slice(run.lastWord, words.indexOf(relation) + 1);
-  const isUnbroken = kept.every(
-    (word, index) =>
-      text.slice(kept[index - 1]?.end ?? word.start, word.start).trim() === '',
-  );
-  return isUnbroken && !/^['’]s$/.test(relation.text)
-    ? text.slice(run.start, relation.end)
-    : null;
+  const canBeOffered = ({ text: name, end, relation }: Candidate) =>
+    relation
+      ? /^(?:['’]s )?[\p{L}\d ]+$/u.test(text.slice(end, relation.end))
+      : isPlainName(name);
+  return people.every(canBeOffered)
+    ? people.map(({ start, end, relation }) =>
+        text.slice(start, relation?.end ?? end),
+      )
+    : [];
 }
 
 /** The person's name inside a labelled name. Null for a plain name, and whenever unsure. */
 export function suggestName(stored: string): string | null {
   const text = cleanText(stored);
-  const offer = findOffer(text);
-  return offer === text ? null : offer;
+  const [person, rival] = findPeople(text);
+  return person && !rival && person !== text ? person : null;
 }

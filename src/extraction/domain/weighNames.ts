@@ -1,15 +1,15 @@
-import { alphabeticScript } from './words/alphabetic/alphabeticScript';
+import { alphabeticScript } from './words/alphabeticScript';
 import { findNames, type NameRun } from './words/findNames';
 import { isPersonWord, isTitle, SCORE, type Word } from './words/word';
 
-export interface Candidate {
-  run: NameRun;
+export interface Candidate extends NameRun {
+  isFull: boolean;
   /** How much it reads like a name by itself. */
   alone: number;
   /** How much it reads like the contact's name, given the words around it. */
   score: number;
   /** It seems to form one term with the word beside it: West Campus. */
-  isInTerm?: boolean;
+  isInTerm: boolean;
   /** The last of the words that make the contact someone else, as 엄마 does after 박지수. */
   relation?: Word;
 }
@@ -20,11 +20,14 @@ export const ENDS_INSIDE_BRACKETS =
 const MAX_WORDS = 24;
 const BRACKET_PENALTY = 1.5;
 const CLOSE_BY = /^,? ?$/;
+const LONG_RUN = /,| .* .* /;
 const TEACHER = /^(?:선생|쌤|teacher|coach|tutor)$/i;
 
 /** `following` holds the words between this name and the next. */
 function findRelation(text: string, run: NameRun, following: readonly Word[]) {
   const [first, second] = following;
+  // "Emma Walsh (mom of Liam)" is Emma Walsh herself.
+  if (second?.text === 'of') return undefined;
   const isRelated =
     following.some(({ kind }) => kind === 'relative') ||
     // 민지 친구 is her friend, while 민지 대학 친구 and 민지(친구) are the user's.
@@ -37,85 +40,73 @@ function findRelation(text: string, run: NameRun, following: readonly Word[]) {
   return isRelated ? following.filter(isPersonWord).pop() : undefined;
 }
 
-/** Blue Moon Club is one group, and Yoga Saputra one person. */
-function mayFormOneTerm({ script }: NameRun, before?: Word, after?: Word) {
-  const isNoun = (word?: Word) =>
-    word?.script === script &&
-    (word.kind === 'label' || word.kind === 'business') &&
-    !/\d|^[A-Z]+$|^from$/.test(word.text);
-  return isNoun(after) || (script === alphabeticScript && isNoun(before));
-}
-
 function scoreInPlace(
   text: string,
   words: readonly Word[],
-  { run, alone }: Candidate,
+  run: NameRun,
+  alone: number,
 ): number {
-  const previous = words[run.firstWord - 1];
-  const next = words[run.lastWord + 1];
-  const before =
-    previous && CLOSE_BY.test(text.slice(previous.end, run.start))
-      ? previous
-      : undefined;
-  const after =
-    next && CLOSE_BY.test(text.slice(run.end, next.start)) ? next : undefined;
+  const before = words.find(
+    ({ end }) => end <= run.start && CLOSE_BY.test(text.slice(end, run.start)),
+  );
+  const after = words.find(
+    ({ start }) =>
+      start >= run.end && CLOSE_BY.test(text.slice(run.end, start)),
+  );
+  const isNoun = (word?: Word) =>
+    word?.script === run.script &&
+    (word.kind === 'label' || word.kind === 'business') &&
+    !/\d|^[A-Z]+$|^from$/.test(word.text);
 
   if (after?.kind === 'business' && text[run.end] !== ',') return 0;
+  // Nothing shows where the name ends in "Tom Reed Oak Hill School".
+  if (isNoun(after) && LONG_RUN.test(run.text)) return 0;
   // The 정 of 정 과장 would tell nobody who it is.
   if (alone >= SCORE.wholeName || run.text.length === 1) return alone;
   if (isTitle(before) || isTitle(after)) return alone + 1;
-  return mayFormOneTerm(run, before, after) ? alone - 1 : alone;
-}
-
-/** Brackets hold a note, unless they give the full name behind an English one: Sean (한소율). */
-function isAside(
-  text: string,
-  candidate: Candidate,
-  all: readonly Candidate[],
-): boolean {
-  const { run, alone } = candidate;
-  if (all.length === 1 || !ENDS_INSIDE_BRACKETS.test(text.slice(0, run.start)))
-    return false;
-  const isNickname = (other: Candidate) =>
-    other.run.script === alphabeticScript && !other.run.text.includes(' ');
-  return (
-    run.script === alphabeticScript ||
-    alone < SCORE.wholeName ||
-    !all.every((other) => other === candidate || isNickname(other))
-  );
+  // Blue Moon Club is one group, and Yoga Saputra one person.
+  const formsOneTerm =
+    isNoun(after) || (run.script === alphabeticScript && isNoun(before));
+  return formsOneTerm ? alone - 1 : alone;
 }
 
 /** Every stretch of the text that could be a name, the likeliest first. */
 export function weighNames(text: string, words: readonly Word[]): Candidate[] {
   if (words.length > MAX_WORDS) return [];
-  const candidates = findNames(text, words).map((run): Candidate => {
-    const alone = Math.min(run.script.rate(run.text).score, SCORE.certain);
-    return { run, alone, score: alone };
+  const runs = findNames(text, words).map((run) => {
+    const { score, isFull } = run.script.rate(run.text);
+    return { ...run, isFull, alone: Math.min(score, SCORE.certain) };
   });
+  const isNickname = (run: NameRun) =>
+    run.script === alphabeticScript && !run.text.includes(' ');
 
-  return candidates
-    .map((candidate, index) => {
-      const { run, alone } = candidate;
-      const nextName = candidates.find(
-        (other, at) => at > index && other.alone >= SCORE.givenName,
+  return runs
+    .map((run) => {
+      const { alone, start, end } = run;
+      const nextName = runs.find(
+        (other) => other.start > start && other.alone >= SCORE.givenName,
       );
-      const relation = findRelation(
-        text,
-        run,
-        words.slice(run.lastWord + 1, nextName?.run.firstWord),
+      const following = words.filter(
+        (word) =>
+          word.start >= end && word.start < (nextName?.start ?? Infinity),
       );
+      const relation = findRelation(text, run, following);
       const score = relation
         ? Math.min(alone, SCORE.possible)
-        : scoreInPlace(text, words, candidate);
-      const penalty = isAside(text, candidate, candidates)
-        ? BRACKET_PENALTY
-        : 0;
+        : scoreInPlace(text, words, run, alone);
+
+      // Brackets hold a note, unless they give the full name behind an English one: Sean (한소율).
+      const isRealName =
+        run.script !== alphabeticScript && alone >= SCORE.wholeName;
+      const isAside =
+        runs.some(
+          (other) => other !== run && !(isRealName && isNickname(other)),
+        ) && ENDS_INSIDE_BRACKETS.test(text.slice(0, start));
       return {
-        run,
-        alone,
+        ...run,
         relation,
         isInTerm: !relation && score < alone,
-        score: score - penalty,
+        score: isAside ? score - BRACKET_PENALTY : score,
       };
     })
     .sort((a, b) => b.score - a.score);

@@ -1,7 +1,7 @@
 import { cleanText } from '@/lib/domain/cleanText';
-import { COURTESY_TITLES } from './words/alphabetic/alphabeticNames';
-import { TITLES_OR_NAMES } from './words/alphabetic/alphabeticWords';
-import { bareForm } from './words/alphabetic/nameParts';
+import { COURTESY_TITLES } from './words/alphabeticNames';
+import { OFTEN_NAMES } from './words/alphabeticWords';
+import { bareForm } from './words/alphabeticNames';
 import { readWords } from './words/readWords';
 import { isTitle, type Word } from './words/word';
 
@@ -11,7 +11,9 @@ const AFTER_NAME = /^ ?[-,/_|(]? ?$/;
 function readsAsTitle(word: Word): boolean {
   const bare = bareForm(word.text);
   return (
-    isTitle(word) || COURTESY_TITLES.has(bare) || TITLES_OR_NAMES.has(bare)
+    isTitle(word) ||
+    COURTESY_TITLES.has(bare) ||
+    OFTEN_NAMES.get(bare) === 'title'
   );
 }
 

@@ -1,19 +1,9 @@
-import { SCORE, type Script, type Word } from './word';
+import { SCORE, type Word } from './word';
 
 /** Words in a row that could be one person's name. */
-export interface NameRun {
-  text: string;
-  start: number;
-  end: number;
-  script: Script;
-  /** Where its first and last words are among the words of the text. */
-  firstWord: number;
-  lastWord: number;
-}
+export type NameRun = Omit<Word, 'kind'>;
 
-type Part = Pick<Word, 'text' | 'script'>;
-
-function isSurnameAndGivenName(surname: Part, given: Part): boolean {
+function isSurnameAndGivenName(surname: NameRun, given: NameRun): boolean {
   if (!surname.script.isSurname(surname.text)) return false;
   const { score, isFull } = given.script.rate(given.text);
   return score >= SCORE.givenName && !isFull && !/^[A-Z]+$/.test(surname.text);
@@ -40,25 +30,14 @@ export function findNames(text: string, words: readonly Word[]): NameRun[] {
   const runs: NameRun[] = [];
   words.forEach((word, index) => {
     if (word.kind !== 'name') return;
-    const { start, end, script } = word;
-    const run = runs[runs.length - 1];
+    const run = words[index - 1]?.kind === 'name' && runs.at(-1);
     if (
-      run?.lastWord === index - 1 &&
-      continues(run, text.slice(run.end, start), word, words[index + 1])
+      run &&
+      continues(run, text.slice(run.end, word.start), word, words[index + 1])
     ) {
-      run.text = text.slice(run.start, end);
-      run.end = end;
-      run.lastWord = index;
-    } else {
-      runs.push({
-        text: word.text,
-        start,
-        end,
-        script,
-        firstWord: index,
-        lastWord: index,
-      });
-    }
+      run.text = text.slice(run.start, word.end);
+      run.end = word.end;
+    } else runs.push({ ...word });
   });
   return runs;
 }

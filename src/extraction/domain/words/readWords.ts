@@ -1,7 +1,7 @@
-import { alphabeticScript } from './alphabetic/alphabeticScript';
-import { hanScript } from './han/hanScript';
-import { koreanScript } from './korean/koreanScript';
-import type { Piece, Script, Word } from './word';
+import { alphabeticScript } from './alphabeticScript';
+import { hanScript } from './hanScript';
+import { koreanScript } from './koreanScript';
+import type { Token, Script, Word } from './word';
 
 /** No rule reads a longer text, which bounds the work of them all. */
 export const MAX_READ_LENGTH = 200;
@@ -26,7 +26,7 @@ const STRETCH = new RegExp(
 );
 const STARTS_WITH_HAN = new RegExp(`^[${HAN}]`, 'u');
 
-export function scriptOf(word: string): Script {
+function scriptOf(word: string): Script {
   const first = word.charAt(0);
   if (first >= '가' && first <= '힣') return koreanScript;
   return STARTS_WITH_HAN.test(word) ? hanScript : alphabeticScript;
@@ -41,14 +41,14 @@ export function readWords(text: string): Word[] {
   STRETCH.lastIndex = 0;
   for (let match; (match = STRETCH.exec(text));) {
     const script = scriptOf(match[0]);
-    const pieces: Piece[] = match[1]
+    const tokens: Token[] = match[1]
       ? [{ text: match[1], kind: 'label' }]
       : script.read(match[0]);
     let end = match.index;
-    for (const piece of pieces) {
-      const start = text.indexOf(piece.text, end);
-      end = start + piece.text.length;
-      words.push({ text: piece.text, kind: piece.kind, start, end, script });
+    for (const token of tokens) {
+      const start = text.indexOf(token.text, end);
+      end = start + token.text.length;
+      words.push({ text: token.text, kind: token.kind, start, end, script });
     }
   }
   return words;

@@ -16,12 +16,12 @@ export type WordKind =
   /** Any other word that is no name: a group, a place, a number. */
   | 'label';
 
-export interface Piece {
+export interface Token {
   text: string;
   kind: WordKind;
 }
 
-export interface Word extends Piece {
+export interface Word extends Token {
   start: number;
   end: number;
   script: Script;
@@ -39,30 +39,38 @@ export interface Rating {
 /** What the rules know about one writing system. */
 export interface Script {
   /** Splits a stretch of this script into words, in order. */
-  read(stretch: string): Piece[];
+  read(stretch: string): Token[];
   /** Whether `next` belongs to the same name as what stands before `gap`. */
   continues(name: string, gap: string, next: string): boolean;
   rate(name: string): Rating;
   isSurname(word: string): boolean;
 }
 
-export type Vocabulary = ReadonlyMap<string, WordKind>;
-
-const wordsOf = (list: string) => list.trim().split(/\s+/);
+const wordsOf = (list = '') => list.match(/\S+/g) ?? [];
 
 export const wordSet = (list: string): ReadonlySet<string> =>
   new Set(wordsOf(list));
 
-export function vocabularyOf(lists: [WordKind, string][]): Vocabulary {
-  const kinds = new Map<string, WordKind>();
-  for (const [kind, list] of lists)
-    for (const word of wordsOf(list)) kinds.set(word, kind);
-  return kinds;
-}
+const LISTED_KINDS = [
+  'label',
+  'business',
+  'title',
+  'relative',
+  'companion',
+] as const;
 
-export const isTitle = (word?: Piece) =>
+export const vocabularyOf = (
+  lists: Partial<Record<(typeof LISTED_KINDS)[number], string>>,
+): ReadonlyMap<string, WordKind> =>
+  new Map(
+    LISTED_KINDS.flatMap((kind) =>
+      wordsOf(lists[kind]).map((word) => [word, kind] as const),
+    ),
+  );
+
+export const isTitle = (word?: Token) =>
   word?.kind === 'title' || word?.kind === 'companion';
 
 /** Whether the word stands for a person, as 엄마 and Coach do. */
-export const isPersonWord = (word?: Piece) =>
+export const isPersonWord = (word?: Token) =>
   isTitle(word) || word?.kind === 'relative';

@@ -1,4 +1,4 @@
-import { wordSet } from '../word';
+import { wordSet } from './word';
 
 export const TWO_SYLLABLE_SURNAMES = wordSet(
   '남궁 황보 제갈 사공 선우 서문 독고 동방',

@@ -1,11 +1,11 @@
-import { splitCompound, type CompoundRules } from '../splitCompound';
+import { splitCompound, type CompoundRules } from './splitCompound';
 import {
   SCORE,
-  type Piece,
+  type Token,
   type Rating,
   type Script,
   type WordKind,
-} from '../word';
+} from './word';
 import {
   CHINESE_SURNAMES,
   GROUP_ENDINGS,
@@ -18,9 +18,8 @@ const KANA = /[\u3041-\u30ff]/;
 const GIVEN_NAME = /^(?:[^\u3041-\u30ff]{1,3}|.?[\u3041-\u30ff]{1,3}.?)$/u;
 // みさき, 小张.
 const FAMILIAR_NAME = /^(?:[\u3041-\u3096]{2,4}|[小老阿].)$/;
-// The end of a long Japanese name can read as a Chinese one: 東海林太一, 鳥海金太郎.
-const JAPANESE_END = /^[田林石江]|[郎子助介美]$/;
-const LONGEST_IN_IDEOGRAPHS = 6;
+const AFTER_GROUP = new RegExp(`^(.*[${GROUP_ENDINGS}])(.*)$`);
+const LONGEST_USUAL_NAME = 4;
 // Foreign names are written with a dot between their parts: ジョン・スミス.
 const NAME_DOT = /^[・·･＝]$/;
 
@@ -30,8 +29,6 @@ const isKnownSurname = (word: string) =>
 const isSurname = (word: string) =>
   isKnownSurname(word) ||
   (word.length <= 3 && SURNAME_ENDINGS.includes(word.slice(-1)));
-
-const isGroupEnding = (character: string) => GROUP_ENDINGS.includes(character);
 
 const isChineseName = (word: string) =>
   word.length <= 3 && isKnownSurname(word.charAt(0)) && !KANA.test(word);
@@ -65,6 +62,10 @@ function rate(name: string): Rating {
 const isWholeName = (word: string) =>
   !isSurname(word) && rate(word).score >= SCORE.certain;
 
+/** A department or a team is known by its first word: 行政部, 篮球队. */
+const kindIfKnown = (word: string) =>
+  HAN_VOCABULARY.get(word) ?? HAN_VOCABULARY.get(word.replace(/[部系队]$/, ''));
+
 function kindIfWhole(word: string): WordKind | undefined {
   // A Chinese given name can be any word: 王清华.
   const hasWordAsGivenName =
@@ -72,54 +73,50 @@ function kindIfWhole(word: string): WordKind | undefined {
   return hasWordAsGivenName || LONG_SURNAMES.has(word) ? 'name' : undefined;
 }
 
-/** How much of the word would be a label if it ended in a Chinese name. */
-function lengthBeforeName(word: string): number {
-  // All that 行政 leaves of its department in 行政部陈航.
-  if (word.length > 2 && /^[部系]/.test(word)) return 1;
-  return word.length > 4 ? word.length - 3 : 0;
-}
-
-function readUnknown(text: string): Piece[] {
-  if (text.length > 2 && isGroupEnding(text.slice(-1)))
-    return [{ text, kind: 'label' }];
-  const labelLength = lengthBeforeName(text);
-  if (!labelLength || KANA.test(text) || rate(text).isFull)
-    return [{ text, kind: 'name' }];
-
-  const name = text.slice(labelLength);
-  if (isChineseName(name) && !JAPANESE_END.test(name))
+function readUnknown(text: string): Token[] {
+  const [, group = '', name = ''] = AFTER_GROUP.exec(text) ?? [];
+  if (group.length > 2 && !name) return [{ text, kind: 'label' }];
+  // 篮球队陈航, 剣道部宮崎進.
+  if (
+    group.length > 2 &&
+    !rate(text).isFull &&
+    rate(name).score >= SCORE.givenName
+  )
     return [
-      { text: text.slice(0, labelLength), kind: 'label' },
+      { text: group, kind: 'label' },
       { text: name, kind: 'name' },
     ];
   const holdsLabel =
-    text.length > LONGEST_IN_IDEOGRAPHS || isWholeName(text.slice(-4));
+    text.length > LONGEST_USUAL_NAME &&
+    !KANA.test(text) &&
+    !rate(text).isFull &&
+    [-3, -4].some((at) => isWholeName(text.slice(at)));
   return [{ text, kind: holdsLabel ? 'unclear' : 'name' }];
 }
 
 const RULES: CompoundRules = {
-  vocabulary: HAN_VOCABULARY,
+  kindIfKnown,
   rate,
   kindIfWhole,
   readUnknown,
 };
 
-function read(stretch: string): Piece[] {
-  const pieces = stretch
+function read(stretch: string): Token[] {
+  const tokens = stretch
     .trim()
     .split(' ')
     .flatMap((word) => splitCompound(word, RULES));
-  return pieces.map((piece, index) => {
+  return tokens.map((token, index) => {
     // Nothing of a name stands before its surname and given name: トヨタ 山本 大輔.
-    const [surname, given] = pieces.slice(index + 1, index + 3);
+    const [surname, given] = tokens.slice(index + 1, index + 3);
     const precedesName =
       surname &&
       given?.kind === 'name' &&
       surname.text.length > 1 &&
       isSurname(surname.text);
-    return precedesName && piece.kind === 'name' && !isKnownSurname(piece.text)
-      ? { ...piece, kind: 'label' }
-      : piece;
+    return precedesName && token.kind === 'name' && !isKnownSurname(token.text)
+      ? { ...token, kind: 'label' }
+      : token;
   });
 }
 

@@ -1,11 +1,11 @@
-import { splitCompound, type CompoundRules } from '../splitCompound';
+import { splitCompound, type CompoundRules } from './splitCompound';
 import {
   isPersonWord,
   SCORE,
-  type Piece,
+  type Token,
   type Script,
   type WordKind,
-} from '../word';
+} from './word';
 import { FOREIGN_NAMES, TOP_SURNAMES, WHOLE_GIVEN_NAMES } from './koreanNames';
 import { GROUP_ENDINGS, KOREAN_VOCABULARY, PLACE_ENDINGS } from './koreanWords';
 import {
@@ -17,6 +17,18 @@ import {
 
 const USUAL_NAME_LENGTH = 3;
 const scoreOf = (name: string) => rateKoreanName(name).score;
+
+/** A title is known by its ending too: 영업팀장, 병원장, 부소장. */
+function kindIfKnown(word: string): WordKind | undefined {
+  const isLabel = (start: string) => KOREAN_VOCABULARY.get(start) === 'label';
+  const isBuiltTitle =
+    word.endsWith('장') &&
+    KOREAN_VOCABULARY.get(word.slice(-2)) === 'title' &&
+    (word.slice(0, -2) === '부' ||
+      isLabel(word.slice(0, -2)) ||
+      isLabel(word.slice(0, -1)));
+  return isBuiltTitle ? 'title' : KOREAN_VOCABULARY.get(word);
+}
 
 /** 김태형 and 김한샘 are names, while 민수형 and 하은샘 are given names with an honorific. */
 function kindWithHonorificEnd(word: string): WordKind | undefined {
@@ -72,7 +84,7 @@ function kindOfUnknown(word: string): WordKind {
 }
 
 /** An unknown label may be stuck to a name that is beyond doubt: 블루문김하린. */
-function readUnknown(word: string): Piece[] {
+function readUnknown(word: string): Token[] {
   const isCertain = (name: string) => scoreOf(name) >= SCORE.certain;
   for (const length of [USUAL_NAME_LENGTH + 1, USUAL_NAME_LENGTH]) {
     if (word.length < length + 2) continue;
@@ -88,7 +100,7 @@ function readUnknown(word: string): Piece[] {
 }
 
 const RULES: CompoundRules = {
-  vocabulary: KOREAN_VOCABULARY,
+  kindIfKnown,
   rate: rateKoreanName,
   kindIfWhole,
   readUnknown,
@@ -101,20 +113,20 @@ const isSyllableOfName = (words: readonly string[], index: number) =>
     ? words[1]?.length === 2
     : index > 1 && words[index - 1]?.length === 1);
 
-function read(stretch: string): Piece[] {
+function read(stretch: string): Token[] {
   const words = stretch.trim().split(' ');
-  const pieces = words.flatMap((text, index): Piece[] =>
+  const tokens = words.flatMap((text, index): Token[] =>
     isSyllableOfName(words, index)
       ? [{ text, kind: 'name' }]
       : splitCompound(text, RULES),
   );
-  return pieces.flatMap((piece, index): Piece[] =>
-    isPersonWord(pieces[index + 1]) && isFamiliarForm(piece.text)
+  return tokens.flatMap((token, index): Token[] =>
+    isPersonWord(tokens[index + 1]) && isFamiliarForm(token.text)
       ? [
-          { text: piece.text.slice(0, -1), kind: 'name' },
+          { text: token.text.slice(0, -1), kind: 'name' },
           { text: '이', kind: 'title' },
         ]
-      : [piece],
+      : [token],
   );
 }
 

@@ -1,5 +1,5 @@
 import { hasBatchim } from 'es-hangul';
-import { SCORE, type Rating } from '../word';
+import { SCORE, type Rating } from './word';
 import {
   COMMON_SURNAMES,
   FOREIGN_NAMES,
