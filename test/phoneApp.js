@@ -21,6 +21,9 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
     await mockDevice.beforeStore?.(key);
     mockDevice.storage[key] = text;
   },
+  getAllKeys: async () => Object.keys(mockDevice.storage),
+  multiRemove: async (keys) =>
+    keys.forEach((key) => delete mockDevice.storage[key]),
 }));
 jest.mock('expo-clipboard', () => ({
   setStringAsync: async (text) => mockDevice.copy(text),

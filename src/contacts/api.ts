@@ -1,3 +1,4 @@
+import { requireOptionalNativeModule } from 'expo';
 import {
   Contact,
   ContactField,
@@ -8,12 +9,14 @@ import {
 import { Platform } from 'react-native';
 import {
   ContactNotFoundError,
+  NeedsAppError,
   summarize,
   type AddressBook,
   type ContactCard,
   type ContactsAccess,
-  type LinkedRows,
 } from './domain/book/addressBook';
+import { androidRows, type ContactRows } from './domain/book/androidRows';
+import { oneRowEach } from './domain/book/oneRowEach';
 import {
   NAME_PARTS,
   toNameParts,
@@ -34,39 +37,30 @@ const CARD_FIELDS = [...NAME_FIELDS, ContactField.PHONES] as const;
 // The library leaves out a note that iOS will not give.
 const OTHER_FIELDS = [
   ContactField.ADDRESSES,
+  ContactField.BIRTHDAY,
   ContactField.COMPANY,
   ContactField.DATES,
   ContactField.DEPARTMENT,
   ContactField.EMAILS,
   ContactField.EXTRA_NAMES,
+  ContactField.IM_ADDRESSES,
   ContactField.IMAGE,
   ContactField.IS_FAVOURITE,
   ContactField.JOB_TITLE,
   ContactField.MAIDEN_NAME,
   ContactField.NICKNAME,
+  ContactField.NON_GREGORIAN_BIRTHDAY,
   ContactField.NOTE,
+  ContactField.PHONETIC_COMPANY_NAME,
   ContactField.PHONETIC_FAMILY_NAME,
   ContactField.PHONETIC_GIVEN_NAME,
+  ContactField.PHONETIC_MIDDLE_NAME,
   ContactField.RELATIONS,
   ContactField.SOCIAL_PROFILES,
   ContactField.THUMBNAIL,
   ContactField.URL_ADDRESSES,
 ];
-// Android rejects these.
-const IOS_FIELDS = [
-  ContactField.BIRTHDAY,
-  ContactField.IM_ADDRESSES,
-  ContactField.NON_GREGORIAN_BIRTHDAY,
-];
 const CARD_KEYS = ['id', 'fullName', 'phones', ...NAME_PARTS];
-
-const SETTERS = {
-  prefix: 'setPrefix',
-  givenName: 'setGivenName',
-  middleName: 'setMiddleName',
-  familyName: 'setFamilyName',
-  suffix: 'setSuffix',
-} as const;
 
 const NOT_FOUND_CODES: unknown[] = [
   'ERR_CONTACT_NOT_FOUND',
@@ -98,76 +92,31 @@ interface Details extends Partial<
   Record<NamePart | 'fullName', string | null>
 > {
   id: string;
-  phones?: { id: string; number?: string | null }[];
+  phones?: { number?: string | null }[];
 }
 
 const toCard = (details: Details): ContactCard => ({
   id: details.id,
   fullName: details.fullName ?? '',
   parts: toNameParts(details),
-  phones: (details.phones ?? []).map(({ id, number }) => ({
-    id,
-    number: number ?? '',
-  })),
+  phones: (details.phones ?? []).map(({ number }) => number ?? ''),
 });
 
-const androidRows: LinkedRows = {
-  readFirst: (id) =>
-    withContact(id, async (contact) => {
-      const [prefix, givenName, middleName, familyName, suffix] =
-        await Promise.all([
-          contact.getPrefix(),
-          contact.getGivenName(),
-          contact.getMiddleName(),
-          contact.getFamilyName(),
-          contact.getSuffix(),
-        ]);
-      return toNameParts({ prefix, givenName, middleName, familyName, suffix });
-    }),
-  writeFirst: (id, part, text) =>
-    withContact(
-      id,
-      async (contact) => void (await contact[SETTERS[part]](text || null)),
-    ),
-  findIds: async (name) => (await Contact.getAll({ name })).map(({ id }) => id),
-  countContacts: () => Contact.getCount(),
-};
+const getAccess = async () => toAccess(await getPermissionsAsync());
 
-export const addressBook: AddressBook = {
-  getAccess: async () => toAccess(await getPermissionsAsync()),
-  requestAccess: async () => toAccess(await requestPermissionsAsync()),
-  shareMore: async () => void (await Contact.presentAccessPicker()),
-  pick: async () => (await Contact.presentPicker())?.id ?? null,
+const read = (id: string) =>
+  withContact(id, (contact) => contact.getDetails(CARD_FIELDS).then(toCard));
 
-  list: async () =>
-    (await Contact.getAllDetails(NAME_FIELDS)).map(toCard).map(summarize),
-  listCards: async (name) =>
-    (await Contact.getAllDetails(CARD_FIELDS, name ? { name } : {})).map(
-      toCard,
-    ),
-  read: (id) =>
-    withContact(id, (contact) => contact.getDetails(CARD_FIELDS).then(toCard)),
+const create = async (givenName: string, number: string) =>
+  (await Contact.create({ givenName, phones: [{ label: 'mobile', number }] }))
+    .id;
 
-  hasOtherFields: (id) =>
-    withContact(id, async (contact) => {
-      const {
-        image = null,
-        thumbnail = null,
-        ...details
-      } = await contact.getDetails(
-        OTHER_FIELDS.concat(Platform.OS === 'ios' ? IOS_FIELDS : []),
-      );
-      // On Android the library adds an empty photo, for which both addresses are the same.
-      if (image !== thumbnail) return true;
-      return Object.entries(details).some(
-        ([key, value]) =>
-          !CARD_KEYS.includes(key) &&
-          (Array.isArray(value) ? value.length > 0 : value),
-      );
-    }),
-
+const iosRows = oneRowEach({
+  getAccess,
+  read,
+  add: create,
   // All five keys every time: an omitted part is left as it was, and only null clears one.
-  writeName: (id, parts) =>
+  rename: (id, parts) =>
     withContact(id, (contact) =>
       contact.patch({
         prefix: parts.prefix || null,
@@ -177,14 +126,32 @@ export const addressBook: AddressBook = {
         suffix: parts.suffix || null,
       }),
     ),
-
-  add: async (givenName, number) =>
-    (await Contact.create({ givenName, phones: [{ label: 'mobile', number }] }))
-      .id,
+  hasOtherFields: (id) =>
+    withContact(id, async (contact) =>
+      Object.entries(await contact.getDetails(OTHER_FIELDS)).some(
+        ([key, value]) =>
+          !CARD_KEYS.includes(key) &&
+          (Array.isArray(value) ? value.length > 0 : value),
+      ),
+    ),
   remove: (id) =>
     withContact(id, async (contact) => void (await contact.delete())),
+});
 
-  get linkedRows() {
-    return Platform.OS === 'android' ? androidRows : undefined;
+export const addressBook: AddressBook = {
+  getAccess,
+  requestAccess: async () => toAccess(await requestPermissionsAsync()),
+  shareMore: async () => void (await Contact.presentAccessPicker()),
+  pick: async () => (await Contact.presentPicker())?.id ?? null,
+  list: async () =>
+    (await Contact.getAllDetails(NAME_FIELDS)).map(toCard).map(summarize),
+  listCards: async () => (await Contact.getAllDetails(CARD_FIELDS)).map(toCard),
+  read,
+
+  rows() {
+    if (Platform.OS !== 'android') return iosRows;
+    const native = requireOptionalNativeModule<ContactRows>('ContactRows');
+    if (!native) throw new NeedsAppError();
+    return androidRows(native, create);
   },
 };

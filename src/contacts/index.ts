@@ -1,4 +1,4 @@
-export { openSystemSettings } from './book/access';
+export { openSystemSettings, reportFailure } from './book/access';
 export { AccessDeniedPanel } from './book/components/AccessDeniedPanel';
 export { ContactName } from './book/components/ContactName';
 export { ContactSearchField } from './search/ContactSearchField';
@@ -11,19 +11,21 @@ export type {
 } from './domain/book/addressBook';
 export { useContactList } from './book/contactListQuery';
 export { sortByName, useContactSearch } from './search/useContactSearch';
-export { forgetRenames } from './writing/forgetRenames';
 export { CutOffNotice } from './writing/components/CutOffNotice';
-export { mendAfterKill } from './writing/mendAfterKill';
-export { readSettledRecords } from './writing/readSettledRecords';
 export { useLastRenames } from './writing/hooks/useLastRenames';
 export { useUndoRenames } from './writing/hooks/useUndoRenames';
 export { nameToShow } from './book/nameToShow';
-export { pickContact } from './book/pickContact';
-export { reportFailure } from './book/reportFailure';
-export { runRenames } from './writing/runRenames';
+export { pickContact, refreshContact } from './book/pickContact';
 export { SampleNotice } from './sample/SampleNotice';
 export { SamplePickerHost } from './sample/SamplePickerHost';
 export { NumberEnding } from './book/components/NumberEnding';
 export { readContacts, readContactsWithPhones } from './book/readContacts';
-export { refreshContact } from './book/refreshContact';
-export { onContactsWritten } from './writing/writingTurn';
+export {
+  changesQuery,
+  forgetRenames,
+  onContactsWritten,
+  readChanges,
+  runRenames,
+  runUndo,
+  settleRenames,
+} from './writing/changes';

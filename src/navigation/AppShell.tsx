@@ -3,7 +3,7 @@ import { useCategoriesLoaded } from '@/categories';
 import { DialogHost } from '@/components/dialog/DialogHost';
 import { TapShield } from '@/components/TapShield';
 import { ToastHost } from '@/components/toast/ToastHost';
-import { mendAfterKill, SamplePickerHost } from '@/contacts';
+import { SamplePickerHost } from '@/contacts';
 import { useTypefaces } from '@/design-system';
 import { useMarkUndone } from '@/history';
 import { useSettingsLoaded, useSyncKeyPresence } from '@/settings';
@@ -16,9 +16,6 @@ export function AppShell() {
   useEffect(() => syncKeyPresence(), [syncKeyPresence]);
   useMarkUndone();
   const isReady = loaded.every(Boolean);
-  useEffect(() => {
-    if (isReady) void mendAfterKill();
-  }, [isReady]);
 
   if (!isReady) return null;
   return (

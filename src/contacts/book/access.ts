@@ -8,6 +8,7 @@ import { showFailure } from '@/components/toast/toastStore';
 import { queryClient } from '@/lib/queryClient';
 import { t } from '@/strings';
 import { addressBook } from '../api';
+import type { ContactFailure } from '../domain/book/contactFailure';
 import { contactListQuery } from './contactListQuery';
 
 export async function openSystemSettings(): Promise<void> {
@@ -56,4 +57,10 @@ export async function ensureAccess(): Promise<boolean> {
   const allowed = (await addressBook.requestAccess()) !== 'denied';
   if (!allowed) void explainAccess('denied');
   return allowed;
+}
+
+export function reportFailure(failure: ContactFailure): void {
+  if (failure === 'denied' || failure === 'notShared')
+    void explainAccess(failure);
+  else showFailure(t.contacts.failures[failure]);
 }

@@ -10,7 +10,7 @@ import { explainAccess } from './access';
 
 const withPhones = (card: ContactCard) => ({
   ...summarize(card),
-  phones: card.phones.map(({ number }) => number),
+  phones: card.phones,
 });
 
 /** Fresh and unsorted. It never prompts for access. */

@@ -1,30 +1,46 @@
-import type { AddressBook } from './book/addressBook';
+import type { AddressBook, ContactCard } from './book/addressBook';
 import { explainError, type WriteOutcome } from './book/contactFailure';
-import { wasJoinedBy } from './linkedRows/trail/amongEarlier';
-import { attemptWrite, type Attempt } from './writing/attemptWrite';
-import { createPlanner } from './writing/createPlanner';
-import { createWriter } from './writing/createWriter';
+import { sameName, showsAs } from './book/storedName';
+import { createHolderSearch, isCalled, writeAddition } from './writing/adding';
 import {
-  identityOf,
-  byIdentity,
-  withRolledBack,
-  keyOf,
+  allRecords,
   recordsOf,
-  tryUpdate,
-  withinCap,
-  withRecords,
+  type ChangeAbout,
   type RenameLogStore,
   type WriteRecord,
 } from './writing/renameLog';
-import type { WriteRequest } from './writing/requests';
+import { writeRename } from './writing/renaming';
 import { settleLog } from './writing/settleLog';
 
-export type { AddRequest, RenameRequest } from './writing/requests';
+interface Request {
+  newName: string;
+  /** The History entry that tells of this write. */
+  entryId?: string;
+}
+
+export interface RenameRequest extends Request {
+  contactId: string;
+  /** The name that the user was shown. A contact that no longer has it is left alone. */
+  originalName: string;
+}
+
+export interface AddRequest extends Request {
+  /** The caller's key for the outcome, the same on a retry. */
+  rowId: string;
+  phone: string;
+  /** The user knows that another contact has this number. */
+  sharesNumber?: boolean;
+}
+
+type WriteRequest = RenameRequest | AddRequest;
 
 export interface RenameJob {
   /** The same on a retry, so that one Undo covers both. */
   groupId: string;
   requests: readonly WriteRequest[];
+  about?: ChangeAbout;
+  /** Where a number with no country code is read. */
+  region?: string | null;
   signal?: AbortSignal;
   onProgress?: (done: number) => void;
 }
@@ -32,132 +48,115 @@ export interface RenameJob {
 /** By `contactId` or `rowId`. A request that was not reached before Stop has none. */
 export type RenameOutcomes = ReadonlyMap<string, WriteOutcome>;
 
-type Report = (
-  write: WriteRequest | WriteRecord,
-  outcome: WriteOutcome,
-) => void;
-type Records = Map<string, WriteRecord>;
+const isAdding = (request: WriteRequest) => 'rowId' in request;
 
-async function settledRecords(
-  book: AddressBook,
-  log: RenameLogStore,
-  groupId: string,
-): Promise<Records> {
-  await settleLog(book, log);
-  return byIdentity(recordsOf(await log.read(), groupId));
-}
-
-/** The records of the requests that need a write. The others are reported. */
-async function planWrites(
-  book: AddressBook,
-  { groupId, requests, signal }: RenameJob,
-  earlier: Records,
-  rolledBack: Records,
-  report: Report,
-): Promise<WriteRecord[]> {
-  const isDenied = (await book.getAccess().catch(() => null)) === 'denied';
-  const plan = createPlanner(book, groupId, requests);
-  const planned: WriteRecord[] = [];
-  for (const request of requests) {
-    if (signal?.aborted) return [];
-    const id = identityOf({ ...request, groupId });
-    const tried = earlier.get(id);
-    const record =
-      tried ??
-      (isDenied
-        ? 'denied'
-        : (rolledBack.get(id) ??
-          (await plan(request).catch((error) => explainError(book, error)))));
-    if (typeof record === 'string') report(request, record);
-    else if (tried && !tried.state) report(request, 'saved');
-    // Writing again without knowing what the last try did could add someone twice.
-    else if (tried?.state === 'pending') report(request, 'unconfirmed');
-    else
-      planned.push({ ...record, entryId: request.entryId, state: 'pending' });
-  }
-  return planned;
-}
-
-/** The records of this job whose contacts may not be as they were. */
-function stillOwed(earlier: Records, attempts: Attempt[]): Records {
-  const kept = new Map(earlier);
-  for (const { record, outcome, hasWritten, error } of attempts) {
-    const id = identityOf(record);
-    if (outcome === 'saved') kept.set(id, { ...record, state: undefined });
-    else if (outcome === 'unconfirmed' || (!hasWritten && earlier.has(id)))
-      kept.set(id, { ...record, state: error ? 'pending' : 'unconfirmed' });
-    else kept.delete(id);
-  }
-  return kept;
-}
+const keyOf = (request: WriteRequest) =>
+  isAdding(request) ? request.rowId : request.contactId;
 
 /** The one safe way to rename or add, for Save and for a batch: nothing is written before it can be undone. */
 export async function renameContacts(
   book: AddressBook,
   log: RenameLogStore,
-  job: RenameJob,
+  { groupId, requests, about, region, signal, onProgress }: RenameJob,
 ): Promise<RenameOutcomes> {
-  const { groupId, signal, onProgress } = job;
-  const outcomes = new Map<string, WriteOutcome>();
-  const report: Report = (write, outcome) => {
-    outcomes.set(keyOf(write), outcome);
-    onProgress?.(outcomes.size);
-  };
-
-  const earlier = await settledRecords(book, log, groupId);
-  const rolledBack =
-    (await log.read()).rolledBack?.filter(
-      (record) => record.groupId === groupId,
-    ) ?? [];
-  const planned = await planWrites(
-    book,
-    job,
-    earlier,
-    byIdentity(rolledBack),
-    report,
+  await settleLog(book, log);
+  const before = await log.read();
+  const earlier = new Map(
+    recordsOf(before, groupId).map(({ key, state }) => [key, state]),
   );
-  if (planned.length === 0) return outcomes;
+  const people = new Set([...earlier.keys(), ...requests.map(keyOf)]).size;
+  const change = { groupId, about, total: people > 1 ? people : undefined };
+  const holdersOf = createHolderSearch(book, region);
+  let lastOrder = Math.max(0, ...allRecords(before).map(({ order }) => order));
 
-  const isRecorded = await tryUpdate(log, (current) => {
-    const next = withRecords(current, planned);
-    const total = recordsOf(next, groupId).length;
-    return { ...next, unfinished: { groupId, total } };
+  const startRecord = (request: WriteRequest) => ({
+    key: keyOf(request),
+    order: (lastOrder += 1),
+    entryId: request.entryId,
+    newName: request.newName,
+    state: 'pending' as const,
   });
 
-  const attempts: Attempt[] = [];
-  async function attemptNext(record: WriteRecord): Promise<Attempt> {
-    if (!isRecorded) return { record, outcome: 'notRecorded' };
-    if (attempts.some((earlier) => wasJoinedBy(earlier.record, record)))
-      return { record, outcome: 'entangled' };
-    return attemptWrite(createWriter(book, log, record), (error) =>
-      explainError(book, error),
-    );
+  /** Each person is stored just before their own write, so a kill leaves at most one in doubt. */
+  async function recorded(
+    record: WriteRecord,
+    write: () => Promise<{ outcome: WriteOutcome; addedId?: string }>,
+  ): Promise<WriteOutcome> {
+    const drop = () =>
+      log.append({ ...change, records: [], droppedKey: record.key });
+    if (!(await log.append({ ...change, records: [record] }))) {
+      await drop();
+      return 'notRecorded';
+    }
+    const result = await write().catch(() => null);
+    // It stays pending, to be looked up again.
+    if (!result || result.outcome === 'unconfirmed') return 'unconfirmed';
+
+    const { outcome, addedId } = result;
+    const rows = addedId ? [{ id: addedId, name: {} }] : record.rows;
+    const saved = { ...record, rows, state: 'saved' as const };
+    await (outcome === 'saved'
+      ? log.append({ ...change, records: [saved] })
+      : drop());
+    return outcome;
   }
-  for (const record of planned) {
+
+  async function rename(request: RenameRequest): Promise<WriteOutcome> {
+    const { contactId, originalName, newName } = request;
+    const rows = (await book.rows().ofContact(contactId)).filter(
+      (row) => row.isWritable && !sameName(row.name, { givenName: newName }),
+    );
+    const card = await book.read(contactId);
+    if (!showsAs(card, originalName)) return 'changed';
+    if (rows.length === 0) return showsAs(card, newName) ? 'saved' : 'readOnly';
+
+    const record = {
+      ...startRecord(request),
+      oldName: card.fullName,
+      rows: rows.map(({ id, name }) => ({ id, name })),
+    };
+    return recorded(record, async () => ({
+      outcome: await writeRename(book, record, rows),
+    }));
+  }
+
+  async function add(request: AddRequest): Promise<WriteOutcome> {
+    const { newName, phone, sharesNumber } = request;
+    // People of one list may share a number, as the user saw them all.
+    const others = recordsOf(await log.read(), groupId);
+    const mayShareWith = (card: ContactCard) =>
+      !isCalled(card, newName) &&
+      (sharesNumber || others.some((other) => isCalled(card, other.newName)));
+    if (!(await holdersOf(phone)).every(mayShareWith)) return 'alreadyThere';
+
+    const record = { ...startRecord(request), phone, rows: [] };
+    return recorded(record, () => writeAddition(book, record));
+  }
+
+  async function write(request: WriteRequest) {
+    const state = earlier.get(keyOf(request)) ?? 'undone';
+    // Writing again without knowing what the last try did could add someone twice.
+    if (state !== 'undone') return state === 'saved' ? state : 'unconfirmed';
+    return isAdding(request) ? add(request) : rename(request);
+  }
+
+  // A new row can give a namesake another contact id, so additions go last.
+  const inOrder = [
+    ...requests.filter((request) => !isAdding(request)),
+    ...requests.filter(isAdding),
+  ];
+  const outcomes = new Map<string, WriteOutcome>();
+  for (const request of inOrder) {
     if (signal?.aborted) break;
-    const attempt = await attemptNext(record);
-    attempts.push(attempt);
-    report(record, attempt.outcome);
-  }
-
-  // If this write fails, the records on disk stay pending and are settled later.
-  const kept = stillOwed(earlier, attempts);
-  const isDropped = (record: WriteRecord) => !kept.has(identityOf(record));
-  await tryUpdate(log, ({ renames }) => {
-    const next = withRecords(
-      { renames, rolledBack },
-      [...kept.values()],
-      planned.filter(isDropped),
+    if (outcomes.has(keyOf(request))) continue;
+    outcomes.set(
+      keyOf(request),
+      await write(request).catch((error) => explainError(book, error)),
     );
-    const attempted = attempts.map(({ record }) => record);
-    return withinCap(withRolledBack(next, attempted.filter(isDropped)));
-  });
-
-  // A call that rejected may have landed all the same.
-  const settled = await settledRecords(book, log, groupId);
-  for (const { record, error } of attempts) {
-    const found = settled.get(identityOf(record));
-    if (error && !found?.state) report(record, found ? 'saved' : error);
+    onProgress?.(outcomes.size);
   }
+
+  if (change.total) await log.append({ groupId, records: [] });
+  await log.tidy();
   return outcomes;
 }

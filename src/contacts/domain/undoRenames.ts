@@ -1,86 +1,107 @@
-import { ContactNotFoundError, type AddressBook } from './book/addressBook';
-import { canRetry, explainError } from './book/contactFailure';
-import { withOneListing } from './book/withOneListing';
-import { createWriter } from './writing/createWriter';
+import type { AddressBook } from './book/addressBook';
+import { explainError, type ContactFailure } from './book/contactFailure';
+import { undoAddition } from './writing/adding';
 import {
+  canUndo,
+  changeOf,
+  createLaterSearch,
   isAddition,
+  newestFirst,
   recordsOf,
-  tryUpdate,
-  withRecords,
   type RenameLogStore,
   type WriteRecord,
 } from './writing/renameLog';
+import { undoRename } from './writing/renaming';
 import { settleLog } from './writing/settleLog';
-import type { UndoObstacle } from './writing/writer';
+
+/** Why Undo left someone alone. `gained` and `unsure` are for a contact that the app added. */
+export type UndoObstacle = ContactFailure | 'later' | 'gained' | 'unsure';
 
 export interface UndoReport {
   restored: number;
   removed: number;
-  /** For a contact that the app added, `oldName` is the name that it gave. */
-  leftAlone: { oldName: string; reason: UndoObstacle }[];
-  /** Some records were kept, because another try may work. */
-  canRetry: boolean;
-  /** The records whose contacts are as they were before. */
+  /** Also those who were back as before already, whom the counts leave out. */
   undone: WriteRecord[];
+  leftAlone: (WriteRecord & { reason: UndoObstacle })[];
 }
 
+const REOPENED = {
+  pending: 'pending',
+  unconfirmed: 'pending',
+  saved: 'undoing',
+  undoing: 'undoing',
+  undone: 'undone',
+} as const;
+
+/** Takes back one Save or batch, or only the person with that key. Whoever is left alone can be tried again. */
 export async function undoRenames(
   book: AddressBook,
   log: RenameLogStore,
   groupId: string,
+  key?: string,
 ): Promise<UndoReport> {
-  const undone = await settleLog(book, log);
+  await settleLog(book, log);
+  const before = await log.read();
+  const change = { groupId, total: changeOf(before, groupId)?.total };
+  const records = recordsOf(before, groupId)
+    .filter(canUndo)
+    .filter((record) => key === undefined || key === record.key)
+    .sort(newestFirst);
+  const laterThan = createLaterSearch(before);
+  const mustWait = (record: WriteRecord) =>
+    laterThan(record).some((later) => !records.includes(later));
   const report: UndoReport = {
     restored: 0,
     removed: 0,
+    undone: [],
     leftAlone: [],
-    canRetry: false,
-    undone,
   };
-  const records = recordsOf(await log.read(), groupId);
-  // So that an Undo which is cut off gets counted afresh.
-  await tryUpdate(log, ({ renames }) =>
-    withRecords(
-      { renames },
-      records.map((record) => ({ ...record, state: 'pending' })),
-    ),
-  );
+  if (records.length === 0) return report;
 
-  const listed = withOneListing(book);
-  const kept: WriteRecord[] = [];
-  const finished: WriteRecord[] = [];
-  for (const record of [...records].reverse()) {
-    const writer = createWriter(
-      isAddition(record) ? listed : book,
-      log,
-      record,
-    );
-    // A record that is still pending could not be read just now.
-    const outcome = await (record.state === 'pending'
-      ? explainError(book, new ContactNotFoundError()).then((failure) =>
-          failure === 'missing' ? 'refused' : failure,
-        )
-      : writer.undo().catch((error) => explainError(book, error)));
+  // Without this on disk, History could go on saying "Saved" of a name that is back.
+  const isRecorded = await log.append({
+    ...change,
+    records: records
+      .filter((record) => !mustWait(record))
+      .map((record) => ({
+        ...record,
+        state: REOPENED[record.state],
+      })),
+  });
 
-    if (
-      outcome === 'restored' ||
-      outcome === 'removed' ||
-      outcome === 'untouched'
-    ) {
-      if (outcome !== 'untouched') report[outcome] += 1;
-      undone.push(record);
-      finished.push(record);
-      continue;
-    }
-    report.leftAlone.unshift({
-      oldName: isAddition(record) ? record.newName : record.before.fullName,
-      reason: outcome,
-    });
-    if (outcome !== 'gained' && outcome !== 'joined' && canRetry(outcome))
-      kept.push(writer.toRecord());
-    else finished.push(record);
+  async function undo(record: WriteRecord) {
+    if (!isRecorded) return 'notRecorded';
+    if (record.clues) throw new Error('Its rows could not be looked for');
+    if (mustWait(record)) return 'later';
+    return isAddition(record)
+      ? undoAddition(book, record)
+      : undoRename(book, record);
   }
 
-  await tryUpdate(log, (current) => withRecords(current, kept, finished));
-  return { ...report, canRetry: kept.length > 0 };
+  const ended: WriteRecord[] = [];
+  for (const record of records) {
+    try {
+      const outcome = await undo(record);
+      if (
+        outcome === 'restored' ||
+        outcome === 'removed' ||
+        outcome === 'untouched'
+      ) {
+        if (outcome !== 'untouched') report[outcome] += 1;
+        report.undone.unshift(record);
+        ended.push({ ...record, state: 'undone', rows: [] });
+      } else {
+        report.leftAlone.unshift({ ...record, reason: outcome });
+        ended.push(record);
+      }
+    } catch (error) {
+      // The call may have landed, so the record stays open.
+      const reason = await explainError(book, error);
+      report.leftAlone.unshift({ ...record, reason });
+    }
+  }
+
+  await log.append({ ...change, records: ended });
+  await log.tidy();
+  return report;
 }

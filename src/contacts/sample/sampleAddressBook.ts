@@ -5,8 +5,12 @@ import {
   type AddressBook,
   type ContactCard,
 } from '../domain/book/addressBook';
-import { NAME_PARTS, toNameParts } from '../domain/book/storedName';
-import { composeFullName } from './composeFullName';
+import { oneRowEach } from '../domain/book/oneRowEach';
+import {
+  composeFullName,
+  NAME_PARTS,
+  toNameParts,
+} from '../domain/book/storedName';
 import { withEveryPart, type SampleContact } from './sampleContacts';
 import { openSamplePicker } from './samplePickerStore';
 import { readBook, storeBook, storeChange } from './sampleStorage';
@@ -32,31 +36,38 @@ function toCard(contact: SampleContact): ContactCard {
     id,
     fullName: composeFullName(parts) || (company ?? phone ?? ''),
     parts,
-    phones: phone ? [{ id, number: phone }] : [],
+    phones: phone ? [phone] : [],
   };
 }
 
 const allCards = () => [...requireAccess().values()].map(toCard);
 
-export const sampleAddressBook: AddressBook = {
-  getAccess: async () => readBook().access,
-  requestAccess: async () => readBook().access,
-  shareMore: async () => storeBook({ ...readBook(), access: 'granted' }),
-  pick: openSamplePicker,
-  list: async () => allCards().map(summarize),
-  listCards: async (name = '') =>
-    allCards().filter(({ fullName }) => fullName.includes(name)),
-  read: async (id) => toCard(find(id)),
-  hasOtherFields: async (id) =>
-    Object.keys(find(id)).some((key) => !CARD_KEYS.includes(key)),
-  writeName: async (id, parts) =>
-    storeChange(id, { ...find(id), ...withEveryPart(parts) }),
-  remove: async (id) => storeChange(find(id).id, null),
+const getAccess = async () => readBook().access;
+const read = async (id: string) => toCard(find(id));
 
+const rows = oneRowEach({
+  getAccess,
+  read,
+  rename: async (id, parts) =>
+    storeChange(id, { ...find(id), ...withEveryPart(parts) }),
   async add(givenName, phone) {
     requireAccess();
     const id = newId();
     await storeChange(id, { id, ...withEveryPart({ givenName }), phone });
     return id;
   },
+  hasOtherFields: async (id) =>
+    Object.keys(find(id)).some((key) => !CARD_KEYS.includes(key)),
+  remove: async (id) => storeChange(find(id).id, null),
+});
+
+export const sampleAddressBook: AddressBook = {
+  getAccess,
+  requestAccess: getAccess,
+  shareMore: async () => storeBook({ ...readBook(), access: 'granted' }),
+  pick: openSamplePicker,
+  list: async () => allCards().map(summarize),
+  listCards: async () => allCards(),
+  read,
+  rows: () => rows,
 };

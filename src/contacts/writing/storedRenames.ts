@@ -1,21 +1,36 @@
 import { showStorageProblem } from '@/components/toast/showStorageProblem';
 import { createStoredDocument } from '@/lib/storage/createStoredDocument';
+import { throwUnlessStorageError } from '@/lib/storage/StorageError';
 import {
   renameLogSchema,
+  stepSchema,
+  withinCap,
+  withStep,
   type RenameLogStore,
 } from '../domain/writing/renameLog';
-import { upgradeFromVersion1 } from '../domain/writing/upgradeRenameLog';
+import { upgradeRenameLog } from '../domain/writing/upgradeRenameLog';
 
 export const storedRenames = createStoredDocument({
   key: 'renames',
-  version: 2,
+  version: 3,
   schema: renameLogSchema,
-  migrations: { 1: upgradeFromVersion1 },
+  migrations: { 2: upgradeRenameLog },
+  steps: { schema: stepSchema, apply: withStep },
   report: showStorageProblem,
 });
 
 /** Quiet, as a record that cannot be stored fails its own row, and a stale one is settled later. */
 export const renameLog: RenameLogStore = {
-  read: storedRenames.read,
-  update: storedRenames.updateQuietly,
+  read: () => storedRenames.readWhole().catch(storedRenames.read),
+  append: (step) =>
+    storedRenames.append(step).then(
+      () => true,
+      () => false,
+    ),
+  async tidy() {
+    if (await storedRenames.isRewriteDue())
+      await storedRenames
+        .updateQuietly(withinCap)
+        .catch(throwUnlessStorageError);
+  },
 };

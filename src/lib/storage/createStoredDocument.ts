@@ -4,6 +4,8 @@ import pLimit from 'p-limit';
 import { queryClient } from '../queryClient';
 import {
   readDocument,
+  roomBeside,
+  stepPrefix,
   type DocumentFormat,
   type LoadedDocument,
 } from './readDocument';
@@ -11,26 +13,40 @@ import { StorageError, type StorageProblem } from './StorageError';
 
 type Change<Value> = (value: Value) => Value;
 
-interface Options<Value> extends DocumentFormat<Value> {
+interface Options<Value, Step> extends DocumentFormat<Value, Step> {
   /** Hears of a troubled first read, and of each write that fails. */
   report: (problem: StorageProblem) => void;
 }
 
-interface Cached<Value> extends LoadedDocument<Value> {
+interface Cached<Value, Step> extends LoadedDocument<Value> {
   /** Changes made while the key was locked, to replay on what a later read finds. */
   unmerged?: Change<Value>[];
+  /** Steps that `value` holds and the disk does not. */
+  unstored?: Step[];
+}
+
+const setItem = (key: string, text: string) =>
+  AsyncStorage.setItem(key, text).catch(() => {
+    throw new StorageError('unwritable');
+  });
+
+async function removeSteps(key: string) {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    keys.filter((name) => name.startsWith(stepPrefix(key))),
+  );
 }
 
 /** One storage key. The query cache holds its value, and the disk follows. */
-export function createStoredDocument<Value extends object>({
+export function createStoredDocument<Value extends object, Step = never>({
   report,
   ...format
-}: Options<Value>) {
-  const { key, version } = format;
+}: Options<Value, Step>) {
+  const { key, version, steps } = format;
   const inTurn = pLimit(1);
   const query = queryOptions({
     queryKey: ['stored', key],
-    async queryFn(): Promise<Cached<Value>> {
+    async queryFn(): Promise<Cached<Value, Step>> {
       const loaded = await readDocument(format);
       if (loaded.problem) report(loaded.problem);
       return loaded;
@@ -41,43 +57,71 @@ export function createStoredDocument<Value extends object>({
   });
 
   const load = () => queryClient.ensureQueryData(query);
-  const edit = (change: Change<Cached<Value>>) =>
+  const edit = (
+    change: (cached: Cached<Value, Step>) => Partial<Cached<Value, Step>>,
+  ) =>
     queryClient.setQueryData(
       query.queryKey,
-      (cached) => cached && change(cached),
+      (cached) => cached && { ...cached, ...change(cached) },
     );
 
-  async function unlock() {
+  async function loadUnlocked() {
+    const cached = await load();
+    if (!cached.lock) return cached;
     const loaded = await readDocument(format);
     if (loaded.lock) throw new StorageError(loaded.lock);
     edit(({ unmerged = [] }) => ({
       ...loaded,
       value: unmerged.reduce((value, change) => change(value), loaded.value),
+      lock: undefined,
+    }));
+    return load();
+  }
+
+  async function writeWhole() {
+    const { value, damagedText, nextStep, unstored } = await loadUnlocked();
+    if (damagedText !== undefined) {
+      await setItem(`${key}.damaged.${Date.now()}`, damagedText);
+      edit(() => ({ damagedText: undefined }));
+    }
+    const text = JSON.stringify({
+      version,
+      ...(steps && { nextStep }),
+      ...value,
+    });
+    await setItem(key, text);
+    if (!steps) return;
+    edit((now) => ({
+      unstored: now.unstored?.slice(unstored?.length),
+      roomForSteps: roomBeside(text),
+    }));
+    // One that stays behind is never read, and goes with the next rewrite.
+    await removeSteps(key).catch(() => null);
+  }
+
+  async function writeSteps() {
+    const { nextStep, roomForSteps, unstored = [] } = await loadUnlocked();
+    const text = JSON.stringify({ version, steps: unstored });
+    await setItem(stepPrefix(key) + nextStep, text);
+    edit((now) => ({
+      unstored: now.unstored?.slice(unstored.length),
+      nextStep: nextStep + 1,
+      roomForSteps: roomForSteps - text.length,
     }));
   }
 
-  async function write() {
-    if ((await load()).lock) await unlock();
-    const { value, damagedText } = await load();
-    try {
-      if (damagedText !== undefined) {
-        await AsyncStorage.setItem(`${key}.damaged.${Date.now()}`, damagedText);
-        edit((cached) => ({ value: cached.value }));
-      }
-      await AsyncStorage.setItem(key, JSON.stringify({ version, ...value }));
-    } catch {
-      throw new StorageError('unwritable');
-    }
+  async function changeInMemory(change: Change<Value>, ...taken: Step[]) {
+    await load();
+    edit(({ value, lock, unmerged = [], unstored = [] }) => ({
+      value: change(value),
+      unmerged: lock && [...unmerged, change],
+      unstored: [...unstored, ...taken],
+    }));
   }
 
   async function updateQuietly(change: Change<Value>): Promise<void> {
-    await load();
-    edit((cached) => ({
-      ...cached,
-      value: change(cached.value),
-      unmerged: cached.lock && [...(cached.unmerged ?? []), change],
-    }));
-    await inTurn(write);
+    await changeInMemory(change);
+    await inTurn(writeWhole);
   }
 
   return {
@@ -93,5 +137,14 @@ export function createStoredDocument<Value extends object>({
       }),
     /** The same, for a caller that knows better what a failure means to the user. */
     updateQuietly,
+    /** A quiet update that stores only the step. */
+    async append(step: Step): Promise<void> {
+      await changeInMemory((value) => steps?.apply(value, step) ?? value, step);
+      await inTurn(writeSteps);
+    },
+    /** Whether the steps have grown enough for an update to fold them in. */
+    isRewriteDue: async () => (await load()).roomForSteps < 0,
+    /** Tries the disk again if the first read failed. */
+    readWhole: async () => (await inTurn(loadUnlocked)).value,
   };
 }

@@ -4,7 +4,7 @@ import type { StorageProblem, WriteProblem } from './StorageError';
 
 type Fields = Record<string, unknown>;
 
-export interface DocumentFormat<Value> {
+export interface DocumentFormat<Value, Step> {
   key: string;
   version: number;
   /** Gives every missing or bad field its default, so any object passes. */
@@ -14,6 +14,11 @@ export interface DocumentFormat<Value> {
    * read, and a version that only added fields with defaults needs none.
    */
   migrations?: Record<number, (stored: Fields) => Fields>;
+  /** For a long document: a small change is stored as a step, under a key of its own. */
+  steps?: {
+    schema: v.GenericSchema<unknown, Step>;
+    apply: (value: Value, step: Step) => Value;
+  };
 }
 
 export interface LoadedDocument<Value> {
@@ -24,12 +29,21 @@ export interface LoadedDocument<Value> {
   lock?: WriteProblem;
   /** Stored text that `value` does not hold in full. */
   damagedText?: string;
+  /** The number of the first step key that `value` does not hold. */
+  nextStep: number;
+  /** How many more characters the steps may take before the document is worth rewriting. */
+  roomForSteps: number;
 }
+
+export const stepPrefix = (key: string) => `${key}.step.`;
+
+/** So a rewrite costs at most ten times the steps that led to it, however long the document. */
+export const roomBeside = (text: string) => text.length / 10;
 
 const envelopeSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.looseObject({ version: v.number() }),
+  v.looseObject({ version: v.number(), nextStep: v.optional(v.number(), 0) }),
 );
 
 const hasFields = (value: unknown): value is Fields =>
@@ -44,28 +58,58 @@ function holdsAll(value: unknown, stored: unknown): boolean {
   );
 }
 
-export async function readDocument<Value>({
-  key,
-  version,
-  schema,
-  migrations = {},
-}: DocumentFormat<Value>): Promise<LoadedDocument<Value>> {
-  const defaults = v.parse(schema, {});
-  const text = await AsyncStorage.getItem(key).catch(() => undefined);
-  if (text === undefined)
-    return { value: defaults, problem: 'unreadable', lock: 'unwritable' };
-  if (text === null) return { value: defaults };
+function parseDocument<Value, Step>(
+  { version, schema, migrations = {} }: DocumentFormat<Value, Step>,
+  text: string | null,
+): LoadedDocument<Value> {
+  const empty = { value: v.parse(schema, {}), nextStep: 0, roomForSteps: 0 };
+  if (text === null) return empty;
 
   const damage = { problem: 'unreadable', damagedText: text } as const;
   const envelope = v.safeParse(envelopeSchema, text);
-  if (!envelope.success) return { value: defaults, ...damage };
+  if (!envelope.success) return { ...empty, ...damage };
 
-  const { version: storedVersion, ...stored } = envelope.output;
+  const { version: storedVersion, nextStep, ...stored } = envelope.output;
   const upgraded = Object.entries(migrations)
     .filter(([from]) => Number(from) >= storedVersion)
     .reduce<Fields>((fields, [, upgrade]) => upgrade(fields), stored);
-  const value = v.parse(schema, upgraded);
+  const loaded = { ...empty, nextStep, value: v.parse(schema, upgraded) };
   if (storedVersion > version)
-    return { value, problem: 'newer', lock: 'newer' };
-  return holdsAll(value, upgraded) ? { value } : { value, ...damage };
+    return { ...loaded, problem: 'newer', lock: 'newer' };
+  if (!holdsAll(loaded.value, upgraded)) return { ...loaded, ...damage };
+  return storedVersion < version
+    ? loaded
+    : { ...loaded, roomForSteps: roomBeside(text) };
+}
+
+export async function readDocument<Value, Step>(
+  format: DocumentFormat<Value, Step>,
+): Promise<LoadedDocument<Value>> {
+  const { key, steps } = format;
+  const readText = (name: string) =>
+    AsyncStorage.getItem(name).catch(() => undefined);
+  const unread = { problem: 'unreadable', lock: 'unwritable' } as const;
+
+  const text = await readText(key);
+  if (text === undefined) return { ...parseDocument(format, null), ...unread };
+  const loaded = parseDocument(format, text);
+  if (!steps || loaded.lock) return loaded;
+
+  const stepsSchema = v.pipe(
+    v.string(),
+    v.parseJson(),
+    v.object({ steps: v.array(steps.schema) }),
+  );
+  for (; ; loaded.nextStep += 1) {
+    const stepText = await readText(stepPrefix(key) + loaded.nextStep);
+    if (stepText === null) return loaded;
+    if (stepText === undefined) return { ...loaded, ...unread };
+    loaded.roomForSteps -= stepText.length;
+    const { success, output } = v.safeParse(stepsSchema, stepText);
+    if (success) loaded.value = output.steps.reduce(steps.apply, loaded.value);
+    else {
+      loaded.problem = 'unreadable';
+      loaded.damagedText = (loaded.damagedText ?? '') + stepText;
+    }
+  }
 }

@@ -24,13 +24,12 @@ export const contacts = {
     notShared: 'This contact is not shared with the app',
     denied: 'Contacts access is off',
     changed: 'Changed since the preview',
-    alreadyThere: 'Already in your contacts',
+    alreadyThere: 'This number is already in your contacts',
     notRecorded:
-      'Could not store the undo record, so nothing was renamed or added',
+      'Could not store the undo record, so the contact was not changed',
     refused: 'The phone refused the change. Try again.',
     readOnly: 'This contact is read-only, so its name is unchanged',
-    entangled:
-      'Not renamed, as the phone links it with another of the same name',
+    needsApp: 'Saving needs the installed app. Expo Go cannot save contacts.',
     unconfirmed: 'Could not confirm the new name. Check it in Contacts.',
   },
 };

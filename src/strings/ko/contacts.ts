@@ -25,11 +25,12 @@ export const contacts: Catalogue['contacts'] = {
     notShared: '이 앱에 공유되지 않은 연락처예요',
     denied: '연락처 접근이 꺼져 있어요',
     changed: '미리보기 이후에 이름이 바뀌었어요',
-    alreadyThere: '이미 연락처에 있어요',
+    alreadyThere: '이미 연락처에 있는 번호예요',
     notRecorded: '되돌리기 기록을 보관하지 못해 연락처를 바꾸지 않았어요',
     refused: '기기가 변경을 거부했어요. 다시 시도해 주세요.',
     readOnly: '읽기 전용 연락처라 이름이 그대로예요',
-    entangled: '이름이 같은 다른 연락처와 연결되어 이름을 바꾸지 않았어요',
+    needsApp:
+      '저장하려면 설치한 앱이 필요해요. Expo Go에서는 저장할 수 없어요.',
     unconfirmed: '새 이름을 확인하지 못했어요. 연락처 앱에서 확인해 주세요.',
   },
 };

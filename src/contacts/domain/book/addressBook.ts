@@ -1,5 +1,5 @@
 import { cleanText } from '@/lib/domain/cleanText';
-import { NAME_PARTS, type NamePart, type NameParts } from './storedName';
+import { NAME_PARTS, type NameParts, type StoredName } from './storedName';
 
 export type ContactsAccess = 'granted' | 'limited' | 'denied';
 
@@ -8,7 +8,7 @@ export interface ContactCard {
   id: string;
   fullName: string;
   parts: NameParts;
-  phones: { id: string; number: string }[];
+  phones: string[];
 }
 
 export interface ContactSummary {
@@ -18,7 +18,7 @@ export interface ContactSummary {
   /** False where the display name is only a company or a number. */
   hasNameParts: boolean;
   /** A picked contact has these, to be found by if its id changes. */
-  phoneIds?: string[];
+  rowIds?: string[];
 }
 
 export interface ContactWithPhones extends ContactSummary {
@@ -37,43 +37,38 @@ export function summarize({
   };
 }
 
-export const phoneIdsOf = ({ phones }: ContactCard) =>
-  phones.map(({ id }) => id);
-
-export const holdsAny = ({ phones }: ContactCard, phoneIds: string[]) =>
-  phones.some(({ id }) => phoneIds.includes(id));
-
-export const holdsExactly = (card: ContactCard, phoneIds?: string[]) =>
-  phoneIdsOf(card).join() === phoneIds?.join();
-
-export const digitsOf = (number: string) => number.replace(/\D/g, '');
-
-export const hasNumber = ({ phones }: ContactCard, wanted: string) =>
-  phones.some(({ number }) => digitsOf(number) === digitsOf(wanted));
-
 /** Deleted, given a new id, or not shared with the app: the system does not say which. */
 export class ContactNotFoundError extends Error {}
 
-/** Those of these contacts that are still there. */
-export async function readEach(
-  book: AddressBook,
-  ids: string[],
-): Promise<ContactCard[]> {
-  const skipMissing = (error: unknown) => {
-    if (error instanceof ContactNotFoundError) return [];
-    throw error;
-  };
-  return (
-    await Promise.all(ids.map((id) => book.read(id).catch(skipMissing)))
-  ).flat();
+/** Expo Go lacks the module that writes Android's contacts. */
+export class NeedsAppError extends Error {}
+
+/** One account's share of a contact. Its id never changes, as the contact's may. */
+export interface Row {
+  id: string;
+  contactId: string;
+  name: StoredName;
+  isWritable: boolean;
 }
 
-/** Android keeps a name row an account. `read` and `writeName` reach the last, and these the first. */
-export interface LinkedRows {
-  readFirst(id: string): Promise<NameParts>;
-  writeFirst(id: string, part: NamePart, text?: string): Promise<void>;
-  findIds(nameContains: string): Promise<string[]>;
-  countContacts(): Promise<number>;
+export interface RowWithPhones extends Row {
+  phones: { id: string; number: string }[];
+}
+
+/** All that changes a contact. A row that is passed in is one that was just read. */
+export interface Rows<Read extends Row = Row> {
+  ofContact(contactId: string): Promise<Read[]>;
+  /** Those that still exist, in the order asked for. */
+  find(ids: readonly string[]): Promise<Read[]>;
+  /** All or nothing. It may change nothing and still resolve, so read back. */
+  rename(edits: readonly { row: Read; name: StoredName }[]): Promise<void>;
+  /** Gives the new row's id. */
+  add(name: string, number: string): Promise<string>;
+  /** Whether it holds nothing but a name and this number. */
+  holdsOnly(row: Read, number: string): Promise<boolean>;
+  remove(row: Read): Promise<void>;
+  /** Only where a contact can have several rows. */
+  listAll?(): Promise<(Read & RowWithPhones)[]>;
 }
 
 export interface AddressBook {
@@ -84,15 +79,8 @@ export interface AddressBook {
   /** The picked contact's id, or null if cancelled. */
   pick(): Promise<string | null>;
   list(): Promise<ContactSummary[]>;
-  listCards(nameContains?: string): Promise<ContactCard[]>;
+  listCards(): Promise<ContactCard[]>;
   read(id: string): Promise<ContactCard>;
-  /** Whether it holds anything besides name parts and numbers. */
-  hasOtherFields(id: string): Promise<boolean>;
-  /** May change nothing and still resolve, so read back. */
-  writeName(id: string, parts: NameParts): Promise<void>;
-  /** Gives the id of the contact that now holds this name and number. */
-  add(name: string, number: string): Promise<string>;
-  /** Takes every linked row with it. */
-  remove(id: string): Promise<void>;
-  readonly linkedRows?: LinkedRows;
+  /** Throws in Expo Go on Android. */
+  rows(): Rows;
 }

@@ -1,15 +1,19 @@
-import { ContactNotFoundError, type AddressBook } from './addressBook';
+import {
+  ContactNotFoundError,
+  NeedsAppError,
+  type AddressBook,
+} from './addressBook';
 
 export type ContactFailure =
   | 'missing'
   | 'notShared'
   | 'denied'
+  | 'needsApp'
   | 'changed'
   | 'alreadyThere'
   | 'notRecorded'
   | 'refused'
   | 'readOnly'
-  | 'entangled'
   | 'unconfirmed';
 
 export type WriteOutcome = 'saved' | ContactFailure;
@@ -18,10 +22,10 @@ export type WriteOutcome = 'saved' | ContactFailure;
 export function canRetry(failure: ContactFailure): boolean {
   return ![
     'missing',
+    'needsApp',
     'changed',
     'alreadyThere',
     'readOnly',
-    'entangled',
   ].includes(failure);
 }
 
@@ -30,6 +34,7 @@ export async function explainError(
   book: AddressBook,
   error: unknown,
 ): Promise<ContactFailure> {
+  if (error instanceof NeedsAppError) return 'needsApp';
   const access = await book.getAccess().catch(() => null);
   if (access === 'denied') return 'denied';
   if (access === null || !(error instanceof ContactNotFoundError))

@@ -9,13 +9,17 @@ export const NAME_PARTS = [
   'suffix',
 ] as const;
 
-export const namePartsSchema = v.object(
-  v.entriesFromList(NAME_PARTS, v.optional(v.string())),
+// Android also stores the whole name. It is kept where it is not just the parts joined.
+const STORED_PARTS = [...NAME_PARTS, 'whole'] as const;
+
+export const storedNameSchema = v.object(
+  v.entriesFromList(STORED_PARTS, v.optional(v.string())),
 );
 
 export type NamePart = (typeof NAME_PARTS)[number];
 /** An absent part and an empty one are the same. */
-export type NameParts = v.InferOutput<typeof namePartsSchema>;
+export type NameParts = Partial<Record<NamePart, string>>;
+export type StoredName = v.InferOutput<typeof storedNameSchema>;
 
 export function toNameParts(
   source: Partial<Record<NamePart, string | null>>,
@@ -25,12 +29,25 @@ export function toNameParts(
   return parts;
 }
 
-export function differingParts(a: NameParts, b: NameParts): NamePart[] {
-  return NAME_PARTS.filter((part) => (a[part] ?? '') !== (b[part] ?? ''));
+export function sameName(a: StoredName, b: StoredName): boolean {
+  return STORED_PARTS.every((part) => (a[part] ?? '') === (b[part] ?? ''));
 }
 
-export function sameParts(a: NameParts, b: NameParts): boolean {
-  return differingParts(a, b).length === 0;
+const FAMILY_FIRST = /^[\u1100-\u11ff\u3040-\u30ff\u3400-\u9fff가-힣]+$/;
+
+/** As a phone does: family name first and no space for Hangul, Han and kana. */
+export function composeFullName({
+  prefix,
+  givenName,
+  middleName,
+  familyName,
+  suffix,
+}: NameParts): string {
+  const eastern = [familyName, middleName, givenName].join('');
+  const name = FAMILY_FIRST.test(eastern)
+    ? [eastern]
+    : [givenName, middleName, familyName];
+  return [prefix, ...name, suffix].filter(Boolean).join(' ');
 }
 
 export function showsAs(contact: { fullName: string }, name: string): boolean {
@@ -40,17 +57,14 @@ export function showsAs(contact: { fullName: string }, name: string): boolean {
 const withoutCommas = (text: string) => cleanText(text.replace(/,/g, ' '));
 
 /** Whether the parts make up this name, however an account's sync has divided it. */
-export function spells(
-  parts: NameParts,
-  name: string,
-  simplify = withoutCommas,
-): boolean {
+export function spells(parts: NameParts, name: string): boolean {
   const { prefix, givenName, middleName, familyName, suffix } = parts;
   return [
     [givenName, middleName, familyName].join(' '),
     [familyName, middleName, givenName].join(' '),
     [familyName, middleName, givenName].join(''),
   ].some(
-    (core) => simplify([prefix, core, suffix].join(' ')) === simplify(name),
+    (core) =>
+      withoutCommas([prefix, core, suffix].join(' ')) === withoutCommas(name),
   );
 }

@@ -1,144 +1,163 @@
 import * as v from 'valibot';
+import { groupInto } from '@/lib/domain/groupInto';
 import { lenientList } from '@/lib/domain/lenientList';
-import { namePartsSchema } from '../book/storedName';
-import { rowTrailSchema } from '../linkedRows/trail/rowTrail';
+import { timestampSchema } from '@/lib/domain/timestampSchema';
+import { storedNameSchema } from '../book/storedName';
+import { cluesSchema } from './upgradeRenameLog';
 
 const UNDOABLE_WRITES = 1000;
 
-const commonFields = {
-  /** Shared by the writes of one Save or one batch. */
-  groupId: v.string(),
-  newName: v.string(),
-  /** Absent once saved. While it is `pending`, the contact has yet to be read back. */
-  state: v.optional(v.picklist(['pending', 'unconfirmed'])),
+const recordFields = {
+  /** The request's `contactId` or `rowId`. */
+  key: v.string(),
+  /** Rises with each write, as a retry may add to an older change. */
+  order: v.number(),
+  /** The History entry that tells of it. */
   entryId: v.optional(v.string()),
+  newName: v.string(),
+  /**
+   * `pending` and `undoing` are stored ahead of the write, and last until it is read back.
+   * `unconfirmed` was read back, and showed neither name.
+   */
+  state: v.picklist(['pending', 'saved', 'unconfirmed', 'undoing', 'undone']),
+  /** The rows written, each with its old name. An addition has none until its id is known. */
+  rows: v.array(v.object({ id: v.string(), name: storedNameSchema })),
+  /** From an older version, until its rows have been looked for. */
+  clues: v.optional(cluesSchema),
 };
 
-const renameRecordSchema = v.object({
-  ...commonFields,
-  contactId: v.string(),
-  before: v.object({ fullName: v.string(), parts: namePartsSchema }),
-  /** Only on Android. */
-  trail: v.optional(rowTrailSchema),
+const renameSchema = v.object({ ...recordFields, oldName: v.string() });
+const additionSchema = v.object({ ...recordFields, phone: v.string() });
+
+const aboutSchema = v.object({
+  createdAt: timestampSchema,
+  action: v.picklist(['save', 'batch']),
+  /** Null is the target "No label". */
+  categoryId: v.nullable(v.string()),
+  colorIndex: v.number(),
 });
 
-const addRecordSchema = v.object({
-  ...commonFields,
-  rowId: v.string(),
-  phone: v.string(),
-  contactId: v.optional(v.string()),
-  /** Contacts with this name and no other number, whose joining would leave no other sign. */
-  namesakeIds: v.array(v.string()),
+const changeSchema = v.object({
+  groupId: v.string(),
+  /** Versions 1 and 2 did not store this. */
+  about: v.fallback(v.optional(aboutSchema), undefined),
+  /** How many people a batch set out to write. It stays only if the batch was cut off. */
+  total: v.optional(v.number()),
+  records: lenientList(v.union([renameSchema, additionSchema])),
 });
 
 export const renameLogSchema = v.object({
   /** Oldest first. */
-  renames: lenientList(v.union([renameRecordSchema, addRecordSchema])),
-  /** Where rolling back left the rows of the last batch's linked contacts, for its retry. */
-  rolledBack: v.fallback(v.optional(v.array(renameRecordSchema)), undefined),
-  /** A batch that began and has not ended. */
-  unfinished: v.fallback(
-    v.optional(v.object({ groupId: v.string(), total: v.number() })),
-    undefined,
-  ),
+  renames: lenientList(changeSchema),
 });
 
-export type RenameRecord = v.InferOutput<typeof renameRecordSchema>;
-export type AddRecord = v.InferOutput<typeof addRecordSchema>;
+/** What is new in one change: records to put in, and the key of one to take out. */
+export const stepSchema = v.object({
+  ...changeSchema.entries,
+  droppedKey: v.optional(v.string()),
+});
+
+export type RenameRecord = v.InferOutput<typeof renameSchema>;
+export type AddRecord = v.InferOutput<typeof additionSchema>;
 export type WriteRecord = RenameRecord | AddRecord;
+export type ChangeAbout = v.InferOutput<typeof aboutSchema>;
+/** One Save or one batch. */
+export type Change = v.InferOutput<typeof changeSchema>;
 export type RenameLog = v.InferOutput<typeof renameLogSchema>;
+export type Step = v.InferOutput<typeof stepSchema>;
 
 export interface RenameLogStore {
   read(): Promise<RenameLog>;
-  /** Resolves once the change is on disk. */
-  update(change: (log: RenameLog) => RenameLog): Promise<void>;
-}
-
-/** Whether the change reached the disk. */
-export function tryUpdate(
-  log: RenameLogStore,
-  change: (log: RenameLog) => RenameLog,
-): Promise<boolean> {
-  return log.update(change).then(
-    () => true,
-    () => false,
-  );
+  /** Whether the step is on disk. If not, it goes there with the next one. */
+  append(step: Step): Promise<boolean>;
+  /** For the end of a job, since it may rewrite the whole log. */
+  tidy(): Promise<void>;
 }
 
 export const isAddition = (record: WriteRecord): record is AddRecord =>
-  'rowId' in record;
+  'phone' in record;
 
-export const trailOf = (record: WriteRecord) =>
-  isAddition(record) ? undefined : record.trail;
+export const canUndo = ({ state }: WriteRecord) => state !== 'undone';
 
-type Target = { rowId: string } | { contactId: string };
+export const changeOf = ({ renames }: RenameLog, groupId: string) =>
+  renames.find((change) => change.groupId === groupId);
 
-export const keyOf = (target: Target) =>
-  'rowId' in target ? target.rowId : target.contactId;
+export const recordsOf = (log: RenameLog, groupId: string) =>
+  changeOf(log, groupId)?.records ?? [];
 
-export const identityOf = (
-  write: Target & { groupId: string; newName: string },
-) => [write.groupId, keyOf(write), write.newName].join('\n');
+export const allRecords = ({ renames }: RenameLog) =>
+  renames.flatMap(({ records }) => records);
 
-export const byIdentity = <Write extends WriteRecord>(records: Write[]) =>
-  new Map(records.map((record) => [identityOf(record), record]));
+export const newestFirst = (a: WriteRecord, b: WriteRecord) =>
+  b.order - a.order;
 
-export function recordsOf(
-  { renames }: RenameLog,
-  groupId: string | undefined,
-): WriteRecord[] {
-  return renames.filter((record) => record.groupId === groupId);
-}
-
-/** A record takes the place of its earlier version, or else comes last. */
-export function withRecords(
-  log: RenameLog,
-  put: readonly WriteRecord[],
-  dropped: readonly WriteRecord[] = [],
-): RenameLog {
-  const records = byIdentity([...log.renames, ...put]);
-  for (const record of dropped) records.delete(identityOf(record));
-  return { ...log, renames: [...records.values()] };
-}
-
-/** Remembers those of these records whose rows may no longer be under the id that a retry will ask for. */
-export function withRolledBack(
-  log: RenameLog,
-  records: readonly WriteRecord[],
-): RenameLog {
-  const linked = records.filter(
-    (record): record is RenameRecord => !!trailOf(record)?.mayHaveRegrouped,
+/** Finds the later writes to a record's rows that have not been undone. */
+export function createLaterSearch(log: RenameLog) {
+  const writesByRow = groupInto(
+    allRecords(log)
+      .filter(canUndo)
+      .flatMap((record) => record.rows.map(({ id }) => ({ id, record }))),
+    ({ id }) => id,
   );
-  return {
-    ...log,
-    rolledBack: [
-      ...byIdentity([...(log.rolledBack ?? []), ...linked]).values(),
-    ],
-  };
+  return ({ rows, order }: WriteRecord) =>
+    rows
+      .flatMap(({ id }) => writesByRow.get(id) ?? [])
+      .map(({ record }) => record)
+      .filter((other) => other.order > order);
 }
 
-export function withoutGroups(
-  { renames, unfinished }: RenameLog,
+export function withStep(
+  log: RenameLog,
+  { groupId, about, total, records, droppedKey }: Step,
+): RenameLog {
+  const before = changeOf(log, groupId);
+  const byKey = new Map(
+    [...(before?.records ?? []), ...records]
+      .filter(({ key }) => key !== droppedKey)
+      .map((record) => [record.key, record]),
+  );
+  const after = {
+    groupId,
+    about: before?.about ?? about,
+    total,
+    records: [...byKey.values()],
+  };
+  const renames = before
+    ? log.renames.map((change) => (change === before ? after : change))
+    : [...log.renames, after];
+  return { renames: renames.filter((change) => change.records.length > 0) };
+}
+
+/** With no key, these changes go whole. */
+export function withoutRecords(
+  { renames }: RenameLog,
   groupIds: ReadonlySet<string>,
+  key?: string,
 ): RenameLog {
   return {
-    renames: renames.filter(({ groupId }) => !groupIds.has(groupId)),
-    unfinished:
-      unfinished && groupIds.has(unfinished.groupId) ? undefined : unfinished,
+    renames: renames.flatMap((change) => {
+      if (!groupIds.has(change.groupId)) return change;
+      const records = change.records.filter(
+        (other) => key && other.key !== key,
+      );
+      return records.length > 0 ? { ...change, records } : [];
+    }),
   };
 }
 
-/** Drops each batch that lies wholly before the newest writes that are known to have happened. */
-export function withinCap(log: RenameLog): RenameLog {
-  const kept = new Set<string>();
-  let happened = 0;
-  for (const { groupId, state } of [...log.renames].reverse()) {
-    if (happened === UNDOABLE_WRITES) break;
-    kept.add(groupId);
-    if (!state) happened += 1;
+/**
+ * Drops each change that lies wholly before the newest 1,000 writes that stand.
+ * One with nothing left to undo goes after 1,000 writes of any kind.
+ */
+export function withinCap({ renames }: RenameLog): RenameLog {
+  const kept: Change[] = [];
+  let [saved, written] = [0, 0];
+  for (const change of [...renames].reverse()) {
+    const { records } = change;
+    if ((records.some(canUndo) ? saved : written) < UNDOABLE_WRITES)
+      kept.push(change);
+    saved += records.filter(({ state }) => state === 'saved').length;
+    written += records.length;
   }
-  return {
-    ...log,
-    renames: log.renames.filter(({ groupId }) => kept.has(groupId)),
-  };
+  return { renames: kept.reverse() };
 }

@@ -1,48 +1,50 @@
 import type { AddressBook } from '../book/addressBook';
-import { explainError } from '../book/contactFailure';
-import { withOneListing } from '../book/withOneListing';
-import { amongEarlier } from '../linkedRows/trail/amongEarlier';
-import { createWriter } from './createWriter';
+import { createHolderSearch, inspectAddition } from './adding';
+import { findOldRows } from './findOldRows';
 import {
-  tryUpdate,
-  withRecords,
-  withRolledBack,
+  createLaterSearch,
+  isAddition,
   type RenameLogStore,
   type WriteRecord,
 } from './renameLog';
+import { inspectRename, type Finding } from './renaming';
 
-/**
- * Reads the contacts whose write or undo was cut off, and makes their records true.
- * Gives the records that it dropped, as their contacts are as they were before.
- */
+const isOpen = ({ state, clues }: WriteRecord) =>
+  (state === 'pending' || state === 'undoing') && !clues;
+
+/** Null for a write that never happened. A name changed since is no sign that anything did. */
+function stateAfter({ state }: WriteRecord, finding: Finding) {
+  if (state === 'undoing') return finding === 'untouched' ? 'undone' : 'saved';
+  if (finding === 'untouched') return null;
+  return finding === 'saved' ? 'saved' : 'unconfirmed';
+}
+
+/** Looks up each write or Undo whose end was not seen. One that cannot be read yet stays open. */
 export async function settleLog(
   book: AddressBook,
   log: RenameLogStore,
-): Promise<WriteRecord[]> {
-  const listed = withOneListing(book);
-  const kept: WriteRecord[] = [];
-  const dropped: WriteRecord[] = [];
+): Promise<void> {
+  await findOldRows(book, log).catch(() => null);
 
-  for (const record of (await log.read()).renames) {
-    if (record.state !== 'pending') continue;
-    const writer = createWriter(
-      listed,
-      log,
-      amongEarlier(record, [...kept, ...dropped]),
-    );
-    const finding = await writer
-      .inspect()
-      .catch((error) => explainError(book, error));
-    if (finding === 'untouched') dropped.push(writer.toRecord());
-    else if (finding === 'saved')
-      kept.push({ ...writer.toRecord(), state: undefined });
-    else if (finding === 'unconfirmed' || finding === 'missing')
-      kept.push({ ...writer.toRecord(), state: 'unconfirmed' });
-  }
-
-  if (kept.length + dropped.length > 0)
-    await tryUpdate(log, (current) =>
-      withRolledBack(withRecords(current, kept, dropped), dropped),
-    );
-  return dropped;
+  const stored = await log.read();
+  const holdersOf = createHolderSearch(book);
+  let laterThan: ReturnType<typeof createLaterSearch> | undefined;
+  for (const change of stored.renames)
+    for (const record of change.records.filter(isOpen)) {
+      laterThan ??= createLaterSearch(stored);
+      // Its rows show what the later write did.
+      if (laterThan(record).length > 0) continue;
+      const finding = await (
+        isAddition(record)
+          ? inspectAddition(book, record, holdersOf)
+          : inspectRename(book, record)
+      ).catch(() => null);
+      if (!finding) continue;
+      const state = stateAfter(record, finding);
+      await log.append(
+        state
+          ? { ...change, records: [{ ...record, state }] }
+          : { ...change, records: [], droppedKey: record.key },
+      );
+    }
 }

@@ -1,39 +1,132 @@
 import * as v from 'valibot';
-import { namePartsSchema } from '../book/storedName';
-import { startTrail, type RowTrail } from '../linkedRows/trail/rowTrail';
+import { groupInto } from '@/lib/domain/groupInto';
+import { storedNameSchema } from '../book/storedName';
 
-const version1RecordSchema = v.object({
-  groupId: v.string(),
-  contactId: v.string(),
-  /** `firstRow` is null except on Android. */
-  before: v.object({
-    fullName: v.string(),
-    parts: namePartsSchema,
-    firstRow: v.nullable(namePartsSchema),
-  }),
-  newName: v.string(),
+const idsSchema = v.optional(v.array(v.string()), []);
+const endSchema = v.optional(v.picklist(['first', 'last']));
+
+const renamedRowSchema = v.object({
+  old: storedNameSchema,
+  /** Its end among the rows that are linked to it. */
+  end: endSchema,
+  /** The phone entries of those rows. */
+  phoneIds: v.optional(v.array(v.string())),
+  /** Its side of a namesake whom the new name joined it to. */
+  side: endSchema,
+  /** Its place by age among rows that nothing else tells apart. */
+  rank: v.optional(v.number()),
 });
 
-export type Version1Record = v.InferOutput<typeof version1RecordSchema>;
+/** Versions 1 and 2 had no row ids on Android. This is what they noted in their place. */
+export const cluesSchema = v.object({
+  contactIds: idsSchema,
+  /** The person's phone entries. Version 1 did not note them. */
+  phoneIds: v.optional(v.array(v.string())),
+  namesakes: v.optional(
+    v.array(v.object({ id: v.string(), phoneIds: idsSchema })),
+    [],
+  ),
+  /** Rows whose names were made to end in these signs for a moment. */
+  marks: v.optional(
+    v.array(v.object({ signs: v.string(), was: storedNameSchema })),
+    [],
+  ),
+  /** Rows that have, or may have, the new name. */
+  renamed: v.optional(v.array(renamedRowSchema), []),
+});
 
-function upgradeRecord(stored: unknown): unknown {
-  if (!v.is(version1RecordSchema, stored)) return stored;
-  const { firstRow, ...before } = stored.before;
-  if (!firstRow) return { ...stored, before };
+export type Clues = v.InferOutput<typeof cluesSchema>;
 
-  // It wrote the rows at both ends, which may be one and the same, or read-only.
-  const trail: RowTrail = {
-    ...startTrail(stored.contactId),
-    renamed: [
-      { old: firstRow, end: 'first', rank: 0 },
-      { old: before.parts, end: 'last', rank: 1 },
-    ],
-  };
-  return { ...stored, before, trail };
+const oldFields = {
+  groupId: v.string(),
+  newName: v.string(),
+  state: v.optional(v.string(), 'saved'),
+  entryId: v.optional(v.string()),
+};
+
+const oldRenameSchema = v.object({
+  ...oldFields,
+  contactId: v.string(),
+  before: v.object({
+    fullName: v.string(),
+    parts: storedNameSchema,
+    /** Version 1, on Android. */
+    firstRow: v.nullish(storedNameSchema),
+  }),
+  /** Version 2, on Android. */
+  trail: v.optional(
+    v.object({
+      ...cluesSchema.entries,
+      plan: v.optional(v.object({ isDirect: v.boolean() })),
+      writing: v.optional(v.object({ renamed: v.optional(renamedRowSchema) })),
+    }),
+  ),
+});
+
+const oldRecordSchema = v.union([
+  oldRenameSchema,
+  v.object({
+    ...oldFields,
+    rowId: v.string(),
+    phone: v.string(),
+    contactId: v.optional(v.string()),
+  }),
+]);
+
+const unfinishedSchema = v.object({ groupId: v.string(), total: v.number() });
+
+function cluesOf({
+  contactId,
+  before,
+  trail,
+}: v.InferOutput<typeof oldRenameSchema>) {
+  const lastRow = { old: before.parts, end: 'last' };
+  if (before.firstRow) {
+    const firstRow = { old: before.firstRow, end: 'first' };
+    return { contactIds: [contactId], renamed: [lastRow, firstRow] };
+  }
+  if (!trail) return undefined;
+  const { plan, writing, ...clues } = trail;
+  const underWay = plan?.isDirect ? lastRow : writing?.renamed;
+  return underWay ? { ...clues, renamed: [...clues.renamed, underWay] } : clues;
 }
 
-export function upgradeFromVersion1({ renames }: Record<string, unknown>) {
-  return {
-    renames: Array.isArray(renames) ? renames.map(upgradeRecord) : renames,
-  };
+function upgradeRecord(old: v.InferOutput<typeof oldRecordSchema>) {
+  const { contactId, newName, state, entryId } = old;
+  if ('before' in old) {
+    const { fullName: oldName, parts } = old.before;
+    const clues = cluesOf(old);
+    const rows = [{ id: contactId, name: parts }];
+    return { key: contactId, newName, state, entryId, oldName, rows, clues };
+  }
+  // An addition does not say whether it was made on Android.
+  const clues = contactId && { contactIds: [contactId] };
+  const rows = contactId ? [{ id: contactId, name: {} }] : [];
+  const { rowId: key, phone } = old;
+  return { key, newName, state, entryId, phone, rows, clues };
+}
+
+/** Gathers the flat list of version 1 or 2 into changes. */
+export function upgradeRenameLog({
+  renames,
+  unfinished,
+}: Record<string, unknown>) {
+  if (!Array.isArray(renames)) return { renames };
+  const parsed = renames.map((stored) => v.safeParse(oldRecordSchema, stored));
+  const records = parsed.flatMap(({ success, output }, order) =>
+    success ? { ...output, order } : [],
+  );
+  const cutOff = v.is(unfinishedSchema, unfinished) ? unfinished : undefined;
+  const changes = [...groupInto(records, ({ groupId }) => groupId)].map(
+    ([groupId, group]) => ({
+      groupId,
+      total: groupId === cutOff?.groupId ? cutOff.total : undefined,
+      records: group.map((old) => ({
+        ...upgradeRecord(old),
+        order: old.order,
+      })),
+    }),
+  );
+  const unreadable = renames.filter((_, index) => !parsed[index]?.success);
+  return { renames: [...changes, ...unreadable] };
 }

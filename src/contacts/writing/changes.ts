@@ -1,0 +1,85 @@
+import { queryOptions } from '@tanstack/react-query';
+import pLimit from 'p-limit';
+import { deviceRegion } from '@/lib/deviceRegion';
+import { keepAwakeDuring } from '@/lib/keepAwakeDuring';
+import { queryClient } from '@/lib/queryClient';
+import { addressBook } from '../api';
+import { ensureAccess } from '../book/access';
+import {
+  renameContacts,
+  type RenameJob,
+  type RenameOutcomes,
+} from '../domain/renameContacts';
+import { undoRenames, type UndoReport } from '../domain/undoRenames';
+import { withoutRecords } from '../domain/writing/renameLog';
+import { settleLog } from '../domain/writing/settleLog';
+import { renameLog, storedRenames } from './storedRenames';
+
+export const readChanges = async () => (await storedRenames.read()).renames;
+
+const readForScreens = async () => ({
+  changes: await readChanges(),
+  isWhole: !(await storedRenames.isLocked()),
+});
+
+/** The record as each job left it, so that no screen redraws for every person in a batch. */
+export const changesQuery = queryOptions({
+  queryKey: ['changes'],
+  queryFn: readForScreens,
+  staleTime: Infinity,
+  gcTime: Infinity,
+});
+
+const oneAtATime = pLimit(1);
+
+/** Nothing that changes contacts or the undo record interleaves. */
+function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+  return oneAtATime(async () => {
+    try {
+      return await job();
+    } finally {
+      queryClient.setQueryData(changesQuery.queryKey, await readForScreens());
+    }
+  });
+}
+
+const listeners = new Set<() => void>();
+const announceWrites = () => listeners.forEach((listener) => listener());
+
+/** Hears of the end of each Save, batch and Undo. Gives the way to stop listening. */
+export function onContactsWritten(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+export function runRenames(job: RenameJob): Promise<RenameOutcomes> {
+  const region = deviceRegion();
+  const work = inTurn(() =>
+    renameContacts(addressBook, renameLog, { ...job, region }),
+  ).finally(announceWrites);
+  return job.requests.length > 1 ? keepAwakeDuring(work) : work;
+}
+
+/** Null once the user has been told that access is off. */
+export async function runUndo(
+  groupId: string,
+  key?: string,
+): Promise<UndoReport | null> {
+  if (!(await ensureAccess())) return null;
+  return keepAwakeDuring(
+    inTurn(() => undoRenames(addressBook, renameLog, groupId, key)),
+  ).finally(announceWrites);
+}
+
+/** Looks up what a kill left open. It never prompts for access. */
+export const settleRenames = () =>
+  inTurn(() => settleLog(addressBook, renameLog));
+
+/** Forgets one person, one Save or batch, or else all that could be read. */
+export function forgetRenames(groupId?: string, key?: string): Promise<void> {
+  return inTurn(async () => {
+    const known = (await readChanges()).map((change) => change.groupId);
+    const groupIds = new Set(groupId ? [groupId] : known);
+    await storedRenames.update((log) => withoutRecords(log, groupIds, key));
+  });
+}
