@@ -27,11 +27,29 @@ async function write(change) {
   await phone.afterWrite();
 }
 
+/** Of the further fields, only those that were asked for. */
+function detailsOf(id, fields) {
+  const {
+    rows: [row],
+    phones = [],
+    ...further
+  } = find(id);
+  const isAskedFor = ([key]) =>
+    fields.includes(key.replace(/[A-Z]/g, '_$&').toUpperCase());
+  return {
+    ...Object.fromEntries(Object.entries(further).filter(isAskedFor)),
+    ...partsOf(row),
+    id,
+    fullName: nameOf(row) || further.company,
+    phones: phones.map((number) => ({ id: `${id} ${number}`, number })),
+  };
+}
+
 export class Contact {
   static presentPicker = async () => new Contact(phone.picked);
   static presentAccessPicker = async () => [];
-  static getAllDetails = async () =>
-    Promise.all([...people().keys()].map((id) => new Contact(id).getDetails()));
+  static getAllDetails = async (fields) =>
+    [...people().keys()].map((id) => detailsOf(id, fields));
 
   static async create({ givenName, phones }) {
     const id = `added-${++lastId}`;
@@ -47,19 +65,8 @@ export class Contact {
   constructor(id) {
     this.id = id;
   }
-  async getDetails() {
-    const {
-      rows: [row],
-      phones = [],
-      ...fields
-    } = find(this.id);
-    return {
-      ...fields,
-      ...partsOf(row),
-      id: this.id,
-      fullName: nameOf(row) || fields.company,
-      phones: phones.map((number) => ({ id: `${this.id} ${number}`, number })),
-    };
+  async getDetails(fields) {
+    return detailsOf(this.id, fields);
   }
   patch(fields) {
     return write(() => {
@@ -72,7 +79,7 @@ export class Contact {
   }
 }
 
-export const ContactField = {};
+export const ContactField = new Proxy({}, { get: (_, field) => field });
 
 export const getPermissionsAsync = async () => ({
   granted: phone.access !== 'none',

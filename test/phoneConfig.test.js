@@ -39,6 +39,32 @@ test('iOS explains only contacts, in English and Korean', () => {
     expect(explanationIn('ko')).toContain(use);
 });
 
+test('iOS has a scene, without which a build from Xcode 27 crashes at launch', () => {
+  expect(
+    ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication,
+  ).toEqual([
+    expect.objectContaining({ UISceneDelegateClassName: expect.any(String) }),
+  ]);
+});
+
+test('autolinking finds the ContactRows module, and its class where it is said to be', () => {
+  const { modules } = JSON.parse(
+    execSync('npx expo-modules-autolinking resolve --platform android --json'),
+  );
+  const [{ sourceDir, modules: classes }] = modules.find(
+    ({ packageName }) => packageName === 'contact-rows',
+  ).projects;
+  const path = classes[0].classifier.split('.');
+  const source = readFileSync(
+    `${sourceDir}/src/main/java/${path.join('/')}.kt`,
+    'utf8',
+  );
+  expect(source).toContain(`class ${path.pop()} : Module()`);
+  expect(source).toContain(`package ${path.join('.')}\n`);
+  expect(source).toContain('Name("ContactRows")');
+});
+
 test('both phones keep the light look in dark mode', () => {
   expect(ios.infoPlist.UIUserInterfaceStyle).toBe('Light');
   expect(

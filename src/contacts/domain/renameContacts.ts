@@ -50,7 +50,7 @@ export type RenameOutcomes = ReadonlyMap<string, WriteOutcome>;
 
 const isAdding = (request: WriteRequest) => 'rowId' in request;
 
-const keyOf = (request: WriteRequest) =>
+export const keyOf = (request: WriteRequest) =>
   isAdding(request) ? request.rowId : request.contactId;
 
 /** The one safe way to rename or add, for Save and for a batch: nothing is written before it can be undone. */

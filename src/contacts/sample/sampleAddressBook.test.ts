@@ -1,10 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { queryClient } from '@/lib/queryClient';
 import { person } from '../../../e2e/app';
-import { createJsonLog } from '../../../test/jsonLog';
 import { renameContacts } from '../domain/renameContacts';
 import { undoRenames } from '../domain/undoRenames';
+import { renameLog as log } from '../writing/storedRenames';
 import { sampleAddressBook as book } from './sampleAddressBook';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  ),
+);
+
+afterEach(() => {
+  queryClient.clear();
+  return AsyncStorage.clear();
+});
 
 const REQUESTS = [
   { contactId: 'P1', originalName: 'P1', newName: 'Club/P1' },
@@ -21,7 +33,6 @@ function setUp(length) {
     setItem: jest.fn((key, text) => (localStorage[key] = text)),
     removeItem: (key) => delete localStorage[key],
   };
-  const log = createJsonLog();
   return {
     write: () =>
       renameContacts(book, log, { groupId: 'batch', requests: REQUESTS }),
@@ -43,7 +54,10 @@ describe.each([3, 6000])('a book of %i', (size) => {
 
   test('holds a write for the next start as soon as it is made', async () => {
     setUp(size);
-    const writing = book.writeName('P1', { givenName: 'Club/P1' });
+    const [row] = await book.rows().ofContact('P1');
+    const writing = book
+      .rows()
+      .rename([{ row, name: { givenName: 'Club/P1' } }]);
     jest.resetModules();
     const restarted = jest.requireActual(
       './sampleAddressBook',
@@ -72,6 +86,6 @@ test('an added contact with any further field is kept', async () => {
   );
   expect(await undo()).toMatchObject({
     removed: 1,
-    leftAlone: [{ oldName: 'Club/Ara', reason: 'gained' }],
+    leftAlone: [{ newName: 'Club/Ara', reason: 'gained' }],
   });
 });

@@ -140,7 +140,8 @@ export function withoutRecords(
       const records = change.records.filter(
         (other) => key && other.key !== key,
       );
-      return records.length > 0 ? { ...change, records } : [];
+      const total = change.total && change.total - 1;
+      return records.length > 0 ? { ...change, total, records } : [];
     }),
   };
 }
