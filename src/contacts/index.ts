@@ -4,16 +4,14 @@ export { ContactName } from './book/components/ContactName';
 export { ContactSearchField } from './search/ContactSearchField';
 export { LimitedAccessNotice } from './book/components/LimitedAccessNotice';
 export { NoMatchPanel } from './search/NoMatchPanel';
-export { UndoLastRename } from './writing/components/UndoLastRename';
 export type {
   ContactSummary,
   ContactWithPhones,
 } from './domain/book/addressBook';
 export { useContactList } from './book/contactListQuery';
 export { sortByName, useContactSearch } from './search/useContactSearch';
-export { CutOffNotice } from './writing/components/CutOffNotice';
-export { useLastRenames } from './writing/hooks/useLastRenames';
-export { useUndoRenames } from './writing/hooks/useUndoRenames';
+export { nameFirstFew } from './writing/undoMessages';
+export { useCanUndo, useUndoRenames } from './writing/useUndoRenames';
 export { nameToShow } from './book/nameToShow';
 export { pickContact, refreshContact } from './book/pickContact';
 export { SampleNotice } from './sample/SampleNotice';

@@ -1,7 +1,4 @@
-export { ClearHistoryButton } from './components/ClearHistoryButton';
+export { saveNames, useAddHistory } from './addToHistory';
 export { HistoryList } from './components/HistoryList';
-export { useAddHistory } from './hooks/useAddHistory';
-export { useDetachCategory } from './hooks/useDetachCategory';
-export { saveNames } from './saveNames';
-export { useHistoryCaughtUp } from './hooks/useHistoryCaughtUp';
-export { useMarkUndone } from './hooks/useMarkUndone';
+export { useHistory } from './hooks/useHistory';
+export { clearHistory, useDetachCategory } from './removeFromHistory';

@@ -5,7 +5,6 @@ import { TapShield } from '@/components/TapShield';
 import { ToastHost } from '@/components/toast/ToastHost';
 import { SamplePickerHost } from '@/contacts';
 import { useTypefaces } from '@/design-system';
-import { useMarkUndone } from '@/history';
 import { useSettingsLoaded, useSyncKeyPresence } from '@/settings';
 import { MainStack } from './MainStack';
 
@@ -14,7 +13,6 @@ export function AppShell() {
   const loaded = [useTypefaces(), useCategoriesLoaded(), useSettingsLoaded()];
   const syncKeyPresence = useSyncKeyPresence();
   useEffect(() => syncKeyPresence(), [syncKeyPresence]);
-  useMarkUndone();
   const isReady = loaded.every(Boolean);
 
   if (!isReady) return null;

@@ -1,12 +1,13 @@
+import { View } from 'react-native';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { CutOffNotice, UndoLastRename } from '@/contacts';
-import { ClearHistoryButton, HistoryList, useHistoryCaughtUp } from '@/history';
+import { TextButton } from '@/components/TextButton';
+import { clearHistory, HistoryList, useHistory } from '@/history';
 import { SettingsButton } from '@/settings';
 import { t } from '@/strings';
 import type { TabScreenProps } from './routes';
 
 export function HistoryScreen({ navigation }: TabScreenProps) {
-  const isCaughtUp = useHistoryCaughtUp();
+  const events = useHistory();
 
   return (
     <ScreenFrame
@@ -14,18 +15,20 @@ export function HistoryScreen({ navigation }: TabScreenProps) {
       subtitle={t.history.subtitle}
       actions={
         <>
-          <ClearHistoryButton />
+          {!!events?.length && (
+            <View className="max-w-24">
+              <TextButton
+                tone="danger"
+                label={t.history.clearAll}
+                onPress={clearHistory}
+              />
+            </View>
+          )}
           <SettingsButton onPress={() => navigation.navigate('Settings')} />
         </>
       }
     >
-      {isCaughtUp && (
-        <>
-          <UndoLastRename />
-          <CutOffNotice />
-          <HistoryList />
-        </>
-      )}
+      {events && <HistoryList events={events} />}
     </ScreenFrame>
   );
 }

@@ -1,35 +1,24 @@
-import { SectionList } from 'react-native';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
 import { useCategories } from '@/categories';
 import { IconTile } from '@/components/IconTile';
-import { SectionLabel } from '@/components/SectionLabel';
 import { StatePanel } from '@/components/StatePanel';
-import { languageTag, t } from '@/strings';
-import { groupByDay, type HistoryDay } from '../domain/groupByDay';
-import { useDeleteEntry } from '../hooks/useDeleteEntry';
-import { useHistory } from '../hooks/useHistory';
-import { useToday } from '../hooks/useToday';
+import { TextButton } from '@/components/TextButton';
+import { t } from '@/strings';
+import { arrangeHistory, type HistoryItem } from '../domain/arrangeHistory';
+import { isUnsettled, type HistoryEvent } from '../domain/listEvents';
+import { BatchHeader } from './BatchHeader';
+import { DayLabel } from './DayLabel';
 import { HistoryRow } from './HistoryRow';
+import { UnknownNotice } from './UnknownNotice';
 
-const dateFormat = new Intl.DateTimeFormat(languageTag, {
-  year: 'numeric',
-  month: 'long',
-  day: 'numeric',
-});
-const CONTENT_PADDING = { paddingHorizontal: 16, paddingBottom: 16 };
+export function HistoryList({ events }: { events: HistoryEvent[] }) {
+  const categories = useCategories();
+  const [opened, setOpened] = useState(new Map<string, boolean>());
+  const toggle = ({ key, isOpen }: { key: string; isOpen: boolean }) =>
+    setOpened((before) => new Map(before).set(key, !isOpen));
 
-const titleOf = ({ daysAgo, date }: HistoryDay) =>
-  [t.history.today, t.history.yesterday][daysAgo] ?? dateFormat.format(date);
-
-export function HistoryList() {
-  const entries = useHistory();
-  const today = useToday();
-  const deleteEntry = useDeleteEntry();
-  const categoryNames = new Map<string | null, string>(
-    useCategories().map(({ id, name }) => [id, name]),
-  );
-
-  if (!entries) return null;
-  if (entries.length === 0) {
+  if (events.length === 0) {
     return (
       <StatePanel
         picture={<IconTile name="time-outline" />}
@@ -39,24 +28,50 @@ export function HistoryList() {
     );
   }
 
+  function renderItem({ item }: { item: HistoryItem }) {
+    switch (item.kind) {
+      case 'day':
+        return <DayLabel startOfDay={item.startOfDay} />;
+      case 'earlier':
+        return (
+          <TextButton
+            repeatable
+            aria-expanded={item.isOpen}
+            className="mt-2.5 self-start"
+            icon={item.isOpen ? 'chevron-down' : 'chevron-forward'}
+            label={t.history.earlier}
+            onPress={() => toggle(item)}
+          />
+        );
+      case 'batch':
+        return (
+          <BatchHeader
+            batch={item.batch}
+            categories={categories}
+            isOpen={item.isOpen}
+            onToggle={() => toggle(item)}
+          />
+        );
+      default:
+        return (
+          <HistoryRow
+            line={item.line}
+            categories={categories}
+            isInBatch={item.kind === 'person'}
+            first={item.first}
+            last={item.last}
+          />
+        );
+    }
+  }
+
   return (
-    <SectionList
-      sections={groupByDay(entries, today)}
+    <FlatList
+      data={arrangeHistory(events, opened)}
       windowSize={5}
-      stickySectionHeadersEnabled={false}
-      contentContainerStyle={CONTENT_PADDING}
-      renderSectionHeader={({ section }) => (
-        <SectionLabel text={titleOf(section)} />
-      )}
-      renderItem={({ item, index, section }) => (
-        <HistoryRow
-          entry={item}
-          categoryName={categoryNames.get(item.categoryId)}
-          onDelete={deleteEntry}
-          first={index === 0}
-          last={index === section.data.length - 1}
-        />
-      )}
+      contentContainerClassName="px-4 pb-4"
+      ListHeaderComponent={events.some(isUnsettled) ? <UnknownNotice /> : null}
+      renderItem={renderItem}
     />
   );
 }

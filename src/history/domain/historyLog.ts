@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 import { colorIndexSchema } from '@/categories/domain/category';
-import type { WriteRecord } from '@/contacts/domain/writing/renameLog';
 import { lenientList } from '@/lib/domain/lenientList';
 import { timestampSchema } from '@/lib/domain/timestampSchema';
 
-const MAX_HISTORY_ENTRIES = 100;
+export const MAX_HISTORY_ENTRIES = 100;
 
 const historyEntrySchema = v.object({
   id: v.string(),
@@ -17,31 +16,50 @@ const historyEntrySchema = v.object({
   createdAt: timestampSchema,
   /** It never had a category, which is not the same as a deleted one. */
   noLabel: v.optional(v.boolean()),
-  undone: v.optional(v.boolean()),
+});
+
+/** What version 2 knew and its undo record did not. Nothing is added to it. */
+const version2Schema = v.object({
+  /** Their records were deleted by the Undo. */
+  undoneIds: lenientList(v.string()),
+  /** Entries of a batch that was cut off, which hold its time and category. */
+  cutOff: lenientList(historyEntrySchema),
 });
 
 export const historyLogSchema = v.object({
   /** Newest first. */
   entries: lenientList(historyEntrySchema),
-  /** Stored ahead of their writes, oldest first, and shown once those are known to be saved. */
-  waiting: v.optional(lenientList(historyEntrySchema)),
+  fromVersion2: v.fallback(v.optional(version2Schema), undefined),
 });
 
 export type HistoryEntry = v.InferOutput<typeof historyEntrySchema>;
 export type HistoryLog = v.InferOutput<typeof historyLogSchema>;
+
+const flaggedSchema = v.looseObject({ id: v.string(), undone: v.boolean() });
+
+/** It reads no other key, so it does not matter which key is upgraded first. */
+export function upgradeFromVersion2({
+  entries,
+  waiting = [],
+}: Record<string, unknown>) {
+  if (!Array.isArray(entries)) return { entries };
+  const undoneIds: string[] = [];
+  const unflagged = entries.map((stored: unknown) => {
+    if (!v.is(flaggedSchema, stored)) return stored;
+    const { undone, ...entry } = stored;
+    if (undone) undoneIds.push(entry.id);
+    return entry;
+  });
+  return { entries: unflagged, fromVersion2: { undoneIds, cutOff: waiting } };
+}
 
 /** `added` is in the order that things happened. */
 export function addEntries(
   log: HistoryLog,
   added: readonly HistoryEntry[],
 ): HistoryLog {
-  return {
-    ...log,
-    entries: [...[...added].reverse(), ...log.entries].slice(
-      0,
-      MAX_HISTORY_ENTRIES,
-    ),
-  };
+  const entries = [...[...added].reverse(), ...log.entries];
+  return { ...log, entries: entries.slice(0, MAX_HISTORY_ENTRIES) };
 }
 
 export function detachCategory(
@@ -56,46 +74,22 @@ export function detachCategory(
   };
 }
 
+export const everyEntry = ({ entries, fromVersion2 }: HistoryLog) => [
+  ...entries,
+  ...(fromVersion2?.cutOff ?? []),
+];
+
 export function withoutEntries(
-  log: HistoryLog,
+  { entries, fromVersion2 }: HistoryLog,
   ids: readonly string[],
 ): HistoryLog {
-  const isKept = ({ id }: HistoryEntry) => !ids.includes(id);
+  const dropped = new Set(ids);
+  const isKept = ({ id }: HistoryEntry) => !dropped.has(id);
   return {
-    entries: log.entries.filter(isKept),
-    waiting: log.waiting?.filter(isKept),
+    entries: entries.filter(isKept),
+    fromVersion2: fromVersion2 && {
+      undoneIds: fromVersion2.undoneIds.filter((id) => !dropped.has(id)),
+      cutOff: fromVersion2.cutOff.filter(isKept),
+    },
   };
-}
-
-/** Shows the waiting entries whose writes were saved, and drops those whose writes were not. */
-export function admitWaiting(
-  { entries, waiting = [] }: HistoryLog,
-  records: readonly WriteRecord[],
-): HistoryLog {
-  const states = new Map(
-    records.map(({ entryId, state }) => [entryId, state ?? 'saved']),
-  );
-  const thatAre = (state: string) =>
-    waiting.filter(({ id }) => states.get(id) === state);
-  // After a kill, later copies may be there already.
-  const newestFirst = [...thatAre('saved').reverse(), ...entries].sort(
-    (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
-  );
-  return {
-    entries: newestFirst.slice(0, MAX_HISTORY_ENTRIES),
-    waiting: thatAre('pending'),
-  };
-}
-
-export function tellsOf(
-  entry: HistoryEntry,
-  { entryId, contactId, newName }: WriteRecord,
-): boolean {
-  if (entryId) return entry.id === entryId;
-  // A record from version 1 does not name its entry.
-  return (
-    entry.action !== 'copy' &&
-    entry.contactId === contactId &&
-    entry.result === newName
-  );
 }

@@ -5,10 +5,32 @@ export const history = {
   emptyBody: 'Names that you copy or save show up here.',
   today: 'Today',
   yesterday: 'Yesterday',
-  saved: 'Saved',
-  undone: 'Undone',
+  noDate: 'Date unknown',
+  earlier: 'Earlier changes',
+  states: {
+    saved: 'Saved',
+    undone: 'Undone',
+    unconfirmed: 'Could not confirm',
+    pending: 'Not known yet if it was saved',
+    undoing: 'Not known yet if it was undone',
+  },
+  added: 'Added',
+  was: (name: string) => `was ${name}`,
+  addedCount: (amount: number) => `${amount} added`,
+  renamedCount: (amount: number) => `${amount} renamed`,
+  unsureCount: (amount: number) => `${amount} unconfirmed`,
+  allUndone: 'All undone',
+  cutOff: (done: number, total: number) =>
+    done > 0
+      ? `This batch was cut off after ${done} of ${total} contacts.`
+      : `This batch of ${total} contacts was cut off.`,
+  unknown:
+    'Some changes are not known yet, because your contacts could not be read. History checks again when contacts access is on.',
   noLabel: 'No label',
   deletedCategory: 'Deleted category',
+  deleteTitle: 'Delete this from History?',
+  deleteBody: (names: string) =>
+    `The change to ${names} can then no longer be undone. No contact is changed.`,
   clearAll: 'Clear all',
   clearTitle: 'Clear all history?',
   clearBody:

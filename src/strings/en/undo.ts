@@ -1,28 +1,31 @@
 import { count } from './count';
 
 export const undo = {
-  last: (amount: number) => `Undo last rename (${amount})`,
-  lastChanges: (amount: number) => `Undo last changes (${amount})`,
+  all: 'Undo all',
+  person: (name: string) => `Undo ${name}`,
   running: 'Undoing…',
-  confirmTitle: 'Undo this rename?',
+  andMore: (names: string, amount: number) => `${names} and ${amount} more`,
+  confirmTitle: 'Undo this change?',
+  confirmManyTitle: 'Undo these changes?',
   confirmOne: (now: string, before: string) =>
     `'${now}' goes back to '${before}'.`,
-  confirmMany: (amount: number) =>
-    `${amount} contacts get their old names back. A name changed elsewhere since is left alone.`,
-  confirmChangesTitle: 'Undo these changes?',
-  confirmRemoval: (amount: number) =>
-    `This removes ${count(amount, 'added contact')}. A contact that was edited or linked since is kept.`,
+  confirmMany: (amount: number, names: string) =>
+    `${amount} contacts get their old names back: ${names}.`,
+  confirmRemoval: (amount: number, names: string) =>
+    `This removes ${count(amount, 'added contact')}: ${names}.`,
+  unlessChanged: 'A contact that was changed since is left alone.',
   removed: (amount: number) => `${count(amount, 'contact')} removed`,
   restored: (amount: number) => `${count(amount, 'name')} restored`,
   nothing: 'There was nothing to undo',
+  nothingUndone: 'Nothing was undone.',
   leftAlone: (amount: number) => `${count(amount, 'contact')} left alone`,
   reasons: {
+    later:
+      'Renamed again since. The later change comes first: undo it, then this one.',
     changed: 'Changed elsewhere since',
     gained: 'Kept, because it has gained other details',
-    joined: 'Kept, because the phone linked it with another contact',
+    unsure: 'Kept, because it may be a contact that you added yourself',
+    notRecorded: 'Could not store the Undo. Free some storage and try again.',
     unconfirmed: 'Could not confirm the old name. Check it in Contacts.',
   },
-  cutOff: (done: number, total: number) =>
-    `The last batch was cut off after ${done} of ${total} contacts.`,
-  giveUp: 'Stop trying to undo these',
 };

@@ -8,7 +8,7 @@ import { TextButton } from '@/components/TextButton';
 import {
   NumberEnding,
   openSystemSettings,
-  useLastRenames,
+  useCanUndo,
   useUndoRenames,
 } from '@/contacts';
 import { canRetry } from '@/contacts/domain/book/contactFailure';
@@ -43,7 +43,7 @@ interface Props {
 
 export function BatchSummary({ run, unselected = [], onDone }: Props) {
   const { confirmUndo, isUndoing } = useUndoRenames();
-  const canUndo = useLastRenames(run.groupId).length > 0;
+  const canUndo = useCanUndo(run.groupId);
   const { preview } = run;
   const results = resultsOf(preview.store.getState().rows, run.outcomes);
   const withStatus = (wanted: ResultStatus) =>
