@@ -4,6 +4,8 @@ import { sameName, showsAs } from './book/storedName';
 import { createHolderSearch, isCalled, writeAddition } from './writing/adding';
 import {
   allRecords,
+  canUndo,
+  isAddition,
   recordsOf,
   type ChangeAbout,
   type RenameLogStore,
@@ -123,11 +125,16 @@ export async function renameContacts(
   async function add(request: AddRequest): Promise<WriteOutcome> {
     const { newName, phone, sharesNumber } = request;
     // People of one list may share a number, as the user saw them all.
-    const others = recordsOf(await log.read(), groupId);
+    const others = recordsOf(await log.read(), groupId).filter(canUndo);
     const mayShareWith = (card: ContactCard) =>
       !isCalled(card, newName) &&
       (sharesNumber || others.some((other) => isCalled(card, other.newName)));
-    if (!(await holdersOf(phone)).every(mayShareWith)) return 'alreadyThere';
+    const isRepeated = others.some(
+      (other) =>
+        isAddition(other) && other.phone === phone && other.newName === newName,
+    );
+    if (isRepeated || !(await holdersOf(phone)).every(mayShareWith))
+      return 'alreadyThere';
 
     const record = { ...startRecord(request), phone, rows: [] };
     return recorded(record, () => writeAddition(book, record));

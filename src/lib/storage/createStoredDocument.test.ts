@@ -64,3 +64,54 @@ test('a mutation swallows no error but the one that storage has reported', () =>
   expect(() => onError(new TypeError('A fault'))).toThrow('A fault');
   expect(() => onError(new StorageError('unwritable'))).not.toThrow();
 });
+
+describe('a document with steps', () => {
+  const report = jest.fn();
+  const storedClub = createStoredDocument({
+    key: 'club',
+    version: 1,
+    schema: v.object({ names: lenientList(v.string()) }),
+    steps: {
+      schema: v.string(),
+      apply: ({ names }, name) => ({ names: [...names, name] }),
+    },
+    report,
+  });
+  const namesAfterRestart = async () => {
+    queryClient.clear();
+    return (await storedClub.read()).names;
+  };
+  beforeEach(() => storedClub.append('Ara'));
+
+  test('stores a step that failed along with the next', async () => {
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('Full'));
+    await expect(storedClub.append('Bomi')).rejects.toThrow(StorageError);
+    await storedClub.append('Chan');
+    expect(await namesAfterRestart()).toEqual(['Ara', 'Bomi', 'Chan']);
+  });
+
+  test('takes no step twice, and removes the keys of those that it has folded in', async () => {
+    AsyncStorage.multiRemove.mockRejectedValueOnce(new Error('Busy'));
+    await storedClub.update((value) => value);
+    expect(await namesAfterRestart()).toEqual(['Ara']);
+    await storedClub.update((value) => value);
+    expect(await AsyncStorage.getAllKeys()).toEqual(['club']);
+  });
+
+  test('does not write over a step that it could not read', async () => {
+    AsyncStorage.getItem
+      .mockResolvedValueOnce(null)
+      .mockRejectedValueOnce(new Error('Busy'));
+    expect(await namesAfterRestart()).toEqual([]);
+    await storedClub.append('Bomi');
+    expect(await namesAfterRestart()).toEqual(['Ara', 'Bomi']);
+  });
+
+  test('reads on past a damaged step, and says so', async () => {
+    await storedClub.append('Bomi');
+    await AsyncStorage.setItem('club.step.0', '{broken');
+    report.mockClear();
+    expect(await namesAfterRestart()).toEqual(['Bomi']);
+    expect(report).toHaveBeenCalledWith('unreadable');
+  });
+});

@@ -13,124 +13,136 @@ import {
 } from './renameLog';
 import type { Clues } from './upgradeRenameLog';
 
-type FoundRows = WriteRecord['rows'];
+const oldestFirst = (a: RowWithPhones, b: RowWithPhones) =>
+  Number(a.id) - Number(b.id);
 
 const holdsAny = ({ phones }: RowWithPhones, ids: string[] = []) =>
   phones.some(({ id }) => ids.includes(id));
 
-/** Gives the rows that may be a person's, oldest first. */
-function createRowSearch(all: RowWithPhones[]) {
-  const byContact = groupInto(all, ({ contactId }) => contactId);
+/** Finds the rows of contacts, by their ids or by a phone entry in them, and a row by its mark. */
+function indexRows(all: RowWithPhones[]) {
+  const byContact = groupInto(all.sort(oldestFirst), (row) => row.contactId);
   const contactByPhone = new Map(
     all.flatMap((row) => row.phones.map(({ id }) => [id, row.contactId])),
   );
-
-  return ({ contactIds, phoneIds, namesakes }: Clues, newName: string) => {
-    const isNamesakes = (row: RowWithPhones) =>
-      namesakes.some(
-        (namesake) =>
-          holdsAny(row, namesake.phoneIds) ||
-          (row.contactId === namesake.id && !contactIds.includes(namesake.id)),
-      );
-    const holders = phoneIds?.flatMap((id) => contactByPhone.get(id) ?? []);
-    const rows = [...new Set([...contactIds, ...(holders ?? [])])].flatMap(
-      (id) => byContact.get(id) ?? [],
-    );
-    if (rows.length === 0) {
-      // Only the name is left, which is enough while just one contact has it.
-      const bearers = all.filter(
-        (row) => spells(row.name, newName) && !isNamesakes(row),
-      );
-      if (bearers.every((row) => row.contactId === bearers[0]?.contactId))
-        rows.push(...bearers);
-    }
-    return rows
-      .filter((row) => !isNamesakes(row))
-      .sort((a, b) => Number(a.id) - Number(b.id));
-  };
+  const inContacts = (ids: string[]) =>
+    [...new Set(ids)].flatMap((id) => byContact.get(id) ?? []);
+  const besidePhones = (ids: string[] = []) =>
+    inContacts(ids.flatMap((id) => contactByPhone.get(id) ?? []));
+  const names = all.map(({ name }) => Object.values(name).join());
+  const markedWith = ({ signs }: { signs: string }) =>
+    all.filter((row, at) => row.isWritable && names[at]?.includes(signs));
+  return { all, inContacts, besidePhones, markedWith };
 }
 
-function findRenamed(
-  { newName }: RenameRecord,
-  clues: Clues,
-  rows: RowWithPhones[],
-): FoundRows {
-  const free = new Set(
-    rows.filter((row) => row.isWritable && spells(row.name, newName)),
-  );
-  const found: FoundRows = [];
-  for (const { old, end, side, phoneIds } of [...clues.renamed].sort(
-    (a, b) => (a.rank ?? 0) - (b.rank ?? 0),
-  )) {
-    const fitting = [...free].filter((row) => {
-      if (!phoneIds) return true;
-      if (holdsAny(row, clues.phoneIds)) return holdsAny(row, phoneIds);
-      return !!end || !rows.some((other) => holdsAny(other, phoneIds));
-    });
-    const row = fitting.at((end ?? side) === 'last' ? -1 : 0);
-    if (!row) continue;
-    free.delete(row);
-    found.push({ id: row.id, name: old });
-  }
-  return found;
-}
+type RowIndex = ReturnType<typeof indexRows>;
+type Sought = Clues['renamed'][number];
 
-/** Only under the id that it was given: a name and a number are too little to delete by. */
-function findAdded(
-  { phone }: AddRecord,
-  { contactIds }: Clues,
-  rows: RowWithPhones[],
-): FoundRows {
-  const row = rows.find(
+/** The rows with the new name that may be this person's. A weaker clue is followed only while some are missing. */
+function candidatesFor(
+  index: RowIndex,
+  { key, newName, state }: RenameRecord,
+  { contactIds, phoneIds, namesakes, marks, renamed }: Clues,
+) {
+  const surest = index.besidePhones(phoneIds);
+  const noted = contactIds.map((id) => index.inContacts([id]));
+  // A row that left its contact got a new id, and has no number to be found by.
+  const mayHaveStrayed = state === 'pending' || !(surest[0] ?? noted.flat()[0]);
+  const strays = (mayHaveStrayed ? index.all : []).filter(
     ({ contactId, phones }) =>
-      contactIds.includes(contactId) &&
-      phones.some(({ number }) => digitsOf(number) === digitsOf(phone)),
+      contactIds.every((id) => Number(id) < Number(contactId)) &&
+      namesakes.every(({ id }) => id !== contactId) &&
+      !(phoneIds && phones[0]),
   );
+  const isCandidate = (row: RowWithPhones) =>
+    row.isWritable &&
+    (row.name.givenName === newName || spells(row.name, newName)) &&
+    !namesakes.some((namesake) => holdsAny(row, namesake.phoneIds));
+
+  const numberless = namesakes.find(
+    (other) => other.isJoined && other.phoneIds.length === 0,
+  );
+  let found = marks.flatMap(index.markedWith).filter(isCandidate);
+  for (const rows of [surest, ...noted, strays])
+    if (found.length < renamed.length + (numberless ? 1 : 0))
+      found = [...new Set([...found, ...rows.filter(isCandidate)])];
+  found.sort(oldestFirst);
+  if (!numberless || found.length <= renamed.length || renamed[0]?.side)
+    return found;
+
+  // A namesake with no number joined at the end that goes with their age.
+  const theirs = found
+    .filter(({ phones }) => !phones[0])
+    .at(Number(numberless.id) > Number(key) ? -1 : 0);
+  return found.filter((row) => row !== theirs);
+}
+
+function fits(index: RowIndex, row: RowWithPhones, { end, phoneIds }: Sought) {
+  if (!phoneIds)
+    return end === 'last' || row === index.inContacts([row.contactId])[0];
+  const beside = index.besidePhones(phoneIds);
+  // A sync may have replaced the entries.
+  if (!beside[0]) return phoneIds.length > 0 || !row.phones[0];
+  return row.phones[0] ? holdsAny(row, phoneIds) : end && beside.includes(row);
+}
+
+function findRenamed(index: RowIndex, record: RenameRecord, clues: Clues) {
+  const renamed = clues.marks
+    .filter((mark) => index.markedWith(mark).length === 0)
+    .flatMap(({ becomes }) => becomes ?? [])
+    .concat(clues.renamed);
+  const free = new Set(candidatesFor(index, record, { ...clues, renamed }));
+  // Rows on a namesake's newer side are counted from the newest.
+  const turnOf = ({ side, rank = 0 }: Sought) =>
+    side === 'last' ? -rank : rank;
+  const found = renamed
+    .sort((a, b) => turnOf(a) - turnOf(b))
+    .flatMap((sought) => {
+      const row = [...free]
+        .filter((candidate) => fits(index, candidate, sought))
+        .at((sought.end ?? sought.side) === 'last' ? -1 : 0);
+      return row && free.delete(row) ? { id: row.id, name: sought.old } : [];
+    });
+  if (found.length > 0) return found;
+
+  // Any row of the person's will show that the name is back, or has been changed since.
+  const row = [
+    ...clues.marks.flatMap(index.markedWith),
+    ...index.besidePhones(clues.phoneIds),
+    ...index.inContacts(clues.contactIds),
+  ].find(({ name }) => !spells(name, record.newName));
+  return row ? record.rows.map(({ name }) => ({ id: row.id, name })) : [];
+}
+
+/** Only in the contact that it joined, as a name and a number are too little to delete by. */
+function findAdded(index: RowIndex, { phone }: AddRecord, clues: Clues) {
+  const row = index
+    .inContacts(clues.contactIds)
+    .find(({ phones }) =>
+      phones.some(({ number }) => digitsOf(number) === digitsOf(phone)),
+    );
   return row ? [{ id: row.id, name: {} }] : [];
+}
+
+function rowsOf(index: RowIndex, record: WriteRecord): WriteRecord['rows'] {
+  if (!record.clues) return record.rows;
+  return isAddition(record)
+    ? findAdded(index, record, record.clues)
+    : findRenamed(index, record, record.clues);
 }
 
 /** A kill could leave a row with version 2's mark in its name, a namesake's row too. */
 async function takeMarksOff(
   book: AddressBook,
   records: WriteRecord[],
-  all: RowWithPhones[],
+  index: RowIndex,
 ) {
   const marks = records.flatMap(({ clues }) => clues?.marks ?? []);
-  for (const { signs, was } of marks) {
-    const marked = all.filter(
-      (row) => row.isWritable && Object.values(row.name).join().includes(signs),
-    );
-    if (marked.length === 0) continue;
-    await book.rows().rename(marked.map((row) => ({ row, name: was })));
-    for (const row of marked) row.name = was;
-  }
-}
-
-async function findOnAndroid(
-  book: AddressBook,
-  records: WriteRecord[],
-  all: RowWithPhones[],
-) {
-  await takeMarksOff(book, records, all);
-
-  const rowsFor = createRowSearch(all);
-  const byId = new Map(all.map((row) => [row.id, row]));
-  const found = new Map<WriteRecord, FoundRows>();
-  for (const record of records) {
-    const { clues, newName } = record;
-    const rows = !clues
-      ? record.rows
-      : isAddition(record)
-        ? findAdded(record, clues, rowsFor(clues, newName))
-        : findRenamed(record, clues, rowsFor(clues, newName));
-    found.set(record, rows);
-    // Undone on paper, so that the record before it meets the names that it left.
-    for (const { id, name } of rows) {
-      const row = byId.get(id);
-      if (row) row.name = name;
+  for (const mark of marks)
+    for (const row of index.markedWith(mark)) {
+      await book.rows().rename([{ row, name: mark.was }]);
+      row.name = mark.was;
     }
-  }
-  return found;
 }
 
 /** Gives the records of versions 1 and 2 their row ids, once. */
@@ -144,15 +156,27 @@ export async function findOldRows(
   );
   if (changes.length === 0) return;
 
+  const found = new Map<WriteRecord, WriteRecord['rows']>();
   const all = await book.rows().listAll?.();
-  const found =
-    all &&
-    (await findOnAndroid(book, allRecords(stored).sort(newestFirst), all));
+  if (all) {
+    const records = allRecords(stored).sort(newestFirst);
+    const index = indexRows(all);
+    await takeMarksOff(book, records, index);
+    const byId = new Map(all.map((row) => [row.id, row]));
+    for (const record of records) {
+      const rows = rowsOf(index, record);
+      found.set(record, rows);
+      // Undone on paper, so that the record before it meets the names that it wrote.
+      for (const { id, name } of rows)
+        Object.assign(byId.get(id) ?? {}, { name });
+    }
+  }
+
   for (const change of changes) {
     const records = change.records.map((record) => ({
       ...record,
       clues: undefined,
-      rows: found?.get(record) ?? record.rows,
+      rows: found.get(record) ?? record.rows,
     }));
     await log.append({ ...change, records });
   }

@@ -23,12 +23,25 @@ export const cluesSchema = v.object({
   /** The person's phone entries. Version 1 did not note them. */
   phoneIds: v.optional(v.array(v.string())),
   namesakes: v.optional(
-    v.array(v.object({ id: v.string(), phoneIds: idsSchema })),
+    v.array(
+      v.object({
+        id: v.string(),
+        phoneIds: idsSchema,
+        isJoined: v.optional(v.boolean()),
+      }),
+    ),
     [],
   ),
   /** Rows whose names were made to end in these signs for a moment. */
   marks: v.optional(
-    v.array(v.object({ signs: v.string(), was: storedNameSchema })),
+    v.array(
+      v.object({
+        signs: v.string(),
+        was: storedNameSchema,
+        /** What the row is, if the new name had just replaced its mark. */
+        becomes: v.optional(renamedRowSchema),
+      }),
+    ),
     [],
   ),
   /** Rows that have, or may have, the new name. */
@@ -57,8 +70,20 @@ const oldRenameSchema = v.object({
   trail: v.optional(
     v.object({
       ...cluesSchema.entries,
+      marks: v.array(
+        v.object({
+          serial: v.number(),
+          signs: v.string(),
+          was: storedNameSchema,
+        }),
+      ),
       plan: v.optional(v.object({ isDirect: v.boolean() })),
-      writing: v.optional(v.object({ renamed: v.optional(renamedRowSchema) })),
+      writing: v.optional(
+        v.object({
+          unmarking: v.optional(v.number()),
+          renamed: v.optional(renamedRowSchema),
+        }),
+      ),
     }),
   ),
 });
@@ -83,12 +108,19 @@ function cluesOf({
   const lastRow = { old: before.parts, end: 'last' };
   if (before.firstRow) {
     const firstRow = { old: before.firstRow, end: 'first' };
-    return { contactIds: [contactId], renamed: [lastRow, firstRow] };
+    return { contactIds: [contactId], renamed: [firstRow, lastRow] };
   }
   if (!trail) return undefined;
-  const { plan, writing, ...clues } = trail;
-  const underWay = plan?.isDirect ? lastRow : writing?.renamed;
-  return underWay ? { ...clues, renamed: [...clues.renamed, underWay] } : clues;
+  const { plan, writing, marks, renamed, ...clues } = trail;
+  return {
+    ...clues,
+    marks: marks.map(({ serial, ...mark }) =>
+      serial === writing?.unmarking
+        ? { ...mark, becomes: writing.renamed }
+        : mark,
+    ),
+    renamed: plan?.isDirect ? [lastRow] : renamed,
+  };
 }
 
 function upgradeRecord(old: v.InferOutput<typeof oldRecordSchema>) {
