@@ -1,5 +1,9 @@
 import type { AddressBook, ContactCard } from './book/addressBook';
-import { explainError, type WriteOutcome } from './book/contactFailure';
+import {
+  explainError,
+  isAccessOff,
+  type WriteOutcome,
+} from './book/contactFailure';
 import { sameName, showsAs } from './book/storedName';
 import { createHolderSearch, isCalled, writeAddition } from './writing/adding';
 import {
@@ -69,7 +73,12 @@ export async function renameContacts(
   const people = new Set([...earlier.keys(), ...requests.map(keyOf)]).size;
   const change = { groupId, about, total: people > 1 ? people : undefined };
   const holdersOf = createHolderSearch(book, region);
-  let lastOrder = Math.max(0, ...allRecords(before).map(({ order }) => order));
+  const isDenied = await isAccessOff(book);
+  // The clock keeps the order where the log could not be read, and the log where the clock was set back.
+  let lastOrder = Math.max(
+    Date.now(),
+    ...allRecords(before).map(({ order }) => order),
+  );
 
   const startRecord = (request: WriteRequest) => ({
     key: keyOf(request),
@@ -144,6 +153,7 @@ export async function renameContacts(
     const state = earlier.get(keyOf(request)) ?? 'undone';
     // Writing again without knowing what the last try did could add someone twice.
     if (state !== 'undone') return state === 'saved' ? state : 'unconfirmed';
+    if (isDenied) return 'denied';
     return isAdding(request) ? add(request) : rename(request);
   }
 

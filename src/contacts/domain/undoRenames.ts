@@ -1,5 +1,9 @@
 import type { AddressBook } from './book/addressBook';
-import { explainError, type ContactFailure } from './book/contactFailure';
+import {
+  explainError,
+  isAccessOff,
+  type ContactFailure,
+} from './book/contactFailure';
 import { undoAddition } from './writing/adding';
 import {
   canUndo,
@@ -25,13 +29,11 @@ export interface UndoReport {
   leftAlone: (WriteRecord & { reason: UndoObstacle })[];
 }
 
-const REOPENED = {
-  pending: 'pending',
-  unconfirmed: 'pending',
-  saved: 'undoing',
-  undoing: 'undoing',
-  undone: 'undone',
-} as const;
+/** So that a kill has it looked up again. A write that was never confirmed does not become so by this. */
+const reopen = (record: WriteRecord): WriteRecord => ({
+  ...record,
+  state: ['saved', 'undoing'].includes(record.state) ? 'undoing' : 'pending',
+});
 
 /** Takes back one Save or batch, or only the person with that key. Whoever is left alone can be tried again. */
 export async function undoRenames(
@@ -58,18 +60,15 @@ export async function undoRenames(
   };
   if (records.length === 0) return report;
 
+  const isDenied = await isAccessOff(book);
   // Without this on disk, History could go on saying "Saved" of a name that is back.
   const isRecorded = await log.append({
     ...change,
-    records: records
-      .filter((record) => !mustWait(record))
-      .map((record) => ({
-        ...record,
-        state: REOPENED[record.state],
-      })),
+    records: records.filter((record) => !mustWait(record)).map(reopen),
   });
 
   async function undo(record: WriteRecord) {
+    if (isDenied) return 'denied';
     if (!isRecorded) return 'notRecorded';
     if (record.clues) throw new Error('Its rows could not be looked for');
     if (mustWait(record)) return 'later';

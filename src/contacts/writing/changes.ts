@@ -73,7 +73,7 @@ export async function runUndo(
 
 /** Looks up what a kill left open. It never prompts for access. */
 export const settleRenames = () =>
-  inTurn(() => settleLog(addressBook, renameLog));
+  inTurn(() => settleLog(addressBook, renameLog).then(renameLog.tidy));
 
 /** Forgets one person, one Save or batch, or else all that could be read. */
 export function forgetRenames(groupId?: string, key?: string): Promise<void> {

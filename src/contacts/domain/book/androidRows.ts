@@ -169,6 +169,7 @@ export function androidRows(
         ['mimetype', 'starred', ...DATA_COLUMNS],
         { raw_contact_id: id },
       );
+      // A new row comes with empty lines for a company, a note and a photo.
       const filled = lines.filter((line) =>
         DATA_COLUMNS.some((column) => line[column]),
       );

@@ -29,6 +29,9 @@ export function canRetry(failure: ContactFailure): boolean {
   ].includes(failure);
 }
 
+export const isAccessOff = async (book: AddressBook) =>
+  (await book.getAccess().catch(() => null)) === 'denied';
+
 /** iOS reports missing access as a missing contact, so only the permission tells them apart. */
 export async function explainError(
   book: AddressBook,

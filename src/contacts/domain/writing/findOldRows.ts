@@ -44,7 +44,9 @@ function candidatesFor(
   { key, newName, state }: RenameRecord,
   { contactIds, phoneIds, namesakes, marks, renamed }: Clues,
 ) {
-  const surest = index.besidePhones(phoneIds);
+  const surest = index
+    .besidePhones(phoneIds)
+    .concat(marks.flatMap(index.markedWith));
   const noted = contactIds.map((id) => index.inContacts([id]));
   // A row that left its contact got a new id, and has no number to be found by.
   const mayHaveStrayed = state === 'pending' || !(surest[0] ?? noted.flat()[0]);
@@ -62,7 +64,7 @@ function candidatesFor(
   const numberless = namesakes.find(
     (other) => other.isJoined && other.phoneIds.length === 0,
   );
-  let found = marks.flatMap(index.markedWith).filter(isCandidate);
+  let found: RowWithPhones[] = [];
   for (const rows of [surest, ...noted, strays])
     if (found.length < renamed.length + (numberless ? 1 : 0))
       found = [...new Set([...found, ...rows.filter(isCandidate)])];

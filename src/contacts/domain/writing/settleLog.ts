@@ -1,7 +1,9 @@
 import type { AddressBook } from '../book/addressBook';
+import { isAccessOff } from '../book/contactFailure';
 import { createHolderSearch, inspectAddition } from './adding';
 import { findOldRows } from './findOldRows';
 import {
+  allRecords,
   createLaterSearch,
   isAddition,
   type RenameLogStore,
@@ -27,11 +29,11 @@ export async function settleLog(
   await findOldRows(book, log).catch(() => null);
 
   const stored = await log.read();
+  if (!allRecords(stored).some(isOpen) || (await isAccessOff(book))) return;
   const holdersOf = createHolderSearch(book);
-  let laterThan: ReturnType<typeof createLaterSearch> | undefined;
+  const laterThan = createLaterSearch(stored);
   for (const change of stored.renames)
     for (const record of change.records.filter(isOpen)) {
-      laterThan ??= createLaterSearch(stored);
       // Its rows show what the later write did.
       if (laterThan(record).length > 0) continue;
       const finding = await (
