@@ -19,6 +19,7 @@ import { androidRows, type ContactRows } from './domain/book/androidRows';
 import { oneRowEach } from './domain/book/oneRowEach';
 import {
   NAME_PARTS,
+  showsAs,
   toNameParts,
   type NamePart,
 } from './domain/book/storedName';
@@ -146,6 +147,10 @@ export const addressBook: AddressBook = {
   list: async () =>
     (await Contact.getAllDetails(NAME_FIELDS)).map(toCard).map(summarize),
   listCards: async () => (await Contact.getAllDetails(CARD_FIELDS)).map(toCard),
+  hasName: async (name) =>
+    (await Contact.getAllDetails(NAME_FIELDS, { name })).some((details) =>
+      showsAs(toCard(details), name),
+    ),
   read,
 
   rows() {

@@ -17,7 +17,11 @@ export { pickContact, refreshContact } from './book/pickContact';
 export { SampleNotice } from './sample/SampleNotice';
 export { SamplePickerHost } from './sample/SamplePickerHost';
 export { NumberEnding } from './book/components/NumberEnding';
-export { readContacts, readContactsWithPhones } from './book/readContacts';
+export {
+  isNameTaken,
+  readContacts,
+  readContactsWithPhones,
+} from './book/readContacts';
 export {
   changesQuery,
   forgetRenames,

@@ -16,6 +16,10 @@ const withPhones = (card: ContactCard) => ({
 /** Fresh and unsorted. It never prompts for access. */
 export const readContacts = () => addressBook.list();
 
+/** False if the book cannot be read: it cannot be written either then, and the write says why. */
+export const isNameTaken = (name: string) =>
+  addressBook.hasName(name).catch(() => false);
+
 /** Asks for access. Null once the user has been told what went wrong. */
 export async function readContactsWithPhones(): Promise<{
   access: 'granted' | 'limited';

@@ -1,3 +1,4 @@
+import { cleanText } from '@/lib/domain/cleanText';
 import { newId } from '@/lib/newId';
 import {
   ContactNotFoundError,
@@ -29,16 +30,15 @@ function find(id: string): SampleContact {
   return contact;
 }
 
-function toCard(contact: SampleContact): ContactCard {
-  const { id, company, phone } = contact;
-  const parts = toNameParts(contact);
-  return {
-    id,
-    fullName: composeFullName(parts) || (company ?? phone ?? ''),
-    parts,
-    phones: phone ? [phone] : [],
-  };
-}
+const fullNameOf = (contact: SampleContact) =>
+  composeFullName(contact) || (contact.company ?? contact.phone ?? '');
+
+const toCard = (contact: SampleContact): ContactCard => ({
+  id: contact.id,
+  fullName: fullNameOf(contact),
+  parts: toNameParts(contact),
+  phones: contact.phone ? [contact.phone] : [],
+});
 
 const allCards = () => [...requireAccess().values()].map(toCard);
 
@@ -68,6 +68,12 @@ export const sampleAddressBook: AddressBook = {
   pick: openSamplePicker,
   list: async () => allCards().map(summarize),
   listCards: async () => allCards(),
+  hasName: async (name) =>
+    [...requireAccess().values()].some(
+      (contact) =>
+        name.includes(cleanText(contact.givenName)) &&
+        cleanText(fullNameOf(contact)) === name,
+    ),
   read,
   rows: () => rows,
 };

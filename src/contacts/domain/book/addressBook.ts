@@ -80,6 +80,8 @@ export interface AddressBook {
   pick(): Promise<string | null>;
   list(): Promise<ContactSummary[]>;
   listCards(): Promise<ContactCard[]>;
+  /** Whether a contact shows this name. It costs less than a listing. */
+  hasName(name: string): Promise<boolean>;
   read(id: string): Promise<ContactCard>;
   /** Throws in Expo Go on Android. */
   rows(): Rows;
