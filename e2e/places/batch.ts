@@ -1,7 +1,20 @@
-import { press, tap } from '../app';
+import { person, press, tap } from '../app';
 import { changeBook, restartWith } from '../mishaps';
 import { applyAndHold, TO_PREVIEW, type } from './steps';
-import { SHEET } from './usualData';
+import { SHEET, USUAL } from './usualData';
+
+const withContacts = (...more) => ({ contacts: [...USUAL.contacts, ...more] });
+const WITH_PIECES = withContacts(
+  ...[
+    'Dave - Morgan Stanley',
+    '(전)한빛전자 한소희 인사팀 대리',
+    '컴공 23 송채원',
+    'Club/곽은서 대리',
+  ].map((name) => person(name)),
+);
+const WITH_PARENT = withContacts(
+  person('이하린(모)', { phone: '010-2345-6701' }),
+);
 
 async function previewSheet(page, ...taps) {
   await type(page, SHEET);
@@ -10,10 +23,6 @@ async function previewSheet(page, ...taps) {
 
 export const BATCH_PLACES = {
   Select: {
-    taps: ['batch-convert', 'contact-row'],
-    shows: (t) => t.batch.selected(1),
-  },
-  'Select with only the selected': {
     taps: ['batch-convert', 'contact-row'],
     reach: (page, t) => page.getByText(t.batch.showSelected).click(),
     shows: (t) => t.batch.showEveryone,
@@ -60,28 +69,38 @@ export const BATCH_PLACES = {
     shows: (t) => t.batch.loadFailed,
   },
   Preview: {
-    data: { aiMode: 'cloud' },
+    data: { ...WITH_PIECES, aiMode: 'cloud' },
     taps: TO_PREVIEW,
-    shows: (t) => t.batch.previewStep,
+    shows: (t) => t.batch.staying,
   },
-  'Preview with suggestions taken': {
-    taps: [...TO_PREVIEW, 'use-suggestions'],
-    shows: (t) => t.batch.decided,
-  },
-  'Preview of a list': {
-    reach: (page) => previewSheet(page),
-    shows: (t) => t.batch.keepTitles,
+  'Preview with suggestions taken and pieces kept': {
+    data: WITH_PIECES,
+    taps: [...TO_PREVIEW, 'use-suggestions', 'piece', 'old-name'],
+    reach: (page, t) => page.getByText(t.batch.allPieces(8)).click(),
+    shows: (t) => t.batch.fewerPieces,
   },
   'Preview of a list with limited access': {
-    data: { access: 'limited' },
+    data: { ...WITH_PARENT, access: 'limited' },
     reach: (page) => previewSheet(page),
     shows: (t) => t.batch.limitedAdding,
   },
+  'Preview of a list with a number being typed': {
+    data: WITH_PARENT,
+    async reach(page, t) {
+      await previewSheet(page);
+      await press(page, t.batch.rename('이하린(모)'));
+      await press(page, t.batch.enterNumber);
+    },
+    shows: (t) => t.batch.numberHint,
+  },
   'Summary of a list': {
     reach: (page) => previewSheet(page, 'apply'),
-    shows: (t) => t.batch.addedAndRenamed(1, 1),
+    shows: (t) => t.batch.addedCount(1),
   },
-  progress: { reach: applyAndHold, shows: (t) => t.batch.applyingStep },
+  progress: {
+    reach: applyAndHold,
+    shows: (t) => t.batch.headings.applying.subtitle,
+  },
   'the leave dialog': {
     async reach(page, t) {
       await applyAndHold(page);
@@ -95,7 +114,7 @@ export const BATCH_PLACES = {
       await press(page, t.batch.stop);
       await write.letGo();
     },
-    shows: (t) => t.batch.stopped,
+    shows: (t) => t.batch.headings.stopped.subtitle,
   },
   'Summary with failures': {
     async reach(page) {

@@ -210,3 +210,25 @@ test("a column's text needs no look, is never doubled, and reaches those in the 
   preview.take('listedNames');
   expect(preview.applied()[1]).toBe('컴공 23 박서준');
 });
+
+test("the pieces of a contact's name and of a listed one can both be kept, each once", () => {
+  const preview = previewOf(
+    [['민지 (Work)', NUMBER], ['박서준 선배', OTHER], ['Dr. Hana Seo']],
+    {
+      listed: [['김민지', NUMBER], ['경영22 박서준 선배', OTHER], ['Hana Seo']],
+    },
+  );
+  choose(preview, 1, 'rename 1');
+  ['suggestions', 'nameMatches'].forEach(preview.take);
+  expect(preview.applied()).toEqual([
+    'Club/김민지',
+    'Club/박서준',
+    'Club/Hana Seo',
+  ]);
+  ['(Work)', 'Titles'].forEach(preview.tapPill);
+  expect(preview.applied()).toEqual([
+    'Club/김민지 (Work)',
+    'Club/박서준 선배',
+    'Club/Dr. Hana Seo',
+  ]);
+});

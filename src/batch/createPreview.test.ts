@@ -144,6 +144,7 @@ test.each([
   ['김민지/박서준', '박서준', '김민지/박서준', '김민지/박서준'],
   ...[
     ['Emma Walsh (mom of Liam)', 'Liam'],
+    ['Dave - Morgan Stanley', 'Morgan Stanley'],
     ['Dave - Morgan Stanley', 'Dave'],
   ].map(([stored, answer]) => [stored, answer, stored, stored]),
   ['김민지/박서준', '박서', '김민지/박서준', '김민지/박서준'],

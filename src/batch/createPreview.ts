@@ -10,7 +10,7 @@ import { readContactName, withAnswer } from '@/extraction/domain/readName';
 import { cleanText } from '@/lib/domain/cleanText';
 import { groupInto } from '@/lib/domain/groupInto';
 import { readPhoneNumber } from '@/lib/domain/phoneNumber';
-import { arrangeRows } from './domain/arrangeRows';
+import { arrangeRows, type PreviewItem } from './domain/arrangeRows';
 import type {
   BatchPeople,
   BatchRow,
@@ -28,7 +28,7 @@ import {
   withTyped,
   type Naming,
 } from './domain/nameRow';
-import { pillKeyOf } from './domain/pills';
+import { canBeKept, pillKeyOf } from './domain/pills';
 import { isOpenTo, take, takeBack, type Shortcut } from './domain/shortcuts';
 
 interface Setting {
@@ -41,11 +41,22 @@ interface Setting {
 /** The fields to change in a row, if any. */
 type RowChange = (row: BatchRow, index: number) => Partial<RowInput> | false;
 
-const statusOf = ({ typed, newName, ...status }: BatchRow): RowStatus => status;
+interface PreviewState {
+  naming: Naming;
+  rows: readonly BatchRow[];
+  /** The screen follows these, so most keys render only their field. */
+  statuses: readonly RowStatus[];
+  items: readonly PreviewItem[];
+  /** For each strip of pills, whether its contacts are already in the format. One that empties stays. */
+  strips: readonly boolean[];
+  isTouched: boolean;
+}
 
-const isSameStatus = (a: RowStatus, b: RowStatus) =>
+const TEXT_FIELDS = { typed: '', newName: '', comingOff: null };
+
+const looksSame = (a: RowStatus, b: RowStatus) =>
   shallow(a.comingOff, b.comingOff) &&
-  shallow(a, { ...b, comingOff: a.comingOff });
+  shallow({ ...a, ...TEXT_FIELDS }, { ...b, ...TEXT_FIELDS });
 
 const keeping = (row: BatchRow, pieces: RowPiece[], isKept?: boolean) => ({
   ownPieces: new Map([
@@ -62,57 +73,45 @@ export function createPreview(
   { template, templates, region, assistant }: Setting,
 ) {
   const contactsByName = groupInto(batch.contacts, (one) => one.displayName);
-  const findCandidates =
-    'people' in batch
-      ? createCandidateFinder(batch.contacts, batch.people, templates, region)
-      : null;
+  const list = 'people' in batch ? batch : { contacts: [], people: [] };
+  const findCandidates = createCandidateFinder(list, templates, region);
 
-  const inputs: RowInput[] =
-    'people' in batch
-      ? batch.people.map((person, index) => ({
-          ...person,
-          id: `listed ${index}`,
-          candidates: findCandidates?.(person),
-          ai: 'idle',
-        }))
-      : batch.selected.map((selected) => {
-          const reading = readContactName(selected, templates);
-          const ai = assistant && isWorthAsking(reading) ? 'asking' : 'idle';
-          const { id } = selected;
-          return { id, selected, reading, ai, decision: null, phone: null };
-        });
-
-  const store = createStore(() => {
-    const naming: Naming = { template, templates, keptPills: new Map() };
-    const rows = markIncluded(
-      matchRows(inputs, template).map((input) => nameRow(input, naming)),
-      contactsByName,
-    );
-    return {
-      naming,
-      rows,
-      // The screen follows these, so a key renders only its field.
-      statuses: rows.map(statusOf),
-      // Only a new target arranges the rows again, so none jumps while the user works.
-      items: arrangeRows(rows),
-      isTouched: false,
-    };
-  });
+  const store = createStore<PreviewState>(() => ({
+    naming: { template, templates, keptPills: new Map() },
+    rows: [],
+    statuses: [],
+    items: [],
+    strips: [],
+    isTouched: false,
+  }));
 
   function show(named: BatchRow[]) {
     const before = store.getState();
     const rows = markIncluded(named, contactsByName);
     const statuses = rows.map((row, index) => {
       const old = before.statuses[index];
-      const isSame =
-        old && (row === before.rows[index] || isSameStatus(old, statusOf(row)));
-      return isSame ? old : statusOf(row);
+      return old && (row === before.rows[index] || looksSame(old, row))
+        ? old
+        : row;
     });
-    store.setState(
-      statuses.every((status, index) => status === before.statuses[index])
-        ? { rows }
-        : { rows, statuses },
+    if (statuses.every((status, index) => status === before.statuses[index]))
+      return store.setState({ rows });
+    const strips = [false, true].filter(
+      (isInFormat) =>
+        before.strips.includes(isInFormat) ||
+        rows.some(
+          (row) => row.isInFormat === isInFormat && row.pieces.some(canBeKept),
+        ),
     );
+    store.setState({ rows, statuses, strips });
+  }
+
+  /** Only a new target arranges the rows again, so none jumps while the user works. */
+  function arrange(inputs: readonly RowInput[], to: string) {
+    const naming = { ...store.getState().naming, template: to };
+    store.setState({ naming, strips: [] });
+    show(matchRows(inputs, to).map((input) => nameRow(input, naming)));
+    store.setState(({ rows }) => ({ items: arrangeRows(rows) }));
   }
 
   function change(fieldsOf: RowChange) {
@@ -139,6 +138,23 @@ export function createPreview(
   }
   const actOn = (at: number, fieldsOf: RowChange) =>
     act((row, index) => index === at && fieldsOf(row, index));
+
+  arrange(
+    'selected' in batch
+      ? batch.selected.map((selected) => {
+          const reading = readContactName(selected, templates);
+          const ai = assistant && isWorthAsking(reading) ? 'asking' : 'idle';
+          const { id } = selected;
+          return { id, selected, reading, ai, decision: null, phone: null };
+        })
+      : batch.people.map((person, index) => ({
+          ...person,
+          id: `listed ${index}`,
+          candidates: findCandidates(person),
+          ai: 'idle',
+        })),
+    template,
+  );
 
   return {
     store,
@@ -197,7 +213,7 @@ export function createPreview(
           (!row.hasTypedNumber || phone?.text !== row.phone?.text) && {
             phone,
             hasTypedNumber: true,
-            candidates: findCandidates?.({ ...row, phone }),
+            candidates: findCandidates({ ...row, phone }),
             chosenWay: null,
             switched: undefined,
           },
@@ -213,9 +229,10 @@ export function createPreview(
       store.setState({ naming: { ...naming, keptPills }, isTouched: true });
       change((row) => {
         const own = row.pieces.filter((one) => pillKeyOf(row, one) === pillKey);
-        // A name that needs a look stays whole until it is decided.
+        // Only a row that chose its whole text needs telling. Any other follows the pill.
+        const isWhole = row.decision?.includes(row.reading.whole);
         return (
-          own.length > 0 && keeping(row, own, row.concern ? undefined : isKept)
+          own.length > 0 && keeping(row, own, isWhole ? isKept : undefined)
         );
       });
     },
@@ -229,12 +246,11 @@ export function createPreview(
       ),
 
     retarget(to: string) {
-      const { naming } = store.getState();
-      store.setState({ naming: { ...naming, template: to } });
-      change((row) =>
-        row.isEdited ? { typed: retargetEdit(row, naming.template, to) } : {},
+      const { rows, naming } = store.getState();
+      arrange(
+        rows.map((row) => retargetEdit(row, naming.template, to)),
+        to,
       );
-      store.setState(({ rows }) => ({ items: arrangeRows(rows) }));
     },
 
     skipAnswers: () => change(({ ai }) => ai === 'asking' && { ai: 'idle' }),
@@ -243,7 +259,7 @@ export function createPreview(
     async fillInAnswers(signal: AbortSignal) {
       const isAsking = (index: number) =>
         store.getState().rows[index]?.ai === 'asking';
-      for (const [at, { reading }] of inputs.entries()) {
+      for (const [at, { reading }] of store.getState().rows.entries()) {
         if (!assistant || !isAsking(at)) continue;
         const { found, ai } = await assistant(reading.original, signal);
         if (signal.aborted) return;

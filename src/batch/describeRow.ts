@@ -16,7 +16,8 @@ export const BLOCKERS = {
 export function describeMatch(row: RowStatus): string | null {
   const { match, candidates, phone } = row;
   if (!match || !candidates) return null;
-  if (row.contact && match.offered.length === 0) return null;
+  if (row.contact && phone?.isComplete && match.offered.length === 0)
+    return null;
   const { owners, namesakes } = candidates;
   const names = (owners.length > 0 ? owners : namesakes).map(({ contact }) =>
     nameToShow(contact.displayName),

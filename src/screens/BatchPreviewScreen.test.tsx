@@ -71,3 +71,115 @@ test('Add to contacts without access explains itself and keeps the list', async 
   await tap('add-to-contacts', 'Not now');
   expect(screen.getAllByTestId('list-row')).toHaveLength(2);
 });
+
+const textsOf = (testID) =>
+  screen.queryAllByTestId(testID).map(({ props }) => props.children);
+const newNames = () =>
+  screen.getAllByTestId('new-name').map(({ props }) => props.value);
+
+test('what comes off is struck out, and a pill keeps it, also under "No label"', async () => {
+  await launch({ names: ['Club/Tom Reed (Work)'] });
+  await tap('batch-convert', 'select-all', 'preview');
+  expect(screen.getByText('No changes')).toBeOnTheScreen();
+  await tap('category-strip');
+  await flip('radio', /No label/);
+  expect(textsOf('struck')).toEqual(['Club/', '(Work)']);
+  await tap(/^\(Work\) ?1/);
+  expect(textsOf('struck')).toEqual(['Club/']);
+  await tap('apply');
+  expect(givenNames()).toEqual(['Tom Reed (Work)']);
+});
+
+test("a tap on an old name offers that row's own pieces", async () => {
+  await launch({ names: ['Ara (Work)', 'Bomi (Work)'] });
+  await tap('batch-convert', 'select-all', 'preview', 'old-name', 'row-piece');
+  expect(newNames()).toEqual(['Club/Ara (Work)', 'Club/Bomi']);
+});
+
+test('many pieces take one line until all are asked for', async () => {
+  await launch({
+    names: Array.from({ length: 20 }, (_, index) => `${index + 1}기 김민지`),
+  });
+  await tap('batch-convert', 'select-all', 'preview');
+  expect(screen.getAllByTestId('piece')).toHaveLength(12);
+  await tap('All 20');
+  expect(screen.getAllByTestId('piece')).toHaveLength(20);
+});
+
+test('the heading gives the usual reason once, and a shortcut can be taken back', async () => {
+  await launch({ names: ['Dave - Morgan Stanley', '양준오 대리'] });
+  await tap('batch-convert', 'select-all', 'preview');
+  expect(screen.getByText(/may hold more than a name/)).toBeOnTheScreen();
+  expect(screen.getByText('Use Morgan Stanley')).toBeOnTheScreen();
+  await tap('use-suggestions');
+  expect(newNames()).toEqual(['Club/Dave - Morgan Stanley', 'Club/양준오']);
+  await tap('Use Dave', 'Undo suggested names', /^Titles/);
+  expect(screen.getByText('Use 양준오 대리')).toBeOnTheScreen();
+  await tap('apply');
+  expect(givenNames()).toEqual(['Club/Dave', '양준오 대리']);
+});
+
+const LIST = [
+  '정예린 010-2345-6704',
+  'Dana Roth 010-2345-6705',
+  'Priya Raman',
+  '김민지 010-2345-6701',
+]
+  .map((line, index) => `${index + 1}. ${line}`)
+  .join('\n');
+
+async function previewList() {
+  await launch({
+    names: [
+      { givenName: '정예린(모)', phones: ['010-2345-6704'] },
+      { givenName: 'Dana Roth', phones: ['010-9999-1111'] },
+    ],
+  });
+  type(LIST);
+  await wait(0);
+  await tap('add-to-contacts');
+}
+
+test('everyone in a list has a way in', async () => {
+  await previewList();
+  expect(screen.getByText('3 need a look')).toBeOnTheScreen();
+  fireEvent.press(screen.getAllByText('Add as new')[0]);
+  await tap('Rename Dana Roth', 'Enter a number');
+  fireEvent.changeText(screen.getByTestId('number-field'), '01023456706');
+  await tap('apply');
+  expect(screen.getByText('3 added, 1 renamed, 0 failed')).toBeOnTheScreen();
+  expect(givenNames()).toEqual([
+    '정예린(모)',
+    'Club/Dana Roth',
+    'Club/정예린',
+    'Club/Priya Raman',
+    'Club/김민지',
+  ]);
+});
+
+test('the summary says who was left out and why, and Done keeps their list', async () => {
+  await previewList();
+  await flip('switch', 'Include 김민지');
+  await tap('Rename Dana Roth', 'apply');
+  const rows = screen.getAllByTestId('result-row');
+  [
+    /정예린.*6704 is saved as 정예린\(모\)/,
+    /Priya Raman.*No number/,
+    /김민지.*You switched this one off/,
+  ].forEach((text, index) => expect(rows[index]).toHaveTextContent(text));
+  await tap('Done');
+  expect(screen.getByTestId('name-field')).toHaveProp('value', LIST);
+});
+
+test('contacts of one name are chosen between by their numbers', async () => {
+  await launch({
+    names: ['1234', '5678'].map((end) => ({
+      givenName: '김서연',
+      phones: [`010-2345-${end}`],
+    })),
+  });
+  type('김서연\n박서준');
+  await wait(0);
+  await tap('add-to-contacts', 'Rename 김서연 · 5678', 'apply');
+  expect(givenNames()).toEqual(['김서연', 'Club/김서연']);
+});

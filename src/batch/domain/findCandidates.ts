@@ -7,6 +7,7 @@ import {
 } from '@/extraction/domain/nameForms';
 import {
   withColumns,
+  type PastedPeople,
   type PersonReading,
 } from '@/extraction/domain/personReading';
 import {
@@ -20,6 +21,7 @@ import type { Candidate, Candidates } from './batchRow';
 
 const HANGUL_NAME = /^[가-힣 ]+$/;
 
+const byLength = (a: string, b: string) => a.length - b.length;
 const withoutJoiners = (text: string) => foldText(text).replace(/['’.-]/g, '');
 
 function wordsOf(name: string): string[] {
@@ -27,8 +29,6 @@ function wordsOf(name: string): string[] {
   if (HANGUL_NAME.test(name)) return [name.split(' ').sort(byLength).join('')];
   return withoutJoiners(withoutCourtesyTitle(name)).split(/[ ,]+/);
 }
-
-const byLength = (a: string, b: string) => a.length - b.length;
 
 /** Equal for one name, whatever its case, accents, hyphens, word order and courtesy title. */
 const keyOf = (name: string) => wordsOf(name).sort().join('');
@@ -80,7 +80,7 @@ function compare(
   if (alike === stored.whole || hasOnlyNumber(contact))
     return as('same', stored.whole);
   if (alike && alike === stored.suggestion) return as('likely', alike);
-  const held = alike ?? listed.find((name) => holdsAsWords(stored.whole, name));
+  const held = listed.find((name) => holdsAsWords(stored.whole, name)) ?? alike;
   return held ? as('possible', held) : as('none', stored.whole);
 }
 
@@ -110,14 +110,14 @@ function mayBeListed(
 
 /** Indexes the address book once, to look up listed people by number and by name. */
 export function createCandidateFinder(
-  contacts: readonly ContactWithPhones[],
-  people: readonly PersonReading[],
+  { contacts, people }: Pick<PastedPeople, 'contacts' | 'people'>,
   templates: KnownTemplates,
   region: string | null,
 ): (person: PersonReading) => Candidates {
   const withNumber = createNumberIndex(contacts, region);
+  const similar = mayBeListed(contacts, people);
   const byName = groupInto(
-    mayBeListed(contacts, people).flatMap((contact) =>
+    similar.flatMap((contact) =>
       namesIn(readContactName(contact, templates)).map((name) => ({
         key: keyOf(name),
         contact,
@@ -128,10 +128,16 @@ export function createCandidateFinder(
 
   return (person) => {
     const owners = person.phone ? withNumber(person.phone) : [];
-    const namesakes = listedNamesOf(person)
-      .flatMap((name) => byName.get(keyOf(name)) ?? [])
-      .map(({ contact }) => contact)
-      .filter((contact) => !owners.includes(contact));
+    const { whole, concern } = person.reading;
+    const namesakes = [
+      ...listedNamesOf(person)
+        .flatMap((name) => byName.get(keyOf(name)) ?? [])
+        .map(({ contact }) => contact),
+      // A text that is more than a name is rare enough to be known wherever it stands.
+      ...(concern ? similar : []).filter((one) =>
+        one.displayName.includes(whole),
+      ),
+    ].filter((contact) => !owners.includes(contact));
     const toCandidate = (contact: ContactWithPhones) =>
       compare(person, contact, templates);
     return {

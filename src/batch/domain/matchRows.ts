@@ -7,6 +7,14 @@ type ListedRow = RowInput & { candidates: Candidates };
 
 const isListed = (row: RowInput): row is ListedRow => !!row.candidates;
 
+/** False for a contact that shares only one side of Dave - Morgan Stanley. */
+const holdsNameOf =
+  ({ reading }: RowInput) =>
+  ({ likeness, contact }: Candidate) =>
+    likeness === 'same' ||
+    likeness === 'likely' ||
+    contact.displayName.includes(reading.suggestion ?? reading.whole);
+
 const isSameMatch = (a: Match, b?: Match) =>
   a.way === b?.way &&
   a.isSettled === b.isSettled &&
@@ -35,13 +43,13 @@ export function matchRows(
   const rules: ((row: ListedRow) => readonly Candidate[])[] = [
     ({ candidates: { owners } }) =>
       owners.filter((one) => one.likeness === 'same' && isFormatted(one)),
-    ({ candidates: { owners } }) =>
-      owners.filter((one) => one.likeness !== 'none' && isFormatted(one)),
+    (row) => row.candidates.owners.filter(holdsNameOf(row)).filter(isFormatted),
     ({ candidates: { owners }, phone, chosenWay }) =>
       owners.length === 1 && phone?.isComplete && chosenWay !== 'new'
         ? owners.filter(({ likeness }) => likeness === 'same')
         : [],
-    ({ candidates: { namesakes } }) => namesakes.filter(isFormatted),
+    (row) =>
+      row.candidates.namesakes.filter(holdsNameOf(row)).filter(isFormatted),
     ({ candidates: { owners } }) => owners.filter(isFormatted),
   ];
   const holders = new Map<ContactSummary, RowInput>();

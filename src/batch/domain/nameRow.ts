@@ -1,4 +1,4 @@
-import { formatName, isResultTooLong } from '@/categories/domain/formatName';
+import { isResultTooLong } from '@/categories/domain/formatName';
 import type { KnownTemplates } from '@/categories/domain/knownTemplates';
 import { PLACEHOLDER } from '@/categories/domain/template';
 import { contactRisks, hasOnlyNumber } from '@/extraction/domain/contactRisks';
@@ -8,12 +8,13 @@ import {
   findPieces,
   formatWithPieces,
   nameInFormat,
+  slotOf,
   type Piece,
 } from '@/extraction/domain/pieces';
 import { decideName, type JudgedName } from '@/extraction/domain/readName';
 import { cleanText } from '@/lib/domain/cleanText';
 import type { BatchRow, RowInput, RowPiece, RowStatus } from './batchRow';
-import { pillKeyOf } from './pills';
+import { canBeKept, pillKeyOf } from './pills';
 
 /** What holds for the whole batch. */
 export interface Naming {
@@ -63,7 +64,7 @@ export function nameRow(input: RowInput, naming: Naming): BatchRow {
       piece.start >= start &&
       piece.end <= start + chosen.length;
     return findPieces(text, name, template, templates).map((piece) => {
-      const wanted = piece.kind !== 'repeat' && isWanted(row, piece, naming);
+      const wanted = canBeKept(piece) && isWanted(row, piece, naming);
       return {
         ...piece,
         isWanted: wanted,
@@ -149,7 +150,9 @@ export function withTyped(row: Proposal, typed?: string): BatchRow {
 
 /** A hand edit inside the old label moves into the new one. Any other stays as typed. */
 export function retargetEdit(row: BatchRow, from: string, to: string) {
-  const edited = extractName(row.newName, [from, to], 'typed');
-  const isInFormat = from === PLACEHOLDER || edited.method === 'pattern';
-  return isInFormat ? formatName(to, edited.name) : row.typed;
+  if (!row.isEdited) return row;
+  const { name, method } = extractName(row.newName, [from], 'typed');
+  const isInFormat =
+    from === PLACEHOLDER || method === 'pattern' || slotOf(row.newName, from);
+  return isInFormat ? { ...row, typed: withKept(to, name, []) } : row;
 }

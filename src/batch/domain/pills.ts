@@ -2,6 +2,9 @@ import type { Piece } from '@/extraction/domain/pieces';
 import { groupInto } from '@/lib/domain/groupInto';
 import type { RowStatus } from './batchRow';
 
+/** A second copy of the target's own label always comes off. */
+export const canBeKept = ({ kind }: Piece) => kind !== 'repeat';
+
 /** A piece of contacts that are already in the format has a pill of its own. */
 export const pillKeyOf = (row: { isInFormat: boolean }, { key }: Piece) =>
   `${row.isInFormat} ${key}`;
@@ -12,9 +15,7 @@ export const pillKeyOf = (row: { isInFormat: boolean }, { key }: Piece) =>
  */
 export function gatherPills(rows: readonly RowStatus[]) {
   const found = rows.flatMap((row) =>
-    row.pieces
-      .filter(({ kind }) => kind !== 'repeat')
-      .map((piece) => ({ row, piece })),
+    row.pieces.filter(canBeKept).map((piece) => ({ row, piece })),
   );
   const countRows = (some: typeof found) =>
     new Set(some.map(({ row }) => row)).size;

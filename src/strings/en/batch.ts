@@ -35,6 +35,7 @@ export const batch = {
   titles: 'Titles',
   allPieces: (amount: number) => `All ${amount}`,
   fewerPieces: 'Fewer',
+  noPieces: 'Nothing now',
   showPieces: 'Shows what can be kept of this name',
   newNameFor: (name: string) => `New name for ${name}`,
   include: (name: string) => `Include ${name}`,

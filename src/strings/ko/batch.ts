@@ -34,6 +34,7 @@ export const batch: Catalogue['batch'] = {
   titles: '호칭·직함',
   allPieces: (amount) => `전체 ${amount}개`,
   fewerPieces: '접기',
+  noPieces: '지금은 없어요',
   showPieces: '이 이름에서 남길 수 있는 말을 보여 줘요',
   newNameFor: (name) => `${name}의 새 이름`,
   include: (name) => `${name} 포함`,

@@ -23,7 +23,7 @@ export function NumberField({
     );
 
   return (
-    <View className="w-full gap-1 pb-2.5">
+    <View className="w-full gap-1 py-1.5">
       <FieldFrame>
         <FieldInput
           testID="number-field"

@@ -34,18 +34,16 @@ export function PiecePill({ text, count, isKept, ...button }: Props) {
         )}
       >
         {isKept && <Icon name="checkmark" size={12} tone={tone} />}
-        <AppText
-          variant="control"
-          tone={tone}
-          className={clsx('shrink', !isKept && 'line-through')}
-        >
-          {text}
-        </AppText>
-        {count !== undefined && (
-          <AppText variant="control" tone={tone}>
-            {count}
+        <AppText variant="control" tone={tone} className="shrink">
+          <AppText
+            variant="control"
+            tone={tone}
+            className={clsx(!isKept && 'line-through')}
+          >
+            {text}
           </AppText>
-        )}
+          {count !== undefined && ` ${count}`}
+        </AppText>
       </View>
     </Tappable>
   );

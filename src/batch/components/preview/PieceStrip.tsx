@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
+import { Remark } from '@/components/Remark';
 import { SectionLabel } from '@/components/SectionLabel';
 import { TextButton } from '@/components/TextButton';
 import { t } from '@/strings';
@@ -21,7 +22,6 @@ export function PieceStrip({ preview, isInFormat }: Props) {
   const rows = useStore(preview.store, ({ statuses }) => statuses);
   const [showsAll, setShowsAll] = useState(false);
   const all = gatherPills(rows.filter((row) => row.isInFormat === isInFormat));
-  if (all.length === 0) return null;
 
   const pills = (showsAll ? all : all.slice(0, PILLS_IN_A_LINE)).map(
     ({ key, piece, count, isKept }) => (
@@ -42,6 +42,7 @@ export function PieceStrip({ preview, isInFormat }: Props) {
         <SectionLabel text={isInFormat ? t.batch.staying : t.batch.comingOff} />
         {all.length > PILLS_IN_A_LINE / 2 && (
           <TextButton
+            className="-mb-1.5"
             label={
               showsAll ? t.batch.fewerPieces : t.batch.allPieces(all.length)
             }
@@ -57,9 +58,13 @@ export function PieceStrip({ preview, isInFormat }: Props) {
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           className="-mx-4 -my-1.5"
-          contentContainerClassName="gap-2 px-4"
+          contentContainerClassName="min-h-11 gap-2 px-4"
         >
-          {pills}
+          {pills.length > 0 ? (
+            pills
+          ) : (
+            <Remark className="px-1" text={t.batch.noPieces} />
+          )}
         </ScrollView>
       )}
     </>

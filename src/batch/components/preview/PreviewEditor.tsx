@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { Target } from '@/categories';
 import { Remark } from '@/components/Remark';
 import { t } from '@/strings';
@@ -30,19 +31,19 @@ export function PreviewEditor({ preview, target, isLimited, onApply }: Props) {
   );
 
   // A choice in a row can bring the batch its first pills. The list then scrolls by their height, so the row stays put.
-  const hasPills = useStore(preview.store, ({ statuses }) =>
-    statuses.some((row) => !row.isInFormat && row.pieces.length > 0),
+  const strips = useStore(
+    preview.store,
+    useShallow((state) => state.strips),
   );
-  const [hadPills] = useState(hasPills);
+  const [firstStrips] = useState(strips);
   const header = useRef<View>(null);
-  const seen = useRef({ headerHeight: 0, offset: 0, hasPills });
+  const seen = useRef({ headerHeight: 0, offset: 0 });
   useLayoutEffect(() => {
+    if (strips === firstStrips) return;
     const { headerHeight, offset } = seen.current;
-    if (seen.current.hasPills === hasPills) return;
-    seen.current.hasPills = hasPills;
     const growth = (header.current?.offsetHeight ?? 0) - headerHeight;
     list.current?.scrollToOffset({ offset: offset + growth, animated: false });
-  }, [hasPills]);
+  }, [strips, firstStrips]);
 
   function revealEditedRow() {
     if (editedRow.current !== null)
@@ -82,7 +83,7 @@ export function PreviewEditor({ preview, target, isLimited, onApply }: Props) {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName={clsx(
           'px-4 pb-4 web:block',
-          hasPills && !hadPills && 'min-h-[125%]',
+          strips !== firstStrips && 'min-h-[125%]',
         )}
         onScroll={({ nativeEvent }) => {
           seen.current.offset = nativeEvent.contentOffset.y;
@@ -105,8 +106,13 @@ export function PreviewEditor({ preview, target, isLimited, onApply }: Props) {
                 className="mt-3 rounded-field border border-brassEdge bg-brassTint px-3 py-2.5"
               />
             )}
-            <PieceStrip preview={preview} isInFormat={false} />
-            <PieceStrip preview={preview} isInFormat />
+            {strips.map((isInFormat) => (
+              <PieceStrip
+                key={`${isInFormat}`}
+                preview={preview}
+                isInFormat={isInFormat}
+              />
+            ))}
           </View>
         }
         renderItem={renderItem}

@@ -10,6 +10,7 @@ import { nameToShow } from '@/contacts';
 import { t } from '@/strings';
 import type { Preview } from '../../createPreview';
 import { BLOCKERS } from '../../describeRow';
+import { canBeKept } from '../../domain/pills';
 import { NewNameField } from './NewNameField';
 import { PiecePill } from './PiecePill';
 import { RowOffers } from './RowOffers';
@@ -40,7 +41,7 @@ export const PreviewRow = memo(function PreviewRow({
   const pieces = row.pieces.filter(
     (piece, at, all) =>
       !row.isEdited &&
-      piece.kind !== 'repeat' &&
+      canBeKept(piece) &&
       all.findIndex(({ text }) => text === piece.text) === at,
   );
 
@@ -52,7 +53,9 @@ export const PreviewRow = memo(function PreviewRow({
       >
         <RowOrigin
           row={row}
-          hasNamesake={preview.hasNamesake(row)}
+          hasNamesake={
+            preview.hasNamesake(row) || (!!row.clashes && !row.isEdited)
+          }
           isOpen={isOpen}
           onPress={pieces.length > 0 ? () => setIsOpen(!isOpen) : undefined}
         />
@@ -80,7 +83,7 @@ export const PreviewRow = memo(function PreviewRow({
           onEditing={onEditing}
         />
         {isOpen && (
-          <View className="flex-row flex-wrap gap-x-2">
+          <View className="-mt-1 flex-row flex-wrap gap-x-2 pb-1">
             {pieces.map((piece) => (
               <PiecePill
                 key={piece.text}

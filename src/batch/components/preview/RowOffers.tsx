@@ -33,12 +33,12 @@ export function RowOffers({ preview, index, row, onEditing }: Props) {
   const keepsName = match ? match.isSettled : row.isInFormat;
   const hasNames = !keepsName && (concern !== null || offers.length > 0);
   const hasNumberField =
-    row.hasTypedNumber || (match && !keepsName && !row.phone?.isComplete);
+    row.hasTypedNumber || (match && !row.phone?.isComplete);
   const ways = match?.offered ?? [];
   if (!hasNames && !hasNumberField && ways.length === 0) return null;
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <View className="-mt-2 flex-row flex-wrap items-center gap-x-2 pb-1">
       {hasNumberField && (
         <NumberField
           row={row}
@@ -76,7 +76,7 @@ export function RowOffers({ preview, index, row, onEditing }: Props) {
       )}
       <AiStatus progress={ai} />
       {hasNames && concern === 'doubtfulCut' && (
-        <Remark className="w-full pb-2.5" text={t.extraction.risks[concern]} />
+        <Remark className="w-full pb-1.5" text={t.extraction.risks[concern]} />
       )}
     </View>
   );

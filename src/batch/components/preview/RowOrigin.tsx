@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
@@ -8,7 +9,7 @@ import { describeMatch } from '../../describeRow';
 import type { RowStatus } from '../../domain/batchRow';
 
 const NAME_BOX =
-  'shrink grow basis-32 flex-row items-end gap-1 pt-2.5 web:!basis-[8rem]';
+  'min-h-11 shrink grow basis-32 flex-row items-center gap-1 py-2 web:!basis-[8rem]';
 
 interface Props {
   row: RowStatus;
@@ -34,7 +35,16 @@ function lineOf(row: RowStatus, found: string | null) {
       : head.lastIndexOf(stored);
     return { start: at + start, end: at + end };
   });
-  return { original, dropped };
+  // The listed name takes the place of one that is nothing like it.
+  if (
+    match?.way !== 'new' &&
+    match?.way?.likeness === 'none' &&
+    !match.isSettled
+  ) {
+    const start = head.lastIndexOf(match.way.name);
+    dropped.push({ start, end: start + match.way.name.length });
+  }
+  return { original, dropped: dropped.sort((a, b) => a.start - b.start) };
 }
 
 /** Whom a row is about, with all that comes off their name struck out. */
@@ -42,7 +52,7 @@ export function RowOrigin({ row, hasNamesake, isOpen, onPress }: Props) {
   const found = describeMatch(row);
   const line = <OriginalName {...lineOf(row, found)} />;
   return (
-    <View className="min-h-11 flex-row flex-wrap items-end gap-x-2">
+    <View className="-mb-2 flex-row flex-wrap items-center gap-x-2">
       {onPress ? (
         <Tappable
           testID="old-name"
@@ -59,7 +69,8 @@ export function RowOrigin({ row, hasNamesake, isOpen, onPress }: Props) {
           />
         </Tappable>
       ) : (
-        <View className={NAME_BOX}>{line}</View>
+        // Room for the chevron, which a choice may bring.
+        <View className={clsx(NAME_BOX, 'pr-4.5')}>{line}</View>
       )}
       {!found && row.contact && hasNamesake && (
         <NumberEnding contactId={row.contact.id} />
