@@ -1,87 +1,100 @@
-type Role =
+import type { PhoneNumber } from '@/lib/domain/phoneNumber';
+
+/** A `member` heading names people by what they are. A `code` is never a phone number. */
+type Kind =
   | 'name'
+  | 'member'
   | 'given'
   | 'middle'
   | 'family'
   | 'phone'
   | 'code'
-  | 'number'
-  | 'other'
-  | null;
+  | 'other';
 
 export interface Heading {
   text: string;
-  /** Null for words that are not known as a heading. A code is never a phone's, and a number may be. */
-  role: Role;
+  kind: Kind | null;
+  /** It says nothing but its kind: "Full name", but not "Dog's name". */
+  isBare: boolean;
   /** Whose it is, if not the listed person's. */
-  owner: 'parent' | 'emergency' | null;
+  owner: 'mother' | 'father' | 'parent' | 'stranger' | null;
 }
 
-const MAX_HEADING_LENGTH = 80;
+const MAX_HEADING_LENGTH = 120;
 
-const NAME_WORD = /이름|성명|성함|姓名|氏名|名前|\bnames?\b/i;
-
-// The first that matches decides.
-const ROLES: [Role, RegExp][] = [
-  [
-    'other',
-    /e-?mail|메일|address|주소|timestamp|타임스탬프|relation|관계|동의|닉네임|별명|\bnick|(?:팀|학교|학과|회사|동아리|입금자|추천인|담임|담당자)의?(?:이름|성명|명|연락처)|\b(?:team|school|company|club|group|user|coach|teacher|doctor)(?:['’]s)? (?:name|phone)/,
-  ],
+// In both tables the first match decides.
+const KINDS: [Kind, RegExp][] = [
   [
     'code',
-    /학번|사번|군번|계좌|생년|생일|팩스|(?:수험|주민|등록|회원|접수|우편|사원)번호|\b(?:id|zip|fax|account|dob|birth\w*|(?:student|member|jersey|order) (?:number|no|#))(?!\w)/,
+    /학번|사번|군번|계좌|생년(?:월일)?|생일|팩스|(?:수험|주민|등록|회원|접수|우편|사원|주문)번호|\b(?:id|zip|fax|account|dob|birth\w*|(?:student|member(?:ship)?|employee|order) (?:number|no))\b/,
+  ],
+  [
+    'other',
+    /닉네임|별명|(?:팀|학교|학과|회사|동아리|입금자)(?:이름|명)|\b(?:phonetic|label|type|prefix|suffix|(?:nick|team|school|company|organi[sz]ation|club|group|user|event) ?name)\b/,
   ],
   [
     'phone',
-    /연락[처망]?|집?전화|(?:휴대|핸드)?폰(?:번호)?|전번|電話|电话|手机|phone|\b(?:mobile|cell|tel|h[./]?p|whats ?app|contact (?:number|no))\b/,
+    /연락처|(?:휴대)?전화(?:번호)?|(?:휴대|핸드)?폰(?:번호)?|전번|(?:tele|cell ?)?phone|\b(?:mobile|mob|cell|tel|h[./]?p|whats ?app|contact (?:number|no))\b/,
   ],
-  ['name', /\bfirst\b.*\blast\b|\blast\b.*\bfirst\b|\bfull ?name/],
-  ['given', /\b(?:first|given|fore|f) ?name|\bfirst$|^名$/],
-  ['middle', /\bmiddle(?: name| initial|$)|^m\.?i\.?$/],
-  ['family', /\b(?:last|family|sur|l) ?name|\blast$|^(?:성씨?|姓)$/],
-  ['name', NAME_WORD],
+  ['name', /\bfirst\b.*\b(?:last|surname)\b|\blast\b.*\bfirst\b/],
   [
-    'name',
-    /^(?:학생|회원|부원|선수|[참신지][가석청원]자|원아|자녀|보호자|학부모|어머니|아버지)명?$|^(?:player|student|child|member|athlete|participant|attendee|parent|guardian|parent ?\/ ?guardian|mother|father|mom|dad|(?:emergency )?contact)s?(?: ?#?\d)?$/,
+    'given',
+    /\b(?:first|given|fore|f) ?names?|\bfirst$|^(?:名|vorname|pr[ée]nom|nombres?|nome|voornaam|förnamn|imię|имя|tên)$/,
   ],
-  ['number', /^(?:#|no\.?|number|번호)$/],
+  ['middle', /\bmiddle(?: name| initial|$)/],
+  [
+    'family',
+    /\b(?:last|family|sur|l) ?name|\blast$|^(?:성씨?|姓|(?:nach|familien)name|nom(?: de famille)?|apellidos?|(?:cog|sobre)nome|achternaam|efternamn|nazwisko|фамилия|họ)$/,
+  ],
+  ['name', /이름|성명|성함|\bnames?\b/],
+  [
+    'member',
+    /^(?:학생|회원|부원|선수|[참신지][가석청원여]자|원아|자녀|보호자|학부모|어머니|아버지|담당자|고객)명?$|^(?:player|student|child|member|athlete|participant|attendee|employee|volunteer|parent|guardian|parent ?\/ ?guardian|mother|father|m[ou]m|dad|(?:emergency )?contact)s?$/,
+  ],
   [
     'other',
-    /^(?:순번|연번|순|학과|전공|소속|학년|반|성별|직책|부서|구분|비고|기수|회비|grade|team|position|role|notes?|age|gender|date|jersey|size)$/,
+    /e-?mail|이?메일|\baddress|주소|timestamp|타임스탬프|^(?:no|number|번호|순번|연번|학과|전공|소속|성별|직책|부서|비고|[합소총]계|장소|일시|공지|(?:sub)?total|team|company|city|position|role|notes?|date|roster|tb[acd])$/,
   ],
 ];
-const EMERGENCY = /emergency|비상|긴급/;
-const PARENT =
-  /보호자|부모|어머|아버|엄마|아빠|^[부모](?:\(|연락|전화|휴대|핸드|성명)|\([부모]\)|\b(?:parent|guardian|mother|father|mom|dad)/;
+const OWNERS: [Heading['owner'], RegExp][] = [
+  [
+    'stranger',
+    /비상|긴급|추천인|담임|\b(?:emergency|ice|kin|doctor|teacher|coach|manager|refer\w+)\b/,
+  ],
+  ['mother', /어머|엄마|^모(?:연락|전화|성명)|\(모\)|\b(?:mother|m[ou]m)\b/],
+  ['father', /아버|아빠|^부(?:연락|전화|성명)|\(부\)|\b(?:father|dad)\b/],
+  ['parent', /보호자|부모|\b(?:parent|guardian)/],
+];
 
-/** What a column's heading, or the word before a colon, says is under it. */
+/** What a column's heading, or a field's label, says is under it. */
 export function readHeading(text: string): Heading {
   const words = text
     .slice(0, MAX_HEADING_LENGTH)
     .replace(/([a-z])_?([A-Z])|_/g, '$1 $2')
     .replace(/([가-힣]) /g, '$1')
-    .replace(/[*:]/g, '')
-    .toLowerCase()
+    .toLowerCase();
+  const main = words
+    .replace(/\((?!first|last)[^)]*\)?|\b(?:your|full)\b|[*:#?\d]|\.$/g, '')
     .trim();
-  // A remark in brackets says nothing of the role: 이름(학번).
-  const main = words.replace(/ ?\((?!first|last)[^)]*\)?/g, '');
-  // 전화영 and 주소연 only begin like headings.
-  const fits = (pattern: RegExp) =>
-    /^[가-힣]{3}$/.test(text)
-      ? pattern.exec(main)?.[0] === main
-      : pattern.test(main);
+  const [kind = null, pattern] =
+    KINDS.find(([, known]) => known.test(main)) ?? [];
+  const isBare = pattern?.exec(main)?.[0] === main;
   return {
     text,
-    role: ROLES.find(([, pattern]) => fits(pattern))?.[0] ?? null,
-    owner: EMERGENCY.test(words)
-      ? 'emergency'
-      : PARENT.test(words)
-        ? 'parent'
-        : null,
+    // 전화영 and 주소연 only begin like headings.
+    kind: isBare || !/^[가-힣]{3}$/.test(text) ? kind : null,
+    isBare,
+    owner: OWNERS.find(([, known]) => known.test(words))?.[0] ?? null,
   };
 }
 
-/** Whether it says "name" outright, which a role such as "Player" or 부원 does not. */
-export const namesPerson = ({ role, text }: Heading) =>
-  (role === 'name' || role === 'given' || role === 'family') &&
-  (/name/i.test(text) || NAME_WORD.test(text.replace(/ /g, '')));
+export const namesPerson = ({ kind }: Heading) =>
+  kind === 'name' || kind === 'member' || kind === 'given' || kind === 'family';
+
+const MOBILE = /mob|cell|휴대|핸드|\b(?:[mc]|h\.?p)\b/i;
+const LANDLINE = /home|work|office|business|집|자택|회사|사무실|\b[ow]\b/i;
+
+/** Of a person's numbers, the one that ranks highest is taken. */
+export const rankNumber = (label: string, phone?: PhoneNumber | null) =>
+  Number(MOBILE.test(label) || !!phone?.key.startsWith('+8210')) -
+  Number(LANDLINE.test(label));

@@ -1,73 +1,113 @@
+import { suggestName } from '@/extraction/domain/suggestName';
 import { cleanText } from '@/lib/domain/cleanText';
-import { dropAsides } from './dropAsides';
-import { dropStrays } from './dropStrays';
-import { pairNumbers } from './pairNumbers';
+import { createClues, hasLetter, type Clues } from './clues';
 import type { ListSettings, PastedList } from './pastedList';
-import { readEntries } from './readEntries';
-import { splitLines, type Line } from './splitLines';
-import { summarise } from './summarise';
-import { trimListMarks } from './trimListMarks';
+import { readPeople } from './people';
+import { readPerson } from './places';
+import { inOrder, linesOf, type Entry, type Line } from './records';
+import { applyRoles } from './roles';
+import { isSentence } from './sentences';
+import { unwrap } from './unwrap';
 
-export type { ListedPerson, ListSettings, PastedList } from './pastedList';
+export type * from './pastedList';
 
 export const MAX_LIST_PEOPLE = 200;
-export const MAX_LIST_LENGTH = 100_000;
-// No way of listing the most people takes so many lines, so the rest need not be read.
-const MAX_LINES = MAX_LIST_PEOPLE * 10;
-const FIRST_LINES = MAX_LIST_PEOPLE + 50;
+export const MAX_LIST_LENGTH = 1_000_000;
+// A list of thousands is refused on its beginning, without reading the rest.
+const BEGINNING = 20_000;
 
-const ONE_NAME = /^ *[A-Za-zÀ-ɏㄱ-ㅣ가-힣][A-Za-zÀ-ɏㄱ-ㅣ가-힣ㆍᆢ .'’-]*$|^$/;
+// A line with no mark, separator, address or number, nor three Korean words, is one name.
+const MAY_BE_MORE =
+  /^[^A-Za-zÀ-ɏㄱ-ㅣ가-힣]|^[oㅇ] |[\0-\x1f\u0085\u2028\u2029,，、;:|@·]|[\d０-９]{3}|\d\d\D\d\d|\/[^/]*\/|[가-힣]{2} [가-힣]{2,5} [가-힣]{2}/;
+const LINK = /:\/\/|^www\.|^\S{1,64}@\S+$|^[\w.-]+\.(?:com|org|net|kr)\b/i;
 
-const listOf = (
-  text: string,
-  problem: PastedList['problem'] = null,
-): PastedList => ({
-  people: text ? [{ text, phone: null }] : [],
-  leftOut: { lines: [], columns: [] },
-  clutter: [],
-  problem,
-});
+const NOBODY: PastedList = {
+  people: [],
+  hasShape: false,
+  leftOut: [],
+  columns: [],
+  nobody: null,
+  problem: null,
+};
+const TOO_MANY: PastedList = { ...NOBODY, problem: 'tooManyPeople' };
 
-/** One line may be half typed, so it is never left out, and bare digits stay in it. */
-function readOneLine(line: Line, settings: ListSettings): PastedList {
-  const entries = readEntries([line], settings);
-  const list = summarise([line], pairNumbers(entries, settings));
-  const lostOnlyDigits =
-    entries.every(
-      ({ phone, marks, place }) =>
-        !phone && marks.length === 0 && place === 'line',
-    ) && /^\P{L}+$/u.test(list.clutter.join(''));
-  return list.people.length === 0 || lostOnlyDigits ? listOf(line.text) : list;
+function whatItIs(text: string): PastedList['nobody'] {
+  if (!text) return 'empty';
+  if (!hasLetter(text)) return /\d/.test(text) ? 'number' : 'sentence';
+  if (LINK.test(text)) return 'link';
+  // "Tom from the gym" is a name that needs a look.
+  const isShort = /^(?:\S+ ){1,3}\w+$/.test(text);
+  return isSentence(text) && !(isShort && suggestName(text))
+    ? 'sentence'
+    : null;
 }
 
-function readLines(lines: Line[], settings: ListSettings): PastedList {
-  const entries = [trimListMarks, dropAsides, pairNumbers, dropStrays].reduce(
-    (read, step) => step(read, settings),
-    readEntries(lines, settings),
+function oneName(text: string): PastedList {
+  const person = { before: '', after: '', phone: null, guess: null };
+  const people = text ? [{ ...person, key: text, text, line: text }] : [];
+  return { ...NOBODY, people, nobody: whatItIs(text) };
+}
+
+/** One line is one name, unless it has a run of names, a number, a stamp or other fields. */
+function isOneName({ text, sender }: Line, [first, second, third]: Entry[]) {
+  if (second) return !third && !/[,;、\t\d]/.test(text);
+  const hasFields = first?.shape === 'row' || /\S\t+\S|\w@\w/.test(text);
+  return !first || !(first.phone || sender || hasFields);
+}
+
+/** A line that the user asked for gives its likely name, or else its sender or its words. */
+function bringIn(line: Line, clues: Clues): Entry {
+  const read = readPerson(line.text, line, clues);
+  const text = (!read.name.isLikely && line.sender) || read.name.text;
+  return { ...read, name: clues.name(text || line.source), cells: [] };
+}
+
+/**
+ * Reads whatever was typed or pasted as people, by the shape that repeats in it:
+ * 1. `unwrap` takes off chat stamps, Markdown and bullets.
+ * 2. `cards`, `tables`, `messages`, `runs` and `stacks` find the records.
+ * 3. `columns` and `places` give each place in a record one role.
+ * 4. `members` tells who fits the list. Other likely names are guesses.
+ * 5. `roles` applies the roles that the user chose.
+ */
+export function readList(text: string, settings: ListSettings): PastedList {
+  if (text.length > MAX_LIST_LENGTH)
+    return { ...NOBODY, problem: 'listTooLong' };
+  if (!MAY_BE_MORE.test(text)) return oneName(cleanText(text));
+  const isLong = text.length > BEGINNING * 2;
+  if (isLong && readList(text.slice(0, BEGINNING), settings).problem)
+    return TOO_MANY;
+
+  const clues = createClues(text, settings);
+  const lines = unwrap(text, settings.templates);
+  const read = readPeople(lines, clues);
+  const [first] = lines;
+  if (!first) return oneName(cleanText(text));
+  if (lines.length === 1 && isOneName(first, read)) {
+    const name = cleanText(first.text).replace(/ ?[,;]$/, '');
+    return oneName(hasLetter(name) && !first.sender ? name : first.source);
+  }
+
+  const asked = new Set(settings.broughtIn);
+  const used = linesOf(read);
+  const broughtIn = lines
+    .filter((line) => !used.has(line) && asked.delete(line.source))
+    .map((line) => bringIn(line, clues));
+  // Guesses around a list never make it too long. Those that have no room are left out.
+  const isAround = ({ guess }: Entry) => guess && guess !== 'noShape';
+  const listed = [...read.filter((one) => !isAround(one)), ...broughtIn];
+  if (listed.length > MAX_LIST_PEOPLE) return TOO_MANY;
+  const people = [...listed, ...read.filter(isAround)].slice(
+    0,
+    MAX_LIST_PEOPLE,
   );
-  return summarise(lines, entries);
-}
+  const shown = linesOf(people);
 
-const isTooMany = ({ people }: PastedList) => people.length > MAX_LIST_PEOPLE;
-
-/** Reads whatever was typed or pasted as people, each with a name and perhaps a number. */
-export function readList(rawText: string, settings: ListSettings): PastedList {
-  if (rawText.length > MAX_LIST_LENGTH) return listOf('', 'listTooLong');
-  if (ONE_NAME.test(rawText)) return listOf(cleanText(rawText));
-
-  const lines = splitLines(rawText, MAX_LINES);
-  // A list that is far too long is refused on its first lines.
-  if (
-    lines.length === MAX_LINES ||
-    (lines.length > FIRST_LINES &&
-      isTooMany(readLines(lines.slice(0, FIRST_LINES), settings)))
-  )
-    return listOf('', 'tooManyPeople');
-
-  const [first, second] = lines;
-  const list =
-    first && !second
-      ? readOneLine(first, settings)
-      : readLines(lines, settings);
-  return isTooMany(list) ? listOf('', 'tooManyPeople') : list;
+  return {
+    ...applyRoles(inOrder(people), clues, settings.roles),
+    hasShape: read.some(({ guess }) => !guess),
+    leftOut: lines.flatMap((line) => (shown.has(line) ? [] : line.source)),
+    nobody: people[0] ? null : (whatItIs(first.source) ?? 'sentence'),
+    problem: null,
+  };
 }

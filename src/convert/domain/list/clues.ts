@@ -1,0 +1,99 @@
+import { extractName } from '@/extraction/domain/extractName';
+import { isPlainName } from '@/extraction/domain/isPlainName';
+import { isFullName, nameLikeness } from '@/extraction/domain/nameLikeness';
+import { suggestName } from '@/extraction/domain/suggestName';
+import { readWords } from '@/extraction/domain/words/readWords';
+import { readPhoneNumber } from '@/lib/domain/phoneNumber';
+import { readHeading } from './headings';
+import type { ListSettings } from './pastedList';
+import { isSentence } from './sentences';
+
+/** A text, and how much it reads like a name. */
+export interface Name {
+  text: string;
+  /** For choosing between places. A rare full name weighs nearly as much as a common one. */
+  weight: number;
+  /** An unknown word is possible, a given name or two unknown words likely, a known full name sure. */
+  isPossible: boolean;
+  isLikely: boolean;
+  isSure: boolean;
+  isFull: boolean;
+  /** No label stands beside it but a saved one. */
+  isPlain: boolean;
+}
+
+const [POSSIBLE, LIKELY, SURE] = [0.4, 0.6, 0.8];
+const FULL_NAME_BONUS = 0.3;
+const MAX_NAME_LENGTH = 80;
+const ENDS_IN_LOWER_CASE = /(?:^| )[a-zß-ÿа-я]+$/;
+const STUDENT_NUMBER = /^(?:19|20)\d{8}$/;
+
+export const hasLetter = (text: string) => /\p{L}/u.test(text);
+export const hasHangul = (text: string) => /[가-힣]/.test(text);
+
+function scoreName(name: string): number {
+  // 박지수 엄마 is as surely someone as 박지수 is.
+  const last = readWords(name).at(-1);
+  if (last?.kind === 'relative') {
+    const child = name.slice(0, last.start).replace(/(?:['’]s)?[ (]*$/, '');
+    return child ? scoreName(child) : POSSIBLE;
+  }
+  // 한 학기 and "Post unfilled" are not written as names are.
+  const score = nameLikeness(name);
+  if (/^[가-힣]+ [가-힣]+$/.test(name)) return Math.min(score, POSSIBLE);
+  if (score < SURE && readHeading(name).isBare) return 0;
+  const isKnown = score >= (name.includes(' ') ? SURE : LIKELY);
+  return !isKnown && ENDS_IN_LOWER_CASE.test(name) ? score / 2 : score;
+}
+
+function readName(text: string, unlabeled: string): Name {
+  const mayBeName = unlabeled.length > 1 && !isSentence(unlabeled);
+  const isPlain = mayBeName && isPlainName(unlabeled);
+  const name = (mayBeName && !isPlain && suggestName(unlabeled)) || unlabeled;
+  const score = mayBeName ? scoreName(name) : 0;
+  const isFull = score >= LIKELY && isFullName(name);
+  return {
+    text,
+    weight: Math.min(score, SURE) + (isFull ? FULL_NAME_BONUS : 0),
+    isPossible: score >= POSSIBLE,
+    isLikely: score >= LIKELY,
+    isSure: score >= SURE,
+    isFull,
+    isPlain,
+  };
+}
+
+export const NO_NAME = readName('', '');
+
+function remembered<T>(read: (text: string) => T) {
+  const answers = new Map<string, T>();
+  return (text: string) => {
+    if (!answers.has(text)) answers.set(text, read(text));
+    return answers.get(text) as T;
+  };
+}
+
+/** What every stage asks about a piece of the pasted text, each answered once. */
+export function createClues(pasted: string, settings: ListSettings) {
+  const isKorean = hasHangul(pasted);
+  const withoutLabel = remembered((text) =>
+    text.length <= MAX_NAME_LENGTH && hasLetter(text)
+      ? extractName(text, settings.templates, 'typed').name
+      : '',
+  );
+  const name = remembered((text) => readName(text, withoutLabel(text)));
+  return {
+    name,
+    heading: remembered(readHeading),
+    // On an American phone, a Korean student number passes for a Washington line.
+    number: remembered((text) =>
+      isKorean && STUDENT_NUMBER.test(text)
+        ? null
+        : readPhoneNumber(text, settings.region),
+    ),
+    hasSavedLabel: (text: string) =>
+      withoutLabel(text) !== text && name(text).isPlain,
+  };
+}
+
+export type Clues = ReturnType<typeof createClues>;

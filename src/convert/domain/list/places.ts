@@ -1,0 +1,86 @@
+import { suggestName } from '@/extraction/domain/suggestName';
+import { groupInto } from '@/lib/domain/groupInto';
+import { NO_NAME, type Clues, type Name } from './clues';
+import { findNumber, isWords, splitParts } from './parts';
+import { best, mean, type Cell, type Entry, type Line } from './records';
+import { rejoinNames, type Item } from './runs';
+
+export const FIRST_PLACE_BONUS = 0.25;
+
+/** How much a column reads like the people of a list. Towns and teams repeat, and people hardly do. */
+export const weighColumn = (names: Name[]) =>
+  mean(names, ({ weight }) => weight) *
+  (0.5 + new Set(names).size / names.length / 2);
+
+/** A label beside the name stays in it, but as a column of its own that the user can move. */
+function nameCells({ text, isPlain }: Name): Cell[] {
+  const bare = (!isPlain && suggestName(text)) || text;
+  const [before = '', after = ''] = text.split(bare);
+  const pieces = [...before.split(' ').filter(Boolean), bare, after.trim()];
+  return pieces.map((piece, at) => ({
+    column: `name ${pieces.length - at}`,
+    text: piece,
+    role: 'name',
+  }));
+}
+
+/** Other things being equal, a name is introduced or comes first, before the number and outside brackets. */
+function placesOf({ parts, isInRun }: Item) {
+  const words = parts.filter(isWords);
+  const numberAt = parts.findIndex(({ phone }) => phone);
+  const leading =
+    numberAt < 0 ? words : parts.slice(0, numberAt).filter(isWords);
+  return words.map((part, at) => {
+    const namesGroup = isInRun && words[at + 1]?.gap.includes(':');
+    const isAside = namesGroup || !leading[at] || /[([]/.test(part.gap);
+    const rank = isAside
+      ? -1
+      : part.kind === 'introduction'
+        ? 2
+        : Number(at === 0);
+    return { part, rank, place: `${at} of ${leading.length}` };
+  });
+}
+
+/** Stage 3 for lines: finds the place of the name in items of one form, and makes an entry of each. */
+export function readItems(items: Item[]): Entry[] {
+  const places = items.map(placesOf);
+  const weights = new Map<string, number>();
+  for (const [place, alike] of groupInto(places.flat(), (one) => one.place))
+    weights.set(place, weighColumn(alike.map(({ part }) => part.name)));
+
+  return items.map(({ line, parts, isInRun }, index) => {
+    const chosen = best(places[index] ?? [], ({ part, place, rank }) => {
+      const weight = (part.name.weight + (weights.get(place) ?? 0)) / 2;
+      return weight + (part.name.weight > 0 ? rank * FIRST_PLACE_BONUS : -1);
+    })?.part;
+    const number = findNumber(parts);
+    const nameAt = chosen ? parts.indexOf(chosen) : 0;
+    const cells = parts.flatMap((part, at): Cell[] => {
+      if (part === chosen) return nameCells(part.name);
+      const role = part === number ? 'number' : 'leftOut';
+      const column = part === number ? role : `${part.kind} ${at - nameAt}`;
+      return [{ column, text: part.text, role }];
+    });
+    return {
+      shape: isInRun
+        ? 'run'
+        : chosen?.kind === 'sentence'
+          ? 'sentence'
+          : 'line',
+      line,
+      lines: [line],
+      name: chosen?.name ?? NO_NAME,
+      phone: number?.phone ?? null,
+      cells,
+      hasLead:
+        chosen !== parts.find(isWords) || cells[nameAt + 2]?.role === 'name',
+    };
+  });
+}
+
+/** Reads a text that is known to be one person, such as a sender or a cell. */
+export function readPerson(text: string, line: Line, clues: Clues): Entry {
+  const items = rejoinNames([{ line, parts: splitParts(text, clues) }], clues);
+  return readItems(items)[0] as Entry;
+}

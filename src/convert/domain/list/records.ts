@@ -1,0 +1,57 @@
+import type { PhoneNumber } from '@/lib/domain/phoneNumber';
+import type { Name } from './clues';
+import type { ColumnRole, ListedPerson } from './pastedList';
+
+export interface Line {
+  index: number;
+  /** Blank lines, rules and new messages part the blocks. */
+  block: number;
+  source: string;
+  /** The indent and the bullet or list number. */
+  mark: string;
+  /** What follows a chat's stamp and the mark. Tabs and runs of spaces are kept. */
+  text: string;
+  sender: string | null;
+}
+
+export interface Cell {
+  column: string;
+  heading?: string;
+  text: string;
+  role: ColumnRole;
+}
+
+/** One record of the text, which may turn out to be a person. */
+export interface Entry {
+  shape: 'row' | 'message' | 'run' | 'line' | 'sentence';
+  /** The line of the name, and all lines of the record. */
+  line: Line;
+  lines: Line[];
+  name: Name;
+  phone: PhoneNumber | null;
+  cells: Cell[];
+  /** Words stand before the name, as 총무 does in `총무 오세린`. */
+  hasLead?: boolean;
+  /** The name may be the wrong one, so it is a guess at best. */
+  isDoubtful?: boolean;
+  guess?: ListedPerson['guess'];
+}
+
+export const inOrder = (entries: Entry[]) =>
+  entries.sort((a, b) => a.line.index - b.line.index);
+
+export const linesOf = (entries: Entry[]) =>
+  new Set(entries.flatMap(({ lines }) => lines));
+
+export const mean = <T>(items: readonly T[], valueOf: (item: T) => number) =>
+  items.reduce((sum, item) => sum + valueOf(item), 0) / (items.length || 1);
+
+export const most = <T>(items: readonly T[], holds: (item: T) => unknown) =>
+  items.filter(holds).length > items.length / 2;
+
+/** The first of the items with the highest value. */
+export function best<T>(items: readonly T[], valueOf: (item: T) => number) {
+  const values = items.map(valueOf);
+  const highest = values.reduce((a, b) => Math.max(a, b), -Infinity);
+  return items[values.indexOf(highest)];
+}

@@ -1,0 +1,67 @@
+import { nameLikeness } from '@/extraction/domain/nameLikeness';
+import { readWords } from '@/extraction/domain/words/readWords';
+
+// These words tell a sentence from a name. They never decide who is in a list.
+const ENGLISH =
+  "the|is|are|was|am|for|with|your?|we|our|i['’](?:m|ll|ve|d)|im|it['’]?s|it|this|that|please|pls|thanks?|thx|hi|hiya|hello|hey|dear|welcome|regards|sincerely|cheers|t?here|have|has|not|but|if|at|from|all|everyone|sorry|mines?|me|yes|yep|yeah|okay|sure|same|too|just|call|text|ring|ask|add|will do|(?:mon|tues|wednes|thurs|fri|satur)day";
+const KOREAN =
+  '[가-힣](?:니다|요|요일|죠|[한온간된린는했있없었았이]다|에게|한테)(?![가-힣])';
+const WORD = `(?:^| )(?:${ENGLISH})(?:['’]s)?(?![^ ,.!?])`;
+const SENTENCE = new RegExp(`${WORD}|${KOREAN}|[でま]す|ください`, 'i');
+const SENTENCE_WORDS = new RegExp(WORD, 'gi');
+// Hi Tran and Jin You are people.
+const ALSO_IN_NAMES = /\b(?:Hi|You|Im|The|Me)\b/;
+const MAX_NAME_WORDS = 7;
+const MAX_SENTENCE_LENGTH = 400;
+
+const CAPITALIZED = "[A-ZÀ-ÞĀ-Ž][A-Za-zÀ-ɏḀ-ỿ'’-]+";
+const NAME = new RegExp(
+  `${CAPITALIZED}(?: (?:(?:v[ao]n|de[rnl]?|d[aiu]|l[ae]|bin|al) )*${CAPITALIZED})*|[가-힣]{2,}|[一-鿿]{2,}(?: [一-鿿]+)?`,
+  'g',
+);
+const PARTICLE =
+  /(?:입니다|이에요|[예에]요|이?라고|이고|이구요|인데요?|[님씨]?(?:에게|한테|께)|[님씨][은이의]?|['’]s)$|(?<=[가-힣]{3})(?:이?요|[은는이가의도임])$/;
+const BEFORE_OWNER =
+  /(?:\b(?:i['’]?m|i am|this is|it['’]?s|name is|name['’]s|add)|저는|이름은) $/i;
+const AFTER_OWNER =
+  /^(?: here\b|['’]s (?:number|cell|mobile|phone|is)| ?(?:입니다|이에요|[예에]요|이?라고|이고|이구요|인데|です)|[님씨]? (?:전화)?번호)/;
+
+const FIRST_PERSON =
+  /\b(?:my (?:new )?(?:num|no\b|cell|mob|phone)|(?:mine|me|i)\b)|(?:^| )(?:[제내] ?(?:[꺼거것건]|번호|연락처)|(?:[저나][는도요]?|[전난]|여기)(?![가-힣]))/i;
+// A mail's header, and whom to ask, have names and numbers but are about the list.
+const ABOUT_THE_LIST =
+  /^(?:from|to|b?cc|subject|보낸 ?사람|받는 ?사람|참조|제목) ?:|^[^가-힣]{0,3}(?:문의(?:처|는|사항)?|작성자)(?![가-힣])|\b(?:questions|queries|enquiries)\b/i;
+
+const SOMEONE_ELSES =
+  /\b(?:his|her|their|the \w+|(?!here|that|it)\w+['’]s) (?:number|phone|cell|is)\b|\b(?:call|ring) (?:the|him|her|them)\b/i;
+
+/** Whether a message speaks of a shop's or a relative's number. */
+export const passesNumberOn = (text: string) =>
+  SOMEONE_ELSES.test(text) ||
+  readWords(text).some(({ kind, end }) =>
+    kind === 'relative' || kind === 'title'
+      ? /^님? ?(?:전화|번호|연락처)/.test(text.slice(end))
+      : kind === 'business' && !speaksOfSelf(text),
+  );
+export const speaksOfSelf = (text: string) => FIRST_PERSON.test(text);
+export const speaksOfList = (text: string) => ABOUT_THE_LIST.test(text);
+
+export const isSentence = (text: string) =>
+  (SENTENCE.test(text) &&
+    !(ALSO_IN_NAMES.test(text) && nameLikeness(text) === 1)) ||
+  text.split(' ', MAX_NAME_WORDS + 1).length > MAX_NAME_WORDS;
+
+/** The words of a sentence that are written like names. "I'm Nora" and "Nora's number" introduce one. */
+export function findMentions(sentence: string) {
+  if (sentence.length > MAX_SENTENCE_LENGTH) return [];
+  const rest = sentence.replace(SENTENCE_WORDS, (word) =>
+    ' '.repeat(word.length),
+  );
+  return [...rest.matchAll(NAME)].map(({ 0: word, index }) => {
+    const text = word.replace(PARTICLE, '');
+    const isIntroduced =
+      BEFORE_OWNER.test(sentence.slice(0, index)) ||
+      AFTER_OWNER.test(sentence.slice(index + text.length));
+    return { text, isIntroduced };
+  });
+}

@@ -1,0 +1,139 @@
+import { groupInto } from '@/lib/domain/groupInto';
+import { hasLetter, NO_NAME, type Clues } from './clues';
+import { rankNumber } from './headings';
+import { FIRST_PLACE_BONUS, readItems } from './places';
+import { best, inOrder, linesOf, mean, most } from './records';
+import type { Cell, Entry, Line } from './records';
+import { splitItems } from './runs';
+import { speaksOfList, speaksOfSelf } from './sentences';
+
+/** Lines that hold only numbers, and the lines of words that lead up to them. */
+interface Stack {
+  words: Entry[];
+  numbers: Entry[];
+}
+
+const DISTANCES = [1, 2, 3, 4, 5, 6];
+
+const mayBeName = ({ name, shape }: Entry) =>
+  shape === 'line' && (name.isPossible || (name.isPlain && name.weight > 0));
+
+/** The numbers with no name on their line. Words before one may say whose it is, unless all have some, as comments do. */
+function findLoneNumbers(entries: Entry[]): Set<Entry> {
+  const isWordy = ({ cells: [first], line: { text }, shape }: Entry) =>
+    (shape === 'sentence'
+      ? first?.role !== 'number'
+      : hasLetter(first?.text ?? '')) &&
+    !text.includes('@') &&
+    !speaksOfSelf(text);
+  const all = entries.filter(({ phone }) => phone);
+  const lone = all.filter(
+    (one) =>
+      !speaksOfList(one.line.text) &&
+      !(isWordy(one) ? one.name.isPossible : one.name.isLikely),
+  );
+  const isHabit = lone.filter(isWordy)[1] && lone.length > all.length / 2;
+  return new Set(lone.filter((one) => isHabit || !isWordy(one)));
+}
+
+function findStacks(block: Entry[], lone: Set<Entry>): Stack[] {
+  // A block is read upward if it opens with a number and closes with a name.
+  const ends = block.filter((entry) => entry.phone || mayBeName(entry));
+  const isUpward = ends[0] && lone.has(ends[0]) && !ends.at(-1)?.phone;
+  const stacks: Stack[] = [];
+  let open: Stack = { words: [], numbers: [] };
+  for (const entry of isUpward ? [...block].reverse() : block) {
+    if (lone.has(entry)) {
+      if (open.numbers.length === 0) stacks.push(open);
+      open.numbers.push(entry);
+      continue;
+    }
+    if (entry.phone || open.numbers[0]) open = { words: [], numbers: [] };
+    if (!entry.phone && entry.name.text) open.words.push(entry);
+  }
+  return stacks;
+}
+
+/** How many lines from its number a name stands. A job or a company may come between, but not another person. */
+function findDistance(stacks: Stack[]): number {
+  const nameAt = (distance: number, { words }: Stack) =>
+    words.at(-distance)?.name ?? NO_NAME;
+  const nearest = DISTANCES.find((distance) =>
+    most(stacks, (stack) => nameAt(distance, stack).isSure),
+  );
+  const likeliest = best(DISTANCES, (distance) =>
+    mean(stacks, (stack) => {
+      const bonus = stack.words.length === distance ? FIRST_PLACE_BONUS : 0;
+      return nameAt(distance, stack).weight * (1 + bonus);
+    }),
+  );
+  return nearest ?? likeliest ?? 1;
+}
+
+function merge(owner: Entry, between: Entry[], numbers: Entry[]): Entry {
+  const number = best(numbers, (one) => rankNumber(one.line.text, one.phone));
+  const phone = number?.phone ?? null;
+  const others = [...between, ...numbers];
+  const cells = others.map((one, at): Cell =>
+    one === number
+      ? { column: 'number', text: one.line.text, role: 'number' }
+      : { column: `line ${at}`, text: one.line.text, role: 'leftOut' },
+  );
+  const lines = [owner, ...others].map(({ line }) => line);
+  return { ...owner, phone, lines, cells: [...owner.cells, ...cells] };
+}
+
+/** Stacks that repeat have their name in one place, though a record may lack a line. */
+function readRepeated(stacks: Stack[]): Entry[] {
+  const distance = findDistance(stacks);
+  return stacks.flatMap(({ words, numbers }) => {
+    const isUsual = distance === 1 || words.at(-distance)?.name.isFull;
+    const [owner, ...between] = words.slice(
+      isUsual ? -distance : -findDistance([{ words, numbers }]),
+    );
+    return owner && mayBeName(owner) ? merge(owner, between, numbers) : [];
+  });
+}
+
+/** One stack may be two columns of a PDF, or a signature. One number under a list of names is nobody's. */
+function readOnly(stack: Stack, entries: Entry[]): Entry[] {
+  const names = stack.words.filter(mayBeName);
+  const bare = stack.numbers.filter(({ line }) => !hasLetter(line.text));
+  if (bare.length > 1 && bare.length === names.length)
+    return names.map((name, at) => merge(name, [], bare.slice(at, at + 1)));
+
+  return readRepeated([stack]).filter((owner) => {
+    const lastOther = entries
+      .filter(
+        ({ name, line, phone }) =>
+          line.block === owner.line.block &&
+          name.isPlain &&
+          name !== owner.name &&
+          (name.isSure ||
+            (name.isPossible && phone) ||
+            (name.text === line.text && name.weight >= owner.name.weight)),
+      )
+      .at(-1);
+    return !lastOther || (lastOther.line.index > owner.line.index && !bare[1]);
+  });
+}
+
+/** The records of plain lines. A number on a line of its own joins the name that it stands with. */
+export function readLines(lines: Line[], clues: Clues): Entry[] {
+  const entries = readItems(splitItems(lines, clues));
+  const lone = findLoneNumbers(entries);
+  if (lone.size === 0) return entries;
+
+  const isSpacedOut = most(
+    findStacks(entries, lone),
+    ({ words, numbers }) => words.at(-1)?.line.block !== numbers[0]?.line.block,
+  );
+  const blocks = groupInto(entries, ({ line }) => isSpacedOut || line.block);
+  const stacks = [...blocks.values()].flatMap((one) => findStacks(one, lone));
+  const merged =
+    stacks[0] && !stacks[1]
+      ? readOnly(stacks[0], entries)
+      : readRepeated(stacks);
+  const used = linesOf(merged);
+  return inOrder([...entries.filter(({ line }) => !used.has(line)), ...merged]);
+}

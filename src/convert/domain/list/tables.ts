@@ -1,0 +1,182 @@
+import Papa from 'papaparse';
+import { cleanText } from '@/lib/domain/cleanText';
+import { hasLetter, type Clues } from './clues';
+import { findSubjects, joinName, type Column } from './columns';
+import { namesPerson, rankNumber } from './headings';
+import { readNumberCell } from './parts';
+import { readPerson } from './places';
+import { best, mean, most, type Cell, type Entry, type Line } from './records';
+import { splitItems } from './runs';
+
+interface Row extends Pick<Entry, 'line' | 'lines'> {
+  cells: string[];
+}
+
+interface Table {
+  header?: Row;
+  rows: Row[];
+}
+
+const DELIMITERS = ['\t', '|', ';', ',', '  '];
+const DETAIL = /\d{4}|@/;
+const MAX_SAMPLES = 20;
+const MAX_TITLE_ROWS = 5;
+const MAX_COLUMNS = 250;
+
+function splitCells(text: string, delimiter: string): string[] {
+  if (delimiter === '  ') return text.trim().split(/ {2,}/);
+  const parsed =
+    text.includes('"') && Papa.parse<string[]>(text, { delimiter });
+  // A stray quote is only text.
+  const cells = parsed && parsed.errors.length === 0 && parsed.data[0];
+  return (cells || text.split(delimiter)).map(cleanText);
+}
+
+function isKnownHeader(cells: string[], isOnTop: boolean, clues: Clues) {
+  const headings = cells.filter(hasLetter).map(clues.heading);
+  const known = headings.filter(({ kind }) => kind);
+  const isPossible =
+    known.some((one) => namesPerson(one) || one.kind === 'phone') &&
+    cells.filter(Boolean).length > (known.some(({ isBare }) => isBare) ? 1 : 2);
+  if (!isPossible || cells.some(clues.number)) return false;
+  // "Parent" alone may be what the person beside it is.
+  const sign = known.every(({ kind }) => kind === 'member')
+    ? 'isLikely'
+    : 'isSure';
+  const names = headings.filter(
+    (one) => !one.kind && clues.name(one.text)[sign],
+  );
+  return known.length > (isOnTop ? names.length : headings.length / 2);
+}
+
+/** In any language, a header has words where the rows have digits or full names, and no name like theirs. */
+function lacksWhatRowsHave({ cells }: Row, rows: Row[], clues: Clues): boolean {
+  const below = (at: number) =>
+    rows.slice(0, MAX_SAMPLES).map((row) => clues.name(row.cells[at] ?? ''));
+  const isLikeRows = (top: string, at: number) => {
+    const { isLikely, weight } = clues.name(top);
+    const gap = Math.abs(mean(below(at), (one) => one.weight) - weight);
+    return DETAIL.test(top) || (isLikely && gap < 0.25);
+  };
+  const lacks = (top: string, at: number) =>
+    hasLetter(top) &&
+    most(below(at), (one) => one.isFull || DETAIL.test(one.text));
+  return rows.length > 1 && !cells.some(isLikeRows) && cells.some(lacks);
+}
+
+/** A sheet on its side has its headings down the first column, or a row of nothing but numbers. */
+function turnUpright(rows: Row[], clues: Clues): Row[] {
+  const [top] = rows;
+  if (!top || rows.length > MAX_SAMPLES) return rows;
+  const side = rows.map(({ cells }) => cells[0] ?? '');
+  const [numbers, more] = rows.filter(({ cells }) => cells.some(clues.number));
+  const isOnItsSide =
+    !more &&
+    !isKnownHeader(top.cells, true, clues) &&
+    (isKnownHeader([...new Set(side)], false, clues) ||
+      numbers?.cells.every(clues.number));
+  if (!isOnItsSide) return rows;
+  const lines = rows.map(({ line }) => line);
+  const column = (at: number) => rows.map(({ cells }) => cells[at] ?? '');
+  return top.cells.map((_, at) => ({ ...top, lines, cells: column(at) }));
+}
+
+/** Each header begins a table of its own. */
+function splitTables(rows: Row[], clues: Clues): Table[] {
+  const top: Table = { rows: [] };
+  const tables = [top];
+  for (const row of rows) {
+    const isOnTop = !tables[1] && top.rows.length <= MAX_TITLE_ROWS;
+    const isTitle = !tables[1] && !top.rows[0] && !row.cells.filter(Boolean)[1];
+    if (isKnownHeader(row.cells, isOnTop, clues))
+      tables.push({ header: row, rows: [] });
+    else if (!isTitle) tables.at(-1)?.rows.push(row);
+  }
+  if (top.rows[0] && lacksWhatRowsHave(top.rows[0], top.rows.slice(1), clues))
+    top.header = top.rows.shift();
+  return tables;
+}
+
+/** With no header, only a program's output is a table. What people type is read line by line. */
+function isTable({ header, rows }: Table, delimiter: string): boolean {
+  const width = (header ?? rows[0])?.cells.length;
+  const isEven = most(rows, ({ cells }) => cells.length === width);
+  if (header) return isEven || delimiter === '\t' || delimiter === ',';
+  const sign = delimiter === '\t' ? /\S\t+\S/ : /^\||[,;][^ ]/;
+  return (
+    rows.length > 1 &&
+    (isEven || delimiter === '\t') &&
+    most(rows, ({ line }) => sign.test(line.text))
+  );
+}
+
+/** Reads every row by the roles of the columns. */
+export function readRows(header: string[], rows: Row[], clues: Clues): Entry[] {
+  const widest = best(rows, ({ cells }) => cells.length)?.cells ?? [];
+  const columns = widest.slice(0, MAX_COLUMNS).flatMap((_, at): Column[] => {
+    const filled = rows
+      .slice(0, MAX_COLUMNS)
+      .flatMap(({ cells }) => cells[at] || []);
+    const samples = filled.slice(0, MAX_SAMPLES).map(clues.name);
+    return samples[0]
+      ? [{ ...clues.heading(header[at] ?? ''), at, samples }]
+      : [];
+  });
+  const subjects = findSubjects(columns, clues);
+  const name = subjects[0]?.names[0];
+  if (!name) return [];
+
+  // A grid of names, or a cell with a whole team, is left to be read as runs of names.
+  const isHeaded = name.kind || subjects[0]?.numbers[0]?.kind;
+  const sample = rows.slice(0, MAX_SAMPLES).map(({ line, cells }) => ({
+    ...line,
+    text: isHeaded ? (cells[name.at] ?? '') : cells.join('\t'),
+  }));
+  if (most(splitItems(sample, clues), ({ isInRun }) => isInRun)) return [];
+
+  return rows.flatMap((row) =>
+    subjects.map(({ names, numbers }): Entry => {
+      const textOf = (column?: Column) =>
+        (column && row.cells[column.at]) ?? '';
+      const phoneIn = (column?: Column) =>
+        readNumberCell(textOf(column), clues);
+      const number = best(numbers, (one) =>
+        phoneIn(one) ? rankNumber(one.text) : -Infinity,
+      );
+      const cells = columns.slice(0, row.cells.length).map((one): Cell => ({
+        column: `${one.at} ${one.text}`,
+        heading: one.text,
+        text: textOf(one),
+        role: names.includes(one)
+          ? 'name'
+          : one === number
+            ? 'number'
+            : 'leftOut',
+      }));
+      const person = readPerson(joinName(names.map(textOf)), row.line, clues);
+      const phone = phoneIn(number) ?? person.phone;
+      return { ...row, shape: 'row', name: person.name, phone, cells };
+    }),
+  );
+}
+
+/** The records of whatever sheets, CSV or Markdown tables the lines hold. A header is a record of nobody. */
+export function readTables(lines: Line[], clues: Clues): Entry[] {
+  for (const delimiter of DELIMITERS) {
+    const all = lines.flatMap((line) => {
+      const text = line.mark + line.text;
+      const cells = text.includes(delimiter) ? splitCells(text, delimiter) : [];
+      return cells.length > 1 ? { line, lines: [line], cells } : [];
+    });
+    const entries = splitTables(turnUpright(all, clues), clues)
+      .filter((table) => isTable(table, delimiter))
+      .flatMap(({ header, rows }) => {
+        const read = readRows(header?.cells ?? [], rows, clues);
+        return header && read[0]
+          ? [readPerson('', header.line, clues), ...read]
+          : read;
+      });
+    if (entries.length > 0) return entries;
+  }
+  return [];
+}

@@ -1,0 +1,136 @@
+import { cleanText } from '@/lib/domain/cleanText';
+import { withAsciiSigns } from '@/lib/domain/phoneNumber';
+import { most, type Line } from './records';
+
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+const QUOTED_CELL = /(?:^|[\t,;])"[^"\t]*(?:""[^"\t]*){0,50}"(?=[\t,;]|$)/gm;
+const RULE = /^(?:[-=_*~─━—|:+ ]{3,}|```\w*|sep=.)$/;
+const MARKDOWN_LINK =
+  /\[([^[\]\n]{0,80})\]\((?:https?:|mailto:|tel:|[./#])[^()\n]*\)/g;
+const MARKUP =
+  /!\[[^[\]\n]{0,80}\]\([^()\n]*\)|<\/?[a-z]{1,6}(?: [^<>\n]*|\/)?>|\B:[a-z_]{2,30}:\B/g;
+const LIST_NUMBER = String.raw`\d{1,3}(?:\.(?!\d)|\)(?! ?\d{3})|\ufe0f?\u20e3| ?[-:](?= ?[^\d ]))|[(\[#]\d{1,2}[)\].]?(?! ?\d)|[①-⑳❶-❿]|[a-z가나다라마바사][.)](?=\s)`;
+const BULLET = String.raw`[-*+>]+(?=\s)|-(?!\d)|[oㅇ](?=\s)|[•·・ㆍ‣⁃※→■-◿☐-☒\uf0a7\uf0b7]|[☀-➿⭐\ud83c-\ud83e\udc00-\udfff\ufe0f\u200d]{1,12}(?=\s)`;
+const MARK = new RegExp(
+  String.raw`^\s*(?:(?:${LIST_NUMBER}|${BULLET}|#{1,6}(?= )|\[[ xX]?\])\s*){1,3}`,
+);
+
+const HALF_DAY = String.raw`(?:오[전후]|午[前後]|[上下]午|[AaPp]\.? ?[Mm]\b\.?)`;
+const TIME = String.raw`(?:${HALF_DAY} ?)?\d\d?[:.]\d\d(?:[:.]\d\d)?(?: ?${HALF_DAY})?`;
+const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6}';
+const DAY = String.raw`(?:\d{1,4}[./년월-] ?\d\d?(?:[./월-] ?\d{1,4})?[.일]?|(?:${MONTH} \d\d?(?:[a-z]{2})?|\d\d? ${MONTH})(?:,? \d{4})?|[A-Z][a-z]{1,5}day|오늘|어제)`;
+const STAMP = String.raw`[\[(]?(?:${DAY},? (?:[^\s\d]{1,3} )?)?${TIME}(?:, ${DAY})?[\])]?`;
+const stamped = (pattern: string) => new RegExp(`^${pattern}`);
+
+// Each gives the sender, and ends where the message begins.
+const MESSAGE_STARTS = [
+  // KakaoTalk on Windows
+  stamped(String.raw`\[(.{1,60}?)\] ?\[${TIME}\] ?`),
+  // KakaoTalk on a phone, WhatsApp, Zoom
+  stamped(
+    String.raw`${STAMP}(?:,| [-–])?\s{1,3}(?!${HALF_DAY})([^\t:"]{1,80}):(?:\s|$)`,
+  ),
+];
+// These look like sheets, so they count only under their export's first line.
+const EXPORTS: [firstLine: RegExp, start: RegExp][] = [
+  [/^Date,User,Message/, stamped(`(?:${STAMP},"([^"]*)",|Date,User.*)`)],
+  [/^\[LINE\]|^[\d./]{10} ?\(.{1,3}\)$/, stamped(`${TIME}\t([^\t]*)\t`)],
+];
+// Slack, Discord, Telegram and Teams put the sender on a line above the message.
+const SENDER_LINES = [
+  stamped(String.raw`([^\t:]{1,60}?)(?: [—–-]|,)?(?: {1,3}|(?=\[))${STAMP}:?$`),
+  stamped(String.raw`(?=\[)${STAMP} ([^\t:\d]{1,60})$`),
+];
+const LONE_STAMP = stamped(` {0,3}${STAMP}$`);
+const NOTICE = stamped(`${STAMP}(?:[,:]| -|$)`);
+const ZOOM_FRAME =
+  /^(?:From|시작|발신자) | (?:대상|수신자) .*| [Tt]o (?:[Ee]veryone|Me\b|.*\((?:Direct|Priv)).*| to [A-Z].*| ?님이 모두에게/g;
+
+const cleanBetweenTabs = (text: string) =>
+  text
+    .split(/(\t| {2,})/)
+    .map((piece, at) => (at % 2 ? piece : cleanText(piece)))
+    .join('');
+
+/** A sheet quotes a cell that has line breaks. If that cell is all there is, its lines are the list. */
+function splitRows(pasted: string): string[] {
+  const text = pasted
+    .replace(LINE_BREAK, '\n')
+    .replace(MARKUP, ' ')
+    .replace(MARKDOWN_LINK, '$1')
+    .replace(/^\ufeff|\*\*/g, '');
+  return (
+    /^"([^"]*)"$/.exec(text.trim())?.[1] ??
+    text.replace(QUOTED_CELL, (cell) => cell.replace(/\n/g, ' '))
+  )
+    .split('\n')
+    .map(cleanBetweenTabs);
+}
+
+function findMessageStarts(rows: string[]): RegExp[] {
+  const filled = rows.filter(Boolean);
+  const isAboveMessages = (pattern: RegExp) => {
+    const below = filled.flatMap((row, at) =>
+      pattern.test(row) ? [filled[at + 1]] : [],
+    );
+    return below.length > 1 && most(below, (row) => row && !pattern.test(row));
+  };
+  const starts = [
+    ...EXPORTS.filter(([firstLine]) => firstLine.test(filled[0] ?? '')).map(
+      ([, start]) => start,
+    ),
+    ...MESSAGE_STARTS.filter((start) => filled.some((row) => start.test(row))),
+  ];
+  return starts.length > 0 ? starts : SENDER_LINES.filter(isAboveMessages);
+}
+
+/** Slack and Meet can also break the line between a sender and the time. */
+function joinLoneStamps(rows: string[]): string[] {
+  const joined: string[] = [];
+  for (const row of rows) {
+    const isAfterSender = /^[^\d:.!?]{1,40}$/.test(joined.at(-1) ?? '');
+    joined.push(
+      LONE_STAMP.test(row) && isAfterSender
+        ? `${joined.pop()} ${row.trim()}`
+        : row,
+    );
+  }
+  return joined;
+}
+
+/** Bare numbers are list numbers only if they count up from one: `23 김민지` has a year. */
+function withListNumbers(rows: string[]): string[] {
+  let count = 0;
+  const numbered = rows.map((row) => {
+    if (!row.startsWith(`${count + 1} `)) return row;
+    count += 1;
+    return row.replace(' ', '. ');
+  });
+  return count > 1 ? numbered : rows;
+}
+
+/** Stage 1: the lines of the text, with chat stamps, Markdown and bullets set apart. */
+export function unwrap(pasted: string, templates: readonly string[]): Line[] {
+  const rows = withListNumbers(joinLoneStamps(splitRows(pasted)));
+  const messageStarts = findMessageStarts(rows);
+  const lines: Line[] = [];
+  let block = 0;
+  let sender: string | null = null;
+
+  for (const row of rows) {
+    const source = cleanText(row);
+    const start = messageStarts.find((pattern) => pattern.test(row))?.exec(row);
+    const isBlank = !source || RULE.test(source);
+    if (start || isBlank) block += 1;
+    if (isBlank) continue;
+    if (start) sender = cleanText(start[1] ?? '').replace(ZOOM_FRAME, '');
+
+    const isNotice = !start && messageStarts.length > 0 && NOTICE.test(row);
+    const body = isNotice ? '' : row.slice(start?.[0].length);
+    const signs = MARK.exec(withAsciiSigns(body.slice(0, 40)))?.[0] ?? '';
+    const mark = templates.some((one) => one.startsWith(signs)) ? '' : signs;
+    const text = body.slice(mark.length);
+    lines.push({ index: lines.length, block, source, mark, text, sender });
+  }
+  return lines;
+}
