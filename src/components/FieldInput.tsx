@@ -13,7 +13,7 @@ const VARIANTS = {
   prose: `${SINGLE_LINE} min-h-11 font-sans-400 text-prose web:h-[1.75rem]`,
   hint: `${NAME_BOX} py-[0.625rem] font-serif-500 text-rowTitle`,
   oneName: `${NAME_BOX} py-[0.5rem] font-serif-500 text-entry`,
-  lines: `${NAME_BOX} py-0 font-sans-400 text-prose`,
+  lines: `${NAME_BOX} py-0 align-top font-sans-400 text-control leading-[1.375rem]`,
   wrapping:
     'min-h-11 pb-4 pl-0 pt-1 font-serif-500 text-rowTitle web:break-keep web:[field-sizing:content]',
 };

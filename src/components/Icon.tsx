@@ -7,8 +7,15 @@ interface Props {
   name: IconName;
   size?: number;
   tone?: ThemeColor;
+  /** A category's color, in place of a tone. */
+  color?: string;
 }
 
-export function Icon({ name, size = 20, tone = 'inkSoft' }: Props) {
-  return <Ionicons aria-hidden name={name} size={size} color={theme[tone]} />;
+export function Icon({
+  name,
+  size = 20,
+  tone = 'inkSoft',
+  color = theme[tone],
+}: Props) {
+  return <Ionicons aria-hidden name={name} size={size} color={color} />;
 }

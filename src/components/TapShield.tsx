@@ -1,17 +1,21 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { DOUBLE_TAP_MS, useTapShieldStore } from './tapShieldStore';
+import { create } from 'zustand';
+
+export const DOUBLE_TAP_MS = 500;
+
+const useLastTap = create<{ x: number; y: number } | null>(() => null);
+
+export const shieldTap = (x: number, y: number) =>
+  useLastTap.setState({ x, y });
 
 /** Briefly covers the last tap, so its second half cannot land on whatever appears there. */
 export function TapShield() {
-  const point = useTapShieldStore((state) => state.point);
+  const point = useLastTap();
 
   useEffect(() => {
     if (!point) return;
-    const timer = setTimeout(
-      () => useTapShieldStore.setState({ point: null }),
-      DOUBLE_TAP_MS,
-    );
+    const timer = setTimeout(() => useLastTap.setState(null), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [point]);
 

@@ -6,7 +6,7 @@ import {
   type PressableProps,
   type View,
 } from 'react-native';
-import { useTapShieldStore } from './tapShieldStore';
+import { shieldTap } from './TapShield';
 
 export interface TappableProps extends Omit<PressableProps, 'onPress'> {
   ref?: Ref<View>;
@@ -24,7 +24,7 @@ export function Tappable({
   function press(event?: GestureResponderEvent) {
     // A key press has no position.
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    if (!repeatable && x && y) useTapShieldStore.setState({ point: { x, y } });
+    if (!repeatable && x && y) shieldTap(x, y);
     onPress?.();
   }
 

@@ -1,6 +1,5 @@
 import { FlatList } from 'react-native';
 import { Sheet } from '@/components/Sheet';
-import { SheetHeading } from '@/components/SheetHeading';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
 import type { Target } from '../domain/target';
@@ -19,8 +18,7 @@ export function TargetSheet({ target, onChoose, onClose }: Props) {
     option,
   }));
   return (
-    <Sheet label={t.batch.chooseTarget} onClose={onClose}>
-      <SheetHeading title={t.batch.chooseTarget} onClose={onClose} />
+    <Sheet title={t.batch.chooseTarget} onClose={onClose}>
       <FlatList
         role="radiogroup"
         aria-label={t.batch.chooseTarget}

@@ -39,7 +39,9 @@ test('on iOS the answer comes once the dialog has gone', async () => {
 
 test('on iOS the alternative runs once the dialog has gone', async () => {
   const alternative = { label: 'Share more', onPress: jest.fn() };
-  const onAnswer = await present(question('First', { alternative }));
+  const onAnswer = await present(
+    question('First', { alternatives: [alternative] }),
+  );
   await tap('Share more');
   expect(alternative.onPress).not.toHaveBeenCalled();
   await modalReports('dismiss');

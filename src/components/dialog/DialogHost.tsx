@@ -14,13 +14,14 @@ export function DialogHost() {
   const dialog = useDialogStore(({ queue }) => queue[0]);
   if (!dialog) return null;
   const { id, question, reply } = dialog;
-  const { alternative, cancelLabel = t.common.cancel } = question;
+  const { alternatives, cancelLabel = t.common.cancel } = question;
 
   return (
     <Sheet
       // A Modal that iOS refused to present never tries again, so each question gets its own.
       key={id}
-      label={question.title}
+      title={question.title}
+      hasHeading={false}
       visible={!reply}
       onShow={() => setDialogPresented(true)}
       onDismiss={() => setDialogPresented(false)}
@@ -34,13 +35,14 @@ export function DialogHost() {
           label={question.confirmLabel}
           onPress={() => answerDialog('confirm')}
         />
-        {alternative && (
+        {alternatives?.map((alternative) => (
           <Button
+            key={alternative.label}
             look="outlined"
             label={alternative.label}
-            onPress={() => answerDialog('alternative')}
+            onPress={() => answerDialog(alternative)}
           />
-        )}
+        ))}
         {cancelLabel && (
           <TextButton
             tone="inkSoft"

@@ -2,6 +2,11 @@ import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 import type { IconName } from '../Icon';
 
+interface Alternative {
+  label: string;
+  onPress: () => void;
+}
+
 export interface Question {
   title: string;
   body: string;
@@ -9,13 +14,13 @@ export interface Question {
   details?: { title: string; note: string }[];
   confirmLabel: string;
   destructive?: boolean;
-  /** A second way forward, shown under the confirming button. */
-  alternative?: { label: string; onPress: () => void };
+  /** Other ways forward, shown under the confirming button. */
+  alternatives?: Alternative[];
   /** Null where the dialog only informs. */
   cancelLabel?: string | null;
 }
 
-type Reply = 'confirm' | 'alternative' | 'cancel';
+type Reply = 'confirm' | 'cancel' | Alternative;
 
 interface Dialog {
   id: number;
@@ -74,6 +79,6 @@ export async function askUser(question: Question): Promise<boolean> {
       queue: [...queue, { id: ++lastId, question, deliver }],
     })),
   );
-  if (reply === 'alternative') question.alternative?.onPress();
+  if (typeof reply === 'object') reply.onPress();
   return reply === 'confirm';
 }

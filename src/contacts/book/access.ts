@@ -37,10 +37,9 @@ export async function explainAccess(
       : {
           title: t.contacts.limitedTitle,
           body: t.contacts.limitedBody,
-          alternative: {
-            label: t.contacts.shareMore,
-            onPress: shareMoreContacts,
-          },
+          alternatives: [
+            { label: t.contacts.shareMore, onPress: shareMoreContacts },
+          ],
         }),
   };
   const onReturn = AppState.addEventListener('change', async () => {

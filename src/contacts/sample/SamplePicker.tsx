@@ -1,6 +1,5 @@
 import { FlatList, View } from 'react-native';
 import { Sheet } from '@/components/Sheet';
-import { SheetHeading } from '@/components/SheetHeading';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
 import { ContactName } from '../book/components/ContactName';
@@ -19,11 +18,7 @@ export function SamplePicker({
   const { field, shown, namesakes } = useContactSearch(data?.contacts);
 
   return (
-    <Sheet label={t.contacts.sampleTitle} onClose={() => onChoose(null)}>
-      <SheetHeading
-        title={t.contacts.sampleTitle}
-        onClose={() => onChoose(null)}
-      />
+    <Sheet title={t.contacts.sampleTitle} onClose={() => onChoose(null)}>
       <View className="h-screen shrink px-4">
         <SampleNotice />
         <ContactSearchField {...field} />
