@@ -8,7 +8,7 @@ const BUTTONS = [
   ['Convert', 'Pick from contacts'],
   ['Convert with a pick', 'Copy'],
   ['Convert with a pick', 'Save'],
-  ['Convert with a pick', 'Keep the label'],
+  ['Convert with a pick', 'Extracted from'],
   ['Convert with a list', 'Add to contacts'],
   ['Preview of a list', 'Apply'],
   ['the picker', '권오성'],
@@ -22,7 +22,7 @@ const BUTTONS = [
   ['Summary after Stop', 'Rename the rest'],
   ['Summary with failures', 'Retry failed'],
   ['Summary with failures', 'Done'],
-  ['History', 'Undo last rename'],
+  ['History', 'Undo all'],
   ['the undo dialog', 'Undo'],
   ['the clear dialog', 'Clear all'],
 ];

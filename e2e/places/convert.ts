@@ -1,4 +1,4 @@
-import { tap } from '../app';
+import { press, tap } from '../app';
 import { fillStorage } from '../mishaps';
 import { pick, save, type } from './steps';
 import { LONG, SHEET } from './usualData';
@@ -22,7 +22,7 @@ export const CONVERT_PLACES = {
   },
   'Convert with a pick': {
     reach: (page) => pick(page),
-    shows: (t) => t.convert.keepLabel,
+    shows: (t) => t.convert.extractedFrom('Ara Han (Work)'),
   },
   'Convert with an offer': {
     reach: (page) => pick(page, '동아리'),
@@ -32,20 +32,21 @@ export const CONVERT_PLACES = {
     reach: (page) => type(page, '김민지 '.repeat(30)),
     shows: (t) => t.common.tooLong(100),
   },
-  'Convert with too much text': {
-    reach: (page) => type(page, '김'.repeat(1001)),
-    shows: (t) => t.convert.nameTooLong(1000),
-  },
-  'Convert with clutter left out': {
-    reach: (page) => type(page, '1. 경영22 박서준 선배 +82 10-2345-6701'),
-    shows: (t) => t.convert.keepClutter,
+  'Convert after a refused paste': {
+    async reach(page) {
+      await page.evaluate(() => {
+        navigator.clipboard.readText = () => Promise.reject(new Error('No'));
+      });
+      await tap(page, 'paste');
+    },
+    shows: (t) => t.clipboard.nobody.empty,
   },
   'Convert with a typed name set aside': {
     async reach(page) {
       await type(page, 'Minji Lee');
       await pick(page);
     },
-    shows: (t) => t.convert.youTyped('Minji Lee'),
+    shows: (t) => t.extraction.use('Minji Lee'),
   },
   'Convert with a list': {
     async reach(page) {
@@ -54,27 +55,34 @@ export const CONVERT_PLACES = {
     },
     shows: (t) => t.clipboard.copied,
   },
-  'Convert with too many people': {
-    reach: (page) => type(page, '김민지\n'.repeat(201)),
-    shows: (t) => t.convert.tooManyPeople(200),
-  },
   'Convert with nobody in the paste': {
     reach: (page) => type(page, '이름\t학번\n\t20231234\n\t20225678'),
     shows: (t) => t.convert.noNames,
   },
-  'the left-out dialog': {
+  'Convert with a guess and left-out lines': {
     async reach(page, t) {
-      await type(page, SHEET);
+      await type(
+        page,
+        `컴공 신입 연락망\n${SHEET}\n\n총무 오세린 010-9999-8888`,
+      );
+      await press(page, t.common.done);
       await page.getByText(t.convert.show, { exact: true }).click();
     },
-    shows: (t) => t.convert.leftOutTitle,
+    shows: (t) => t.convert.guesses.below,
   },
-  'the rename dialog with a reason': {
+  'the Columns sheet': {
     async reach(page) {
-      await pick(page, '권오성');
+      await type(page, SHEET);
+      await tap(page, 'columns', 'column-row');
+    },
+    shows: (t) => t.convert.roles.before,
+  },
+  'the rename dialog with two results': {
+    async reach(page) {
+      await pick(page, '동아리');
       await tap(page, 'save');
     },
-    shows: (t) => t.extraction.risks.hidden,
+    shows: (t) => t.extraction.use('Club/김민지'),
   },
   'Convert after a save': { reach: save, shows: (t) => t.convert.saved },
   'the storage warning': {

@@ -1,4 +1,3 @@
-export { BatchEntryCard } from './components/BatchEntryCard';
 export { BatchProgress } from './components/run/BatchProgress';
 export { BatchSummary } from './components/run/BatchSummary';
 export { ContactSelector } from './components/select/ContactSelector';

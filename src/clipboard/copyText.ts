@@ -1,4 +1,4 @@
-import { showFailure, showToast } from '@/components/toast/toastStore';
+import { showToast, type Toast } from '@/components/toast/toastStore';
 import { lightTap } from '@/lib/lightTap';
 import { t } from '@/strings';
 import { writeClipboard } from './api';
@@ -6,14 +6,14 @@ import { writeClipboard } from './api';
 /** Copies, and tells the user how it went. */
 export async function copyText(
   text: string,
-  message = t.clipboard.copied,
+  toast?: Partial<Toast>,
 ): Promise<boolean> {
   const copied = await writeClipboard(text).catch(() => false);
   if (copied) {
-    showToast({ message });
+    showToast({ message: t.clipboard.copied, ...toast });
     lightTap();
   } else {
-    showFailure(t.clipboard.failed);
+    showToast({ ...toast, message: t.clipboard.failed, failed: true });
   }
   return copied;
 }

@@ -1,2 +1,2 @@
+export { readClipboard } from './api';
 export { copyText } from './copyText';
-export { pasteText } from './pasteText';

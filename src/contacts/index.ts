@@ -17,11 +17,7 @@ export { pickContact, refreshContact } from './book/pickContact';
 export { SampleNotice } from './sample/SampleNotice';
 export { SamplePickerHost } from './sample/SamplePickerHost';
 export { NumberEnding } from './book/components/NumberEnding';
-export {
-  isNameTaken,
-  readContacts,
-  readContactsWithPhones,
-} from './book/readContacts';
+export { isNameTaken, readContactsWithPhones } from './book/readContacts';
 export {
   changesQuery,
   forgetRenames,

@@ -1,48 +1,158 @@
-import { createContext } from 'react';
-import type { StoreApi } from 'zustand';
+import { createContext, useContext } from 'react';
+import { createStore, useStore } from 'zustand';
 import type { Category } from '@/categories';
-import type { KnownTemplates } from '@/categories/domain/knownTemplates';
-import { deviceRegion } from '@/lib/deviceRegion';
-import { convertDraft, type Conversion } from './domain/convertDraft';
-import { withText, type Draft } from './domain/draft';
+import { formatName, isResultTooLong } from '@/categories/domain/formatName';
+import { copyText } from '@/clipboard';
+import { DOUBLE_TAP_MS } from '@/components/TapShield';
+import { showFailure, type Toast } from '@/components/toast/toastStore';
+import type { useAddHistory } from '@/history';
+import { t } from '@/strings';
+import {
+  chosenNames,
+  convertDraft,
+  editText,
+  reviseList,
+  type Conversion,
+} from './domain/convertDraft';
+import { EMPTY_DRAFT, withoutLateAnswer, type Draft } from './domain/draft';
+import {
+  NO_CHOICES,
+  type ListChoices,
+  type RowChoice,
+} from './domain/listChoices';
+import type { ReadingSettings } from './domain/people';
+import { isOneKey } from './domain/textEdits';
+import { describeLimit } from './listWords';
 
-/** The draft lives outside React, so a keystroke renders only the parts that it changes. */
+// Reading a list costs many keys' time, so it waits for a pause in the typing.
+const TYPING_PAUSE_MS = 250;
+
+export interface ConvertState extends Conversion {
+  category: Category;
+  settings: ReadingSettings;
+  /** The field's text, while keys in a list have taken it ahead of the rows. */
+  unread: string | null;
+}
+
+export const resultOf = ({ category, single }: ConvertState) =>
+  single ? formatName(category.template, single.name) : '';
+
+export const isTooLong = (state: ConvertState) =>
+  isResultTooLong(resultOf(state));
+
+/** Convert's state lives outside React, so a key renders only the parts that it changes. */
+export function createConverter(
+  category: Category,
+  settings: ReadingSettings,
+  addHistory: ReturnType<typeof useAddHistory>,
+) {
+  const store = createStore<ConvertState>(() => ({
+    ...convertDraft(EMPTY_DRAFT, settings),
+    category,
+    settings,
+    unread: null,
+  }));
+  let pause: ReturnType<typeof setTimeout> | undefined;
+  let lastCopy = { text: '', at: 0 };
+
+  /** The state with every key read. Actions start here, never from what is drawn. */
+  function current(): ConvertState {
+    const state = store.getState();
+    if (state.unread === null) return state;
+    clearTimeout(pause);
+    const read = editText(state, state.unread, state.settings, true);
+    store.setState({ ...read, unread: null });
+    return store.getState();
+  }
+
+  function type(text: string): void {
+    const state = store.getState();
+    if (state.isList && isOneKey(state.unread ?? state.text, text)) {
+      store.setState({ unread: text });
+      clearTimeout(pause);
+      pause = setTimeout(current, TYPING_PAUSE_MS);
+    } else {
+      store.setState(editText(current(), text, state.settings));
+    }
+  }
+
+  function change(edit: (draft: Draft) => Draft): void {
+    const { draft, settings } = current();
+    const edited = edit(draft);
+    if (edited !== draft) store.setState(convertDraft(edited, settings));
+  }
+
+  /** For choices that change how the list is read. */
+  function reread(edit: (choices: ListChoices) => Partial<ListChoices>): void {
+    const state = current();
+    const choices = state.draft.choices ?? NO_CHOICES;
+    const edited = { ...choices, ...edit(choices) };
+    const revised = reviseList(state, state.text, edited, state.settings);
+    const limit = describeLimit(revised.list);
+    if (limit) showFailure(limit);
+    else store.setState(revised);
+  }
+
+  function chooseRows(...chosen: [key: string, choice: RowChoice][]): void {
+    const { draft } = store.getState();
+    if (!draft.choices) return;
+    const rows = new Map(draft.choices.rows);
+    for (const [key, choice] of chosen)
+      rows.set(key, { ...rows.get(key), ...choice });
+    store.setState({
+      draft: { ...draft, choices: { ...draft.choices, rows } },
+    });
+  }
+
+  /** Copies these names in the format, one a line. Resolves true if it did. */
+  async function copyNames(names: string[], toast?: Partial<Toast>) {
+    const { category } = store.getState();
+    const entries = names.map((inputName) => ({
+      inputName,
+      result: formatName(category.template, inputName),
+      contactId: null,
+    }));
+    const text = entries.map(({ result }) => result).join('\n');
+    const at = Date.now();
+    if (!text || !(await copyText(text, toast))) return false;
+
+    if (text !== lastCopy.text || at - lastCopy.at >= DOUBLE_TAP_MS)
+      addHistory({ category, action: 'copy', names: entries });
+    lastCopy = { text, at };
+    return true;
+  }
+
+  async function copy(toast?: Partial<Toast>): Promise<void> {
+    change(withoutLateAnswer);
+    const state = current();
+    const names = chosenNames(state);
+    const message =
+      names.length > 1
+        ? t.clipboard.copiedMany(names.length)
+        : t.clipboard.copied;
+    if (!(await copyNames(names, { message, ...toast }))) return;
+    const { draft } = store.getState();
+    if (
+      draft === state.draft &&
+      (!draft.pick || names.includes(draft.unusedName))
+    )
+      store.setState({ draft: { ...draft, unusedName: '' } });
+  }
+
+  return { store, current, type, change, reread, chooseRows, copyNames, copy };
+}
+
 export type Converter = ReturnType<typeof createConverter>;
 
 export const ConverterContext = createContext<Converter | null>(null);
 
-export function createConverter(
-  drafts: StoreApi<Draft>,
-  category: Category,
-  templates: KnownTemplates,
-) {
-  const settings = {
-    template: category.template,
-    templates,
-    region: deviceRegion(),
-  };
-  // Every part of the screen asks, and one conversion answers them all.
-  const conversions = new WeakMap<Draft, Conversion>();
+export function useConverter(): Converter {
+  const converter = useContext(ConverterContext);
+  if (!converter) throw new Error('useConverter needs a ConverterProvider');
+  return converter;
+}
 
-  function convert(draft = drafts.getState()): Conversion {
-    const conversion = conversions.get(draft) ?? convertDraft(draft, settings);
-    conversions.set(draft, conversion);
-    return conversion;
-  }
-
-  return {
-    drafts,
-    category,
-    convert,
-    type: (text: string) =>
-      drafts.setState((draft) => withText(draft, convert(draft).text, text)),
-    /** The field keeps the name that it showed. */
-    releasePick: (shown = convert().text) =>
-      drafts.setState(({ typed }) => ({
-        pick: null,
-        typed: typed ?? shown,
-        setAside: '',
-        isSpent: true,
-      })),
-  };
+/** Renders the caller only when the selected value changes. */
+export function useConversion<Value>(select: (state: ConvertState) => Value) {
+  return useStore(useConverter().store, select);
 }

@@ -1,3 +1,4 @@
+export { BatchCard } from './components/BatchCard';
+export { ConverterProvider } from './components/ConverterProvider';
 export { ConvertForm } from './components/ConvertForm';
 export { FirstFormatPanel } from './components/FirstFormatPanel';
-export { useSelectedCategory } from './hooks/useSelectedCategory';

@@ -1,39 +1,43 @@
-import { BatchEntryCard } from '@/batch';
+import { MAX_BATCH_SIZE } from '@/batch';
+import { useCategories } from '@/categories';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { ConvertForm, FirstFormatPanel, useSelectedCategory } from '@/convert';
+import {
+  BatchCard,
+  ConverterProvider,
+  ConvertForm,
+  FirstFormatPanel,
+} from '@/convert';
 import { SettingsButton } from '@/settings';
 import { t } from '@/strings';
-import type { TabScreenProps } from './routes';
+import type { ConvertScreenProps } from './routes';
 
-export function ConvertScreen({ navigation }: TabScreenProps) {
-  const category = useSelectedCategory();
+export function ConvertScreen({ navigation, route }: ConvertScreenProps) {
+  const { navigate } = navigation;
+  const [firstCategory] = useCategories();
   return (
     <ScreenFrame
       title={t.convert.title}
       subtitle={t.convert.subtitle}
-      actions={
-        <SettingsButton onPress={() => navigation.navigate('Settings')} />
-      }
+      actions={<SettingsButton onPress={() => navigate('Settings')} />}
     >
-      {category ? (
-        <ConvertForm
-          category={category}
-          onAdd={(batch) =>
-            navigation.navigate('BatchPreview', { target: category, batch })
-          }
-        >
-          <BatchEntryCard
-            categoryName={category.name}
-            onPress={() =>
-              navigation.navigate('BatchSelect', { target: category })
+      {firstCategory ? (
+        <ConverterProvider firstCategory={firstCategory}>
+          <ConvertForm
+            savedList={route.params?.savedList}
+            onAdd={(target, batch) =>
+              navigate('BatchPreview', { target, batch })
+            }
+            footer={
+              <BatchCard
+                limit={MAX_BATCH_SIZE}
+                onOpen={(target) => navigate('BatchSelect', { target })}
+              />
             }
           />
-        </ConvertForm>
+        </ConverterProvider>
       ) : (
         <FirstFormatPanel
-          onCreate={(example) =>
-            navigation.navigate('CategoryEditor', { example })
-          }
+          onCreate={(example) => navigate('CategoryEditor', { example })}
         />
       )}
     </ScreenFrame>

@@ -3,20 +3,11 @@ import { AppText } from '@/components/AppText';
 import { fitMessage } from './fitType';
 import { ResultRoom } from './resultRoom';
 
-interface Props {
-  text: string;
-  isError?: boolean;
-}
-
 /** What the result panel says while it has no name to show. */
-export function ResultMessage({ text, isError }: Props) {
+export function ResultMessage({ text }: { text: string }) {
   const room = useContext(ResultRoom);
   return (
-    <AppText
-      role={isError ? 'alert' : undefined}
-      variant={fitMessage(text, room)}
-      tone={isError ? 'danger' : 'inkMuted'}
-    >
+    <AppText variant={fitMessage(text, room)} tone="inkMuted">
       {text}
     </AppText>
   );

@@ -9,7 +9,9 @@ import { ResultBody } from './ResultBody';
 interface Props {
   title: string;
   colorIndex: number;
-  badges?: ReactNode;
+  /** Takes the title's place, so that the heading never needs a second line. */
+  warning?: ReactNode;
+  badge?: ReactNode;
   /** Given while there is a result to copy. */
   onCopy?: () => void;
   children: ReactNode;
@@ -18,7 +20,8 @@ interface Props {
 export function ResultPanel({
   title,
   colorIndex,
-  badges,
+  warning,
+  badge,
   onCopy,
   children,
 }: Props) {
@@ -29,13 +32,15 @@ export function ResultPanel({
       style={{ borderColor: border }}
     >
       <View
-        className="min-h-8 flex-row flex-wrap content-center items-center gap-1.5 border-b py-1 pl-4 pr-3"
+        className="min-h-9 flex-row flex-wrap content-center items-center justify-between gap-1.5 border-b py-1 pl-4 pr-3"
         style={{ backgroundColor: tint, borderColor: border }}
       >
-        <AppText variant="eyebrow" className="grow" style={{ color: strong }}>
-          {title}
-        </AppText>
-        {badges}
+        {warning ?? (
+          <AppText variant="eyebrow" style={{ color: strong }}>
+            {title}
+          </AppText>
+        )}
+        {badge}
       </View>
       <ResultBody>
         {onCopy ? (

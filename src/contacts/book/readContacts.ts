@@ -13,9 +13,6 @@ const withPhones = (card: ContactCard) => ({
   phones: card.phones,
 });
 
-/** Fresh and unsorted. It never prompts for access. */
-export const readContacts = () => addressBook.list();
-
 /** False if the book cannot be read: it cannot be written either then, and the write says why. */
 export const isNameTaken = (name: string) =>
   addressBook.hasName(name).catch(() => false);

@@ -1,77 +1,48 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { View, type FlatList } from 'react-native';
-import { createStore } from 'zustand';
-import { useTemplates, type Category } from '@/categories';
-import { SectionLabel } from '@/components/SectionLabel';
-import type { PastedPeople } from '@/extraction/domain/personReading';
-import { t } from '@/strings';
-import { ConverterContext, createConverter } from '../converter';
-import type { ConvertedPerson } from '../domain/convertDraft';
-import { EMPTY_DRAFT } from '../domain/draft';
-import { useCurrentPick } from '../hooks/useCurrentPick';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useConversion, useConverter } from '../converter';
+import { decidedPeople } from '../domain/convertDraft';
 import { CategoryChooser } from './CategoryChooser';
 import { ConversionPanel } from './ConversionPanel';
-import { FirstNote } from './FirstNote';
-import { FurtherNotes } from './FurtherNotes';
-import { AddToContactsButton } from './list/AddToContactsButton';
-import { LeftOutNote } from './list/LeftOutNote';
-import { PasteListCard } from './list/PasteListCard';
 import { PeopleList } from './list/PeopleList';
 import { NameField } from './NameField';
-import { PickButton } from './PickButton';
-import { ResultActions } from './ResultActions';
+import { NameNotes } from './NameNotes';
+import { ResultActions, type ResultActionsProps } from './ResultActions';
 import { SaveTarget } from './SaveTarget';
 
 interface Props {
-  category: Category;
-  onAdd: (batch: PastedPeople) => void;
-  /** The way into a batch. */
-  children: ReactNode;
+  onAdd: ResultActionsProps['onAdd'];
+  /** New each time that everyone who was sent to be added got in. */
+  savedList?: string;
+  footer: ReactElement;
 }
 
-export function ConvertForm({ category, onAdd, children }: Props) {
-  const templates = useTemplates();
-  const page = useRef<FlatList<ConvertedPerson>>(null);
-  const [drafts] = useState(() => createStore(() => EMPTY_DRAFT));
-  const converter = useMemo(
-    () => createConverter(drafts, category, templates),
-    [drafts, category, templates],
-  );
-  useCurrentPick(drafts);
+export function ConvertForm({ onAdd, savedList, footer }: Props) {
+  const { current, type } = useConverter();
+  const isList = useConversion((state) => state.isList);
+
+  useEffect(() => {
+    if (!savedList) return;
+    // Someone whom the user deselected may be meant for another category.
+    const people = decidedPeople(current());
+    if (people.every(({ isSelected, guess }) => isSelected || guess)) type('');
+  }, [savedList, current, type]);
 
   const form = (
     <>
-      <CategoryChooser selectedId={category.id} />
+      <CategoryChooser />
       <View className="px-4">
-        <View className="flex-row flex-wrap gap-2">
-          <NameField />
-          <PickButton />
-        </View>
-        <FirstNote />
-        <ConversionPanel />
-        <ResultActions />
-        <AddToContactsButton onAdd={onAdd} />
+        <NameField />
+        {!isList && (
+          <>
+            <NameNotes />
+            <ConversionPanel />
+          </>
+        )}
+        <ResultActions isList={isList} onAdd={onAdd} />
         <SaveTarget />
-        <FurtherNotes />
-        <LeftOutNote />
       </View>
     </>
   );
-  const manyAtOnce = (
-    <View className="m-4 mt-5 border-t border-rule">
-      <SectionLabel text={t.convert.manyAtOnce} />
-      <View className="gap-2">
-        {children}
-        <PasteListCard
-          onPasted={() => page.current?.scrollToOffset({ offset: 0 })}
-        />
-      </View>
-    </View>
-  );
-
-  return (
-    <ConverterContext value={converter}>
-      <PeopleList ref={page} header={form} footer={manyAtOnce} />
-    </ConverterContext>
-  );
+  return <PeopleList header={form} footer={footer} />;
 }

@@ -1,6 +1,6 @@
-import { useConversion } from '../hooks/useConverter';
+import { useConversion } from '../converter';
 
 /** Bare text, so a keystroke changes one string and renders no Text around it. */
 export function ConvertedName() {
-  return useConversion(({ people }) => people[0]?.name);
+  return useConversion(({ single }) => single?.name);
 }

@@ -1,39 +1,74 @@
 import { View } from 'react-native';
-import { isResultTooLong } from '@/categories/domain/formatName';
+import type { Category } from '@/categories';
 import { Button } from '@/components/Button';
+import { readContactsWithPhones } from '@/contacts';
+import type { PastedPeople } from '@/extraction/domain/personReading';
+import { useSingleFlight } from '@/lib/useSingleFlight';
 import { t } from '@/strings';
-import { useConversion } from '../hooks/useConverter';
-import { useCopyPeople } from '../hooks/useCopyPeople';
+import { isTooLong, useConversion, useConverter } from '../converter';
+import { countChosen, decidedPeople } from '../domain/convertDraft';
 import { useSaveToContact } from '../hooks/useSaveToContact';
 
-export function ResultActions() {
-  const canCopy = useConversion(({ people }) => people.length > 0);
+export interface ResultActionsProps {
+  isList: boolean;
+  onAdd: (category: Category, people: PastedPeople) => void;
+}
+
+export function ResultActions({ isList, onAdd }: ResultActionsProps) {
+  const { current, copy } = useConverter();
+  const count = useConversion(countChosen);
   const canSave = useConversion(
-    ({ single }, { pick }) =>
-      !!pick && !!single?.result && !isResultTooLong(single.result),
+    (state) => !!state.draft.pick && !isTooLong(state),
   );
-  const copy = useCopyPeople();
+  const canAdd = useConversion(({ list, single }) =>
+    single ? !!single.phone && !list.nobody : list.people.length > 0,
+  );
   const save = useSaveToContact();
 
+  const add = useSingleFlight(async () => {
+    const book = await readContactsWithPhones();
+    const state = current();
+    const rows = decidedPeople(state);
+    const people = state.single
+      ? [state.single]
+      : rows.filter((row) => row.isSelected);
+    const unselected = rows.flatMap((row) => (row.isSelected ? [] : row.name));
+    if (book && people.length > 0)
+      onAdd(state.category, { ...book, people, unselected });
+  });
+
   return (
-    <View className="flex-row gap-2 pt-2.5">
+    <View className="flex-row flex-wrap gap-2 pt-2.5">
       <Button
         testID="copy"
-        className="flex-1"
+        className={isList ? 'grow-[6]' : 'flex-1'}
         icon="copy-outline"
-        label={t.convert.copy}
-        disabled={!canCopy}
+        label={isList && count > 0 ? t.convert.copyAll(count) : t.convert.copy}
+        disabled={count === 0}
         onPress={copy}
       />
-      <Button
-        testID="save"
-        className="flex-1"
-        look="outlined"
-        icon="person-add-outline"
-        label={t.common.save}
-        disabled={!canSave}
-        onPress={save}
-      />
+      {!isList && (
+        <Button
+          testID="save"
+          className="flex-1"
+          look="outlined"
+          icon="person-add-outline"
+          label={t.common.save}
+          disabled={count === 0 || !canSave}
+          onPress={save}
+        />
+      )}
+      {canAdd && (
+        <Button
+          testID="add-to-contacts"
+          className={isList ? 'max-w-full grow' : 'w-full'}
+          look="outlined"
+          icon="people-outline"
+          label={t.convert.addToContacts}
+          disabled={count === 0}
+          onPress={add}
+        />
+      )}
     </View>
   );
 }

@@ -4,13 +4,12 @@ import { Remark } from '@/components/Remark';
 import { nameToShow } from '@/contacts';
 import { AiStatus } from '@/extraction';
 import { t } from '@/strings';
-import { useConversion, useConverter } from '../hooks/useConverter';
+import { useConversion, useConverter } from '../converter';
+import { withoutPick } from '../domain/draft';
 
 export function SaveTarget() {
-  const { releasePick } = useConverter();
-  const pick = useConversion(({ people }, draft) =>
-    people.length > 1 ? null : draft.pick,
-  );
+  const { change } = useConverter();
+  const pick = useConversion(({ draft }) => draft.pick);
   if (!pick) return null;
 
   return (
@@ -26,7 +25,7 @@ export function SaveTarget() {
           icon="close"
           size={18}
           label={t.convert.release}
-          onPress={() => releasePick()}
+          onPress={() => change(withoutPick)}
         />
       </View>
       <AiStatus progress={pick.ai} />

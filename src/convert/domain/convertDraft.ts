@@ -1,121 +1,189 @@
-import { formatName } from '@/categories/domain/formatName';
-import type { KnownTemplates } from '@/categories/domain/knownTemplates';
+import type { PersonReading } from '@/extraction/domain/personReading';
 import {
   decideName,
-  type Decision,
-} from '@/extraction/domain/reading/decision';
-import type {
-  JudgedName,
-  NameReading,
-} from '@/extraction/domain/reading/nameReading';
-import type { PersonReading } from '@/extraction/domain/personReading';
-import { readTypedName as readListedName } from '@/extraction/domain/readName';
-import {
   readContactName,
   readTypedName,
-} from '@/extraction/domain/reading/readName';
-import { withAnswer } from '@/extraction/domain/reading/withAnswer';
-import { cleanText, countCharacters } from '@/lib/domain/cleanText';
-import type { PhoneNumber } from '@/lib/domain/phoneNumber';
-import type { Draft } from './draft';
-import { readList, type PastedList } from './list/readList';
+  withAnswer,
+  type JudgedName,
+  type NameReading,
+} from '@/extraction/domain/readName';
+import { cleanText } from '@/lib/domain/cleanText';
+import {
+  EMPTY_DRAFT,
+  withoutLateAnswer,
+  withPickChanged,
+  type Draft,
+} from './draft';
+import {
+  followLines,
+  followPeople,
+  NO_CHOICES,
+  type ListChoices,
+} from './listChoices';
+import {
+  decidePerson,
+  MAX_NAME_LENGTH,
+  readPeople,
+  stillOffered,
+  type PeopleList,
+  type ReadingSettings,
+} from './people';
+import { isOneKey, isSameList, typesOn } from './textEdits';
 
-export const MAX_NAME_LENGTH = 1000;
-
-export interface ConvertSettings {
-  template: string;
-  templates: KnownTemplates;
-  region: string | null;
-}
-
-export interface ConvertedPerson extends JudgedName {
-  reading: NameReading;
-  decision: Decision | null;
-  phone: PhoneNumber | null;
-  handOver: () => PersonReading;
-  result: string;
-}
-
-export interface Conversion extends Pick<PastedList, 'leftOut' | 'clutter'> {
-  /** What the field shows. */
-  text: string;
+export interface SingleName extends PersonReading, JudgedName {
+  /** All the text that the name was found in, with any bullet or number. */
+  source: string;
   /** The name is the picked contact's own, and not typed. */
   isPicked: boolean;
-  people: readonly ConvertedPerson[];
-  /** The person, unless there is a list or nobody. */
-  single: ConvertedPerson | null;
-  problem: PastedList['problem'] | 'nameTooLong' | 'noNames';
 }
 
-const NOBODY = {
-  isPicked: false,
-  people: [],
-  single: null,
-  leftOut: { lines: [], columns: [] },
-  clutter: [],
-  problem: null,
-};
+export interface Conversion {
+  draft: Draft;
+  /** What the field shows. */
+  text: string;
+  list: PeopleList;
+  isList: boolean;
+  /** Null for a list, and for an empty field. */
+  single: SingleName | null;
+}
 
+const onlyPerson = ({ people: [first, second] }: PeopleList) =>
+  second || first?.guess ? undefined : first;
+
+function decideSingle(
+  reading: NameReading,
+  source: string,
+  chosen: string | null,
+): SingleName {
+  const decision = chosen === source ? source : stillOffered(reading, chosen);
+  const judged = decideName({ ...reading, original: source }, decision);
+  return { ...judged, reading, decision, source, phone: null, isPicked: false };
+}
+
+function typedName(
+  text: string,
+  list: PeopleList,
+  chosen: string | null,
+  { templates }: ReadingSettings,
+): SingleName {
+  const person = onlyPerson(list);
+  const reading = person?.reading ?? readTypedName(cleanText(text), templates);
+  const isAllTheirs = !list.leftOut.length && text.length <= MAX_NAME_LENGTH;
+  const source = isAllTheirs ? cleanText(text) : reading.original;
+  const single = decideSingle(reading, source, chosen);
+  const keepsClutter = single.name === source && source !== reading.original;
+  return { ...single, phone: (!keepsClutter && person?.phone) || null };
+}
+
+/** `known` is the text's reading, where the caller has it already. */
 export function convertDraft(
-  { typed, pick, decisions, keepsClutter }: Draft,
-  { template, templates, region }: ConvertSettings,
+  draft: Draft,
+  settings: ReadingSettings,
+  known?: PeopleList,
 ): Conversion {
-  function convert(
-    reading: NameReading,
-    phone: PhoneNumber | null,
-  ): ConvertedPerson {
-    const decision = decisions.get(reading.original) ?? null;
-    const judged = decideName(reading, decision);
-    return {
-      ...judged,
-      reading,
-      decision,
-      phone,
-      handOver: () => ({
-        reading: readListedName(reading.original, templates),
-        decision: decision && judged.name,
-        phone,
-      }),
-      result: formatName(template, judged.name),
-    };
-  }
+  const { pick, decision } = draft;
+  const typed = pick ? pick.edited : draft.typed;
+  const choices = pick ? null : draft.choices;
+  const list = known ?? readPeople(typed ?? '', choices, settings);
+  if (choices)
+    return { draft, text: draft.typed, list, isList: true, single: null };
 
+  let single = typedName(typed ?? '', list, decision, settings);
   if (pick) {
-    const single = convert(
-      withAnswer(readContactName(pick.contact, templates), pick.found),
-      null,
+    const reading = withAnswer(
+      readContactName(pick.contact, settings.templates),
+      pick.found,
     );
+    const own = decideSingle(reading, reading.original, decision);
     // Typing that ends where it began is no edit, and clears no doubt.
-    if (typed === null || cleanText(typed) === single.name)
-      return {
-        ...NOBODY,
-        text: typed ?? single.name,
-        isPicked: true,
-        single,
-        people: single.name ? [single] : [],
-      };
+    if (typed === null || cleanText(typed) === own.name)
+      single = { ...own, isPicked: true };
   }
-
-  const text = typed ?? '';
-  const list = readList(text, { region, templates: templates.current });
-  if (list.people.length === 0 && !list.problem && cleanText(text))
-    return { ...NOBODY, text, leftOut: list.leftOut, problem: 'noNames' };
-
-  const listed =
-    keepsClutter && list.people.length === 1
-      ? [{ text: cleanText(text), phone: null }]
-      : list.people;
-  if (listed.some((person) => countCharacters(person.text) > MAX_NAME_LENGTH))
-    return { ...NOBODY, text, problem: 'nameTooLong' };
-
-  const people = listed.map((person) =>
-    convert(readTypedName(person.text, templates), person.phone),
-  );
+  const text = typed ?? single.name;
   return {
-    ...list,
+    draft,
     text,
-    isPicked: false,
-    people,
-    single: people.length > 1 ? null : (people[0] ?? null),
+    list,
+    isList: false,
+    single: single.name ? single : null,
   };
+}
+
+/** The same list, with other text or other choices. */
+export function reviseList(
+  before: Conversion,
+  typed: string,
+  chosen: ListChoices,
+  settings: ReadingSettings,
+): Conversion {
+  const read = readPeople(typed, chosen, settings);
+  const followed = followLines(chosen, before.list, read);
+  const list =
+    followed === chosen ? read : readPeople(typed, followed, settings);
+  const choices = followPeople(followed, before.list, list);
+  return convertDraft({ ...EMPTY_DRAFT, typed, choices }, settings, list);
+}
+
+/** The field holds a new text, to which no choice about a list carries over. */
+export function replaceText(
+  { draft, text: was }: Pick<Conversion, 'draft' | 'text'>,
+  text: string,
+  settings: ReadingSettings,
+): Conversion {
+  const list = readPeople(text, null, settings);
+  const person = onlyPerson(list);
+  // A contact's name may have commas in it, and a key there must not let the contact go.
+  const editsPick = draft.pick && isOneKey(was, text);
+  if (!person && list.nobody !== 'empty' && !editsPick)
+    return convertDraft(
+      { ...EMPTY_DRAFT, typed: text, choices: NO_CHOICES },
+      settings,
+      list,
+    );
+
+  let decision = draft.decision && typesOn(was, text) ? draft.decision : null;
+  // A text that was kept whole stays whole as it grows.
+  if (decision && decision === cleanText(was)) decision = cleanText(text);
+  const next = draft.pick
+    ? withPickChanged(withoutLateAnswer(draft), { edited: text })
+    : { ...EMPTY_DRAFT, typed: text, unusedName: person?.reading.name ?? '' };
+  return convertDraft({ ...next, decision }, settings, list);
+}
+
+/** The field's text changed, which may or may not leave it the same list. */
+export function editText(
+  before: Conversion,
+  text: string,
+  settings: ReadingSettings,
+  isSame = before.isList && isSameList(before.text, text),
+): Conversion {
+  if (isSame && before.draft.choices && text.trim()) {
+    const after = reviseList(before, text, before.draft.choices, settings);
+    // While it has lines, it stays a list even with one person left.
+    if (text.includes('\n') || !onlyPerson(after.list)) return after;
+  }
+  return replaceText(before, text, settings);
+}
+
+/** A list's people as the user has left them. */
+export function decidedPeople({ list, draft }: Conversion) {
+  return list.people.map((person) =>
+    decidePerson(person, draft.choices?.rows.get(person.key)),
+  );
+}
+
+export function countChosen({ single, list, draft }: Conversion): number {
+  if (single) return 1;
+  return list.people.filter(
+    ({ key, guess }) => draft.choices?.rows.get(key)?.isSelected ?? !guess,
+  ).length;
+}
+
+/** What Copy would put into the template: the one name, or everyone who is selected. */
+export function chosenNames(conversion: Conversion): string[] {
+  if (!conversion.isList)
+    return conversion.single ? [conversion.single.name] : [];
+  return decidedPeople(conversion).flatMap(({ isSelected, fullName }) =>
+    isSelected ? fullName : [],
+  );
 }

@@ -1,87 +1,96 @@
 import { Keyboard } from 'react-native';
+import { formatName } from '@/categories/domain/formatName';
 import { askUser } from '@/components/dialog/dialogStore';
 import { showToast } from '@/components/toast/toastStore';
 import {
+  isNameTaken,
   nameToShow,
-  readContacts,
   reportFailure,
   useUndoRenames,
   type ContactSummary,
 } from '@/contacts';
+import { contactRisks } from '@/extraction/domain/contactRisks';
 import { saveNames } from '@/history';
 import { lightTap } from '@/lib/lightTap';
 import { newId } from '@/lib/newId';
 import { useSingleFlight } from '@/lib/useSingleFlight';
 import { t } from '@/strings';
-import type { ConvertedPerson } from '../domain/convertDraft';
-import { withoutLateAnswer } from '../domain/draft';
-import { saveRisks } from '../domain/saveRisks';
-import { useConverter } from './useConverter';
-import { refreshPick } from './useCurrentPick';
+import { useConverter } from '../converter';
+import type { SingleName } from '../domain/convertDraft';
+import { withoutLateAnswer, withPickSaved } from '../domain/draft';
+import { refreshPick } from './usePickContact';
 
-async function isAgreed(
+/** Asks after an edit, and wherever a batch row would start off. Null if the user backs out. */
+async function agreeOnName(
   contact: ContactSummary,
-  person: ConvertedPerson,
-  isEdited: boolean,
-) {
-  // A book that cannot be read cannot be written either, and the write says why.
-  const risks = saveRisks(
-    contact,
-    person,
-    await readContacts().catch(() => []),
-  );
-  if (risks.length === 0 && !isEdited) return true;
-  return askUser({
+  { name, concern, reading, isPicked }: SingleName,
+  template: string,
+): Promise<string | null> {
+  const result = formatName(template, name);
+  if (result === contact.displayName) return name;
+  const offers = concern ? reading.offers.map((offer) => offer.name) : [];
+  const results = [name, ...offers].map((each) => formatName(template, each));
+
+  const risks = [...(concern ? [concern] : []), ...contactRisks(contact)];
+  const newNames = results.filter((each) => each !== contact.displayName);
+  if ((await Promise.all(newNames.map(isNameTaken))).includes(true))
+    risks.push('clash');
+  if (isPicked && risks.length === 0) return name;
+
+  let chosen: string | null = null;
+  const isConfirmed = await askUser({
     title: t.convert.confirmTitle,
     body: [
-      t.convert.confirmBody(nameToShow(contact.displayName), person.result),
+      t.convert.confirmBody(nameToShow(contact.displayName), result),
       ...risks.map((risk) => t.extraction.risks[risk]),
     ].join('\n'),
-    confirmLabel: t.convert.rename,
+    confirmLabel:
+      offers.length > 0 ? t.extraction.use(result) : t.convert.rename,
+    alternatives: offers.map((offer) => ({
+      label: t.extraction.use(formatName(template, offer)),
+      onPress: () => (chosen = offer),
+    })),
   });
+  return isConfirmed ? name : chosen;
 }
 
 export function useSaveToContact() {
-  const { drafts, category, convert, releasePick } = useConverter();
+  const converter = useConverter();
+  const { current, change } = converter;
   const { undo } = useUndoRenames();
 
   return useSingleFlight(async () => {
-    drafts.setState(withoutLateAnswer);
-    const draft = drafts.getState();
-    const { single: person, isPicked, text } = convert(draft);
-    await refreshPick(drafts);
-    const contact = drafts.getState().pick?.contact;
-    if (!contact || !person) return;
-
+    change(withoutLateAnswer);
+    const { single, category, draft: seen } = current();
+    await refreshPick(converter);
+    const contact = current().draft.pick?.contact;
+    if (!contact || !single) return;
     const { id: contactId, displayName: originalName } = contact;
-    if (originalName !== draft.pick?.contact.displayName)
+    if (originalName !== seen.pick?.contact.displayName)
       return reportFailure('changed');
-    if (originalName === person.result)
+
+    const inputName = await agreeOnName(contact, single, category.template);
+    if (!inputName) return;
+    const newName = formatName(category.template, inputName);
+    if (newName === originalName)
       return showToast({ message: t.convert.alreadyNamed });
-    if (!(await isAgreed(contact, person, !isPicked))) return;
 
     const groupId = newId();
     const outcomes = await saveNames({
       groupId,
       category,
       action: 'save',
-      requests: [
-        {
-          contactId,
-          originalName,
-          newName: person.result,
-          inputName: person.name,
-        },
-      ],
+      requests: [{ contactId, originalName, newName, inputName }],
     });
     const outcome = outcomes.get(contactId) ?? 'unconfirmed';
     if (outcome !== 'saved') return reportFailure(outcome);
 
-    releasePick(text);
-    // It would lift Undo on to the Save button.
+    change((draft) => withPickSaved(draft, inputName));
     Keyboard.dismiss();
     showToast({
+      key: groupId,
       message: t.convert.saved,
+      detail: inputName,
       action: { label: t.common.undo, onPress: () => undo(groupId) },
     });
     lightTap();

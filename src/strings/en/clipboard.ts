@@ -1,7 +1,12 @@
 export const clipboard = {
   copied: 'Copied',
   copiedMany: (amount: number) => `Copied ${amount} names`,
-  nothingToPaste:
-    'Nothing to paste. Copy a list first, and allow pasting if asked.',
   failed: 'Copy failed',
+  paste: 'Paste',
+  nobody: {
+    empty: 'Nothing to paste. Copy a name first, and allow pasting if asked.',
+    link: 'The clipboard holds a link, not a name.',
+    number: 'The clipboard holds a number, but no name.',
+    sentence: 'No name was found in the text on the clipboard.',
+  },
 };

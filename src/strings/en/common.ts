@@ -3,6 +3,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
+  done: 'Done',
   save: 'Save',
   undo: 'Undo',
   discard: 'Discard',

@@ -5,6 +5,7 @@ export const common: Catalogue['common'] = {
   cancel: '취소',
   close: '닫기',
   delete: '삭제',
+  done: '완료',
   save: '저장',
   undo: '되돌리기',
   discard: '버리기',

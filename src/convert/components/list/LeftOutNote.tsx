@@ -1,44 +1,32 @@
-import { askUser } from '@/components/dialog/dialogStore';
+import { AppText } from '@/components/AppText';
+import { Remark } from '@/components/Remark';
+import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
-import type { Conversion } from '../../domain/convertDraft';
-import { useConversion, useConverter } from '../../hooks/useConverter';
-import { NoteRow } from '../NoteRow';
 
-function showLeftOut({ leftOut: { lines, columns } }: Conversion) {
-  const details = columns.map(({ heading, cells }) => ({
-    title: heading ?? t.convert.unnamedColumn,
-    note: cells.join(', '),
-  }));
-  if (lines.length > 0)
-    details.unshift({
-      title: t.convert.lineCount(lines.length),
-      note: lines.join('\n'),
-    });
-  void askUser({
-    title: t.convert.leftOutTitle,
-    body: t.convert.leftOutBody,
-    details,
-    confirmLabel: t.common.close,
-    cancelLabel: null,
-  });
+interface Props {
+  lines: number;
+  columns: number;
+  isOpen: boolean;
+  onPress: () => void;
 }
 
-export function LeftOutNote() {
-  const { convert } = useConverter();
-  const counts = useConversion(({ leftOut: { lines, columns } }) =>
-    [
-      lines.length > 0 && t.convert.lineCount(lines.length),
-      columns.length > 0 && t.convert.columnCount(columns.length),
-    ]
-      .filter(Boolean)
-      .join(', '),
-  );
-  if (!counts) return null;
+export function LeftOutNote({ lines, columns, isOpen, onPress }: Props) {
+  const counts = [
+    lines > 0 && t.convert.lineCount(lines),
+    columns > 0 && t.convert.columnCount(columns),
+  ].filter(Boolean);
+  if (counts.length === 0) return null;
+
   return (
-    <NoteRow
-      text={t.convert.leftOut(counts)}
-      action={t.convert.show}
-      onPress={() => showLeftOut(convert())}
-    />
+    <Tappable
+      aria-expanded={isOpen}
+      className="flex-row items-center gap-2 px-1"
+      onPress={onPress}
+    >
+      <Remark className="flex-1" text={t.convert.leftOut(counts.join(', '))} />
+      <AppText variant="control" tone="brass">
+        {isOpen ? t.convert.hide : t.convert.show}
+      </AppText>
+    </Tappable>
   );
 }

@@ -1,41 +1,88 @@
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
-import { SectionLabel } from '@/components/SectionLabel';
-import { TextButton } from '@/components/TextButton';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { GroupedRow } from '@/components/GroupedRow';
+import { Icon } from '@/components/Icon';
+import { Remark } from '@/components/Remark';
+import { Tappable } from '@/components/Tappable';
+import { categoryColor } from '@/design-system';
 import { t } from '@/strings';
-import type { Conversion } from '../../domain/convertDraft';
-import { withDecision } from '../../domain/draft';
-import { useConversion, useConverter } from '../../hooks/useConverter';
+import { useConversion, useConverter } from '../../converter';
+import { countChosen } from '../../domain/convertDraft';
+import { suggestChoices, type PeopleList } from '../../domain/people';
+import { describeLimit } from '../../listWords';
 
-const withOpenOffers = ({ people }: Conversion) =>
-  people.flatMap(({ concern, reading }) =>
-    concern && reading.offer ? reading.original : [],
-  );
+interface Props {
+  list: PeopleList;
+  onColumns: () => void;
+}
 
-export function ListHeading() {
-  const { drafts, convert } = useConverter();
+export function ListHeading({ list, onColumns }: Props) {
+  const { current, chooseRows } = useConverter();
   // Preview, which opens over this, has a button with the same id.
   const isShown = useIsFocused();
-  const offers = useConversion(
-    (conversion) => withOpenOffers(conversion).length,
+  const { strong, tint, border } = categoryColor(
+    useConversion(({ category }) => category.colorIndex),
   );
+  const choices = useConversion(({ draft }) => draft.choices);
+  const selected = useConversion(countChosen);
+  const suggestions = suggestChoices(list, choices).length;
+  const isEmpty = list.people.length === 0;
+
+  function takeSuggestions() {
+    const { list, draft } = current();
+    chooseRows(...suggestChoices(list, draft.choices));
+  }
 
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
-      <SectionLabel text={t.convert.oneByOne} />
-      {offers > 0 && (
-        <TextButton
+    <View className="gap-2.5 pt-2.5">
+      {suggestions > 0 && (
+        <Button
           testID={isShown ? 'use-suggestions' : undefined}
+          look="outlined"
           icon="cut-outline"
-          className="pt-2"
-          label={t.extraction.useAll(offers)}
-          onPress={() =>
-            drafts.setState((draft) =>
-              withDecision(draft, withOpenOffers(convert(draft)), 'offer'),
-            )
-          }
+          label={t.extraction.useAll(suggestions)}
+          onPress={takeSuggestions}
         />
       )}
+      <GroupedRow first last={isEmpty} edgeColor={border}>
+        <View
+          className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-3.5"
+          style={{ backgroundColor: tint }}
+        >
+          {isEmpty ? (
+            <Remark
+              role="alert"
+              icon="alert-circle"
+              tone="danger"
+              className="max-w-full py-3"
+              text={describeLimit(list) ?? t.convert.noNames}
+            />
+          ) : (
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="eyebrow"
+              style={{ color: strong }}
+            >
+              {t.convert.people(selected, list.people.length)}
+            </AppText>
+          )}
+          {list.columns.length > 0 && (
+            <Tappable
+              testID="columns"
+              className="flex-row items-center gap-1"
+              onPress={onColumns}
+            >
+              <Icon name="options-outline" size={16} color={strong} />
+              <AppText variant="control" style={{ color: strong }}>
+                {t.convert.columns}
+              </AppText>
+            </Tappable>
+          )}
+        </View>
+      </GroupedRow>
     </View>
   );
 }

@@ -1,90 +1,112 @@
+import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { FormattedName } from '@/categories';
 import {
+  formatName,
   isResultTooLong,
   MAX_RESULT_LENGTH,
 } from '@/categories/domain/formatName';
-import { GroupedRow, type RowPlace } from '@/components/GroupedRow';
+import { Checkbox } from '@/components/Checkbox';
+import { GroupedRow } from '@/components/GroupedRow';
 import { Icon } from '@/components/Icon';
 import { Remark } from '@/components/Remark';
 import { Tappable } from '@/components/Tappable';
+import { categoryColor } from '@/design-system';
 import { NameChoices, OriginalName } from '@/extraction';
 import { t } from '@/strings';
-import type { ConvertedPerson } from '../../domain/convertDraft';
-import { withDecision } from '../../domain/draft';
-import { useConverter } from '../../hooks/useConverter';
+import { useConversion, useConverter } from '../../converter';
+import type { RowChoice } from '../../domain/listChoices';
+import { decidePerson, type ReadPerson } from '../../domain/people';
+import { excerpt } from '../../listWords';
 
-interface Props extends RowPlace {
-  person: ConvertedPerson;
-  isTicked: boolean;
-  onCopy: () => void;
+interface Props {
+  person: ReadPerson;
+  last: boolean;
 }
 
-export function ListRow({ person, isTicked, onCopy, ...place }: Props) {
-  const { drafts, category } = useConverter();
-  const { name, reading, phone, concern, result } = person;
+export const ListRow = memo(function ListRow({ person, last }: Props) {
+  const { key, reading, phone, guess, line } = person;
+  const { chooseRows, copyNames } = useConverter();
+  const { template, colorIndex } = useConversion(({ category }) => category);
+  const choice = useConversion(({ draft }) => draft.choices?.rows.get(key));
+  const { isSelected, decision, name, fullName } = decidePerson(person, choice);
+  const result = formatName(template, fullName);
+  const choose = (change: RowChoice) => chooseRows([key, change]);
+
+  async function copy() {
+    if (await copyNames([fullName])) choose({ copied: result });
+  }
 
   return (
-    <GroupedRow {...place}>
-      <Tappable
-        repeatable
-        testID="list-row"
-        className="flex-row items-center gap-3 px-3.5 py-2"
-        onPress={onCopy}
-      >
+    <GroupedRow
+      first={false}
+      last={last}
+      edgeColor={categoryColor(colorIndex).border}
+    >
+      <View className={clsx('flex-row', !isSelected && 'bg-well')}>
+        <Tappable
+          repeatable
+          testID="list-check"
+          role="checkbox"
+          aria-label={name}
+          aria-checked={isSelected}
+          className="justify-center px-3.5"
+          onPress={() => choose({ isSelected: !isSelected })}
+        >
+          <Checkbox checked={isSelected} />
+        </Tappable>
         <View className="flex-1">
-          <FormattedName
-            variant="rowTitle"
-            template={category.template}
-            colorIndex={category.colorIndex}
-            name={name}
-          />
-          <View className="flex-row flex-wrap gap-x-2">
-            {name !== reading.original && (
-              <OriginalName original={reading.original} name={name} />
+          <Tappable
+            repeatable
+            testID="list-row"
+            accessibilityHint={t.convert.copy}
+            className="min-h-13 flex-row items-center gap-2 py-2 pr-3.5"
+            onPress={copy}
+          >
+            <View className="flex-1">
+              <FormattedName
+                variant="rowTitle"
+                template={template}
+                colorIndex={colorIndex}
+                name={fullName}
+              />
+              {name !== reading.original && (
+                <OriginalName original={reading.original} name={name} />
+              )}
+              {guess && !isSelected ? (
+                <Remark
+                  text={`${t.convert.guesses[guess]} “${excerpt(line)}”`}
+                />
+              ) : (
+                phone && <Remark text={phone.shown} />
+              )}
+              {isResultTooLong(result) && (
+                <Remark
+                  tone="danger"
+                  text={t.common.tooLong(MAX_RESULT_LENGTH)}
+                />
+              )}
+            </View>
+            {choice?.copied === result ? (
+              <View role="img" aria-label={t.clipboard.copied}>
+                <Icon name="checkmark-circle" tone="success" />
+              </View>
+            ) : (
+              <Icon name="copy-outline" />
             )}
-            {phone && <Remark className="max-w-full" text={phone.text} />}
-          </View>
-          {isResultTooLong(result) && (
-            <Remark tone="danger" text={t.common.tooLong(MAX_RESULT_LENGTH)} />
+          </Tappable>
+          {reading.concern && (
+            <View className="-mt-1.5 pb-1 pr-3.5">
+              <NameChoices
+                reading={reading}
+                decision={decision}
+                onDecide={(decision) => choose({ decision, isSelected: true })}
+              />
+            </View>
           )}
         </View>
-        {concern && <Icon name="warning-outline" size={18} tone="brass" />}
-        {isTicked ? (
-          <View role="img" aria-label={t.clipboard.copied}>
-            <Icon name="checkmark-circle" tone="success" />
-          </View>
-        ) : (
-          <Icon name="copy-outline" />
-        )}
-      </Tappable>
-      {(reading.concern || reading.riskyOffer) && (
-        <View className="px-3.5 pb-1">
-          <NameChoices
-            reading={{
-              ...reading,
-              suggestion: null,
-              offers: [reading.offer, reading.riskyOffer].flatMap(
-                (offer) => offer ?? [],
-              ),
-            }}
-            decision={person.decision && person.name}
-            onDecide={(chosen) =>
-              drafts.setState((draft) =>
-                withDecision(
-                  draft,
-                  [reading.original],
-                  chosen
-                    ? ((['offer', 'riskyOffer'] as const).find(
-                        (kind) => reading[kind]?.name === chosen,
-                      ) ?? 'whole')
-                    : null,
-                ),
-              )
-            }
-          />
-        </View>
-      )}
+      </View>
     </GroupedRow>
   );
-}
+});

@@ -1,0 +1,76 @@
+import type { NameReading } from '@/extraction/domain/readName';
+import type { ColumnRole } from './list/readList';
+import type { PeopleList } from './people';
+import { isCorrection } from './textEdits';
+
+export interface RowChoice {
+  isSelected?: boolean;
+  decision?: string | null;
+  /** The result that was last copied from this row. */
+  copied?: string;
+}
+
+/** The user's corrections to how a list was read. */
+export interface ListChoices {
+  /** By the person's key. */
+  rows: ReadonlyMap<string, RowChoice>;
+  roles: ReadonlyMap<string, ColumnRole>;
+  broughtIn: ReadonlySet<string>;
+}
+
+export const NO_CHOICES: ListChoices = {
+  rows: new Map(),
+  roles: new Map(),
+  broughtIn: new Set(),
+};
+
+// The choices that mean the same for a corrected name. Any other offer has to be taken anew.
+const namesIn = ({ whole, suggestion }: NameReading) => [whole, suggestion];
+
+function onlyIn({ people }: PeopleList, other: PeopleList) {
+  const keys = new Set(other.people.map(({ key }) => key));
+  return people.filter(({ key }) => !keys.has(key));
+}
+
+/** A line that was brought in stays in when it is corrected. */
+export function followLines(
+  choices: ListChoices,
+  before: PeopleList,
+  after: PeopleList,
+): ListChoices {
+  const lines = [...choices.broughtIn];
+  const wereLeftOut = new Set(before.leftOut);
+  const corrected = after.leftOut.filter(
+    (line) =>
+      !wereLeftOut.has(line) && lines.some((old) => isCorrection(old, line)),
+  );
+  return corrected.length > 0
+    ? { ...choices, broughtIn: new Set([...lines, ...corrected]) }
+    : choices;
+}
+
+/** A person whose name changed has a new key, and is known by their line, number or spelling. */
+export function followPeople(
+  choices: ListChoices,
+  before: PeopleList,
+  after: PeopleList,
+): ListChoices {
+  const rows = new Map(choices.rows);
+  const newcomers = onlyIn(after, before);
+  for (const { key, line, phone, text, reading } of onlyIn(before, after)) {
+    const choice = choices.rows.get(key);
+    if (!choice) continue;
+    const same = newcomers.find(
+      (person) =>
+        person.line === line ||
+        (phone && person.phone
+          ? phone.key === person.phone.key
+          : isCorrection(text, person.text)),
+    );
+    if (!same) continue;
+    const place = namesIn(reading).indexOf(choice.decision ?? '');
+    const decision = namesIn(same.reading)[place];
+    rows.set(same.key, { ...choice, decision }).delete(key);
+  }
+  return { ...choices, rows };
+}
