@@ -4,6 +4,7 @@ import {
   disassemble,
   disassembleCompleteCharacter,
 } from 'es-hangul';
+import { escapePattern } from '@/lib/domain/foldText';
 
 // Unicode puts the vowels and finals that a letter can still grow into right after it.
 const LAST_VOWEL: Record<string, string> = {
@@ -39,7 +40,7 @@ function finished(character: string): string {
   // Keyboards join two initials such as ㅂ and ㅅ into one letter.
   if (/[ㄱ-ㅎ]/.test(character))
     return [...disassemble(character)].map(startingWith).join('');
-  return character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
+  return escapePattern(character);
 }
 
 /** 미 may yet become 민, and the ㅈ of 믽 may move on to start 지. */

@@ -72,6 +72,7 @@ test.each([
   ['{name} Church', 'Odette Marlowe Church', 'Odette Marlowe'],
   ['Hikers {name}', 'Hikers Tom Thomas', 'Tom Thomas'],
   ['{name} Gym', 'Dave Gym', 'Dave'],
+  ['{name} Church', 'Jiho Kang Church', 'Jiho Kang'],
   ['Red Cross {name}', 'Red Cross Dave', 'Dave'],
   ['{name}, Hikers', 'Dave, Hikers', 'Dave'],
 ])('%s comes off %s safely', (template, text, name) => {
@@ -108,6 +109,10 @@ test.each([
   ['{name}-A', '[Lab] Kim Min-A', '[Lab] Kim Min'],
   ['{name} - Grant', 'Mary Ellis-Grant', 'Mary Ellis'],
   ['{name} Han', 'Eunwoo Han', 'Eunwoo'],
+  ['{name} Han', 'Eun Woo Han', 'Eun Woo'],
+  ['{name} Han', 'Park Soo Han', 'Park Soo'],
+  ['Han {name}', 'Han Ji Min', 'Ji Min'],
+  ['새봄 {name}', '새봄 김', '김'],
   ['Grace {name}', 'Grace Kim', 'Kim'],
   ['Grace {name}', 'Grace Tully', 'Tully'],
   ['{name} Church', 'Colin Church', 'Colin'],

@@ -1,11 +1,20 @@
 import {
+  MAX_TEMPLATE_LENGTH,
   splitTemplate,
   type TemplateLabel,
 } from '@/categories/domain/template';
+import { escapePattern } from '@/lib/domain/foldText';
 
 export interface Span {
   start: number;
   end: number;
+}
+
+interface Label extends TemplateLabel {
+  /** Without its spaces. */
+  length: number;
+  before: RegExp;
+  after: RegExp;
 }
 
 /** A template's label as found in a text. The span is what it leaves. */
@@ -13,89 +22,50 @@ export interface LabelCut extends Span {
   label: Label;
 }
 
-interface Label extends TemplateLabel {
-  /** Without its spaces. */
-  length: number;
-  ignoresCase: boolean;
-  before: Side;
-  after: Side;
-}
-
-/** One side of a label, read from the outer edge of the text towards the name. */
-interface Side {
-  characters: string[];
-  step: 1 | -1;
-  /** The template has a space between the name and a letter or digit. */
-  needsSpace: boolean;
-}
-
+// Spaces inside a label are optional, and so is an emoji's variation selector.
+const REQUIRED = /[^ \ufe0e\ufe0f]/gu;
+const SELECTOR = '[\\ufe0e\\ufe0f]?';
+const REACH = 4 * MAX_TEMPLATE_LENGTH;
 // These belong to the character before them, so a name cannot start with one.
 const STARTS_ATTACHED = /^[\p{M}\u200d\u{1f3fb}-\u{1f3ff}]/u;
-const ONLY_WORDS = /^(?:\p{L}\p{M}*|[\p{Nd} ])*$/u;
 
-const isDigit = (character = '') => /\p{Nd}/u.test(character);
-// An emoji is the same label with or without its variation selector.
-const isSelector = (character?: string) =>
-  character === '\ufe0f' || character === '\ufe0e';
-const isOptional = (character?: string) =>
-  character === ' ' || isSelector(character);
-const required = (text: string) =>
-  text.split('').filter((character) => !isOptional(character));
+const patternOf = (side: string) =>
+  (side.match(REQUIRED) ?? [])
+    .map((character) => escapePattern(character) + SELECTOR)
+    .join(' ?');
 
 function compile(template: string): Label[] {
   const { prefix = '', suffix = '' } = splitTemplate(template) ?? {};
-  const before: Side = {
-    characters: required(prefix),
-    step: 1,
-    needsSpace: /(?:\p{L}\p{M}*|\p{Nd}) $/u.test(prefix),
+  const length = (prefix + suffix).match(REQUIRED)?.length;
+  if (!length) return [];
+
+  // "Club/" matches "club/", but "ADA " leaves Ada Lovelace alone.
+  const flags = /^(?:\p{L}\p{M}*|[\p{Nd} ])*$/u.test(prefix + suffix)
+    ? ''
+    : 'i';
+  // A space between the name and a letter or digit is required.
+  const gapBefore = /(?:\p{L}\p{M}*|\p{Nd}) $/u.test(prefix) ? ' ' : ' ?';
+  const gapAfter = /^ [\p{L}\p{Nd}]/u.test(suffix) ? ' ' : ' ?';
+  const before = new RegExp(`^${patternOf(prefix)}${gapBefore}`, flags);
+  const after = new RegExp(`${gapAfter}${patternOf(suffix)}$`, flags);
+  return [{ prefix, suffix, length, before, after }];
+}
+
+/** Remembers what `build` made of each list of templates, since every keystroke needs it. */
+export function oncePerList<Built>(
+  build: (templates: readonly string[]) => Built,
+) {
+  const built = new WeakMap<readonly string[], Built>();
+  return (templates: readonly string[]) => {
+    const result = built.get(templates) ?? build(templates);
+    built.set(templates, result);
+    return result;
   };
-  const after: Side = {
-    characters: required(suffix).reverse(),
-    step: -1,
-    needsSpace: /^ [\p{L}\p{Nd}]/u.test(suffix),
-  };
-  const length = before.characters.length + after.characters.length;
-  const ignoresCase = !ONLY_WORDS.test(prefix + suffix);
-  return length ? [{ prefix, suffix, length, ignoresCase, before, after }] : [];
 }
 
-const compiled = new WeakMap<readonly string[], Label[]>();
-
-/** The longest first. Compiled once a list, since every keystroke needs them. */
-function labelsOf(templates: readonly string[]): Label[] {
-  const labels =
-    compiled.get(templates) ??
-    templates.flatMap(compile).sort((a, b) => b.length - a.length);
-  compiled.set(templates, labels);
-  return labels;
-}
-
-/** The index of the name's outermost character once this side is off, or null if the text lacks it. */
-function findNameEdge(
-  text: string,
-  edge: number,
-  { characters, step, needsSpace }: Side,
-  ignoresCase: boolean,
-): number | null {
-  if (characters.length === 0) return edge;
-
-  let index = edge;
-  for (const expected of characters) {
-    while (isOptional(text[index])) index += step;
-    const actual = text[index];
-    if (
-      actual !== expected &&
-      !(ignoresCase && actual?.toLowerCase() === expected.toLowerCase())
-    )
-      return null;
-    index += step;
-  }
-  if (step === 1 && isSelector(text[index])) index += 1;
-
-  if (text[index] === ' ') return index + step;
-  const splitsNumber = isDigit(text[index]) && isDigit(text[index - step]);
-  return needsSpace || splitsNumber ? null : index;
-}
+const labelsOf = oncePerList((templates) =>
+  templates.flatMap(compile).sort((a, b) => b.length - a.length),
+);
 
 /** Each label that stands around this span of cleaned text, the longest first. */
 export function findLabels(
@@ -103,16 +73,25 @@ export function findLabels(
   span: Span,
   templates: readonly string[],
 ): LabelCut[] {
+  const splitsNumber = (at: number) =>
+    /\p{Nd}{2}/u.test(text.substring(at - 1, at + 1));
+  // Only the ends are read, so a long text costs no more for each label than a short one.
+  const head = text.slice(span.start, Math.min(span.end, span.start + REACH));
+  const tail = text.slice(Math.max(span.start, span.end - REACH), span.end);
+
   const cuts: LabelCut[] = [];
   for (const label of labelsOf(templates)) {
-    const { before, after, ignoresCase } = label;
-    const start = findNameEdge(text, span.start, before, ignoresCase);
-    if (start === null) continue;
-    const last = findNameEdge(text, span.end - 1, after, ignoresCase);
-    if (last === null || start > last) continue;
-    if (label.prefix && STARTS_ATTACHED.test(text.slice(start, start + 2)))
-      continue;
-    cuts.push({ start, end: last + 1, label });
+    const before = label.before.exec(head);
+    const after = before && label.after.exec(tail);
+    if (!after) continue;
+    const start = span.start + before[0].length;
+    const end = span.end - after[0].length;
+    const splitsSomething =
+      splitsNumber(start) ||
+      splitsNumber(end) ||
+      (start > span.start &&
+        STARTS_ATTACHED.test(text.slice(start, start + 2)));
+    if (start < end && !splitsSomething) cuts.push({ start, end, label });
   }
   return cuts;
 }

@@ -1,8 +1,9 @@
 import type { KnownTemplates } from '@/categories/domain/knownTemplates';
-import { splitTemplate } from '@/categories/domain/template';
-import type { Span } from './findLabels';
-import { isDoubtfulCut } from './isDoubtfulCut';
+import { cleanTemplate, PLACEHOLDER } from '@/categories/domain/template';
+import { oncePerList, type Span } from './findLabels';
+import { cutsIntoName, isDoubtfulCut } from './isDoubtfulCut';
 import { isPlainName } from './isPlainName';
+import { nameLikeness } from './nameLikeness';
 import { findPeople } from './suggestName';
 import {
   bareForm,
@@ -14,7 +15,8 @@ import { MAX_READ_LENGTH, readWords } from './words/readWords';
 import { isPersonWord } from './words/word';
 
 const WORD = /(?:\p{L}\p{M}*){2,}/gu;
-const LETTER = /\p{L}/u;
+const POSSESSIVE = "(?:['’]s)?";
+const BETWEEN_WORDS = `${POSSESSIVE}[- .,&/_]{0,3}`;
 
 /** The patterns that give a label away: all its words in a row, and each one that few are named. */
 function patternsOf(label: string): string[] {
@@ -31,49 +33,35 @@ function patternsOf(label: string): string[] {
       (words.length === 1 && word !== word.toUpperCase())
     );
   };
-  const phrase = words.length > 1 ? [words.join('\\P{L}{0,3}')] : [];
+  const phrase = words.length > 1 ? [words.join(BETWEEN_WORDS)] : [];
   return [...phrase, ...words.filter(isTelling)];
 }
 
-const compiled = new WeakMap<readonly string[], RegExp>();
-
-/** Compiled once a list, since every keystroke needs it. */
-function patternOf(templates: readonly string[]): RegExp {
-  const pattern =
-    compiled.get(templates) ??
-    new RegExp(
-      templates
-        .flatMap((template) =>
-          Object.values<string>({ ...splitTemplate(template) }),
-        )
-        .flatMap(patternsOf)
-        .sort((a, b) => b.length - a.length)
-        .join('|') || '[]',
-      'giu',
-    );
-  compiled.set(templates, pattern);
-  return pattern;
-}
+const ownWordsOf = oncePerList((templates) => {
+  const patterns = templates
+    .flatMap((template) => cleanTemplate(template).split(PLACEHOLDER))
+    .flatMap(patternsOf)
+    .sort((a, b) => b.length - a.length);
+  return (
+    patterns.length > 0 &&
+    new RegExp(`(?:${patterns.join('|')})${POSSESSIVE}`, 'gi')
+  );
+});
 
 /** Where words of these templates stand in cleaned text, however they are joined on. */
 function findOwnWords(text: string, templates: readonly string[]): Span[] {
   const spans: Span[] = [];
-  if (templates.length === 0 || text.length > MAX_READ_LENGTH) return spans;
-  const pattern = patternOf(templates);
-  const runsOn = (at: number) => LETTER.test(text.charAt(at));
-  for (let match; (match = pattern.exec(text));) {
-    const [start, end] = [match.index, pattern.lastIndex];
+  const pattern = text.length <= MAX_READ_LENGTH && ownWordsOf(templates);
+  for (let match; pattern && (match = pattern.exec(text));) {
+    const [word] = match;
+    const before = text.slice(0, match.index);
+    const after = text.slice(pattern.lastIndex);
     // The 새봄 of 김새봄 and the Church of Churchill are no words.
     const isInsideName =
-      (runsOn(start - 1) &&
-        isDoubtfulCut(text, { start: 0, end }, { start: 0, end: start })) ||
-      (runsOn(end) &&
-        isDoubtfulCut(
-          text,
-          { start, end: text.length },
-          { start: end, end: text.length },
-        ));
-    if (!isInsideName && match[0] !== text) spans.push({ start, end });
+      (/\p{L}$/u.test(before) && cutsIntoName(before, word, false)) ||
+      (/^\p{L}/u.test(after) && cutsIntoName(word, after, true));
+    if (!isInsideName && word !== text)
+      spans.push({ start: match.index, end: pattern.lastIndex });
   }
   return spans;
 }
@@ -86,13 +74,13 @@ interface Guess {
 
 /** Reads the text with the words of the user's own templates blotted out. */
 function guessAround(text: string, ownWords: readonly Span[]): Guess {
-  const people = findPeople(
-    ownWords.reduce(
-      (rest, { start, end }) =>
-        rest.slice(0, start).padEnd(end, '/') + rest.slice(end),
-      text,
-    ),
+  const blotted = ownWords.reduce(
+    (rest, { start, end }) =>
+      rest.slice(0, start).padEnd(end, '/') + rest.slice(end),
+    text,
   );
+  // "새봄 엄마" is not the user's own 엄마.
+  const people = findPeople(blotted).filter((name) => nameLikeness(name) > 0);
   const [person = '', rival] = people;
   const start = text.indexOf(person);
   const end = start + person.length;

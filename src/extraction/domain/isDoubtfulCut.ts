@@ -1,41 +1,26 @@
 import type { Span } from './findLabels';
-import { isPlainName } from './isPlainName';
 import {
   bareForm,
   COURTESY_TITLES,
+  holdsGivenName,
+  holdsKoreanFullName,
   isGivenName,
   isKnownNamePart,
+  isSurname,
 } from './words/alphabeticNames';
 import { alphabeticScript, mainWords } from './words/alphabeticScript';
 import { OFTEN_NAMES } from './words/alphabeticWords';
-import { findNames } from './words/findNames';
-import { readWords } from './words/readWords';
+import { findNames, readWords } from './words/readWords';
 import { isPersonWord, SCORE, type Word } from './words/word';
-
-/** The two words that a cut parts. */
-interface Seam {
-  label: Word;
-  name: Word;
-  isPrefix: boolean;
-  /** Both as they are written, with what stands between them. */
-  joined: string;
-  /** The word of the name with those that run on from it. */
-  rest: string;
-}
 
 // Only what is near a cut is read, so a long text costs no more for each cut than a short one.
 const REACH = 30;
-// 김 태 형
-const SPELT_APART = /^[가-힣] [가-힣] [가-힣]$/;
-
-const leavesWholeName = ({ name, rest }: Seam) =>
-  name.script.rate(rest).score >= SCORE.wholeName;
-
-const isListedName = ({ text }: Word) =>
-  isKnownNamePart(bareForm(text)) || OFTEN_NAMES.has(bareForm(text));
+const MAY_BE_INSIDE_A_NAME = /^(?:,? |[-\u2010\u2011'’])$/;
+// Club|Minji, but not Jack|son.
+const CAPITAL_STARTS_WORD = /^(?:[a-z][A-Z]|.[A-Z][a-z])/;
 
 /** In scripts without spaces between words: 김태|형 and 남|궁민수, but not 田中|さん. */
-function splitsUnspacedName({ label, name, joined }: Seam): boolean {
+function splitsUnspacedName(label: Word, name: Word, joined: string): boolean {
   const { rate } = name.script;
   const words = readWords(joined);
   const standsApart = words.some(({ text }) => text === label.text);
@@ -53,57 +38,36 @@ function splitsUnspacedName({ label, name, joined }: Seam): boolean {
   return isFull || left < SCORE.possible || left <= score;
 }
 
-/** Jack|son and Mc|Donald, but not Club|Minji. */
-function splitsWord({ label, name, isPrefix }: Seam): boolean {
-  const [left, right] = isPrefix ? [label, name] : [name, label];
-  const startsNewWord = /^(?:[a-z][A-Z]|.[A-Z][a-z])/.test(
-    left.text.slice(-1) + right.text,
-  );
-  return !startsNewWord || isKnownNamePart(bareForm(label.text));
-}
+/** Whether `rest` may need a word that runs on with it: Colin| Church, Mary Jane| Law, Yu-|Jin Kim, 김 태| 형. */
+function mayLack(
+  label: Word,
+  rest: string,
+  gap: string,
+  isPrefix: boolean,
+): boolean {
+  if (label.script !== alphabeticScript)
+    return label.script.rate(rest).score < SCORE.wholeName;
+  const bare = bareForm(label.text);
+  const isListed = isKnownNamePart(bare) || OFTEN_NAMES.has(bare);
+  if (COURTESY_TITLES.has(bare) || (gap === ', ' && !isListed)) return false;
 
-/** Yu-|Jin Kim and Anna Price|-Church, but not Choir-|Minji or Church-|Anna Price. */
-function splitsDoubleName(seam: Seam): boolean {
-  const { label, isPrefix, joined } = seam;
-  const mayBeItsHalf = isPrefix
-    ? isKnownNamePart(bareForm(label.text))
-    : isListedName(label);
-  return isPlainName(joined) && (mayBeItsHalf || !leavesWholeName(seam));
-}
-
-/** Eun Woo| Han and 새봄 |김: a surname is all that goes, or all that stays. */
-function splitsAtSurname(seam: Seam): boolean {
-  const { label, name, joined, rest } = seam;
-  const { isSurname, rate } = name.script;
-  return (
-    (isSurname(rest) || (isSurname(label.text) && !leavesWholeName(seam))) &&
-    isPlainName(joined) &&
-    rate(joined).isFull
-  );
-}
-
-/** Colin| Church, Grace |Tully and Mary Jane| Law: any word may be the missing half of a name. */
-function leavesHalfAName({ label, isPrefix, joined, rest }: Seam): boolean {
-  if (
-    label.script !== alphabeticScript ||
-    COURTESY_TITLES.has(bareForm(label.text))
-  )
-    return false;
   const left = mainWords(rest).filter((word) => word.length > 1);
-  return (
-    (left.length < 2 ||
-      (!isPrefix && isListedName(label) && left.every(isGivenName))) &&
-    readWords(joined).every(({ kind }) => kind === 'name' || kind === 'unclear')
-  );
+  const isWhole = holdsGivenName(left) || holdsKoreanFullName(left);
+  if (left.length < 2 || (isSurname(bare) && !isWhole)) return true;
+  const isHyphenated = !gap.includes(' ');
+  return isPrefix
+    ? isHyphenated && isKnownNamePart(bare)
+    : isListed && (isHyphenated || left.every(isGivenName));
 }
 
-function cutsIntoName(
+/** Whether a label may be part of the name that it meets, where `before` meets `after`. */
+export function cutsIntoName(
   before: string,
   after: string,
   isPrefix: boolean,
 ): boolean {
-  const [leftWords, rightWords] = [readWords(before), readWords(after)];
-  const [left, right] = [leftWords.at(-1), rightWords[0]];
+  const left = readWords(before).pop();
+  const [right] = readWords(after);
   if (
     !left ||
     left.script !== right?.script ||
@@ -111,31 +75,37 @@ function cutsIntoName(
   )
     return false;
 
-  const gap = before.slice(left.end) + after.slice(0, right.start);
   const [label, name] = isPrefix ? [left, right] : [right, left];
-  const rest = (
-    isPrefix ? findNames(after, rightWords) : findNames(before, leftWords)
-  ).find(({ start, end }) => start <= name.start && name.end <= end);
-  const joined = left.text + gap + right.text;
-  const seam = { label, name, isPrefix, joined, rest: (rest ?? name).text };
+  const gap = before.slice(left.end) + after.slice(0, right.start);
+  if (!gap && label.script !== alphabeticScript)
+    return splitsUnspacedName(label, name, left.text + right.text);
   if (!gap)
-    return label.script === alphabeticScript
-      ? splitsWord(seam)
-      : splitsUnspacedName(seam);
-  if (!gap.includes(' ')) return splitsDoubleName(seam);
+    return (
+      !CAPITAL_STARTS_WORD.test(left.text.slice(-1) + right.text) ||
+      isKnownNamePart(bareForm(label.text))
+    );
+  if (!MAY_BE_INSIDE_A_NAME.test(gap)) return false;
 
-  const isOneWord = (isPrefix ? leftWords : rightWords).length === 1;
-  const mayJoinAName = gap === ' ' || (gap === ', ' && isListedName(label));
-  return (
-    SPELT_APART.test(before + after) ||
-    splitsAtSurname(seam) ||
-    (isOneWord && mayJoinAName && leavesHalfAName(seam))
+  const text = before + after;
+  const words = readWords(text).map((word): Word =>
+    word.kind === 'unclear' ? { ...word, kind: 'name' } : word,
   );
+  const run = findNames(text, words).find(
+    ({ start, end }) => start < before.length && before.length < end,
+  );
+  if (!run) return false;
+  const [head, tail] = [
+    before.slice(run.start, left.end),
+    text.slice(left.end + gap.length, run.end),
+  ];
+  const [dropped, rest] = isPrefix ? [head, tail] : [tail, head];
+  // Few people are called after both words of "Red Cross".
+  return !dropped.includes(' ') && mayLack(label, rest, gap, isPrefix);
 }
 
 /** Whether narrowing the text from one span to the other may take a part of the name with it. */
 export function isDoubtfulCut(text: string, from: Span, to: Span): boolean {
-  const cutsAt = (at: number, { start, end }: Span, isPrefix: boolean) =>
+  const cutsAt = (start: number, at: number, end: number, isPrefix: boolean) =>
     start < at &&
     at < end &&
     cutsIntoName(
@@ -144,7 +114,7 @@ export function isDoubtfulCut(text: string, from: Span, to: Span): boolean {
       isPrefix,
     );
   return (
-    cutsAt(to.start, { start: from.start, end: to.end }, true) ||
-    cutsAt(to.end, { start: to.start, end: from.end }, false)
+    cutsAt(from.start, to.start, to.end, true) ||
+    cutsAt(to.start, to.end, from.end, false)
   );
 }

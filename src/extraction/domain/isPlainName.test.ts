@@ -1,8 +1,8 @@
 import { allFakers } from '@faker-js/faker';
 import * as fc from 'fast-check';
 import { cleanText } from '@/lib/domain/cleanText';
-import { extractName } from './extractName';
 import { isPlainName } from './isPlainName';
+import { readTypedName } from './readName';
 import { suggestName } from './suggestName';
 
 const cells = (table) => table.trim().split(/\s*[|\n]\s*/);
@@ -35,21 +35,29 @@ test.each([
 });
 
 // Each of these labels can be a part of a real name.
-const TEMPLATES = [
-  '{name}형',
-  '남{name}',
-  'YU - {name}',
-  '{name}-A',
-  'ADA {name}',
-];
+const templates = {
+  current: [
+    '{name}형',
+    '{name}님',
+    '남{name}',
+    '새봄/{name}',
+    'YU - {name}',
+    '{name}-A',
+    '{name} Church',
+    '{name} Law',
+    'Kim Lab/{name}',
+    'Hikers/{name}',
+  ],
+  former: [],
+};
 
 function expectKeptWhole(names) {
-  const heldBack = names.filter((name) => !isPlainName(name));
-  const cut = names.filter(
-    (name) =>
-      suggestName(name) !== null ||
-      extractName(name, TEMPLATES, 'typed').name !== name,
+  const readings = names.map((name) => readTypedName(name, templates));
+  const cut = readings.filter(
+    ({ original, name, suggestion }) =>
+      name !== original || suggestion || suggestName(original),
   );
+  const heldBack = readings.filter(({ concern }) => concern);
   expect(cut).toEqual([]);
   expect(heldBack.length).toBeLessThanOrEqual(names.length / 100);
 }

@@ -1,5 +1,4 @@
-import { findNames } from './words/findNames';
-import { readWords } from './words/readWords';
+import { findNames, readWords } from './words/readWords';
 import { isPersonWord } from './words/word';
 
 /** Whether cleaned text is one name and nothing else. */

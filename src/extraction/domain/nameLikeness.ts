@@ -1,6 +1,5 @@
 import { weighNames } from './weighNames';
-import { findNames } from './words/findNames';
-import { readWords } from './words/readWords';
+import { findNames, readWords } from './words/readWords';
 import { SCORE } from './words/word';
 
 // A column of bare names beats one of the same names with labels.

@@ -3,12 +3,24 @@ import type { KnownTemplates } from '@/categories/domain/knownTemplates';
 import { splitTemplate } from '@/categories/domain/template';
 import { extractName } from './extractName';
 import { findLabels, type LabelCut, type Span } from './findLabels';
-import { keyOf, splitPieces, type Piece } from './splitPieces';
+import { keyOf, placeOf, splitPieces, type Piece } from './splitPieces';
 import { readStoredName } from './readName';
 import { readWords } from './words/readWords';
 import { isPersonWord } from './words/word';
 
 export { TITLES_KEY, type Piece } from './splitPieces';
+
+// Marks where a piece came off. Cleaned text has no line break of its own.
+const GONE = '\n';
+const GONE_BETWEEN_WORDS = /([\p{L}\p{Nd}])\n+(?=[\p{L}\p{Nd}])/gu;
+
+let lastTarget: readonly string[] = [];
+
+/** The same list for the same target, so that it is compiled once for all rows. */
+function listOf(target: string) {
+  if (lastTarget[0] !== target) lastTarget = [target];
+  return lastTarget;
+}
 
 /** A label on both sides of the name is two pieces with one key. */
 function labelPieces(
@@ -18,24 +30,10 @@ function labelPieces(
   kind: Piece['kind'],
 ): Piece[] {
   const text = [label.prefix, label.suffix].filter(Boolean).join('…').trim();
-  const before = original.slice(from.start, start);
-  const after = original.slice(end, from.end);
   const shared = { kind, key: keyOf(text), text };
   const sides: Piece[] = [
-    {
-      ...shared,
-      side: 'before',
-      written: before,
-      start: from.start,
-      end: from.start + before.trimEnd().length,
-    },
-    {
-      ...shared,
-      side: 'after',
-      written: after,
-      start: from.end - after.trimStart().length,
-      end: from.end,
-    },
+    { ...shared, side: 'before', ...placeOf(original, from.start, start) },
+    { ...shared, side: 'after', ...placeOf(original, end, from.end) },
   ];
   return sides.filter(({ written }) => written);
 }
@@ -59,7 +57,7 @@ export function findPieces(
   { current, former }: KnownTemplates,
 ): Piece[] {
   if (!name || name === original || !original.includes(name)) return [];
-  const targets = [target];
+
   const pieces: Piece[] = [];
   let span: Span = { start: 0, end: original.length };
   let hasTarget = false;
@@ -69,7 +67,7 @@ export function findPieces(
     );
 
   for (;;) {
-    const own = nextLabel(targets);
+    const own = nextLabel(listOf(target));
     const cut = own ?? nextLabel(current) ?? nextLabel(former);
     if (!cut) break;
     if (!own || hasTarget)
@@ -100,32 +98,22 @@ export function formatWithPieces(
   pieces: readonly Piece[],
   isKept: (piece: Piece) => boolean,
 ): string {
-  const stays = (piece: Piece) => piece.kind !== 'repeat' && isKept(piece);
-  // A piece that goes from between two others leaves a space, so that they do not run together.
-  const write = (side: Piece['side']) =>
+  const written = (side: Piece['side']) =>
     pieces
       .filter((piece) => piece.side === side)
-      .map((piece, index, all) => {
-        if (stays(piece)) return piece.written;
-        const outer =
-          side === 'before'
-            ? all.slice(0, index).reverse()
-            : all.slice(index + 1);
-        const edge = outer.find(stays)?.written.at(side === 'before' ? -1 : 0);
-        return /[\p{L}\p{Nd}]/u.test(edge ?? '') ? ' ' : '';
-      })
+      .map((piece) =>
+        piece.kind !== 'repeat' && isKept(piece) ? piece.written : GONE,
+      )
       .join('');
-  const { name: inside, doubt } = extractName(
-    write('before') + name + write('after'),
-    [target],
-    'typed',
-  );
+  const joined = (written('before') + name + written('after'))
+    .replace(GONE_BETWEEN_WORDS, '$1 ')
+    .replaceAll(GONE, '');
+
+  const { name: slot, doubt } = extractName(joined, listOf(target), 'typed');
   // 장모님 already ends in the label of {name}님, while 김태형 only seems to end in that of {name}형.
-  const hasLabel =
-    doubt &&
-    isPersonWord(readWords(inside).pop()) &&
-    isInFormat(inside, target);
-  return hasLabel ? inside : formatName(target, inside);
+  const endsInLabel =
+    doubt && slot.startsWith(doubt.cut) && isPersonWord(readWords(slot).pop());
+  return formatName(target, endsInLabel ? doubt.cut : slot);
 }
 
 /** What stands in the template's slot, if the text is exactly in its format. */
@@ -138,7 +126,9 @@ export function slotOf(text: string, target: string): string | null {
 /** Whether cleaned text has the target's label, exactly and only once. */
 export function isInFormat(text: string, target: string): boolean {
   const slot = slotOf(text, target);
-  return slot !== null && extractName(slot, [target], 'typed').name === slot;
+  return (
+    slot !== null && extractName(slot, listOf(target), 'typed').name === slot
+  );
 }
 
 /** The person inside a text that is in the format, or all of its slot where the app is unsure. */

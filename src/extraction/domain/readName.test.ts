@@ -36,6 +36,7 @@ describe('a word of a saved template', () => {
     'Kim Lab/{name}',
     'ADA/{name}',
     '{name} 엄마',
+    "St. Anne's {name}",
   ];
 
   test.each([
@@ -46,6 +47,7 @@ describe('a word of a saved template', () => {
     ['HikersDave', 'Dave'],
     ['Church-Anna Price', 'Anna Price'],
     ['Dave - Morgan Stanley', 'Dave'],
+    ["St Anne's-Tom Reed", 'Tom Reed'],
     ['새봄 민지', '민지'],
     ['햇살반아름', '아름'],
   ])('is suggested off %s', (stored, suggestion) => {
@@ -78,9 +80,12 @@ describe('a word of a saved template', () => {
     expect(read(stored, templates).concern).toBeNull();
   });
 
-  test('does not turn a mother into her child', () => {
-    expect(offered(read('박지수(엄마)', templates))).toEqual([]);
-  });
+  test.each(['박지수(엄마)', '새봄 엄마', "Grace's mom"])(
+    'does not turn %s into someone else',
+    (stored) => {
+      expect(offered(read(stored, templates))).toEqual([]);
+    },
+  );
 
   test('counts for a contact after the template is gone, and not for typed text', () => {
     const former = ['Hikers/{name}'];

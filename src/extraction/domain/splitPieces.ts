@@ -47,6 +47,12 @@ const SPACED_WORDS = /[\p{Ll}\p{Lu}&.] [\p{Ll}\p{Lu}&]/u;
 export const keyOf = (text: string) =>
   foldText(text).replace(NOT_IN_A_KEY, '') || text;
 
+export function placeOf(original: string, from: number, to: number) {
+  const written = original.slice(from, to);
+  const start = to - written.trimStart().length;
+  return { written, start, end: start + written.trim().length };
+}
+
 /** Away from the name, Nurse and Dr. can only be titles. */
 function readsAsTitle(word: Word): boolean {
   const bare = bareForm(word.text);
@@ -102,13 +108,11 @@ export function splitPieces(
             parts[index - 1]?.end ?? span.start,
             parts[index + 1] ? part.end : span.end,
           ];
-    const written = original.slice(from, to);
-    const start = to - written.trimStart().length;
-    const end = start + written.trim().length;
+
     const own = textOf(part).trim();
     const text = PAIRS.find((pair) => pair.includes(own)) ?? own;
     const kind = holdsTitle(part) ? 'title' : 'other';
     const key = kind === 'title' ? TITLES_KEY : keyOf(text);
-    return { kind, key, text, side, written, start, end };
+    return { kind, key, text, side, ...placeOf(original, from, to) };
   });
 }

@@ -22,7 +22,8 @@ test.each([
   ['회사김태형', '김태형'],
   ['김태형님', '김태형'],
   ['行政部陈航', '陈航'],
-  ['丸紅 菅野 彩乃', '菅野 彩乃'],
+  ['営業部 菅野 彩乃', '菅野 彩乃'],
+  ['블루문남궁민수', '남궁민수'],
   ['Sean (한소율), 카카오', '한소율'],
   ['Acme 김 하린', '김 하린'],
   ['Kim Min Su hyung', 'Kim Min Su'],
@@ -67,6 +68,7 @@ test.each([
 test.each([
   'Jean LACROIX',
   'Anna Sales',
+  'Maria Clara Sales',
   'Yoga Saputra',
   'Nora_Pike',
   'Kim/Minji',
@@ -89,6 +91,8 @@ test.each([
 
 test.each([
   ['Dave - Morgan Stanley', 'Dave', 'Morgan Stanley'],
+  ['Dave, Morgan Stanley', 'Dave', 'Morgan Stanley'],
+  ['수진 - 박승철', '수진', '박승철'],
   ['John Lewis (Sue)', 'John Lewis', 'Sue'],
   ['민지 @ Charles Schwab', '민지', 'Charles Schwab'],
   ['Siobhan - Charles Schwab', 'Siobhan', 'Charles Schwab'],

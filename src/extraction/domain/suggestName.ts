@@ -49,16 +49,18 @@ function isRival(best: Candidate, gap: string, other: Candidate): boolean {
   if (lead < MIN_LEAD) return true;
   if (other.alone >= SCORE.givenName && AND.test(gap)) return true;
 
-  // A firm can have a person's whole name, as John Lewis has, but not a Korean one.
-  const mayBeFirm =
-    best.script === alphabeticScript &&
-    best.isFull &&
-    !holdsKoreanFullName(mainWords(best.text));
-  if (!mayBeFirm || other.relation || other.isInTerm) return false;
+  if (other.relation || other.isInTerm) return false;
   const isKnownName =
     other.alone >= SCORE.givenName &&
     (other.script !== alphabeticScript ||
       mainWords(other.text).some(isGivenName));
+  // Many firms have a person's whole name, as John Lewis has, but few a Korean one.
+  const mayBeFirm =
+    best.script === alphabeticScript &&
+    best.isFull &&
+    !holdsKoreanFullName(mainWords(best.text));
+  if (!mayBeFirm) return isKnownName && gap === ' - ';
+
   // An unknown word may be the person where people put one: "Siobhan - John Lewis", "Wells Fargo/Siobhan".
   const isInPlace =
     other.start < best.start

@@ -1,5 +1,5 @@
 import { alphabeticScript } from './words/alphabeticScript';
-import { findNames, type NameRun } from './words/findNames';
+import { findNames, type NameRun } from './words/readWords';
 import { isPersonWord, isTitle, SCORE, type Word } from './words/word';
 
 export interface Candidate extends NameRun {
@@ -46,13 +46,14 @@ function scoreInPlace(
   run: NameRun,
   alone: number,
 ): number {
-  const before = words.find(
-    ({ end }) => end <= run.start && CLOSE_BY.test(text.slice(end, run.start)),
-  );
-  const after = words.find(
-    ({ start }) =>
-      start >= run.end && CLOSE_BY.test(text.slice(run.end, start)),
-  );
+  const previous = words.findLast(({ end }) => end <= run.start);
+  const next = words.find(({ start }) => start >= run.end);
+  const before = CLOSE_BY.test(text.slice(previous?.end, run.start))
+    ? previous
+    : undefined;
+  const after = CLOSE_BY.test(text.slice(run.end, next?.start))
+    ? next
+    : undefined;
   const isNoun = (word?: Word) =>
     word?.script === run.script &&
     (word.kind === 'label' || word.kind === 'business') &&

@@ -26,3 +26,7 @@ export function foldText(text: string): string {
     .normalize('NFC')
     .replace(LOOKALIKE, (letter) => LOOKALIKES[letter] ?? letter);
 }
+
+/** The pattern that matches just this text. */
+export const escapePattern = (text: string) =>
+  text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');

@@ -60,16 +60,22 @@ function rate(name: string): Rating {
   return { score: scoreWords(words), isFull: !isTwoSpanishSurnames };
 }
 
-/** "Pike, Nora" and "Owen Marsh, Jr.", but not "Lena Voss, Acme". */
+/** "Pike, Nora" and "Owen Marsh, Jr.", but not "Lena Voss, Acme" or "Dave, Morgan Stanley". */
 function continuesAfterComma(name: string, next: string): boolean {
   if (NAME_SUFFIXES.has(bareForm(next))) return true;
   if (name.includes(',') || (/^[A-Z]{3,}$/.test(next) && /[a-z]/.test(name)))
     return false;
   const words = mainWords(name);
-  if (words.length < 2) return true;
+  const [first = ''] = words;
+  if (words.length < 2)
+    return (
+      isSurname(first) ||
+      !isGivenName(first) ||
+      !isTrailingSurname(bareForm(next))
+    );
   if (holdsGivenName(words) || words.filter(isKoreanSyllable).length > 1)
     return false;
-  return isSurname(words[0] ?? '') || isGivenName(bareForm(next));
+  return isSurname(first) || isGivenName(bareForm(next));
 }
 
 function continues(name: string, gap: string, next: string): boolean {

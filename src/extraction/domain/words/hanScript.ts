@@ -16,8 +16,6 @@ import {
 
 const KANA = /[\u3041-\u30ff]/;
 const GIVEN_NAME = /^(?:[^\u3041-\u30ff]{1,3}|.?[\u3041-\u30ff]{1,3}.?)$/u;
-// みさき, 小张.
-const FAMILIAR_NAME = /^(?:[\u3041-\u3096]{2,4}|[小老阿].)$/;
 const AFTER_GROUP = new RegExp(`^(.*[${GROUP_ENDINGS}])(.*)$`);
 const LONGEST_USUAL_NAME = 4;
 // Foreign names are written with a dot between their parts: ジョン・スミス.
@@ -41,8 +39,7 @@ function rate(name: string): Rating {
       isFull: true,
     };
   if (name.length === 1) return { score: 0, isFull: false };
-  if (LONG_SURNAMES.has(name) || FAMILIAR_NAME.test(name))
-    return { score: SCORE.givenName, isFull: false };
+  if (LONG_SURNAMES.has(name)) return { score: SCORE.givenName, isFull: false };
   if (isChineseName(name))
     return {
       score: name.length === 2 ? SCORE.givenName : SCORE.certain,
@@ -101,24 +98,11 @@ const RULES: CompoundRules = {
   readUnknown,
 };
 
-function read(stretch: string): Token[] {
-  const tokens = stretch
+const read = (stretch: string) =>
+  stretch
     .trim()
     .split(' ')
     .flatMap((word) => splitCompound(word, RULES));
-  return tokens.map((token, index) => {
-    // Nothing of a name stands before its surname and given name: トヨタ 山本 大輔.
-    const [surname, given] = tokens.slice(index + 1, index + 3);
-    const precedesName =
-      surname &&
-      given?.kind === 'name' &&
-      surname.text.length > 1 &&
-      isSurname(surname.text);
-    return precedesName && token.kind === 'name' && !isKnownSurname(token.text)
-      ? { ...token, kind: 'label' }
-      : token;
-  });
-}
 
 function continues(name: string, gap: string, next: string): boolean {
   if (gap !== ' ' && !NAME_DOT.test(gap)) return false;

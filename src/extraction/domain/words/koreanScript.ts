@@ -75,28 +75,26 @@ function kindIfWhole(word: string): WordKind | undefined {
     : undefined;
 }
 
-function kindOfUnknown(word: string): WordKind {
-  if (word.length > 1 && GROUP_ENDINGS.includes(word.slice(-1)))
-    return word.length > 2 || scoreOf(word) < SCORE.possible ? 'label' : 'name';
-  return word.length <= USUAL_NAME_LENGTH || scoreOf(word) >= SCORE.possible
-    ? 'name'
-    : 'label';
-}
-
-/** An unknown label may be stuck to a name that is beyond doubt: 블루문김하린. */
 function readUnknown(word: string): Token[] {
-  const isCertain = (name: string) => scoreOf(name) >= SCORE.certain;
-  for (const length of [USUAL_NAME_LENGTH + 1, USUAL_NAME_LENGTH]) {
-    if (word.length < length + 2) continue;
-    // Many firms start like a name, so that side needs the best of scores: 신성이엔지.
-    const startsWithName = scoreOf(word.slice(0, length)) > SCORE.certain;
-    if (startsWithName === isCertain(word.slice(-length))) continue;
-    const at = startsWithName ? length : -length;
-    return [word.slice(0, at), word.slice(at)].flatMap((part) =>
+  // An unknown label may be stuck to a name that is beyond doubt: 블루문김하린, 블루문남궁민수.
+  const name = [
+    word.slice(-USUAL_NAME_LENGTH - 1),
+    word.slice(-USUAL_NAME_LENGTH),
+  ].find(
+    (end) => word.length - end.length > 1 && scoreOf(end) >= SCORE.certain,
+  );
+  if (name)
+    return [word.slice(0, -name.length), name].flatMap((part) =>
       splitCompound(part, RULES),
     );
-  }
-  return [{ text: word, kind: kindOfUnknown(word) }];
+
+  const endsLikeGroup =
+    word.length > 1 && GROUP_ENDINGS.includes(word.slice(-1));
+  const isLabel =
+    scoreOf(word) < SCORE.possible
+      ? endsLikeGroup || word.length > USUAL_NAME_LENGTH
+      : endsLikeGroup && word.length > 2;
+  return [{ text: word, kind: isLabel ? 'label' : 'name' }];
 }
 
 const RULES: CompoundRules = {

@@ -56,6 +56,15 @@ const isHyphenated = ({ before, after }: Place) =>
 const holdsFullName = (words: readonly string[]) =>
   words.length > 1 && holdsGivenName(words) && words.some(isSurname);
 
+/** Anna Sales, but not Anna Reed Sales or Global Sales. */
+const standsAsSurname = (place: Place) =>
+  place.before !== '' &&
+  !place.after &&
+  hasUpperCase(place.word) &&
+  !otherWords(place).some(
+    (bare) => isSurname(bare) || ALPHABETIC_VOCABULARY.has(bare),
+  );
+
 /** Minsu hyung and Tanaka-san, but not Kim Tae Hyung, Yu-chan or Jackie Chan. */
 const isHonorific = (place: Place) =>
   !place.after &&
@@ -129,16 +138,10 @@ function kindOfWord(word: string, before = '', after = ''): WordKind {
   const lower = word.toLowerCase();
   const known = ALPHABETIC_VOCABULARY.get(lower);
   if (PREPOSITION.test(before)) return known ?? 'label';
-  if (known) {
-    const mayBeSurname =
-      RARELY_NAMES.has(bare) &&
-      hasUpperCase(word) &&
-      !after &&
-      /^\S+ $/.test(before);
-    return mayBeSurname && kindOfWord(before.trim()) === 'name'
+  if (known)
+    return RARELY_NAMES.has(lower) && standsAsSurname(place)
       ? 'unclear'
       : known;
-  }
   const listed = OFTEN_NAMES.get(lower);
   if (listed) return nameOrListedKind(listed, place);
   if (POSSESSIVE.test(word)) return 'relative';

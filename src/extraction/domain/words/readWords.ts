@@ -1,7 +1,7 @@
 import { alphabeticScript } from './alphabeticScript';
 import { hanScript } from './hanScript';
 import { koreanScript } from './koreanScript';
-import type { Token, Script, Word } from './word';
+import { SCORE, type Script, type Token, type Word } from './word';
 
 /** No rule reads a longer text, which bounds the work of them all. */
 export const MAX_READ_LENGTH = 200;
@@ -19,7 +19,8 @@ const PRONOUNS =
 // 조 and 반 are surnames too, so they count only before a whole name or a gap: 23조민혁.
 const COUNTER =
   '학번|학년|학기|호점|호선|년생|년차|년도|회차|분반|[사여]단|[소중대연]대|지구|교구|구역|번|층|팀|기수?(?![가-힣])|기(?=[가-힣]{2})|[대반조회차호동년월일시살세부과급](?=[가-힣]{3}|(?![가-힣]))|[期年]生?|回生|[組级級届班号]|(?:st|nd|rd|th|[A-Za-z])\\b';
-const NUMBER = `(?:제|[A-Z]{1,3})?\\p{Nd}+(?:${COUNTER})?`;
+// The 팀 of 1팀장 is no counter, but starts a title.
+const NUMBER = `(?:제|[A-Z]{1,3})?\\p{Nd}+(?:(?!팀장(?:님|(?![가-힣])))(?:${COUNTER}))?`;
 const STRETCH = new RegExp(
   `(${EMAIL}|${PRONOUNS}|${NUMBER})|[가-힣][가-힣 ]*|[${HAN}][${HAN} ]*|${LETTERS}(?:[-\\u2010\\u2011'’‘\`. ]{1,2}(?!${PRONOUNS}|${EMAIL}|${NUMBER})${LETTERS})*\\.?`,
   'gu',
@@ -52,4 +53,46 @@ export function readWords(text: string): Word[] {
     }
   }
   return words;
+}
+
+/** Words in a row that could be one person's name. */
+export type NameRun = Omit<Word, 'kind'>;
+
+function isSurnameAndGivenName(surname: NameRun, given: NameRun): boolean {
+  if (!surname.script.isSurname(surname.text)) return false;
+  const { score, isFull } = given.script.rate(given.text);
+  return score >= SCORE.givenName && !isFull && !/^[A-Z]+$/.test(surname.text);
+}
+
+function continues(
+  run: NameRun,
+  gap: string,
+  word: Word,
+  wordAfter?: Word,
+): boolean {
+  if (run.script === word.script)
+    return run.script.continues(run.text, gap, word.text);
+  // A name changes script only between its two parts: Kevin 김, but not Kevin 김 하린.
+  const goesOn = wordAfter?.kind === 'name' && wordAfter.start === word.end + 1;
+  return (
+    gap.trim() === '' &&
+    !goesOn &&
+    (isSurnameAndGivenName(run, word) || isSurnameAndGivenName(word, run))
+  );
+}
+
+export function findNames(text: string, words: readonly Word[]): NameRun[] {
+  const runs: NameRun[] = [];
+  words.forEach((word, index) => {
+    if (word.kind !== 'name') return;
+    const run = words[index - 1]?.kind === 'name' && runs.at(-1);
+    if (
+      run &&
+      continues(run, text.slice(run.end, word.start), word, words[index + 1])
+    ) {
+      run.text = text.slice(run.start, word.end);
+      run.end = word.end;
+    } else runs.push({ ...word });
+  });
+  return runs;
 }
