@@ -2,7 +2,7 @@ import type { KnownTemplates } from '@/categories/domain/knownTemplates';
 import { cleanTemplate, PLACEHOLDER } from '@/categories/domain/template';
 import { oncePerList, type Span } from './findLabels';
 import { cutsIntoName, isDoubtfulCut } from './isDoubtfulCut';
-import { isPlainName } from './isPlainName';
+import { arePlainName, isPlainName } from './isPlainName';
 import { nameLikeness } from './nameLikeness';
 import { findPeople } from './suggestName';
 import {
@@ -18,9 +18,9 @@ const WORD = /(?:\p{L}\p{M}*){2,}/gu;
 const POSSESSIVE = "(?:['’]s)?";
 const BETWEEN_WORDS = `${POSSESSIVE}[- .,&/_]{0,3}`;
 
-/** The patterns that give a label away: all its words in a row, and each one that few are named. */
+/** The patterns that give a label away: all its words in a row, and each one that is no common name. */
 function patternsOf(label: string): string[] {
-  // The word lists already know what to do with 엄마 and Club.
+  // Blotting out 엄마 would turn a mother into her child.
   const words = (label.match(WORD) ?? []).filter(
     (word) => !readWords(word).some(isPersonWord),
   );
@@ -108,7 +108,8 @@ export function guessPerson(
     ...findOwnWords(text, former),
   ];
   if (ownWords.length > 0) return guessAround(text, ownWords);
-  if (isPlainName(text)) return null;
-  const people = findPeople(text).filter((person) => person !== text);
+  const words = readWords(text);
+  if (arePlainName(text, words)) return null;
+  const people = findPeople(text, words).filter((person) => person !== text);
   return { people, isSure: people.length === 1 };
 }

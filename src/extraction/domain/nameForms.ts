@@ -1,5 +1,4 @@
-import { COURTESY_TITLES } from './words/alphabeticNames';
-import { bareForm } from './words/alphabeticNames';
+import { bareForm, COURTESY_TITLES } from './words/alphabeticNames';
 import { TWO_SYLLABLE_SURNAMES } from './words/koreanNames';
 
 /** Hana Seo for Dr. Hana Seo. Mr. Kim and Mrs. Kim keep theirs, as nothing else tells them apart. */

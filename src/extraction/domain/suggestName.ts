@@ -70,8 +70,7 @@ function isRival(best: Candidate, gap: string, other: Candidate): boolean {
 }
 
 /** Each part of cleaned text that could be the person's whole name, in order. None if any may lack a word. */
-export function findPeople(text: string): string[] {
-  const words = readWords(text);
+export function findPeople(text: string, words = readWords(text)): string[] {
   const [best, ...others] = weighNames(text, words);
   const opener = words.find(
     ({ kind }) => kind === 'name' || kind === 'relative',

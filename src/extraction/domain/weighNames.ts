@@ -71,44 +71,45 @@ function scoreInPlace(
   return formsOneTerm ? alone - 1 : alone;
 }
 
+const isNickname = ({ script, text }: NameRun) =>
+  script === alphabeticScript && !text.includes(' ');
+
 /** Every stretch of the text that could be a name, the likeliest first. */
 export function weighNames(text: string, words: readonly Word[]): Candidate[] {
   if (words.length > MAX_WORDS) return [];
-  const runs = findNames(text, words).map((run) => {
-    const { score, isFull } = run.script.rate(run.text);
-    return { ...run, isFull, alone: Math.min(score, SCORE.certain) };
+  const runs = findNames(text, words);
+  const rated = runs.map((run) => ({ run, rating: run.script.rate(run.text) }));
+
+  const candidates = rated.map(({ run, rating }): Candidate => {
+    const { start, end, script } = run;
+    const alone = Math.min(rating.score, SCORE.certain);
+    const nextName = rated.find(
+      (other) =>
+        other.run.start > start && other.rating.score >= SCORE.givenName,
+    );
+    const until = nextName?.run.start ?? text.length;
+    const following = words.filter(
+      (word) => end <= word.start && word.start < until,
+    );
+    const relation = findRelation(text, run, following);
+    const score = relation
+      ? Math.min(alone, SCORE.possible)
+      : scoreInPlace(text, words, run, alone);
+
+    // Brackets hold a note, unless they give the full name behind an English one: Sean (한소율).
+    const isRealName = script !== alphabeticScript && alone >= SCORE.wholeName;
+    const isAside =
+      runs.some(
+        (other) => other !== run && !(isRealName && isNickname(other)),
+      ) && ENDS_INSIDE_BRACKETS.test(text.slice(0, start));
+    return {
+      ...run,
+      isFull: rating.isFull,
+      alone,
+      relation,
+      isInTerm: !relation && score < alone,
+      score: isAside ? score - BRACKET_PENALTY : score,
+    };
   });
-  const isNickname = (run: NameRun) =>
-    run.script === alphabeticScript && !run.text.includes(' ');
-
-  return runs
-    .map((run) => {
-      const { alone, start, end } = run;
-      const nextName = runs.find(
-        (other) => other.start > start && other.alone >= SCORE.givenName,
-      );
-      const following = words.filter(
-        (word) =>
-          word.start >= end && word.start < (nextName?.start ?? Infinity),
-      );
-      const relation = findRelation(text, run, following);
-      const score = relation
-        ? Math.min(alone, SCORE.possible)
-        : scoreInPlace(text, words, run, alone);
-
-      // Brackets hold a note, unless they give the full name behind an English one: Sean (한소율).
-      const isRealName =
-        run.script !== alphabeticScript && alone >= SCORE.wholeName;
-      const isAside =
-        runs.some(
-          (other) => other !== run && !(isRealName && isNickname(other)),
-        ) && ENDS_INSIDE_BRACKETS.test(text.slice(0, start));
-      return {
-        ...run,
-        relation,
-        isInTerm: !relation && score < alone,
-        score: isAside ? score - BRACKET_PENALTY : score,
-      };
-    })
-    .sort((a, b) => b.score - a.score);
+  return candidates.sort((a, b) => b.score - a.score);
 }

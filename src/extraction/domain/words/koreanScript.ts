@@ -18,16 +18,19 @@ import {
 const USUAL_NAME_LENGTH = 3;
 const scoreOf = (name: string) => rateKoreanName(name).score;
 
+const isListedLabel = (word: string) => KOREAN_VOCABULARY.get(word) === 'label';
+
 /** A title is known by its ending too: 영업팀장, 병원장, 부소장. */
 function kindIfKnown(word: string): WordKind | undefined {
-  const isLabel = (start: string) => KOREAN_VOCABULARY.get(start) === 'label';
-  const isBuiltTitle =
-    word.endsWith('장') &&
-    KOREAN_VOCABULARY.get(word.slice(-2)) === 'title' &&
-    (word.slice(0, -2) === '부' ||
-      isLabel(word.slice(0, -2)) ||
-      isLabel(word.slice(0, -1)));
-  return isBuiltTitle ? 'title' : KOREAN_VOCABULARY.get(word);
+  const listed = KOREAN_VOCABULARY.get(word);
+  if (!word.endsWith('장') || KOREAN_VOCABULARY.get(word.slice(-2)) !== 'title')
+    return listed;
+  const start = word.slice(0, -2);
+  return start === '부' ||
+    isListedLabel(start) ||
+    isListedLabel(word.slice(0, -1))
+    ? 'title'
+    : listed;
 }
 
 /** 김태형 and 김한샘 are names, while 민수형 and 하은샘 are given names with an honorific. */

@@ -60,7 +60,7 @@ const holdsFullName = (words: readonly string[]) =>
 const standsAsSurname = (place: Place) =>
   place.before !== '' &&
   !place.after &&
-  hasUpperCase(place.word) &&
+  /^[A-Z][a-z]/.test(place.word) &&
   !otherWords(place).some(
     (bare) => isSurname(bare) || ALPHABETIC_VOCABULARY.has(bare),
   );
@@ -93,13 +93,14 @@ function kindOfCapitals(place: Place): WordKind {
 function nameOrListedKind(listed: WordKind, place: Place): WordKind {
   const { word, bare, before, after } = place;
   const others = otherWords(place);
-  // TA Minh Anh has no other surname, unlike TA Kevin Wu.
-  const standsOut =
+  const isLoneCapitals =
     !hasLowerCase(word) &&
     (hasLowerCase(before + after) || others.length === 0);
+  // TA Minh Anh has no other surname, unlike TA Kevin Wu.
   if (isKnownNamePart(bare))
-    return standsOut && holdsFullName(others) ? 'unlikely' : 'name';
-  if (standsOut) {
+    return isLoneCapitals && holdsFullName(others) ? 'unlikely' : 'name';
+  if (isLoneCapitals) {
+    // SK Kim has initials.
     if (others.length > 0 && others.every(isSurname)) return 'name';
     return word.length <= 3 ? listed : 'unlikely';
   }
@@ -115,8 +116,9 @@ function nameOrListedKind(listed: WordKind, place: Place): WordKind {
 
 function kindOfUnknown(place: Place): WordKind {
   const { word, bare, before, after } = place;
-  if (bare.length === 1 || isKnownNamePart(bare) || isHyphenated(place))
-    return 'name';
+  // Alone or beside one other word, it is all or half of a name.
+  if (!/ .* /.test(before + after) || isHyphenated(place)) return 'name';
+  if (bare.length === 1 || isKnownNamePart(bare)) return 'name';
   // Notes after a name that has its capitals: Nora Pike allotment, Luis mows lawns.
   if (!hasUpperCase(word + after)) {
     if (/^[A-Z]\S* (?:\S+ )?[A-Z]\S\S+ $/.test(before)) return 'unlikely';
