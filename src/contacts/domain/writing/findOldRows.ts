@@ -49,7 +49,7 @@ function candidatesFor(
     .concat(marks.flatMap(index.markedWith));
   const noted = contactIds.map((id) => index.inContacts([id]));
   // A row that left its contact got a new id, and has no number to be found by.
-  const mayHaveStrayed = state === 'pending' || !(surest[0] ?? noted.flat()[0]);
+  const mayHaveStrayed = state !== 'saved' || !(surest[0] ?? noted.flat()[0]);
   const strays = (mayHaveStrayed ? index.all : []).filter(
     ({ contactId, phones }) =>
       contactIds.every((id) => Number(id) < Number(contactId)) &&

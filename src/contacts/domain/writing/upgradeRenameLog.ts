@@ -123,19 +123,20 @@ function cluesOf({
   };
 }
 
-function upgradeRecord(old: v.InferOutput<typeof oldRecordSchema>) {
-  const { contactId, newName, state, entryId } = old;
+function upgradeRecord(
+  old: v.InferOutput<typeof oldRecordSchema> & { order: number },
+) {
+  const { contactId: id, order, newName, state, entryId } = old;
+  const record = { order, newName, state, entryId };
   if ('before' in old) {
-    const { fullName: oldName, parts } = old.before;
-    const clues = cluesOf(old);
-    const rows = [{ id: contactId, name: parts }];
-    return { key: contactId, newName, state, entryId, oldName, rows, clues };
+    const { fullName: oldName, parts: name } = old.before;
+    const rows = [{ id, name }];
+    return { ...record, key: id, oldName, rows, clues: cluesOf(old) };
   }
   // An addition does not say whether it was made on Android.
-  const clues = contactId && { contactIds: [contactId] };
-  const rows = contactId ? [{ id: contactId, name: {} }] : [];
-  const { rowId: key, phone } = old;
-  return { key, newName, state, entryId, phone, rows, clues };
+  const clues = id && { contactIds: [id] };
+  const rows = id ? [{ id, name: {} }] : [];
+  return { ...record, key: old.rowId, phone: old.phone, rows, clues };
 }
 
 /** Gathers the flat list of version 1 or 2 into changes. */
@@ -145,18 +146,19 @@ export function upgradeRenameLog({
 }: Record<string, unknown>) {
   if (!Array.isArray(renames)) return { renames };
   const parsed = renames.map((stored) => v.safeParse(oldRecordSchema, stored));
-  const records = parsed.flatMap(({ success, output }, order) =>
-    success ? { ...output, order } : [],
-  );
   const cutOff = v.is(unfinishedSchema, unfinished) ? unfinished : undefined;
+  const records = parsed.flatMap(({ success, output }, order) => {
+    if (!success) return [];
+    // Version 2 had one state for a batch that was cut off and for an Undo that was.
+    const isUndoing =
+      output.state === 'pending' && output.groupId !== cutOff?.groupId;
+    return { ...output, order, state: isUndoing ? 'undoing' : output.state };
+  });
   const changes = [...groupInto(records, ({ groupId }) => groupId)].map(
     ([groupId, group]) => ({
       groupId,
       total: groupId === cutOff?.groupId ? cutOff.total : undefined,
-      records: group.map((old) => ({
-        ...upgradeRecord(old),
-        order: old.order,
-      })),
+      records: group.map(upgradeRecord),
     }),
   );
   const unreadable = renames.filter((_, index) => !parsed[index]?.success);
