@@ -90,7 +90,7 @@ test('leaving in mid-batch stops it, and History has what was saved', async ({
   await tap(page, 'confirm', 'tab-history');
   await write.letGo();
   await expect(page.getByTestId('history-row')).toHaveCount(2);
-  await expect(page.getByTestId('undo-rename')).toContainText('(2)');
+  await expect(page.getByTestId('history-batch')).toContainText('2 renamed');
 });
 
 test('contacts edited or deleted in mid-batch fail alone', async ({ page }) => {

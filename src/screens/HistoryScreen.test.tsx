@@ -390,6 +390,19 @@ test.each([[[]], [['history']], [['renames']], [['history', 'renames']]])(
   },
 );
 
+test('an Undo that was cut off under version 2 reads Undone', async () => {
+  const [record] = version1.renames.renames;
+  await launch({
+    documents: {
+      history: { ...version1.history, version: 2 },
+      renames: { version: 2, renames: [{ ...record, state: 'pending' }] },
+    },
+  });
+  phone.people.set(record.contactId, { rows: [record.before.parts] });
+  await tap('tab-history');
+  expect(rows()[0]).toMatch(/Undone$/);
+});
+
 test('an old saved entry whose record is gone still reads Saved', async () => {
   const entries = [{ ...entry('Club/Ara'), action: 'batch', contactId: '0' }];
   await launch({ documents: { history: { entries } } });

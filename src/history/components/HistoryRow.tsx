@@ -13,10 +13,8 @@ import { isAddition } from '@/contacts/domain/writing/renameLog';
 import { t } from '@/strings';
 import { isUndoable, type Line } from '../domain/listEvents';
 import { deleteEvent } from '../removeFromHistory';
-import { describeOrigin, SEPARATOR } from './describeOrigin';
+import { describeOrigin, NO_BREAK_SPACE, SEPARATOR } from './describeOrigin';
 import { UndoButton } from './UndoButton';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** The name that the write replaced, or the number that it added. */
 function detailOf({ write, state }: Line): string | undefined {

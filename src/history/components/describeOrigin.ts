@@ -13,7 +13,8 @@ const NO_COLOR = {
   border: theme.rule,
 };
 
-export const SEPARATOR = ' · ';
+export const NO_BREAK_SPACE = '\u00A0';
+export const SEPARATOR = `${NO_BREAK_SPACE}· `;
 
 /** An old undo record has no origin, and so no category or time to show. */
 export function describeOrigin(
@@ -21,7 +22,9 @@ export function describeOrigin(
   categories: readonly Category[],
 ) {
   if (!origin) return { color: NO_COLOR };
-  const time = timeFormat.format(new Date(origin.createdAt));
+  const time = timeFormat
+    .format(new Date(origin.createdAt))
+    .replace(' ', NO_BREAK_SPACE);
   if (origin.noLabel) return { color: NO_COLOR, name: t.history.noLabel, time };
   const category = categories.find(({ id }) => id === origin.categoryId);
   return {
