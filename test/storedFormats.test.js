@@ -6,6 +6,7 @@ import { queryClient } from '@/lib/queryClient';
 import { storedSettings } from '@/settings/storedSettings';
 import version1 from './stored/version1.json';
 import version2 from './stored/version2.json';
+import version3 from './stored/version3.json';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
@@ -20,19 +21,65 @@ const DOCUMENTS = {
   renames: storedRenames,
 };
 
-afterEach(() => queryClient.clear());
+afterEach(() => (queryClient.clear(), AsyncStorage.clear()));
 
-test.each(
-  [...Object.entries(version1), ...Object.entries(version2)].map(
-    ([key, stored]) => [key, stored.version, stored],
-  ),
-)('%s as version %i stored it opens whole', async (key, version, stored) => {
-  const text = JSON.stringify(stored);
-  await AsyncStorage.setItem(key, text);
+async function open(fixture, key) {
+  for (const [name, stored] of Object.entries(fixture))
+    await AsyncStorage.setItem(name, JSON.stringify(stored));
   const { value, problem } = await queryClient.fetchQuery(DOCUMENTS[key].query);
   expect(problem).toBeUndefined();
-  // Version 2 leaves out the field by which version 1 said that a contact had no linked rows.
-  expect({ version, ...value }).toEqual(
-    JSON.parse(text.replace(',"firstRow":null', '')),
+  return value;
+}
+
+test.each([
+  ['categories', 1, version1],
+  ['settings', 1, version1],
+  ['history', 1, version1],
+  ['history', 3, version3],
+])('%s opens as version %i stored it', async (key, version, fixture) =>
+  expect({ version, ...(await open(fixture, key)) }).toEqual(fixture[key]),
+);
+
+test('history from version 2 keeps its entries, and what only it knew of them', async () => {
+  const { entries, waiting } = version2.history;
+  expect(await open(version2, 'history')).toEqual({
+    entries: entries.map((entry) => ({ ...entry, undone: undefined })),
+    fromVersion2: { undoneIds: ['undone'], cutOff: waiting },
+  });
+});
+
+test.each([
+  [1, version1],
+  [2, version2],
+])('every undo record of version %i is in its change', async (_, fixture) => {
+  const { renames } = await open(fixture, 'renames');
+  expect(
+    renames.flatMap(({ groupId, records }) =>
+      records.map((record) => ({ groupId, ...record })),
+    ),
+  ).toMatchObject(
+    fixture.renames.renames.map(
+      ({ groupId, newName, entryId, before, phone }) => ({
+        groupId,
+        newName,
+        ...(entryId && { entryId }),
+        ...(before
+          ? { oldName: before.fullName, rows: [{ name: before.parts }] }
+          : { phone }),
+      }),
+    ),
   );
+});
+
+test('the undo record of version 3 opens with the steps of a batch that was cut off', async () => {
+  const { renames } = await open(version3, 'renames');
+  expect(renames.slice(0, -1)).toEqual(version3.renames.renames);
+  expect(renames.at(-1)).toMatchObject({
+    about: { action: 'batch', categoryId: 'Work', colorIndex: 1 },
+    total: 3,
+    records: [
+      { oldName: '김하린', state: 'saved' },
+      { oldName: 'Owen', state: 'pending' },
+    ],
+  });
 });

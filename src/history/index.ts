@@ -1,4 +1,4 @@
 export { saveNames, useAddHistory } from './addToHistory';
 export { HistoryList } from './components/HistoryList';
-export { useHistory } from './hooks/useHistory';
 export { clearHistory, useDetachCategory } from './removeFromHistory';
+export { useHistory } from './storedHistory';

@@ -69,7 +69,11 @@ export function BatchHeader({ batch, categories, isOpen, onToggle }: Props) {
           onPress={onToggle}
           onDelete={() => deleteEvent(batch)}
         >
-          <Icon name={isOpen ? 'chevron-down' : 'chevron-forward'} size={16} />
+          <Icon
+            name={isOpen ? 'chevron-down' : 'chevron-forward'}
+            size={16}
+            color={color.strong}
+          />
           <AppText
             variant="pill"
             className="flex-1"

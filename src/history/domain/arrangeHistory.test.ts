@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { arrangeHistory } from './arrangeHistory';
 import { addEntries } from './historyLog';
 import { listEvents, originOf } from './listEvents';

@@ -40,7 +40,7 @@ const flaggedSchema = v.looseObject({ id: v.string(), undone: v.boolean() });
 /** It reads no other key, so it does not matter which key is upgraded first. */
 export function upgradeFromVersion2({
   entries,
-  waiting = [],
+  waiting,
 }: Record<string, unknown>) {
   if (!Array.isArray(entries)) return { entries };
   const undoneIds: string[] = [];
@@ -50,7 +50,10 @@ export function upgradeFromVersion2({
     if (undone) undoneIds.push(entry.id);
     return entry;
   });
-  return { entries: unflagged, fromVersion2: { undoneIds, cutOff: waiting } };
+  const cutOff = Array.isArray(waiting) ? waiting : [];
+  return undoneIds.length + cutOff.length > 0
+    ? { entries: unflagged, fromVersion2: { undoneIds, cutOff } }
+    : { entries: unflagged };
 }
 
 /** `added` is in the order that things happened. */

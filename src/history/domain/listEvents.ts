@@ -59,7 +59,7 @@ export function originOf({ colorIndex, ...stamp }: Stamp): Origin {
 
 /**
  * Joins the entries with the undo record, newest first. Only the record says whether
- * a write happened or was undone, so that is unknown while it cannot be read whole.
+ * a write happened or was undone.
  */
 export function listEvents(
   log: HistoryLog,
@@ -105,6 +105,7 @@ export function listEvents(
   function stateWithoutRecord({ id, action }: HistoryEntry): Line['state'] {
     if (action === 'copy') return 'copied';
     if (undoneIds.has(id)) return 'undone';
+    // Its record may be in the part that could not be read, and may say undone.
     return isWhole ? 'saved' : 'undoing';
   }
 
