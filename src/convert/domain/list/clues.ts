@@ -11,6 +11,8 @@ import { isSentence } from './sentences';
 /** A text, and how much it reads like a name. */
 export interface Name {
   text: string;
+  /** Without its labels, where they can be told. */
+  bare: string;
   /** For choosing between places. A rare full name weighs nearly as much as a common one. */
   weight: number;
   /** An unknown word is possible, a given name or two unknown words likely, a known full name sure. */
@@ -49,11 +51,12 @@ function scoreName(name: string): number {
 function readName(text: string, unlabeled: string): Name {
   const mayBeName = unlabeled.length > 1 && !isSentence(unlabeled);
   const isPlain = mayBeName && isPlainName(unlabeled);
-  const name = (mayBeName && !isPlain && suggestName(unlabeled)) || unlabeled;
-  const score = mayBeName ? scoreName(name) : 0;
-  const isFull = score >= LIKELY && isFullName(name);
+  const bare = (mayBeName && !isPlain && suggestName(unlabeled)) || unlabeled;
+  const score = mayBeName ? scoreName(bare) : 0;
+  const isFull = score >= LIKELY && isFullName(bare);
   return {
     text,
+    bare,
     weight: Math.min(score, SURE) + (isFull ? FULL_NAME_BONUS : 0),
     isPossible: score >= POSSIBLE,
     isLikely: score >= LIKELY,

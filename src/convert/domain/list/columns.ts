@@ -1,7 +1,7 @@
 import { groupInto } from '@/lib/domain/groupInto';
 import { hasHangul, type Clues, type Name } from './clues';
 import { namesPerson, type Heading } from './headings';
-import { findNumber, splitParts } from './parts';
+import { readNumberCell } from './parts';
 import { FIRST_PLACE_BONUS, weighColumn } from './places';
 import { best, most } from './records';
 
@@ -33,7 +33,11 @@ function findNumberColumns(columns: Column[], clues: Clues): Column[] {
     const digits = samples.filter(({ text }) => /\d/.test(text));
     if (kind === 'phone' || kind === 'code')
       return kind === 'phone' && digits[0];
-    return most(digits, ({ text }) => findNumber(splitParts(text, clues)));
+    return most(
+      digits,
+      ({ text }) =>
+        /^\D{0,8}\d/.test(text) && readNumberCell(text, clues)?.isComplete,
+    );
   });
   const headed = found.filter(({ kind }) => kind === 'phone');
   if (headed.some(({ owner }) => !owner)) return headed;

@@ -61,7 +61,7 @@ function findRepeating(entries: Entry[]): Entry[] {
       );
       if (lists.length > 0) return lists.flat();
     }
-  return framed;
+  return framed.filter(({ name, phone }) => phone || name.isLikely);
 }
 
 /** The entries that read enough like the repeating ones to be people. */
@@ -81,7 +81,10 @@ function findAlike(entries: Entry[], repeating: Set<Entry>): Entry[] {
       return isFramed(entry)
         ? name.text
         : name.weight > 0 || (name.isPlain && line.mark);
-    if (shape === 'sentence') return false;
+    // In a chat with no stamps, whoever only talks is no member.
+    const talks =
+      line.text.startsWith(`${name.text}: `) && /: \D+ \D/.test(line.text);
+    if (shape === 'sentence' || (talks && !areBare)) return false;
 
     const hasCompany =
       shape === 'row'
@@ -137,6 +140,19 @@ function withoutAsides(entries: Entry[]): Entry[] {
     );
 }
 
+/** In `Nora Pike Alto`, nothing but the repeating last word shows that a column has run into the names. */
+function runIntoColumn(entries: Entry[]): boolean {
+  const names = entries.map(({ name }) => name.text.split(' '));
+  return (
+    entries.every(
+      ({ name, shape }) =>
+        shape === 'line' &&
+        name.bare === name.text &&
+        /^(?:\S{2,} ){2}/.test(name.text),
+    ) && new Set(names.map((words) => words.at(-1))).size < names.length
+  );
+}
+
 /** Stage 4: the records that fit the list. */
 export function findMembers(entries: Entry[]): Set<Entry> {
   const candidates = withoutAsides(entries);
@@ -144,6 +160,7 @@ export function findMembers(entries: Entry[]): Set<Entry> {
   const alike = findAlike(candidates, repeating);
   const fromTop = withoutStrays(alike.filter((one) => repeating.has(one)));
   const core = withoutStrays(fromTop.reverse()).reverse();
+  if (runIntoColumn(core)) return new Set();
   const usual = new Set(core.map(looksOf));
   const top = core[0]?.line.index ?? Infinity;
   const bottom = core.at(-1)?.line.index ?? 0;
@@ -157,7 +174,9 @@ export function findMembers(entries: Entry[]): Set<Entry> {
     if (entry.shape === 'sentence') return isAmong;
     const asIfStacked = { ...entry, lines: [entry.line, entry.line] };
     return usual.has(looksOf(entry)) || usual.has(looksOf(asIfStacked))
-      ? isAmong || isBeside || (isStrong && markOf(entry))
+      ? isAmong ||
+          isBeside ||
+          (markOf(entry) && (isStrong || !entry.name.isFull))
       : isStrong && (isAmong || (isBeside && !entry.hasLead));
   }
   for (const order of [alike, [...alike].reverse()])

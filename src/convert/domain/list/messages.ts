@@ -11,7 +11,18 @@ import {
 } from './sentences';
 import { readLines } from './stacks';
 
+const NUMBER_OR_NAMES =
+  /[\d０-９]{2}\W{0,3}[\d０-９]{2}|[,/].*[,/]|^(?:[가-힣]{2,4}$|[가-힣]{3}[ ,]+[가-힣]{3}(?![가-힣]))|^[^가-힣 ]+(?: \S+){0,2}$/;
 const CORRECTION = /typo|meant|wrong|correct|oops|잘못|오타|수정|정정|아니/i;
+
+/** Most of a long chat is talk, which is told at a glance and need not be read. */
+const mayHoldPeople = (message: Line[]) =>
+  message.some(
+    ({ text }, at) =>
+      at > 0 ||
+      NUMBER_OR_NAMES.test(text) ||
+      findMentions(text).some(({ isIntroduced }) => isIntroduced),
+  );
 
 /** A number is the sender's, unless the message names someone. */
 function findOwner(entry: Entry, sender: Entry): Entry {
@@ -22,15 +33,18 @@ function findOwner(entry: Entry, sender: Entry): Entry {
   );
   // As in `Nora 202-555-0141`, but not in `Cool, 202-555-0141`.
   const rest = line.text.replace(name.text, '');
-  const standsAlone =
-    name.isPlain && !isOwn && !hasLetter(rest) && !/[,!?]/.test(rest);
+  const standsAlone = name.isPlain && !hasLetter(rest) && !/[,!?]/.test(rest);
 
   if (sender.name.text.includes(name.text)) {
     if (name.isFull) return entry;
   } else if (isIntroduced) return entry;
-  else if (name.isFull && (name.isSure || !isOwn))
+  else if (name.isFull && (name.isSure || !(isOwn || rest.startsWith('!'))))
     return { ...entry, isDoubtful: isOwn && entry.shape === 'sentence' };
-  else if (name.isPossible && (standsAlone || !sender.name.isPossible))
+  else if (
+    name.isPossible &&
+    !isOwn &&
+    (standsAlone || !sender.name.isPossible)
+  )
     return { ...entry, isDoubtful: !name.isLikely };
 
   const number = entry.cells.filter(({ role }) => role === 'number');
@@ -76,7 +90,7 @@ export function readMessages(lines: Line[], clues: Clues): Entry[] {
 
   const sent = lines.filter(({ sender }) => sender !== null);
   const messages = [...groupInto(sent, ({ block }) => block).values()];
-  const found = messages.flatMap((message) => {
+  const found = messages.filter(mayHoldPeople).flatMap((message) => {
     const entries = readLines(message, clues);
     const members = entries.length > 1 ? findMembers(entries) : new Set();
     return entries.flatMap((entry) =>
@@ -86,8 +100,11 @@ export function readMessages(lines: Line[], clues: Clues): Entry[] {
     );
   });
 
-  // Where nobody gives a number or a list, the names are what was asked for.
-  const isRollCall = found.every(({ phone, line }) => !phone && !line.mark);
+  // Where most give a name and nobody a number or a list, names were asked for.
+  const senders = new Set(sent.map(({ sender }) => sender));
+  const isRollCall =
+    found.length > Math.max(1, senders.size / 2) &&
+    found.every(({ phone, line }) => !phone && !line.mark);
   return found.map((entry) => ({
     ...entry,
     shape: 'message',

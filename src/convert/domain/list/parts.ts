@@ -44,7 +44,8 @@ const NUMBER_INSIDE = [
   /.+(?= \d)/,
 ];
 const PHONE_LABEL =
-  /(?:(?:\b(?:(?:tele|cell ?)?phone|tel|ph|mobile|mob|cell|home|work|office|direct|fax|whatsapp|h\.?p)(?: (?:number|no|phone))?|(?<![가-힣])(?:연락처|(?:휴대|집 ?)?전화(?:번호)?|(?:휴대|핸드)?폰(?: ?번호)?|팩스|직통))[\s.:)\]#-]{0,4}|\b[mtcpowhf] ?[:)]\s{0,3}|(?<=^|[\d|/,] {1,3})[mtcpowhf]\.? {0,3})\(?$/i;
+  /(?:(?:\b(?:(?:tele|cell ?)?phone|tel|ph|mobile|mob|cell|home|work|office|direct|fax|whatsapp|n[uú]m(?:[bm]er|[eé]ro)|h\.?p)(?: (?:number|no|phone))?|(?<![가-힣])(?:연락처|(?:휴대|집 ?)?전화(?:번호)?|(?:휴대|핸드)?폰(?: ?번호)?|팩스|직통))[\s.:)\]#-]{0,4}|(?<!^[a-z]{1,20} )\b[mtcpowhf] ?[:)]\s{0,3}|(?<=^|[\d|/,] {1,3})[mtcpowhf]\.? {0,3})\(?$/i;
+const AMOUNT = /^\d{1,3}(?:,?\d{3}){2,4}(?:\.00?)?$/;
 const LABEL_REACH = 24;
 const FAX = /fax|팩스|\bf\b/i;
 const OTHER_DIGITS =
@@ -52,7 +53,7 @@ const OTHER_DIGITS =
 
 // What belongs to a name although it looks like a separator: Marsh, Jr.; Bob (Rob) Pike; 정예린(모).
 const INSIDE_NAME =
-  /, (?:[JS]r|II|III|IV|Ph\.?D|M\.?D|Esq)\b|(?<=^[A-Za-z]{1,20} )\([A-Z][a-z]+\)(?= [A-Z])|(?<=[가-힣] ?)\((?:[모부맘A-C]|엄마|아빠|어머[니님]|아버[지님])\)|(?<![가-힣])[가-힣](?: {2,6}[가-힣](?![가-힣])){1,2}|\b[sd]\/o\b/g;
+  /, (?:[JS]r|II|III|IV|Ph\.?D|M\.?D|Esq)\b\.?|(?<=^[A-Za-z]{1,20} )\([A-Z][a-z]+\)(?= [A-Z])|(?<=[가-힣] ?)\((?:[모부맘A-C]|엄마|아빠|어머[니님]|아버[지님])\)|(?<![가-힣])[가-힣](?: {2,6}[가-힣](?![가-힣])){1,2}|\b[sd]\/o\b/g;
 const SEPARATOR =
   /[\t,;|:=!?~()[\]<>【】「」、。·•→\0]| {3,}| -+|-+ |\.{2,}|(?<=[a-z]{4}|[가-힣])\. | \/|\/ | (?:and|&|및|그리고) | \d{1,3}[.)](?!\d)| (?=@)/g;
 const TRIMMED =
@@ -70,6 +71,8 @@ function findNumbers(digits: string, offset: number, clues: Clues): Span[] {
     if (!match || /\d[.-]?$|\+[\d (]*$/.test(digits.slice(0, match.index)))
       continue;
     const phone = clues.number(match[0]);
+    // Outside a sheet's cell, only a home number may have lost its zero.
+    if (/^\d{10}$/.test(match[0]) && phone?.shown.startsWith('+')) continue;
     const start = offset + match.index;
     if (
       phone?.isComplete ||
@@ -117,14 +120,18 @@ function readWordsPart(
 /** Korean names need nothing but spaces between them. */
 function splitKoreanNames(part: Part, clues: Clues): Part[] {
   if (!/^[가-힣]{2,5} [가-힣][가-힣 ]+$/.test(part.text)) return [part];
-  const names = part.text.split(' ').map(clues.name);
-  const areNames =
-    names.every(({ isPossible }) => isPossible) &&
-    most(names, (name) => (names.length > 2 ? name.isLikely : name.isFull));
-  if (!areNames) return [part];
-  return names.map((name, at) => {
-    return { kind: 'words', text: name.text, name, gap: at ? '\t' : part.gap };
+  const words = part.text.split(' ');
+  if (words.some((word) => !clues.name(word).isPossible)) return [part];
+  const parts = words.map((text, at): Part => {
+    return {
+      kind: 'words',
+      text,
+      name: clues.name(text),
+      gap: at ? '\t' : part.gap,
+    };
   });
+  const sign = words.length > 2 ? 'isLikely' : 'isFull';
+  return most(parts, ({ name }) => name[sign]) ? parts : [part];
 }
 
 /** Each thing found is blanked in a copy of the line, and what is left at the end are its words. */
@@ -183,11 +190,11 @@ export const findNumber = (parts: Part[]) =>
     ({ phone, gap }) => rankNumber(gap, phone),
   );
 
-/** The number in a cell. Digits that are none, such as 1.02E+09, stay to be mended. */
+/** The number in a cell, which a sheet may have written as an amount. Digits that are none, such as 1.02E+09, stay to be mended. */
 export function readNumberCell(text: string, clues: Clues): PhoneNumber | null {
-  const phone =
-    clues.number(text) ?? findNumber(splitParts(text, clues))?.phone;
   return (
-    phone ?? (/^[\d .,+E-]{7,20}$/.test(text) ? incompleteNumber(text) : null)
+    clues.number(AMOUNT.test(text) ? text.replace(/,|\..*/g, '') : text) ??
+    findNumber(splitParts(text, clues))?.phone ??
+    (/^[\d .,+E-]{7,20}$/.test(text) ? incompleteNumber(text) : null)
   );
 }

@@ -45,7 +45,9 @@ function withGuesses(entries: Entry[], members: Set<Entry>): Entry[] {
     const isLikely = phone
       ? name.isPossible || (name.text && (isDoubtful || guess === 'within'))
       : name.isSure || (name.isLikely && name.isPlain);
-    return isLikely ? [{ ...entry, guess }] : [];
+    // A guess is shown with its line, so its label can come off.
+    const text = name.isPlain ? name.text : name.bare || name.text;
+    return isLikely ? [{ ...entry, name: { ...name, text }, guess }] : [];
   });
 }
 

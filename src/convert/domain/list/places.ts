@@ -1,7 +1,6 @@
-import { suggestName } from '@/extraction/domain/suggestName';
 import { groupInto } from '@/lib/domain/groupInto';
 import { NO_NAME, type Clues, type Name } from './clues';
-import { findNumber, isWords, splitParts } from './parts';
+import { findNumber, isWords, splitParts, type Part } from './parts';
 import { best, mean, type Cell, type Entry, type Line } from './records';
 import { rejoinNames, type Item } from './runs';
 
@@ -13,15 +12,14 @@ export const weighColumn = (names: Name[]) =>
   (0.5 + new Set(names).size / names.length / 2);
 
 /** A label beside the name stays in it, but as a column of its own that the user can move. */
-function nameCells({ text, isPlain }: Name): Cell[] {
-  const bare = (!isPlain && suggestName(text)) || text;
-  const [before = '', after = ''] = text.split(bare);
-  const pieces = [...before.split(' ').filter(Boolean), bare, after.trim()];
-  return pieces.map((piece, at) => ({
-    column: `name ${pieces.length - at}`,
-    text: piece,
-    role: 'name',
-  }));
+function nameCells({ text, bare, isPlain }: Name): Cell[] {
+  const name = (!isPlain && bare) || text;
+  const [before = [], after = []] = text
+    .split(name)
+    .map((label) => label.split(' ').filter(Boolean));
+  return [...before, name, ...after].map((piece, at) => {
+    return { column: `name ${at - before.length}`, text: piece, role: 'name' };
+  });
 }
 
 /** Other things being equal, a name is introduced or comes first, before the number and outside brackets. */
@@ -30,15 +28,16 @@ function placesOf({ parts, isInRun }: Item) {
   const numberAt = parts.findIndex(({ phone }) => phone);
   const leading =
     numberAt < 0 ? words : parts.slice(0, numberAt).filter(isWords);
+  const hasSureName = words.some(({ name }) => name.isSure);
+  function rank({ gap, kind, name }: Part, at: number): number {
+    const isLabel = words[at + 1]?.gap.includes(':');
+    if ((isLabel && isInRun) || !leading[at] || /[([]/.test(gap)) return -1;
+    if (kind === 'introduction') return 2;
+    // Dave outweighs Morgan Stanley, though not a name that is sure.
+    return at > 0 ? 0 : name.isLikely && !isLabel && !hasSureName ? 2 : 1;
+  }
   return words.map((part, at) => {
-    const namesGroup = isInRun && words[at + 1]?.gap.includes(':');
-    const isAside = namesGroup || !leading[at] || /[([]/.test(part.gap);
-    const rank = isAside
-      ? -1
-      : part.kind === 'introduction'
-        ? 2
-        : Number(at === 0);
-    return { part, rank, place: `${at} of ${leading.length}` };
+    return { part, rank: rank(part, at), place: `${at} of ${leading.length}` };
   });
 }
 
@@ -74,7 +73,7 @@ export function readItems(items: Item[]): Entry[] {
       phone: number?.phone ?? null,
       cells,
       hasLead:
-        chosen !== parts.find(isWords) || cells[nameAt + 2]?.role === 'name',
+        chosen !== parts.find(isWords) || cells[nameAt]?.column !== 'name 0',
     };
   });
 }

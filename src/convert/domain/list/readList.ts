@@ -1,3 +1,4 @@
+import { isPlainName } from '@/extraction/domain/isPlainName';
 import { suggestName } from '@/extraction/domain/suggestName';
 import { cleanText } from '@/lib/domain/cleanText';
 import { createClues, hasLetter, type Clues } from './clues';
@@ -19,6 +20,8 @@ const BEGINNING = 20_000;
 // A line with no mark, separator, address or number, nor three Korean words, is one name.
 const MAY_BE_MORE =
   /^[^A-Za-zÀ-ɏㄱ-ㅣ가-힣]|^[oㅇ] |[\0-\x1f\u0085\u2028\u2029,，、;:|@·]|[\d０-９]{3}|\d\d\D\d\d|\/[^/]*\/|[가-힣]{2} [가-힣]{2,5} [가-힣]{2}/;
+// An emoji or `23-` is a bullet only in a list.
+const MAY_BE_LABEL = /\d ?[-:\]]|[#☀-☏☓-➿⭐\ud83c-\ud83e]/;
 const LINK = /:\/\/|^www\.|^\S{1,64}@\S+$|^[\w.-]+\.(?:com|org|net|kr)\b/i;
 
 const NOBODY: PastedList = {
@@ -49,10 +52,10 @@ function oneName(text: string): PastedList {
 }
 
 /** One line is one name, unless it has a run of names, a number, a stamp or other fields. */
-function isOneName({ text, sender }: Line, [first, second, third]: Entry[]) {
-  if (second) return !third && !/[,;、\t\d]/.test(text);
-  const hasFields = first?.shape === 'row' || /\S\t+\S|\w@\w/.test(text);
-  return !first || !(first.phone || sender || hasFields);
+function isOneName({ text, sender }: Line, people: Entry[]): boolean {
+  if (people.length > 1) return !people[2] && !/[,;、\t\d]/.test(text);
+  const hasFields = /\S\t+\S|\w@\w/.test(text) && !isPlainName(cleanText(text));
+  return !people[0] || !(people[0].phone || sender || hasFields);
 }
 
 /** A line that the user asked for gives its likely name, or else its sender or its words. */
@@ -85,7 +88,8 @@ export function readList(text: string, settings: ListSettings): PastedList {
   if (!first) return oneName(cleanText(text));
   if (lines.length === 1 && isOneName(first, read)) {
     const name = cleanText(first.text).replace(/ ?[,;]$/, '');
-    return oneName(hasLetter(name) && !first.sender ? name : first.source);
+    const staysWhole = first.sender || MAY_BE_LABEL.test(first.mark);
+    return oneName(hasLetter(name) && !staysWhole ? name : first.source);
   }
 
   const asked = new Set(settings.broughtIn);

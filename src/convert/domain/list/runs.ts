@@ -16,6 +16,7 @@ interface SplitLine extends Item {
 }
 
 const BETWEEN_PEOPLE = /[\t,;、·•/|&@]| {3}|and|및|그리고|\d[.)]|[)>] +$/;
+const EMERGENCY = /^(?:emergency|ice\b|비상|긴급)/i;
 const AND = /^ (?:and|&) $/;
 // Towns and teams beside a name weigh less than it does. Other people weigh about the same.
 const MAX_WEIGHT_GAP = 0.45;
@@ -26,18 +27,19 @@ const countNumbers = (parts: Part[]) => parts.filter((p) => p.phone).length;
 function splitPeople(parts: Part[]): Part[][] {
   const hasSeveralNumbers = countNumbers(parts) > 1;
   const people: Part[][] = [];
-  let isInBrackets = false;
+  let isAside = false;
   for (const part of parts) {
     const open = people.at(-1);
     const bracket = part.gap.match(/[()]/g)?.at(-1);
-    if (bracket) isInBrackets = bracket === '(';
+    if (bracket) isAside = bracket === '(';
+    if (open && EMERGENCY.test(part.text)) isAside = true;
     const isParted =
       BETWEEN_PEOPLE.test(part.gap) ||
       (hasSeveralNumbers && open?.at(-1)?.phone);
     const opensPerson =
       hasSeveralNumbers && parts[0]?.phone
         ? part.phone
-        : isWords(part) && isParted && !isInBrackets;
+        : isWords(part) && isParted && !isAside;
     if (open && !opensPerson) open.push(part);
     else people.push([part]);
   }

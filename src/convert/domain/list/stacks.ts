@@ -13,6 +13,7 @@ interface Stack {
   numbers: Entry[];
 }
 
+const LIST_TITLE = /명단|연락망|list|roster|s$/i;
 const DISTANCES = [1, 2, 3, 4, 5, 6];
 
 const mayBeName = ({ name, shape }: Entry) =>
@@ -40,6 +41,9 @@ function findStacks(block: Entry[], lone: Set<Entry>): Stack[] {
   // A block is read upward if it opens with a number and closes with a name.
   const ends = block.filter((entry) => entry.phone || mayBeName(entry));
   const isUpward = ends[0] && lone.has(ends[0]) && !ends.at(-1)?.phone;
+  // Under other words, the first number could as well be theirs.
+  const above = block[0] === ends[0] ? '' : (block[0]?.name.text ?? '');
+  if (isUpward && above && !LIST_TITLE.test(above)) return [];
   const stacks: Stack[] = [];
   let open: Stack = { words: [], numbers: [] };
   for (const entry of isUpward ? [...block].reverse() : block) {

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { cleanText } from '@/lib/domain/cleanText';
-import { hasLetter, type Clues } from './clues';
+import { hasLetter, NO_NAME, type Clues } from './clues';
 import { findSubjects, joinName, type Column } from './columns';
 import { namesPerson, rankNumber } from './headings';
 import { readNumberCell } from './parts';
@@ -36,7 +36,10 @@ function isKnownHeader(cells: string[], isOnTop: boolean, clues: Clues) {
   const headings = cells.filter(hasLetter).map(clues.heading);
   const known = headings.filter(({ kind }) => kind);
   const isPossible =
-    known.some((one) => namesPerson(one) || one.kind === 'phone') &&
+    known.some(
+      (one) =>
+        namesPerson(one) || (one.kind === 'phone' && !DETAIL.test(one.text)),
+    ) &&
     cells.filter(Boolean).length > (known.some(({ isBare }) => isBare) ? 1 : 2);
   if (!isPossible || cells.some(clues.number)) return false;
   // "Parent" alone may be what the person beside it is.
@@ -67,7 +70,7 @@ function lacksWhatRowsHave({ cells }: Row, rows: Row[], clues: Clues): boolean {
 /** A sheet on its side has its headings down the first column, or a row of nothing but numbers. */
 function turnUpright(rows: Row[], clues: Clues): Row[] {
   const [top] = rows;
-  if (!top || rows.length > MAX_SAMPLES) return rows;
+  if (!top?.cells.every(hasLetter) || rows.length > MAX_SAMPLES) return rows;
   const side = rows.map(({ cells }) => cells[0] ?? '');
   const [numbers, more] = rows.filter(({ cells }) => cells.some(clues.number));
   const isOnItsSide =
@@ -104,7 +107,6 @@ function isTable({ header, rows }: Table, delimiter: string): boolean {
   if (header) return isEven || delimiter === '\t' || delimiter === ',';
   const sign = delimiter === '\t' ? /\S\t+\S/ : /^\||[,;][^ ]/;
   return (
-    rows.length > 1 &&
     (isEven || delimiter === '\t') &&
     most(rows, ({ line }) => sign.test(line.text))
   );
@@ -153,9 +155,21 @@ export function readRows(header: string[], rows: Row[], clues: Clues): Entry[] {
             ? 'number'
             : 'leftOut',
       }));
-      const person = readPerson(joinName(names.map(textOf)), row.line, clues);
-      const phone = phoneIn(number) ?? person.phone;
-      return { ...row, shape: 'row', name: person.name, phone, cells };
+      const parts = names.map((one) =>
+        readPerson(textOf(one), row.line, clues),
+      );
+      const whole = clues.name(joinName(parts.map((part) => part.name.text)));
+      const phone = phoneIn(number) ?? parts[0]?.phone ?? null;
+      // The sum of a column of numbers can look like one.
+      const isTotal =
+        !whole.weight && clues.heading(whole.text).kind === 'other';
+      return {
+        ...row,
+        shape: 'row',
+        name: isTotal ? NO_NAME : whole,
+        phone,
+        cells,
+      };
     }),
   );
 }
@@ -169,6 +183,7 @@ export function readTables(lines: Line[], clues: Clues): Entry[] {
       return cells.length > 1 ? { line, lines: [line], cells } : [];
     });
     const entries = splitTables(turnUpright(all, clues), clues)
+      .filter(({ header, rows }) => header || rows[1] || !lines[1])
       .filter((table) => isTable(table, delimiter))
       .flatMap(({ header, rows }) => {
         const read = readRows(header?.cells ?? [], rows, clues);

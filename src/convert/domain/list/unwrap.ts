@@ -8,7 +8,7 @@ const RULE = /^(?:[-=_*~─━—|:+ ]{3,}|```\w*|sep=.)$/;
 const MARKDOWN_LINK =
   /\[([^[\]\n]{0,80})\]\((?:https?:|mailto:|tel:|[./#])[^()\n]*\)/g;
 const MARKUP =
-  /!\[[^[\]\n]{0,80}\]\([^()\n]*\)|<\/?[a-z]{1,6}(?: [^<>\n]*|\/)?>|\B:[a-z_]{2,30}:\B/g;
+  /!\[[^[\]\n]{0,80}\]\([^()\n]*\)|<\/?(?:[abip]|br|img|su[bp]|div|span|center|strong)(?: [^<>\n]*|\/)?>|\B:[a-z_]{2,30}:\B/g;
 const LIST_NUMBER = String.raw`\d{1,3}(?:\.(?!\d)|\)(?! ?\d{3})|\ufe0f?\u20e3| ?[-:](?= ?[^\d ]))|[(\[#]\d{1,2}[)\].]?(?! ?\d)|[①-⑳❶-❿]|[a-z가나다라마바사][.)](?=\s)`;
 const BULLET = String.raw`[-*+>]+(?=\s)|-(?!\d)|[oㅇ](?=\s)|[•·・ㆍ‣⁃※→■-◿☐-☒\uf0a7\uf0b7]|[☀-➿⭐\ud83c-\ud83e\udc00-\udfff\ufe0f\u200d]{1,12}(?=\s)`;
 const MARK = new RegExp(
