@@ -1,5 +1,4 @@
 import { cleanText, countCharacters } from '@/lib/domain/cleanText';
-import { isHyphen, isLatin, isLetter } from './characters';
 import { isPlainName } from './isPlainName';
 import type { NameReading } from './readName';
 
@@ -31,7 +30,7 @@ export function isWorthAsking({
   original,
   method,
   concern,
-}: Pick<NameReading, 'original' | 'method' | 'concern'>): boolean {
+}: NameReading): boolean {
   return (
     method === 'none' &&
     concern === 'notPlain' &&
@@ -40,32 +39,6 @@ export function isWorthAsking({
     !PHONE_NUMBER.test(original) &&
     !EMAIL_SIGN.test(original)
   );
-}
-
-function isInsideWord(text: string, index: number): boolean {
-  const joinsLatin = (at: number) =>
-    isHyphen(text[at]) && isLatin(text[at - 1]) && isLatin(text[at + 1]);
-  return (
-    (isLetter(text[index - 1]) && isLetter(text[index])) ||
-    joinsLatin(index - 1) ||
-    joinsLatin(index)
-  );
-}
-
-/** Whether `name` stands in `original` only as part of a longer word: 김태 in 김태형. */
-export function cutsWord(original: string, name: string): boolean {
-  for (
-    let at = original.indexOf(name);
-    at >= 0;
-    at = original.indexOf(name, at + 1)
-  ) {
-    if (
-      !isInsideWord(original, at) &&
-      !isInsideWord(original, at + name.length)
-    )
-      return false;
-  }
-  return true;
 }
 
 /** A model's answer, or null unless it is a short, plain name inside the original. */

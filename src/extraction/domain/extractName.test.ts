@@ -144,6 +144,13 @@ test.each([
   });
 });
 
+test.each([
+  ['{name}23', '김민지 2023'],
+  ['👩{name}', '👩‍🚀 Nora'],
+])('%s cuts no number or emoji of %s in two', (template, text) => {
+  expect(extractName(text, [template], 'contact').name).toBe(text);
+});
+
 test('both sides of a doubtful cut lose their safe labels', () => {
   const templates = ['[A] {name}형', '[A] {name}', 'B/{name}'];
   expect(extractName('[A] B/김태형', templates, 'contact').doubt).toEqual({

@@ -17,7 +17,7 @@ interface Cut extends LabelCut {
   doubtful: boolean;
 }
 
-const NONE: readonly string[] = [];
+export const NO_TEMPLATES: readonly string[] = [];
 
 const isSafe = (cut: Cut) => !cut.doubtful;
 
@@ -26,10 +26,10 @@ export function extractName(
   stored: string,
   templates: readonly string[],
   source: 'typed' | 'contact',
-  formerTemplates: readonly string[] = NONE,
+  formerTemplates: readonly string[] = NO_TEMPLATES,
 ): Extraction {
   const text = cleanText(stored);
-  const former = source === 'contact' ? formerTemplates : NONE;
+  const former = source === 'contact' ? formerTemplates : NO_TEMPLATES;
   const textOf = ({ start, end }: Span) => text.slice(start, end);
 
   const cutsOf = (span: Span): Cut[] =>

@@ -1,7 +1,11 @@
 import type { KnownTemplates } from '@/categories/domain/knownTemplates';
 import type { ContactSummary } from '@/contacts/domain/book/addressBook';
 import { cleanText } from '@/lib/domain/cleanText';
-import { extractName, type ExtractionMethod } from './extractName';
+import {
+  extractName,
+  NO_TEMPLATES,
+  type ExtractionMethod,
+} from './extractName';
 import { guessPerson } from './guessPerson';
 import { isPlainName } from './isPlainName';
 import { isFullName } from './nameLikeness';
@@ -65,7 +69,7 @@ export function readStoredName(
 export const readTypedName = (
   cleanedText: string,
   { current }: KnownTemplates,
-) => readStoredName(cleanedText, { current, former: [] });
+) => readStoredName(cleanedText, { current, former: NO_TEMPLATES });
 
 export function readContactName(
   { displayName, hasNameParts }: ContactSummary,

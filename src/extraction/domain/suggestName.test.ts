@@ -28,6 +28,8 @@ test.each([
   ['Acme 김 하린', '김 하린'],
   ['Kim Min Su hyung', 'Kim Min Su'],
   ['MIT-Owen Lane', 'Owen Lane'],
+  ['Quilters - Emma Stone', 'Emma Stone'],
+  ['사진부장한나', '장한나'],
   ['Kevin Law School', 'Kevin'],
   ['Emma Walsh (mom of Liam)', 'Emma Walsh'],
   ['Minji Kim (Jenny)', 'Minji Kim'],
