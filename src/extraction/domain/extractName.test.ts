@@ -111,6 +111,7 @@ test.each([
   ['{name} Han', 'Eunwoo Han', 'Eunwoo'],
   ['{name} Han', 'Eun Woo Han', 'Eun Woo'],
   ['{name} Han', 'Park Soo Han', 'Park Soo'],
+  ['{name} Park', 'Dan Bi Park', 'Dan Bi'],
   ['Han {name}', 'Han Ji Min', 'Ji Min'],
   ['새봄 {name}', '새봄 김', '김'],
   ['Grace {name}', 'Grace Kim', 'Kim'],

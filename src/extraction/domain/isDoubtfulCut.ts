@@ -6,6 +6,7 @@ import {
   holdsKoreanFullName,
   isGivenName,
   isKnownNamePart,
+  isKoreanSyllable,
   isSurname,
 } from './words/alphabeticNames';
 import { alphabeticScript, mainWords } from './words/alphabeticScript';
@@ -52,7 +53,9 @@ function mayLack(
   if (COURTESY_TITLES.has(bare) || (gap === ', ' && !isListed)) return false;
 
   const left = mainWords(rest).filter((word) => word.length > 1);
-  const isWhole = holdsGivenName(left) || holdsKoreanFullName(left);
+  const isWhole =
+    holdsKoreanFullName(left) ||
+    (holdsGivenName(left) && !left.every(isKoreanSyllable));
   if (left.length < 2 || (isSurname(bare) && !isWhole)) return true;
   const isHyphenated = !gap.includes(' ');
   return isPrefix

@@ -71,6 +71,7 @@ test.each([
   'Jean LACROIX',
   'Anna Sales',
   'Maria Clara Sales',
+  'سارا \u200c مهراندخت فولادوند',
   'Yoga Saputra',
   'Nora_Pike',
   'Kim/Minji',

@@ -13,8 +13,8 @@ import { OFTEN_NAMES } from './alphabeticWords';
 import { readAlphabetic } from './readAlphabetic';
 import { SCORE, type Rating, type Script } from './word';
 
-// The hyphens include Hebrew's, and the dot between Tibetan syllables.
-const INSIDE_A_NAME = /^(?:[-\u2010\u2011\u05be\u0f0b]?|['’]? ['’]?)$/;
+// The hyphens include Hebrew's, and the dot between Tibetan syllables. Persian keyboards leave stray joiners.
+const INSIDE_A_NAME = /^(?:[-\u2010\u2011\u05be\u0f0b]?|['’]? ['’]?| \u200c )$/;
 // Ravi s/o Kumar
 const CHILD_OF = / (?:[sd]\/o|a\/[lp])$/i;
 const PARTLY_KNOWN = 3.5;
