@@ -6,7 +6,7 @@ const ENGLISH =
   "the|is|are|was|am|for|with|your?|we|our|i['’](?:m|ll|ve|d)|im|it['’]?s|it|this|that|please|pls|thanks?|thx|hi|hiya|hello|hey|dear|welcome|regards|sincerely|cheers|t?here|have|has|not|but|if|at|from|all|everyone|sorry|mines?|me|yes|yep|yeah|okay|sure|same|too|just|call|text|ring|ask|add|will do|(?:mon|tues|wednes|thurs|fri|satur)day";
 const KOREAN =
   '[가-힣](?:니다|요|요일|죠|[한온간된린는했있없었았이]다|에게|한테)(?![가-힣])';
-const WORD = `(?:^| )(?:${ENGLISH})(?:['’]s)?(?![^ ,.!?])`;
+const WORD = `(?:^|\\s)(?:${ENGLISH})(?:['’]s)?(?![^ ,.!?])`;
 const SENTENCE = new RegExp(`${WORD}|${KOREAN}|[でま]す|ください`, 'i');
 const SENTENCE_WORDS = new RegExp(WORD, 'gi');
 // Hi Tran and Jin You are people.
@@ -27,7 +27,7 @@ const AFTER_OWNER =
   /^(?: here\b|['’]s (?:number|cell|mobile|phone|is)| ?(?:입니다|이에요|[예에]요|이?라고|이고|이구요|인데|です)|[님씨]? (?:전화)?번호)/;
 
 const FIRST_PERSON =
-  /\b(?:my (?:new )?(?:num|no\b|cell|mob|phone)|(?:mine|me|i)\b)|(?:^| )(?:[제내] ?(?:[꺼거것건]|번호|연락처)|(?:[저나][는도요]?|[전난]|여기)(?![가-힣]))/i;
+  /\b(?:my (?:new )?(?:num|no\b|cell|mob|phone)|(?:mine|me|i)\b)|(?:^|\s)(?:[제내] ?(?:[꺼거것건]|번호|연락처)|(?:[저나][는도요]?|[전난]|여기)(?![가-힣]))/i;
 // A mail's header, and whom to ask, have names and numbers but are about the list.
 const ABOUT_THE_LIST =
   /^(?:from|to|b?cc|subject|보낸 ?사람|받는 ?사람|참조|제목) ?:|^[^가-힣]{0,3}(?:문의(?:처|는|사항)?|작성자)(?![가-힣])|\b(?:questions|queries|enquiries)\b/i;
