@@ -11,6 +11,7 @@ import {
   chosenNames,
   convertDraft,
   editText,
+  peekName,
   reviseList,
   type Conversion,
 } from './domain/convertDraft';
@@ -24,18 +25,21 @@ import type { ReadingSettings } from './domain/people';
 import { isOneKey } from './domain/textEdits';
 import { describeLimit } from './listWords';
 
-// Reading a list costs many keys' time, so it waits for a pause in the typing.
+// A key changes only the result. Notes and a list's rows cost more, and wait for a pause.
 const TYPING_PAUSE_MS = 250;
 
 export interface ConvertState extends Conversion {
   category: Category;
   settings: ReadingSettings;
-  /** The field's text, while keys in a list have taken it ahead of the rows. */
-  unread: string | null;
+  /** The field's text and the name in it, while keys have taken them ahead of the rest. */
+  typing: { text: string; name: string } | null;
 }
 
-export const resultOf = ({ category, single }: ConvertState) =>
-  single ? formatName(category.template, single.name) : '';
+export const nameOf = ({ typing, single }: ConvertState) =>
+  (typing ?? single)?.name ?? '';
+
+export const resultOf = (state: ConvertState) =>
+  formatName(state.category.template, nameOf(state));
 
 export const isTooLong = (state: ConvertState) =>
   isResultTooLong(resultOf(state));
@@ -50,7 +54,7 @@ export function createConverter(
     ...convertDraft(EMPTY_DRAFT, settings),
     category,
     settings,
-    unread: null,
+    typing: null,
   }));
   let pause: ReturnType<typeof setTimeout> | undefined;
   let lastCopy = { text: '', at: 0 };
@@ -58,22 +62,23 @@ export function createConverter(
   /** The state with every key read. Actions start here, never from what is drawn. */
   function current(): ConvertState {
     const state = store.getState();
-    if (state.unread === null) return state;
+    if (!state.typing) return state;
     clearTimeout(pause);
-    const read = editText(state, state.unread, state.settings, true);
-    store.setState({ ...read, unread: null });
+    const read = editText(state, state.typing.text, state.settings, true);
+    store.setState({ ...read, typing: null });
     return store.getState();
   }
 
   function type(text: string): void {
     const state = store.getState();
-    if (state.isList && isOneKey(state.unread ?? state.text, text)) {
-      store.setState({ unread: text });
-      clearTimeout(pause);
-      pause = setTimeout(current, TYPING_PAUSE_MS);
-    } else {
-      store.setState(editText(current(), text, state.settings));
-    }
+    const name = isOneKey((state.typing ?? state).text, text)
+      ? peekName(state, text, state.settings)
+      : null;
+    if (name === null)
+      return store.setState(editText(current(), text, state.settings));
+    store.setState({ typing: { text, name } });
+    clearTimeout(pause);
+    pause = setTimeout(current, TYPING_PAUSE_MS);
   }
 
   function change(edit: (draft: Draft) => Draft): void {

@@ -1,6 +1,16 @@
-import { useConversion } from '../converter';
+import { useLayoutEffect, useState } from 'react';
+import { nameOf, useConverter } from '../converter';
 
-/** Bare text, so a keystroke changes one string and renders no Text around it. */
+/**
+ * All that a key renders: bare text, with no Text around it. It subscribes by
+ * itself, since `useConversion` would add an effect to every key.
+ */
 export function ConvertedName() {
-  return useConversion(({ single }) => single?.name);
+  const { store } = useConverter();
+  const [name, setName] = useState(nameOf(store.getState()));
+  useLayoutEffect(
+    () => store.subscribe((state) => setName(nameOf(state))),
+    [store],
+  );
+  return name;
 }

@@ -23,7 +23,7 @@ const LEAST_WIDTH = 152;
 const HEIGHT = 44;
 const TALL_HEIGHT = 154;
 
-const textOf = ({ unread, text }: ConvertState) => unread ?? text;
+const textOf = (state: ConvertState) => (state.typing ?? state).text;
 
 /** Someone who has just made a category comes to Convert to try it. */
 function useFocusOnNewCategory(field: RefObject<TextInput | null>): void {
@@ -84,7 +84,7 @@ export function NameField() {
         style={{ flexBasis: LEAST_WIDTH * fontScale }}
         trailing={
           content !== 'hint' && (
-            <View className={clsx('-ml-3', isTall && 'self-start')}>
+            <View className={clsx('-ml-2', isTall && 'self-start')}>
               <IconButton
                 repeatable
                 icon="close-circle"
@@ -99,8 +99,8 @@ export function NameField() {
         {/* Multiline keeps the line breaks of a paste, and a set height keeps Copy in its place. */}
         <View
           className={clsx(
-            'my-0.5 ml-3 flex-1 web:block web:[contain:strict]',
-            isTall ? 'web:!h-[9.625rem]' : 'web:!h-[2.75rem]',
+            'ml-3 flex-1 web:block web:[contain:strict]',
+            isTall ? 'my-1.5 web:!h-[9.625rem]' : 'my-0.5 web:!h-[2.75rem]',
           )}
           style={{ height: (isTall ? TALL_HEIGHT : HEIGHT) * fontScale }}
         >

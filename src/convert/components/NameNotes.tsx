@@ -30,6 +30,8 @@ export function NameNotes() {
     pick?.edited === null && unusedName !== single?.name ? unusedName : '',
   );
 
+  const isExtracted = single && single.source !== single.reading.name;
+
   function decide(decision: string | null) {
     change((draft) => {
       const decided = { ...withoutLateAnswer(draft), decision };
@@ -47,33 +49,33 @@ export function NameNotes() {
       className="-mx-4 grow-0"
       contentContainerClassName="min-h-11 gap-2 px-5"
     >
-      {single &&
-        single.source !== single.reading.name &&
-        (single.name === single.source ? (
-          <NameChoice
-            label={t.extraction.use(single.reading.name)}
-            isChosen={false}
-            onPress={() => decide(null)}
-          />
-        ) : (
-          <Tappable
-            accessibilityHint={t.extraction.use(single.source)}
-            className="justify-center"
-            onPress={() => decide(single.source)}
-          >
-            <Remark
-              icon="arrow-undo-outline"
-              tone="brass"
-              text={t.convert.extractedFrom(single.source)}
-            />
-          </Tappable>
-        ))}
       {single?.reading.concern && (
         <NameChoices
           reading={single.reading}
           decision={single.decision}
+          offersWhole={single.isPicked && !isExtracted}
           onDecide={decide}
         />
+      )}
+      {isExtracted && single.name === single.source && (
+        <NameChoice
+          label={t.extraction.use(single.reading.name)}
+          isChosen={false}
+          onPress={() => decide(null)}
+        />
+      )}
+      {isExtracted && single.name !== single.source && (
+        <Tappable
+          accessibilityHint={t.extraction.use(single.source)}
+          className="justify-center"
+          onPress={() => decide(single.source)}
+        >
+          <Remark
+            icon="arrow-undo-outline"
+            tone="brass"
+            text={t.convert.extractedFrom(single.source)}
+          />
+        </Tappable>
       )}
       {!!typedName && (
         <NameChoice

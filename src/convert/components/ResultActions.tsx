@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Category } from '@/categories';
 import { Button } from '@/components/Button';
 import { readContactsWithPhones } from '@/contacts';
@@ -9,6 +9,9 @@ import { isTooLong, useConversion, useConverter } from '../converter';
 import { countChosen, decidedPeople } from '../domain/convertDraft';
 import { useSaveToContact } from '../hooks/useSaveToContact';
 
+// On a narrower screen, Copy and Add share a line only without Add's icon.
+const ROOMY_WIDTH = 360;
+
 export interface ResultActionsProps {
   isList: boolean;
   onAdd: (category: Category, people: PastedPeople) => void;
@@ -16,6 +19,7 @@ export interface ResultActionsProps {
 
 export function ResultActions({ isList, onAdd }: ResultActionsProps) {
   const { current, copy } = useConverter();
+  const { width } = useWindowDimensions();
   const count = useConversion(countChosen);
   const canSave = useConversion(
     (state) => !!state.draft.pick && !isTooLong(state),
@@ -63,7 +67,7 @@ export function ResultActions({ isList, onAdd }: ResultActionsProps) {
           testID="add-to-contacts"
           className={isList ? 'max-w-full grow' : 'w-full'}
           look="outlined"
-          icon="people-outline"
+          icon={width < ROOMY_WIDTH ? undefined : 'people-outline'}
           label={t.convert.addToContacts}
           disabled={count === 0}
           onPress={add}

@@ -1,3 +1,4 @@
+import { extractName } from '@/extraction/domain/extractName';
 import type { PersonReading } from '@/extraction/domain/personReading';
 import {
   decideName,
@@ -14,6 +15,7 @@ import {
   withPickChanged,
   type Draft,
 } from './draft';
+import { readList, type ListedPerson } from './list/readList';
 import {
   followLines,
   followPeople,
@@ -47,8 +49,10 @@ export interface Conversion {
   single: SingleName | null;
 }
 
-const onlyPerson = ({ people: [first, second] }: PeopleList) =>
-  second || first?.guess ? undefined : first;
+function onlyPerson<Person extends ListedPerson>(list: { people: Person[] }) {
+  const [first, second] = list.people;
+  return second || first?.guess ? undefined : first;
+}
 
 function decideSingle(
   reading: NameReading,
@@ -155,14 +159,27 @@ export function editText(
   before: Conversion,
   text: string,
   settings: ReadingSettings,
-  isSame = before.isList && isSameList(before.text, text),
+  isByKeys = false,
 ): Conversion {
+  const isSame = before.isList && (isByKeys || isSameList(before.text, text));
   if (isSame && before.draft.choices && text.trim()) {
     const after = reviseList(before, text, before.draft.choices, settings);
     // While it has lines, it stays a list even with one person left.
     if (text.includes('\n') || !onlyPerson(after.list)) return after;
   }
   return replaceText(before, text, settings);
+}
+
+/** The name after a key, without the verdict on it. Empty in a list, and null if the key changes more than the name. */
+export function peekName(
+  { isList, single, draft }: Conversion,
+  text: string,
+  { region, templates: { current } }: ReadingSettings,
+): string | null {
+  if (isList) return '';
+  if (!single || draft.decision || text.length > MAX_NAME_LENGTH) return null;
+  const person = onlyPerson(readList(text, { region, templates: current }));
+  return person ? extractName(person.text, current, 'typed').name : null;
 }
 
 /** A list's people as the user has left them. */

@@ -49,7 +49,7 @@ export function ListHeading({ list, onColumns }: Props) {
       <GroupedRow first last={isEmpty} edgeColor={border}>
         <View
           className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 px-3.5"
-          style={{ backgroundColor: tint }}
+          style={!isEmpty && { backgroundColor: tint }}
         >
           {isEmpty ? (
             <Remark

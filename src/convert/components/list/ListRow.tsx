@@ -44,7 +44,7 @@ export const ListRow = memo(function ListRow({ person, last }: Props) {
       last={last}
       edgeColor={categoryColor(colorIndex).border}
     >
-      <View className={clsx('flex-row', !isSelected && 'bg-well')}>
+      <View className={clsx('flex-row flex-wrap', !isSelected && 'bg-well')}>
         <Tappable
           repeatable
           testID="list-check"
@@ -56,56 +56,52 @@ export const ListRow = memo(function ListRow({ person, last }: Props) {
         >
           <Checkbox checked={isSelected} />
         </Tappable>
-        <View className="flex-1">
-          <Tappable
-            repeatable
-            testID="list-row"
-            accessibilityHint={t.convert.copy}
-            className="min-h-13 flex-row items-center gap-2 py-2 pr-3.5"
-            onPress={copy}
-          >
-            <View className="flex-1">
-              <FormattedName
-                variant="rowTitle"
-                template={template}
-                colorIndex={colorIndex}
-                name={fullName}
-              />
-              {name !== reading.original && (
-                <OriginalName original={reading.original} name={name} />
-              )}
-              {guess && !isSelected ? (
-                <Remark
-                  text={`${t.convert.guesses[guess]} “${excerpt(line)}”`}
-                />
-              ) : (
-                phone && <Remark text={phone.shown} />
-              )}
-              {isResultTooLong(result) && (
-                <Remark
-                  tone="danger"
-                  text={t.common.tooLong(MAX_RESULT_LENGTH)}
-                />
-              )}
-            </View>
-            {choice?.copied === result ? (
-              <View role="img" aria-label={t.clipboard.copied}>
-                <Icon name="checkmark-circle" tone="success" />
-              </View>
-            ) : (
-              <Icon name="copy-outline" />
+        <Tappable
+          repeatable
+          testID="list-row"
+          accessibilityHint={t.convert.copy}
+          className="min-h-13 flex-1 flex-row items-center gap-2 py-2 pr-3.5"
+          onPress={copy}
+        >
+          <View className="flex-1">
+            <FormattedName
+              variant="rowTitle"
+              template={template}
+              colorIndex={colorIndex}
+              name={fullName}
+            />
+            {name !== reading.original && (
+              <OriginalName original={reading.original} name={name} />
             )}
-          </Tappable>
-          {reading.concern && (
-            <View className="-mt-1.5 pb-1 pr-3.5">
-              <NameChoices
-                reading={reading}
-                decision={decision}
-                onDecide={(decision) => choose({ decision, isSelected: true })}
+            {guess && !isSelected ? (
+              <Remark text={`${t.convert.guesses[guess]} “${excerpt(line)}”`} />
+            ) : (
+              phone && <Remark text={phone.shown} />
+            )}
+            {isResultTooLong(result) && (
+              <Remark
+                tone="danger"
+                text={t.common.tooLong(MAX_RESULT_LENGTH)}
               />
+            )}
+          </View>
+          {choice?.copied === result ? (
+            <View role="img" aria-label={t.clipboard.copied}>
+              <Icon name="checkmark-circle" tone="success" />
             </View>
+          ) : (
+            <Icon name="copy-outline" />
           )}
-        </View>
+        </Tappable>
+        {reading.concern && (
+          <View className="-mt-1.5 w-full pb-1 pl-12.5 pr-2">
+            <NameChoices
+              reading={reading}
+              decision={decision}
+              onDecide={(decision) => choose({ decision, isSelected: true })}
+            />
+          </View>
+        )}
       </View>
     </GroupedRow>
   );
