@@ -40,7 +40,7 @@ const toCard = (contact: SampleContact): ContactCard => ({
   phones: contact.phone ? [contact.phone] : [],
 });
 
-const allCards = () => [...requireAccess().values()].map(toCard);
+const everyone = () => [...requireAccess().values()];
 
 const getAccess = async () => readBook().access;
 const read = async (id: string) => toCard(find(id));
@@ -66,10 +66,13 @@ export const sampleAddressBook: AddressBook = {
   requestAccess: getAccess,
   shareMore: async () => storeBook({ ...readBook(), access: 'granted' }),
   pick: openSamplePicker,
-  list: async () => allCards().map(summarize),
-  listCards: async () => allCards(),
+  list: async () =>
+    everyone().map((parts) =>
+      summarize({ id: parts.id, fullName: fullNameOf(parts), parts }),
+    ),
+  listCards: async () => everyone().map(toCard),
   hasName: async (name) =>
-    [...requireAccess().values()].some(
+    everyone().some(
       (contact) =>
         name.includes(cleanText(contact.givenName)) &&
         cleanText(fullNameOf(contact)) === name,

@@ -77,7 +77,7 @@ export function PreviewEditor({ preview, target, isLimited, onApply }: Props) {
         keyExtractor={(item) =>
           typeof item === 'number' ? `${item}` : item.name
         }
-        initialNumToRender={6}
+        initialNumToRender={5}
         windowSize={5}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"

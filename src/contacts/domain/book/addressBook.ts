@@ -29,7 +29,7 @@ export function summarize({
   id,
   fullName,
   parts,
-}: ContactCard): ContactSummary {
+}: Omit<ContactCard, 'phones'>): ContactSummary {
   return {
     id,
     displayName: cleanText(fullName),

@@ -43,6 +43,7 @@ export function composeFullName({
   familyName,
   suffix,
 }: NameParts): string {
+  if (!prefix && !middleName && !familyName && !suffix) return givenName ?? '';
   const eastern = [familyName, middleName, givenName].join('');
   const name = FAMILY_FIRST.test(eastern)
     ? [eastern]
