@@ -232,3 +232,26 @@ test("the pieces of a contact's name and of a listed one can both be kept, each 
     'Club/Dr. Hana Seo',
   ]);
 });
+
+test('no shortcut renames a contact that may be someone else', () => {
+  const book = [['Dave - Morgan Stanley'], ['Club/박서준', NUMBER]];
+  const preview = previewOf(book, {
+    listed: [['Morgan Stanley'], ['김민지', NUMBER]],
+  });
+  ['nameMatches', 'listedNames'].forEach(preview.take);
+  expect(describeRows(preview)).toEqual([
+    'look? rename 0',
+    'unchanged? add, rename 1',
+  ]);
+});
+
+test.each([
+  ['Dave 대리', 'Dave 대리님', 'unchanged'],
+  ['Ivy - Morgan Stanley', 'Dave - Morgan Stanley님', 'look? rename 0'],
+])('with no number, %s against %s is %s', (text, stored, expected) => {
+  const preview = previewOf([stored], {
+    listed: [[text]],
+    templates: ['{name}님'],
+  });
+  expect(describeRows(preview)).toEqual([expected]);
+});

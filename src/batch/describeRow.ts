@@ -3,11 +3,10 @@ import { nameToShow } from '@/contacts';
 import { t } from '@/strings';
 import type { RowResult } from './domain/batchResult';
 import type { RowStatus } from './domain/batchRow';
-import { isUndecided } from './domain/inclusion';
 
 const { found } = t.batch;
 
-export const BLOCKERS = {
+const BLOCKERS = {
   empty: t.batch.noName,
   tooLong: t.batch.tooLong(MAX_RESULT_LENGTH),
 };
@@ -43,15 +42,32 @@ export function describeMatch(row: RowStatus): string | null {
     : found.withoutNumber(name);
 }
 
+/** A rename writes only the name, so a contact that was found by name does not get the listed number. */
+function unsavedNumber({ phone, candidates, contact, isIncluded }: RowStatus) {
+  const isByName = candidates?.namesakes.some((one) => one.contact === contact);
+  return phone && isByName && isIncluded ? [t.batch.unsaved(phone.shown)] : [];
+}
+
+/** What a row says under its offers. */
+export function warningsOf(row: RowStatus): string[] {
+  const { blocker, risks, clashes } = row;
+  if (blocker === 'empty' || blocker === 'tooLong') return [BLOCKERS[blocker]];
+  if (blocker === 'unchanged' && row.isEdited) return [t.batch.sameName];
+  if (blocker) return [];
+  return [
+    ...risks.map((risk) => t.extraction.risks[risk]),
+    ...(clashes ? [t.extraction.risks.clash] : []),
+    ...unsavedNumber(row),
+  ];
+}
+
 function whyLeftOut(row: RowStatus): string | null {
   const { blocker, match } = row;
   if (match && (blocker === 'noWayIn' || blocker === 'unchanged'))
     return describeMatch(row);
-  if (blocker === 'empty' || blocker === 'tooLong') return BLOCKERS[blocker];
-  const risk = isUndecided(row) ? row.concern : row.risks[0];
-  return row.switched === false
-    ? t.batch.switchedOff
-    : t.extraction.risks[risk ?? 'clash'];
+  if (row.switched === false) return t.batch.switchedOff;
+  if (row.concern && !row.isEdited) return t.extraction.risks[row.concern];
+  return warningsOf(row).join(' ');
 }
 
 /** A row's two lines in the summary. */
@@ -61,7 +77,9 @@ export function describeResult({ row, status, outcome }: RowResult) {
   if (outcome === 'saved')
     return {
       title: row.newName,
-      note: oldName ? t.batch.was(oldName) : number,
+      note: oldName
+        ? [t.batch.was(oldName), ...unsavedNumber(row)].join(' · ')
+        : number,
     };
   if (status === 'leftOut')
     return { title: nameToShow(row.reading.original), note: whyLeftOut(row) };

@@ -146,6 +146,7 @@ test('everyone in a list has a way in', async () => {
   fireEvent.press(screen.getAllByText('Add as new')[0]);
   await tap('Rename Dana Roth', 'Enter a number');
   fireEvent.changeText(screen.getByTestId('number-field'), '01023456706');
+  expect(screen.getByText(/010-2345-6705 is not saved/)).toBeOnTheScreen();
   await tap('apply');
   expect(screen.getByText('3 added, 1 renamed, 0 failed')).toBeOnTheScreen();
   expect(givenNames()).toEqual([
@@ -159,13 +160,14 @@ test('everyone in a list has a way in', async () => {
 
 test('the summary says who was left out and why, and Done keeps their list', async () => {
   await previewList();
-  await flip('switch', 'Include 김민지');
-  await tap('Rename Dana Roth', 'apply');
+  await tap('Rename Dana Roth');
+  await flip('switch', 'Include Dana Roth');
+  await tap('apply');
   const rows = screen.getAllByTestId('result-row');
   [
     /정예린.*6704 is saved as 정예린\(모\)/,
+    /Dana Roth.*You switched this one off/,
     /Priya Raman.*No number/,
-    /김민지.*You switched this one off/,
   ].forEach((text, index) => expect(rows[index]).toHaveTextContent(text));
   await tap('Done');
   expect(screen.getByTestId('name-field')).toHaveProp('value', LIST);
@@ -182,4 +184,26 @@ test('contacts of one name are chosen between by their numbers', async () => {
   await wait(0);
   await tap('add-to-contacts', 'Rename 김서연 · 5678', 'apply');
   expect(givenNames()).toEqual(['김서연', 'Club/김서연']);
+});
+
+test('a number that was saved elsewhere while Preview was open is not added again', async () => {
+  await previewList();
+  phone.people.get('1').phones = ['+82 10 2345 6701'];
+  await tap('apply');
+  expect(screen.getByText('1 failed')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/number is already in your contacts/),
+  ).toBeOnTheScreen();
+  expect(givenNames()).toEqual(['정예린(모)', 'Dana Roth']);
+});
+
+test('the summary names those who were not selected in the list', async () => {
+  await launch();
+  type(LIST);
+  await wait(0);
+  await flip('checkbox', /Dana Roth/);
+  await tap('add-to-contacts', 'apply');
+  expect(screen.getAllByTestId('result-row')[1]).toHaveTextContent(
+    /Dana Roth.*Not selected/,
+  );
 });

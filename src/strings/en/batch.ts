@@ -77,6 +77,8 @@ export const batch = {
   number: 'Number',
   numberFor: (name: string) => `Number for ${name}`,
   numberHint: 'Enter the whole number. Start a foreign one with +.',
+  unsaved: (number: string) => `Only the name changes. ${number} is not saved.`,
+  sameName: 'This is the name that it already has.',
   noName: 'The new name is empty.',
   tooLong: (limit: number) => `The new name is over ${limit} characters.`,
   limitedAdding:

@@ -74,6 +74,8 @@ export const batch: Catalogue['batch'] = {
   number: '전화번호',
   numberFor: (name) => `${name}의 전화번호`,
   numberHint: '끝까지 입력해 주세요. 해외 번호는 +로 시작해요.',
+  unsaved: (number) => `이름만 바뀌고 ${number} 번호는 저장되지 않아요.`,
+  sameName: '지금 이름과 같아요.',
   noName: '새 이름이 비어 있어요.',
   tooLong: (limit) => `새 이름이 ${limit}자를 넘어요.`,
   limitedAdding:

@@ -9,7 +9,7 @@ import { Toggle } from '@/components/Toggle';
 import { nameToShow } from '@/contacts';
 import { t } from '@/strings';
 import type { Preview } from '../../createPreview';
-import { BLOCKERS } from '../../describeRow';
+import { warningsOf } from '../../describeRow';
 import { canBeKept } from '../../domain/pills';
 import { NewNameField } from './NewNameField';
 import { PiecePill } from './PiecePill';
@@ -36,7 +36,6 @@ export const PreviewRow = memo(function PreviewRow({
 
   const { blocker, isIncluded = false } = row;
   const original = nameToShow(row.reading.original);
-  const risks = [...row.risks, ...(row.clashes ? ['clash' as const] : [])];
   // Both halves of a label such as [{name}] are one pill.
   const pieces = row.pieces.filter(
     (piece, at, all) =>
@@ -95,19 +94,15 @@ export const PreviewRow = memo(function PreviewRow({
             ))}
           </View>
         )}
-        {!blocker &&
-          risks.map((risk) => (
-            <Remark
-              key={risk}
-              icon="warning-outline"
-              tone="brass"
-              className="pb-2.5"
-              text={t.extraction.risks[risk]}
-            />
-          ))}
-        {(blocker === 'empty' || blocker === 'tooLong') && (
-          <Remark tone="danger" className="pb-2.5" text={BLOCKERS[blocker]} />
-        )}
+        {warningsOf(row).map((text) => (
+          <Remark
+            key={text}
+            icon="warning-outline"
+            tone={blocker ? 'danger' : 'brass'}
+            className="pb-2.5"
+            text={text}
+          />
+        ))}
       </View>
     </GroupedRow>
   );
