@@ -27,7 +27,7 @@ const BUTTONS = [
   ['the clear dialog', 'Clear all'],
 ];
 const IDS_TIMES_AND_TOASTS =
-  /[0-9a-f-]{36}|\d{4}-\S+?Z|\d+:\d\d|\n\s*- status.*(\n {2,}.*)*/g;
+  /[0-9a-f-]{36}|\d{13}|\d{4}-\S+?Z|\d+:\d\d|\n\s*- status.*(\n {2,}.*)*/g;
 
 async function stateOf(page) {
   const screen = await page.locator('body').ariaSnapshot();

@@ -29,7 +29,7 @@ export const CONVERT_PLACES = {
     shows: (t) => t.extraction.use('김민지'),
   },
   'Convert with a long result': {
-    reach: (page) => type(page, '김민지 '.repeat(30)),
+    reach: (page) => type(page, `${'김민지'.repeat(10)} `.repeat(4)),
     shows: (t) => t.common.tooLong(100),
   },
   'Convert after a refused paste': {

@@ -1,4 +1,4 @@
-import { showStorageProblem } from '@/components/toast/showStorageProblem';
+import { showStorageProblem } from '@/components/toast/toastStore';
 import { createStoredDocument } from '@/lib/storage/createStoredDocument';
 import { savedCategoriesSchema } from './domain/savedCategories';
 

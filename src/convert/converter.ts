@@ -7,22 +7,20 @@ import { DOUBLE_TAP_MS } from '@/components/TapShield';
 import { showFailure, type Toast } from '@/components/toast/toastStore';
 import type { useAddHistory } from '@/history';
 import { t } from '@/strings';
+import { isOneKey } from './domain/compareTexts';
 import {
   chosenNames,
   convertDraft,
-  editText,
-  peekName,
-  reviseList,
   type Conversion,
 } from './domain/convertDraft';
 import { EMPTY_DRAFT, withoutLateAnswer, type Draft } from './domain/draft';
+import { editText, peekName, reviseList } from './domain/editText';
 import {
   NO_CHOICES,
   type ListChoices,
   type RowChoice,
 } from './domain/listChoices';
 import type { ReadingSettings } from './domain/people';
-import { isOneKey } from './domain/textEdits';
 import { describeLimit } from './listWords';
 
 // A key changes only the result. Notes and a list's rows cost more, and wait for a pause.
@@ -137,10 +135,8 @@ export function createConverter(
         : t.clipboard.copied;
     if (!(await copyNames(names, { message, ...toast }))) return;
     const { draft } = store.getState();
-    if (
-      draft === state.draft &&
-      (!draft.pick || names.includes(draft.unusedName))
-    )
+    const wasTyped = !draft.pick || names.includes(draft.unusedName);
+    if (draft === state.draft && wasTyped)
       store.setState({ draft: { ...draft, unusedName: '' } });
   }
 

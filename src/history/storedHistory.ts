@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { showStorageProblem } from '@/components/toast/showStorageProblem';
+import { showStorageProblem } from '@/components/toast/toastStore';
 import { changesQuery } from '@/contacts';
 import { createStoredDocument } from '@/lib/storage/createStoredDocument';
 import { historyLogSchema, upgradeFromVersion2 } from './domain/historyLog';

@@ -20,7 +20,7 @@ const SHEET = [
   '20245678\t박서준\t드럼\t+82 10-2345-6702',
   '20241357\t이하린\t보컬\t+82 10-2345-6703',
   '',
-  '오세린 +82 10-9999-8888',
+  '총무 오세린 +82 10-9999-8888',
 ].join('\n');
 
 test('a list follows the chip, is copied one a line, and each name is an entry', async () => {
@@ -58,7 +58,7 @@ test('a guess starts unselected with its line, and a tap selects it', async () =
   await launch();
   type(SHEET);
   expect(screen.getByText('3 of 4 people')).toBeOnTheScreen();
-  expect(screen.getByText(/Below the list: “오세린/)).toBeOnTheScreen();
+  expect(screen.getByText(/Below the list: “총무 오세린/)).toBeOnTheScreen();
   expect(screen.queryByTestId('use-suggestions')).toBeNull();
   toggle(/오세린/);
   toggle('박서준');

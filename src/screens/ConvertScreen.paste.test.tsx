@@ -32,6 +32,7 @@ test.each([
 
 test.each([
   ['경영22 박서준 선배', /Look this name over/],
+  ['Please call Nora Pike on +1 202 555 0141 tonight', 'Club/Nora Pike'],
   [LIST, '3 people'],
 ])('%j is shown but not copied', async (text, sign) => {
   await launch({ paste: () => text });

@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { templateOf, useTemplates, type Target } from '@/categories';
-import { discardQuestion } from '@/components/dialog/discardQuestion';
-import { useLeaveQuestion } from '@/components/dialog/useLeaveQuestion';
+import {
+  discardQuestion,
+  useLeaveQuestion,
+} from '@/components/dialog/useLeaveQuestion';
 import type { WriteOutcome } from '@/contacts/domain/book/contactFailure';
 import { useNameAssistant } from '@/extraction';
 import { saveNames } from '@/history';

@@ -1,6 +1,8 @@
 import { useEffect, useState, type RefObject } from 'react';
-import { discardQuestion } from '@/components/dialog/discardQuestion';
-import { useLeaveQuestion } from '@/components/dialog/useLeaveQuestion';
+import {
+  discardQuestion,
+  useLeaveQuestion,
+} from '@/components/dialog/useLeaveQuestion';
 import { t } from '@/strings';
 import {
   findDraftProblems,

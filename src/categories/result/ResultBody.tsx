@@ -1,10 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   useWindowDimensions,
   type LayoutChangeEvent,
 } from 'react-native';
-import { ResultRoom } from './resultRoom';
+import type { Room } from './fitType';
+
+/** The room that the result panel has for its text. */
+export const ResultRoom = createContext<Room>({ width: 0, height: 0 });
 
 const HEIGHT = 72;
 const TEXT_HEIGHT = 64;

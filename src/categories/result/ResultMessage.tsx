@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import { AppText } from '@/components/AppText';
 import { fitMessage } from './fitType';
-import { ResultRoom } from './resultRoom';
+import { ResultRoom } from './ResultBody';
 
 /** What the result panel says while it has no name to show. */
 export function ResultMessage({ text }: { text: string }) {

@@ -1,7 +1,9 @@
+import { useContext } from 'react';
 import { t } from '@/strings';
 import { FormattedName } from '../components/FormattedName';
 import { formatName } from '../domain/formatName';
-import { useNameSizing } from './resultRoom';
+import { fitName } from './fitType';
+import { ResultRoom } from './ResultBody';
 
 interface Props {
   template: string;
@@ -9,7 +11,7 @@ interface Props {
 }
 
 export function SampleName(format: Props) {
-  const sizeOf = useNameSizing();
+  const room = useContext(ResultRoom);
   const sample = formatName(format.template, t.categories.sampleName);
-  return <FormattedName variant={sizeOf(sample)} {...format} />;
+  return <FormattedName variant={fitName(sample, room)} {...format} />;
 }

@@ -1,5 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
+import type { StorageProblem } from '@/lib/storage/StorageError';
+import { t } from '@/strings';
 
 export interface Toast {
   message: string;
@@ -32,8 +34,12 @@ export function showToast(toast: Toast, slot: ToastSlot = 'outcome'): void {
   );
 }
 
-export function showFailure(message: string, slot?: ToastSlot): void {
-  showToast({ message, failed: true }, slot);
+export function showFailure(message: string): void {
+  showToast({ message, failed: true });
+}
+
+export function showStorageProblem(problem: StorageProblem): void {
+  showToast({ message: t.storage[problem], failed: true }, 'storage');
 }
 
 /** Hides the last action's toast. Given a key, only if it is that toast's. */

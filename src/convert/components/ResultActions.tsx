@@ -32,7 +32,7 @@ export function ResultActions({ isList, onAdd }: ResultActionsProps) {
   const add = useSingleFlight(async () => {
     const book = await readContactsWithPhones();
     const state = current();
-    const rows = decidedPeople(state);
+    const rows = state.isList ? decidedPeople(state) : [];
     const people = state.single
       ? [state.single]
       : rows.filter((row) => row.isSelected);

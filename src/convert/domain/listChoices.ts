@@ -1,7 +1,7 @@
 import type { NameReading } from '@/extraction/domain/readName';
 import type { ColumnRole } from './list/readList';
 import type { PeopleList } from './people';
-import { isCorrection } from './textEdits';
+import { isCorrection } from './compareTexts';
 
 export interface RowChoice {
   isSelected?: boolean;

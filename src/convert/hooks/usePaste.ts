@@ -7,7 +7,7 @@ import {
 import { useSingleFlight } from '@/lib/useSingleFlight';
 import { t } from '@/strings';
 import { isTooLong, useConverter } from '../converter';
-import { replaceText } from '../domain/convertDraft';
+import { replaceText } from '../domain/editText';
 import { describeLimit } from '../listWords';
 
 /** The core job in one tap. iOS asks before the clipboard is read, so nothing else reads it. */
@@ -21,7 +21,7 @@ export function usePaste() {
     // Nothing of the old text counts, so that the new one is never taken for more of it.
     const blank = { text: '', draft: { ...before.draft, decision: null } };
     const pasted = replaceText(blank, text, before.settings);
-    const { nobody } = pasted.list;
+    const { nobody, people } = pasted.list;
     const refusal =
       describeLimit(pasted.list) ?? (nobody && t.clipboard.nobody[nobody]);
     if (refusal) return showFailure(refusal);
@@ -37,7 +37,7 @@ export function usePaste() {
 
     if (!pasted.single)
       return detail ? showToast({ message: detail, action }) : hideToast();
-    if (pasted.single.concern || isTooLong(current()))
+    if (pasted.single.concern || people[0]?.guess || isTooLong(current()))
       return showToast({
         message: t.convert.checkFirst,
         failed: true,

@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
-import { discardQuestion } from '@/components/dialog/discardQuestion';
-import { useLeaveQuestion } from '@/components/dialog/useLeaveQuestion';
+import {
+  discardQuestion,
+  useLeaveQuestion,
+} from '@/components/dialog/useLeaveQuestion';
 import { FieldInput } from '@/components/FieldInput';
 import { LabelledField } from '@/components/LabelledField';
 import { Pill } from '@/components/Pill';

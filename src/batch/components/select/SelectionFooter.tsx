@@ -3,8 +3,10 @@ import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { discardQuestion } from '@/components/dialog/discardQuestion';
-import { useLeaveQuestion } from '@/components/dialog/useLeaveQuestion';
+import {
+  discardQuestion,
+  useLeaveQuestion,
+} from '@/components/dialog/useLeaveQuestion';
 import { StickyFooter } from '@/components/StickyFooter';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';

@@ -2,15 +2,24 @@ import { AppText } from '@/components/AppText';
 import { Remark } from '@/components/Remark';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
+import type { PeopleList } from '../../domain/people';
 
 interface Props {
-  lines: number;
-  columns: number;
-  isOpen: boolean;
-  onPress: () => void;
+  list: PeopleList;
+  showsLines: boolean;
+  onShowLines: (showsLines: boolean) => void;
+  onColumns: () => void;
 }
 
-export function LeftOutNote({ lines, columns, isOpen, onPress }: Props) {
+export function LeftOutNote({
+  list,
+  showsLines,
+  onShowLines,
+  onColumns,
+}: Props) {
+  const lines = list.leftOut.length;
+  const columns = list.columns.filter(({ role }) => role === 'leftOut').length;
+  const isOpen = showsLines && lines > 0;
   const counts = [
     lines > 0 && t.convert.lineCount(lines),
     columns > 0 && t.convert.columnCount(columns),
@@ -21,7 +30,7 @@ export function LeftOutNote({ lines, columns, isOpen, onPress }: Props) {
     <Tappable
       aria-expanded={isOpen}
       className="flex-row items-center gap-2 px-1"
-      onPress={onPress}
+      onPress={lines > 0 ? () => onShowLines(!showsLines) : onColumns}
     >
       <Remark className="flex-1" text={t.convert.leftOut(counts.join(', '))} />
       <AppText variant="control" tone="brass">

@@ -36,7 +36,7 @@ export function ListHeading({ list, onColumns }: Props) {
   }
 
   return (
-    <View className="gap-2.5 pt-2.5">
+    <View className="gap-2.5 px-4 pt-2.5">
       {suggestions > 0 && (
         <Button
           testID={isShown ? 'use-suggestions' : undefined}

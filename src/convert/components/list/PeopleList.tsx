@@ -14,55 +14,42 @@ interface Props {
 
 /** Convert's scrolling page: the form, a list's people, and what was left out of it. */
 export function PeopleList({ header, footer }: Props) {
-  const latest = useConversion(({ list, isList }) =>
-    isList || list.leftOut.length > 0 ? list : null,
-  );
-  const deferred = useDeferredValue(latest);
-  const list = latest && deferred;
   const isList = useConversion((state) => state.isList);
+  const list = useConversion((state) =>
+    state.isList || state.list.leftOut.length > 0 ? state.list : null,
+  );
+  // The rows give way to the next key.
+  const drawn = useDeferredValue(list) ?? list;
   const [showsLines, setShowsLines] = useState(false);
   const [showsColumns, setShowsColumns] = useState(false);
   const openColumns = () => setShowsColumns(true);
 
-  const people = (isList && list?.people) || [];
-  const lines = (showsLines && list?.leftOut) || [];
-  const rows =
-    list &&
-    [
-      isList && (
-        <ListHeading key="heading" list={list} onColumns={openColumns} />
-      ),
-      ...people.map((person, index) => (
-        <ListRow
-          key={`person ${person.key}`}
-          person={person}
-          last={index === people.length - 1}
-        />
-      )),
-      <LeftOutNote
-        key="note"
-        lines={list.leftOut.length}
-        columns={
-          isList
-            ? list.columns.filter(({ role }) => role === 'leftOut').length
-            : 0
-        }
-        isOpen={lines.length > 0}
-        onPress={
-          list.leftOut.length > 0
-            ? () => setShowsLines(!showsLines)
-            : openColumns
-        }
-      />,
-      ...lines.map((line, index) => (
-        <LeftOutLine
-          key={index}
-          line={line}
-          first={index === 0}
-          last={index === lines.length - 1}
-        />
-      )),
-    ].filter((row) => row !== false);
+  const people = isList && drawn ? drawn.people : [];
+  const lines = showsLines && list ? list.leftOut : [];
+  const rows = list && [
+    ...people.map((person, index) => (
+      <ListRow
+        key={`person ${person.key}`}
+        person={person}
+        last={index === people.length - 1}
+      />
+    )),
+    <LeftOutNote
+      key="note"
+      list={list}
+      showsLines={showsLines}
+      onShowLines={setShowsLines}
+      onColumns={openColumns}
+    />,
+    ...lines.map((line, index) => (
+      <LeftOutLine
+        key={index}
+        line={line}
+        first={index === 0}
+        last={index === lines.length - 1}
+      />
+    )),
+  ];
 
   return (
     <>
@@ -72,7 +59,14 @@ export function PeopleList({ header, footer }: Props) {
         windowSize={5}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <>
+            {header}
+            {isList && list && (
+              <ListHeading list={list} onColumns={openColumns} />
+            )}
+          </>
+        }
         ListFooterComponent={footer}
         renderItem={({ item }) => <View className="px-4">{item}</View>}
       />

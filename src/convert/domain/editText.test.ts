@@ -1,6 +1,7 @@
-import fc from 'fast-check';
-import { chosenNames, convertDraft, editText, peekName } from './convertDraft';
+import * as fc from 'fast-check';
+import { chosenNames, convertDraft } from './convertDraft';
 import { EMPTY_DRAFT, withoutPick, withPick } from './draft';
+import { editText, peekName } from './editText';
 
 const SEEDED = { seed: 17, numRuns: 200 };
 const settings = {
