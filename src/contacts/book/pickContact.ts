@@ -10,9 +10,11 @@ import {
   type Rows,
 } from '../domain/book/addressBook';
 import { explainError } from '../domain/book/contactFailure';
+import { settleRenames } from '../writing/changes';
 
 // iOS answers as the picker starts to close, sends no word once it has, and drops a dialog opened meanwhile.
 const PICKER_CLOSING_MS = 800;
+const RESULT_DRAWN_MS = 100;
 
 /** None where rows cannot be read, as in Expo Go, where a name can still be picked and copied. */
 async function tryReading(read: (rows: Rows) => Promise<Row[]>) {
@@ -34,7 +36,10 @@ export async function pickContact(): Promise<ContactSummary | null> {
   try {
     // The picker gives only an id, which is of no use without access.
     const id = (await ensureAccess()) ? await addressBook.pick() : null;
-    return id === null ? null : await readPicked(id);
+    if (id === null) return null;
+    // Save needs the undo record, and the user now takes a moment to read the result.
+    setTimeout(settleRenames, RESULT_DRAWN_MS);
+    return await readPicked(id);
   } catch (error) {
     const failure = await explainError(addressBook, error);
     if (Platform.OS === 'ios' && failure === 'notShared')

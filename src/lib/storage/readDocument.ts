@@ -76,10 +76,9 @@ function parseDocument<Value, Step>(
   const loaded = { ...empty, nextStep, value: v.parse(schema, upgraded) };
   if (storedVersion > version)
     return { ...loaded, problem: 'newer', lock: 'newer' };
-  if (!holdsAll(loaded.value, upgraded)) return { ...loaded, ...damage };
-  return storedVersion < version
-    ? loaded
-    : { ...loaded, roomForSteps: roomBeside(text) };
+  return holdsAll(loaded.value, upgraded)
+    ? { ...loaded, roomForSteps: roomBeside(text) }
+    : { ...loaded, ...damage };
 }
 
 export async function readDocument<Value, Step>(
