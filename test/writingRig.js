@@ -31,6 +31,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
     ),
 }));
 jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
   requireOptionalNativeModule: () => mockRig.nativeModule,
 }));
 jest.mock('expo-contacts', () => ({

@@ -16,6 +16,9 @@ import OLD_RECORDS from '../../test/stored/androidRecords.json';
 import { addressBook } from './api';
 import { pickContact, refreshContact } from './book/pickContact';
 
+// A pick has the record read a moment later, which must not fall into the next test.
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+
 const HARIN = { familyName: '김', givenName: '하린' };
 const ARA = { rowId: 'ara', newName: 'Club/Ara', phone: '010-0000-0001' };
 

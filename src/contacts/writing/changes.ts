@@ -44,7 +44,9 @@ function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
 }
 
 const listeners = new Set<() => void>();
-const announceWrites = () => listeners.forEach((listener) => listener());
+// After the job's own caller, who may let go of the contact that a listener would read again.
+const announceWrites = () =>
+  listeners.forEach((listener) => setTimeout(listener));
 
 /** Hears of the end of each Save, batch and Undo. Gives the way to stop listening. */
 export function onContactsWritten(listener: () => void): () => void {
