@@ -1,7 +1,7 @@
 import { cleanText } from '@/lib/domain/cleanText';
 import type { Clues } from './clues';
 import { joinName } from './columns';
-import { namesPerson } from './headings';
+import { namesPerson, type Heading } from './headings';
 import type { Entry, Line } from './records';
 import { readRows } from './tables';
 
@@ -44,7 +44,7 @@ function readProperty(line: Line): Field[] {
     TITLE: ['TITLE', text],
   };
   const [label, shown] = known[property.toUpperCase()] ?? ['', ''];
-  return [{ line, label, value: shown }];
+  return [{ line, label, value: cleanText(shown) }];
 }
 
 function readFields(line: Line, clues: Clues): Field[] {
@@ -60,17 +60,12 @@ function readFields(line: Line, clues: Clues): Field[] {
     (clues.heading(first).kind || !clues.name(first.trim()).isLikely);
   if (!isLabel) return [];
 
-  let label = first;
-  return pieces.map((piece, at) => {
-    const next = at < pieces.length - 1 ? NEXT_LABEL.exec(piece) : null;
-    const field = {
-      line,
-      label: label.trim(),
-      value: piece.slice(0, next?.index),
-    };
-    label = next?.[1] ?? next?.[2] ?? '';
-    return field;
-  });
+  const labels = pieces.slice(0, -1).map((piece) => NEXT_LABEL.exec(piece));
+  return pieces.map((piece, at) => ({
+    line,
+    label: (at > 0 ? (labels[at - 1]?.[0].slice(1) ?? '') : first).trim(),
+    value: cleanText(piece.slice(0, labels[at]?.index)),
+  }));
 }
 
 /** A card ends with its block, or where the first label or a name's label comes again. */
@@ -88,11 +83,8 @@ function splitCards(fields: Field[], isVCard: boolean, clues: Clues) {
       (hasBlocks && !inOneBlock(last, field)) ||
       field.line.index > last.line.index + 2 ||
       (labels.has(field.label) && namesPerson(clues.heading(field.label)));
-    if (
-      at === 0 ||
-      (opensAll && field.label === first?.label) ||
-      (hasEnded && !isVCard)
-    ) {
+    const opens = at === 0 || (opensAll && field.label === first?.label);
+    if (opens || (hasEnded && !isVCard)) {
       cards.push([]);
       labels.clear();
     }
@@ -109,30 +101,23 @@ export function readCards(lines: Line[], clues: Clues): Entry[] {
     isVCard ? readProperty(line) : readFields(line, clues),
   );
   // 이름 on one card and 성명 on the next are one column.
-  const names = fields.filter(({ label }) => {
-    const { kind, isBare } = clues.heading(label);
-    return kind === 'name' && isBare;
-  });
+  const isPlain = ({ kind, isBare }: Heading) => kind === 'name' && isBare;
+  const names = fields.filter(({ label }) => isPlain(clues.heading(label)));
   for (const field of names) field.label = names[0]?.label ?? '';
 
   const isName = ({ label, value }: Field) =>
     namesPerson(clues.heading(label)) && value && !clues.heading(value).isBare;
-  const cards = splitCards(fields, isVCard, clues).filter((one) =>
-    one.some(isName),
-  );
-  const header = [...new Set(cards.flat().map(({ label }) => label))].slice(
-    0,
-    MAX_LABELS,
-  );
+  const all = splitCards(fields, isVCard, clues);
+  const cards = all.filter((card) => card.some(isName));
+  const labels = new Set(cards.flat().map(({ label }) => label));
+  const header = [...labels].slice(0, MAX_LABELS);
   if (header.filter((label) => clues.heading(label).kind).length < 2) return [];
+  const valueIn = (card: Field[], label: string) =>
+    card.find((one) => one.label === label && one.value)?.value ?? '';
   const rows = cards.map((card) => ({
     line: (card.filter(isName).at(-1) as Field).line,
     lines: [...new Set(card.map(({ line }) => line))],
-    cells: header.map((label) =>
-      cleanText(
-        card.find((one) => one.label === label && one.value)?.value ?? '',
-      ),
-    ),
+    cells: header.map((label) => valueIn(card, label)),
   }));
   return readRows(header, rows, clues);
 }

@@ -28,7 +28,7 @@ const [POSSIBLE, LIKELY, SURE] = [0.4, 0.6, 0.8];
 const FULL_NAME_BONUS = 0.3;
 const MAX_NAME_LENGTH = 80;
 const ENDS_IN_LOWER_CASE = /(?:^| )[a-zß-ÿа-я]+$/;
-const STUDENT_NUMBER = /^(?:19|20)\d{8}$/;
+const STUDENT_ID = /^(?:19|20)\d{8}$/;
 
 export const hasLetter = (text: string) => /\p{L}/u.test(text);
 export const hasHangul = (text: string) => /[가-힣]/.test(text);
@@ -78,25 +78,21 @@ function remembered<T>(read: (text: string) => T) {
 
 /** What every stage asks about a piece of the pasted text, each answered once. */
 export function createClues(pasted: string, settings: ListSettings) {
+  const { region, templates } = settings;
   const isKorean = hasHangul(pasted);
   const withoutLabel = remembered((text) =>
     text.length <= MAX_NAME_LENGTH && hasLetter(text)
-      ? extractName(text, settings.templates, 'typed').name
+      ? extractName(text, templates, 'typed').name
       : '',
   );
   const name = remembered((text) => readName(text, withoutLabel(text)));
-  return {
-    name,
-    heading: remembered(readHeading),
-    // On an American phone, a Korean student number passes for a Washington line.
-    number: remembered((text) =>
-      isKorean && STUDENT_NUMBER.test(text)
-        ? null
-        : readPhoneNumber(text, settings.region),
-    ),
-    hasSavedLabel: (text: string) =>
-      withoutLabel(text) !== text && name(text).isPlain,
-  };
+  // On an American phone, a Korean student number passes for a Washington line.
+  const number = remembered((text) =>
+    isKorean && STUDENT_ID.test(text) ? null : readPhoneNumber(text, region),
+  );
+  const hasSavedLabel = (text: string) =>
+    withoutLabel(text) !== text && name(text).isPlain;
+  return { name, number, heading: remembered(readHeading), hasSavedLabel };
 }
 
 export type Clues = ReturnType<typeof createClues>;

@@ -12,7 +12,7 @@ export interface Column extends Heading {
 }
 
 /** The columns that tell of one person. A row can hold several, such as both parents. */
-interface Subject {
+export interface Subject {
   names: Column[];
   numbers: Column[];
 }
@@ -29,23 +29,18 @@ export function joinName(parts: string[]): string {
 
 /** The columns headed as phone numbers, and one that only holds them if none of those is the person's own. */
 function findNumberColumns(columns: Column[], clues: Clues): Column[] {
+  const isNumber = ({ text }: Name) =>
+    /^\D{0,8}\d/.test(text) && readNumberCell(text, clues)?.isComplete;
   const found = columns.filter(({ kind, samples }) => {
     const digits = samples.filter(({ text }) => /\d/.test(text));
-    if (kind === 'phone' || kind === 'code')
-      return kind === 'phone' && digits[0];
-    return most(
-      digits,
-      ({ text }) =>
-        /^\D{0,8}\d/.test(text) && readNumberCell(text, clues)?.isComplete,
-    );
+    if (kind === 'phone') return digits.length > 0;
+    return kind !== 'code' && most(digits, isNumber);
   });
   const headed = found.filter(({ kind }) => kind === 'phone');
   if (headed.some(({ owner }) => !owner)) return headed;
   // Bare digits may be a membership number.
-  const other = best(
-    found.filter(({ kind }) => kind !== 'phone'),
-    ({ samples, owner }) =>
-      Number(most(samples, ({ text }) => /^0|\D/.test(text))) - (owner ? 2 : 0),
+  const other = best(found, ({ samples, owner }) =>
+    owner ? -1 : Number(most(samples, ({ text }) => /^0|\D/.test(text))),
   );
   return found.filter((column) => column === other || column.kind === 'phone');
 }
@@ -53,23 +48,15 @@ function findNumberColumns(columns: Column[], clues: Clues): Column[] {
 /** The columns of a name under headings: a whole one, or its given, middle and family names. */
 function findNameParts(name: Column, columns: Column[]): Column[] {
   const distance = ({ at }: Column) => Math.abs(at - name.at);
-  const near = columns.filter(
-    (one) => one.owner === name.owner && distance(one) < 3,
-  );
-  const find = (kind: Column['kind']) =>
-    best(
-      near.filter((one) => one.kind === kind),
-      (one) => -distance(one),
-    );
+  const near = columns
+    .filter((one) => one.owner === name.owner && distance(one) < 3)
+    .sort((a, b) => distance(a) - distance(b));
+  const find = (kind: Column['kind']) => near.find((one) => one.kind === kind);
   // Beside 성, 이름 is the given name, and beside Vorname, Name is the family's.
   const plain = name.kind === 'member' ? name : find('name');
   if (plain && most(plain.samples, ({ isFull }) => isFull)) return [plain];
-  const parts = [
-    find('given') ?? plain,
-    find('middle'),
-    find('family') ?? plain,
-  ];
-  return [...new Set(parts)].flatMap((part) => part ?? []);
+  const [given = plain, family = plain] = [find('given'), find('family')];
+  return [...new Set([given, find('middle'), family])].filter((one) => !!one);
 }
 
 /** With no headings, a column of given names may have the family names beside it. */
@@ -112,11 +99,9 @@ export function findSubjects(columns: Column[], clues: Clues): Subject[] {
     (one) =>
       weigh(one) >= MIN_NAME_WEIGHT || (one.isBare && one.kind !== 'member'),
   );
-  const headed = likely.filter(namesPerson);
+  const hasOwnName = likely.some((one) => namesPerson(one) && !one.owner);
   const unheaded = best(
-    headed.every(({ owner }) => owner)
-      ? likely.filter((one) => !one.kind && !one.owner)
-      : [],
+    hasOwnName ? [] : likely.filter(({ kind, owner }) => !kind && !owner),
     (one) => weigh(one) + FIRST_PLACE_BONUS / (one.at + 1),
   );
   const names = likely.filter((one) => one === unheaded || namesPerson(one));

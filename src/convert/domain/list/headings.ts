@@ -1,19 +1,11 @@
 import type { PhoneNumber } from '@/lib/domain/phoneNumber';
 
-/** A `member` heading names people by what they are. A `code` is never a phone number. */
-type Kind =
-  | 'name'
-  | 'member'
-  | 'given'
-  | 'middle'
-  | 'family'
-  | 'phone'
-  | 'code'
-  | 'other';
+type NameKind = 'name' | 'member' | 'given' | 'middle' | 'family';
 
 export interface Heading {
   text: string;
-  kind: Kind | null;
+  /** A `member` is named by what they are. A `code` is never a phone number. */
+  kind: NameKind | 'phone' | 'code' | 'other' | null;
   /** It says nothing but its kind: "Full name", but not "Dog's name". */
   isBare: boolean;
   /** Whose it is, if not the listed person's. */
@@ -23,7 +15,7 @@ export interface Heading {
 const MAX_HEADING_LENGTH = 120;
 
 // In both tables the first match decides.
-const KINDS: [Kind, RegExp][] = [
+const KINDS: [Heading['kind'], RegExp][] = [
   [
     'code',
     /학번|사번|군번|계좌|생년(?:월일)?|생일|팩스|(?:수험|주민|등록|회원|접수|우편|사원|주문)번호|\b(?:id|zip|fax|account|dob|birth\w*|(?:student|member(?:ship)?|employee|order) (?:number|no))\b/,

@@ -4,6 +4,10 @@ import { most, type Entry } from './records';
 import { speaksOfList } from './sentences';
 
 const MAX_STRAYS = 2;
+const HEADING = /:$|^[#[<【*]/;
+const THIRD_WORD = /^(?:\S{2,} ){2,}(\S+)$/;
+// A line of a chat that has no stamps.
+const TALK = /^[^\t:,]+: [^\d ]+ \D/;
 
 /** A header, a label or a stamp marks these as records, whatever they hold. */
 const isFramed = ({ shape }: Entry) => shape === 'row' || shape === 'message';
@@ -45,13 +49,14 @@ function findRepeating(entries: Entry[]): Entry[] {
     return markOf(entry) + section;
   });
   const listed = loose.filter(({ shape }) => shape !== 'sentence');
-  const clear = listed.filter((one) => one.shape === 'run' || one.name.isSure);
+  const runs = listed.filter(({ shape }) => shape === 'run');
+  const sure = listed.filter(({ name }) => name.isSure && name.isPlain);
   const full = listed.filter(({ name }) => name.isFull);
   const shapes = [
     [framed, listed.filter(({ phone }) => phone), ...marked.values()],
-    clear.some(({ shape }) => shape === 'run') ? [clear] : [],
+    runs.length > 0 ? [[...runs, ...sure]] : [],
     [loose],
-    clear.length > 1 && full.length > 2 ? [full] : [],
+    sure.length > 1 && full.length > 2 ? [full] : [],
   ];
 
   for (const sign of ['isFull', 'isPossible'] as const)
@@ -64,50 +69,45 @@ function findRepeating(entries: Entry[]): Entry[] {
   return framed.filter(({ name, phone }) => phone || name.isLikely);
 }
 
+/** A bullet, a stamp, a run or the other cells of a row speak for a name that has no number. */
+function hasCompany({ shape, cells, line }: Entry): boolean {
+  if (shape === 'row')
+    return cells.some((one) => one.text && one.role !== 'name');
+  return shape !== 'line' || (!!line.mark && !line.text.endsWith(':'));
+}
+
 /** The entries that read enough like the repeating ones to be people. */
 function findAlike(entries: Entry[], repeating: Set<Entry>): Entry[] {
   const list = [...repeating].filter(({ name }) => name.isPossible);
   const areFull = most(list, ({ name }) => name.isFull);
-  const areBare = most(
-    list,
-    (one) => one.shape === 'line' && !one.phone && !markOf(one),
-  );
+  const areBare = most(list, (one) => !one.phone && !hasCompany(one));
   const areDense =
-    new Set(list.map(({ line }) => line.block)).size < list.length;
+    new Set(list.map((one) => one.line.block)).size < list.length;
+
+  function mayBeHeading(entry: Entry, at: number): boolean {
+    if (HEADING.test(entry.line.source) || (entry.hasLead && !areBare))
+      return true;
+    if (touches(entries[at - 1], entry)) return false;
+    return touches(entry, entries[at + 1]) ? !areBare : areDense;
+  }
 
   return entries.filter((entry, at) => {
-    const { name, phone, shape, cells, line } = entry;
+    const { name, phone, shape, line } = entry;
+    if (!name.text) return false;
     if (phone)
-      return isFramed(entry)
-        ? name.text
-        : name.weight > 0 || (name.isPlain && line.mark);
-    // In a chat with no stamps, whoever only talks is no member.
-    const talks =
-      line.text.startsWith(`${name.text}: `) && /: \D+ \D/.test(line.text);
+      return isFramed(entry) || name.weight > 0 || (name.isPlain && line.mark);
+    const talks = shape === 'line' && !entry.hasLead && TALK.test(line.text);
     if (shape === 'sentence' || (talks && !areBare)) return false;
 
-    const hasCompany =
-      shape === 'row'
-        ? cells.some(({ text, role }) => text && role !== 'name')
-        : shape !== 'line' ||
-          (line.mark && !areBare && !line.text.endsWith(':'));
-    // Korean names are short, and a foreign one in Hangul reads like nothing.
-    const isStrict = areFull && !hasHangul(name.text);
-    const isVouchedFor = hasCompany && repeating.has(entry);
-    if (!name.isPlain)
+    const isVouchedFor = !areBare && hasCompany(entry) && repeating.has(entry);
+    if (!name.isPlain || (!isVouchedFor && mayBeHeading(entry, at)))
       return areFull
         ? name.isSure || (isVouchedFor && name.isFull)
         : name.isLikely;
-    if (isVouchedFor) return isStrict ? name.isPossible : name.weight > 0;
-
-    // A name with nothing else to show must read like the others, and more so where a heading would stand.
-    const opensBlock = !touches(entries[at - 1], entry);
-    const mayBeHeading =
-      (entry.hasLead && !areBare) ||
-      /:$|^[#[<【*]/.test(line.source) ||
-      (opensBlock && (touches(entry, entries[at + 1]) ? !areBare : areDense));
-    if (mayBeHeading) return areFull ? name.isSure : name.isLikely;
-    return isStrict || (areFull && cells[2]) ? name.isLikely : name.isPossible;
+    // Korean names are short, and a foreign one in Hangul reads like nothing.
+    if (areFull && (!hasHangul(name.text) || entry.cells.length > 1))
+      return isVouchedFor ? name.isPossible : name.isLikely;
+    return isVouchedFor ? name.weight > 0 : name.isPossible;
   });
 }
 
@@ -132,25 +132,17 @@ function withoutAsides(entries: Entry[]): Entry[] {
     !touches(earlier, signOff) &&
     last?.shape === 'line' &&
     !last.line.mark;
-  return entries
-    .slice(0, isSigned ? -1 : undefined)
-    .filter(
-      (one) =>
-        !one.isDoubtful && (isFramed(one) || !speaksOfList(one.line.text)),
-    );
+  return (isSigned ? entries.slice(0, -1) : entries)
+    .filter(({ isDoubtful }) => !isDoubtful)
+    .filter((one) => isFramed(one) || !speaksOfList(one.line.text));
 }
 
 /** In `Nora Pike Alto`, nothing but the repeating last word shows that a column has run into the names. */
 function runIntoColumn(entries: Entry[]): boolean {
-  const names = entries.map(({ name }) => name.text.split(' '));
-  return (
-    entries.every(
-      ({ name, shape }) =>
-        shape === 'line' &&
-        name.bare === name.text &&
-        /^(?:\S{2,} ){2}/.test(name.text),
-    ) && new Set(names.map((words) => words.at(-1))).size < names.length
+  const thirds = entries.map(
+    ({ name, shape }) => shape === 'line' && THIRD_WORD.exec(name.bare)?.[1],
   );
+  return thirds.every(Boolean) && new Set(thirds).size < thirds.length;
 }
 
 /** Stage 4: the records that fit the list. */
@@ -173,11 +165,10 @@ export function findMembers(entries: Entry[]): Set<Entry> {
     const isStrong = entry.phone || entry.name.isSure;
     if (entry.shape === 'sentence') return isAmong;
     const asIfStacked = { ...entry, lines: [entry.line, entry.line] };
-    return usual.has(looksOf(entry)) || usual.has(looksOf(asIfStacked))
-      ? isAmong ||
-          isBeside ||
-          (markOf(entry) && (isStrong || !entry.name.isFull))
-      : isStrong && (isAmong || (isBeside && !entry.hasLead));
+    if (![entry, asIfStacked].some((one) => usual.has(looksOf(one))))
+      return isStrong && (isAmong || (isBeside && !entry.hasLead));
+    const continuesList = markOf(entry) && (isStrong || !entry.name.isFull);
+    return isAmong || isBeside || continuesList;
   }
   for (const order of [alike, [...alike].reverse()])
     order.forEach((one, at) => belongs(one, order[at - 1]) && members.add(one));

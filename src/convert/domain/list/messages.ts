@@ -15,36 +15,28 @@ const NUMBER_OR_NAMES =
   /[\d０-９]{2}\W{0,3}[\d０-９]{2}|[,/].*[,/]|^(?:[가-힣]{2,4}$|[가-힣]{3}[ ,]+[가-힣]{3}(?![가-힣]))|^[^가-힣 ]+(?: \S+){0,2}$/;
 const CORRECTION = /typo|meant|wrong|correct|oops|잘못|오타|수정|정정|아니/i;
 
+const introducedIn = (text: string) =>
+  findMentions(text).flatMap((one) => (one.isIntroduced ? one.text : []));
+
 /** Most of a long chat is talk, which is told at a glance and need not be read. */
-const mayHoldPeople = (message: Line[]) =>
-  message.some(
-    ({ text }, at) =>
-      at > 0 ||
-      NUMBER_OR_NAMES.test(text) ||
-      findMentions(text).some(({ isIntroduced }) => isIntroduced),
-  );
+const isTalk = ({ text }: Line, at: number) =>
+  at === 0 && !NUMBER_OR_NAMES.test(text) && introducedIn(text).length === 0;
 
 /** A number is the sender's, unless the message names someone. */
 function findOwner(entry: Entry, sender: Entry): Entry {
   const { name, line, phone } = entry;
   const isOwn = speaksOfSelf(line.text);
-  const isIntroduced = findMentions(line.text).some(
-    (mention) => mention.text === name.text && mention.isIntroduced,
-  );
-  // As in `Nora 202-555-0141`, but not in `Cool, 202-555-0141`.
-  const rest = line.text.replace(name.text, '');
-  const standsAlone = name.isPlain && !hasLetter(rest) && !/[,!?]/.test(rest);
+  const isOther = !sender.name.text.includes(name.text);
+  if (isOther ? introducedIn(line.text).includes(name.text) : name.isFull)
+    return entry;
 
-  if (sender.name.text.includes(name.text)) {
-    if (name.isFull) return entry;
-  } else if (isIntroduced) return entry;
-  else if (name.isFull && (name.isSure || !(isOwn || rest.startsWith('!'))))
+  const rest = line.text.replace(name.text, '');
+  if (name.isFull && (name.isSure || !(isOwn || rest.startsWith('!'))))
     return { ...entry, isDoubtful: isOwn && entry.shape === 'sentence' };
-  else if (
-    name.isPossible &&
-    !isOwn &&
-    (standsAlone || !sender.name.isPossible)
-  )
+  // One word is a name in `Nora 202-555-0141`, but not in `Cool, 202-555-0141`.
+  const standsAlone = name.isPlain && !hasLetter(rest) && !/[,!?]/.test(rest);
+  const mayBeName = isOther && name.isPossible && !isOwn;
+  if (mayBeName && (standsAlone || !sender.name.isPossible))
     return { ...entry, isDoubtful: !name.isLikely };
 
   const number = entry.cells.filter(({ role }) => role === 'number');
@@ -58,12 +50,8 @@ export function readMessages(lines: Line[], clues: Clues): Entry[] {
   const lastNumbers = new Map<string, Entry>();
 
   function readNumber(entry: Entry, account: string): Entry {
-    const sender = readPerson(
-      ownNames.get(account) ?? account,
-      entry.line,
-      clues,
-    );
-    const owner = findOwner(entry, sender);
+    const sender = ownNames.get(account) ?? account;
+    const owner = findOwner(entry, readPerson(sender, entry.line, clues));
     // Of one person's two numbers, the second counts only if it mends the first.
     const key = `${account}\n${owner.name.text}`;
     const earlier = lastNumbers.get(key) ?? owner;
@@ -90,8 +78,8 @@ export function readMessages(lines: Line[], clues: Clues): Entry[] {
 
   const sent = lines.filter(({ sender }) => sender !== null);
   const messages = [...groupInto(sent, ({ block }) => block).values()];
-  const found = messages.filter(mayHoldPeople).flatMap((message) => {
-    const entries = readLines(message, clues);
+  const found = messages.flatMap((message) => {
+    const entries = message.every(isTalk) ? [] : readLines(message, clues);
     const members = entries.length > 1 ? findMembers(entries) : new Set();
     return entries.flatMap((entry) =>
       members.size > 1

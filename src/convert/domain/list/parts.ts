@@ -8,7 +8,7 @@ import {
 import { hasHangul, hasLetter, NO_NAME, type Clues, type Name } from './clues';
 import { rankNumber } from './headings';
 import { best, most } from './records';
-import { findMentions, isSentence } from './sentences';
+import { blank, findMentions, isSentence } from './sentences';
 
 /** A stretch of a line between separators. */
 export interface Part {
@@ -29,6 +29,7 @@ interface Span {
   phone?: PhoneNumber;
 }
 
+const LONG_DASH = /[–—](?=\D)|(?<=\D)[–—]/g;
 const ADDRESS =
   /(?:https?:\/\/|www\.)[^\s,;|)>]+|\b[\w.+-]{1,64}@[\w-]+\.[\w.-]+|@[a-z][\w.-]+/g;
 const DIGITS =
@@ -59,7 +60,6 @@ const SEPARATOR =
 const TRIMMED =
   /[\p{L}\p{N}](?:[^\0]*[\p{L}\p{N}])?\p{M}*(?:(?<=\b[A-Z]r?)\.)?/gu;
 
-const blank = (text: string) => '\0'.repeat(text.length);
 const shield = (text: string) => 'x'.repeat(text.length);
 
 function findNumbers(digits: string, offset: number, clues: Clues): Span[] {
@@ -74,10 +74,8 @@ function findNumbers(digits: string, offset: number, clues: Clues): Span[] {
     // Outside a sheet's cell, only a home number may have lost its zero.
     if (/^\d{10}$/.test(match[0]) && phone?.shown.startsWith('+')) continue;
     const start = offset + match.index;
-    if (
-      phone?.isComplete ||
-      (phone && !found && (match[0] === digits || !match[0].includes(' ')))
-    )
+    const isOnePiece = match[0] === digits || !match[0].includes(' ');
+    if (phone && (phone.isComplete || (isOnePiece && !found)))
       found = { start, end: start + match[0].length, phone };
     if (phone?.isComplete) break;
   }
@@ -91,47 +89,39 @@ function findNumbers(digits: string, offset: number, clues: Clues): Span[] {
   ];
 }
 
-function readWordsPart(
-  text: string,
-  clues: Clues,
-): Pick<Part, 'kind' | 'name'> {
-  if (clues.name(text).weight > 0 || !isSentence(text))
-    return { kind: 'words', name: clues.name(text) };
+/** Words are their own name, unless they are a sentence. */
+function readWords(text: string, gap: string, clues: Clues): Part {
+  const whole = clues.name(text);
+  if (whole.weight > 0 || !isSentence(text))
+    return { text, gap, kind: 'words', name: whole };
+
   const isShort = text.split(' ').length < 3;
-  const mentions = findMentions(text).flatMap(
-    ({ text: word, isIntroduced }) => {
-      const name = clues.name(word);
-      // Korean has no capitals to mark a name, so it must read more like one.
-      const isName = hasHangul(word)
-        ? nameLikeness(word) === 1 ||
-          (isIntroduced && (isShort ? name.isLikely : name.isFull))
-        : name.isFull || (isIntroduced && name.isPossible);
-      return isName ? { name, isIntroduced } : [];
-    },
+  const mentions = findMentions(text).flatMap((mention): Part[] => {
+    const name = clues.name(mention.text);
+    const kind = mention.isIntroduced ? 'introduction' : 'sentence';
+    // Korean has no capitals to mark a name, so it must read more like one.
+    const [isClear, isEnough] = hasHangul(name.text)
+      ? [nameLikeness(name.text) === 1, isShort ? name.isLikely : name.isFull]
+      : [name.isFull, name.isPossible];
+    const isName = mention.isIntroduced ? isEnough : isClear;
+    return isName ? [{ text, gap, kind, name }] : [];
+  });
+  const weigh = ({ name, kind }: Part) =>
+    name.weight + Number(kind === 'introduction');
+  return (
+    best(mentions, weigh) ?? { text, gap, kind: 'sentence', name: NO_NAME }
   );
-  const found = best(
-    mentions,
-    (one) => one.name.weight + Number(one.isIntroduced),
-  );
-  const kind = found?.isIntroduced ? 'introduction' : 'sentence';
-  return { kind, name: found?.name ?? NO_NAME };
 }
 
 /** Korean names need nothing but spaces between them. */
-function splitKoreanNames(part: Part, clues: Clues): Part[] {
-  if (!/^[가-힣]{2,5} [가-힣][가-힣 ]+$/.test(part.text)) return [part];
-  const words = part.text.split(' ');
-  if (words.some((word) => !clues.name(word).isPossible)) return [part];
-  const parts = words.map((text, at): Part => {
-    return {
-      kind: 'words',
-      text,
-      name: clues.name(text),
-      gap: at ? '\t' : part.gap,
-    };
-  });
+function splitKoreanNames(text: string, clues: Clues): string[] {
+  const words = text.split(' ');
   const sign = words.length > 2 ? 'isLikely' : 'isFull';
-  return most(parts, ({ name }) => name[sign]) ? parts : [part];
+  const areNames =
+    /^[가-힣]{2,5} [가-힣 ]+$/.test(text) &&
+    words.every((word) => clues.name(word).isPossible) &&
+    most(words, (word) => clues.name(word)[sign]);
+  return areNames ? words : [text];
 }
 
 /** Each thing found is blanked in a copy of the line, and what is left at the end are its words. */
@@ -142,9 +132,9 @@ function findSpans(text: string, clues: Clues): Span[] {
     return blank(found);
   };
 
-  const signs = withAsciiSigns(
-    text.replace(/[–—](?=\D)|(?<=\D)[–—]/g, '|').replace(/ー(?!\d)/g, 'x'),
-  ).replace(ADDRESS, takeDetail);
+  // Only between digits is a long dash a hyphen. The kana ー is a letter.
+  const dashless = text.replace(LONG_DASH, '|').replace(/ー(?!\d)/g, 'x');
+  const signs = withAsciiSigns(dashless).replace(ADDRESS, takeDetail);
   const numbers = [...signs.matchAll(DIGITS)].flatMap((match) =>
     findNumbers(match[0], match.index, clues),
   );
@@ -172,15 +162,15 @@ function findSpans(text: string, clues: Clues): Span[] {
 }
 
 export const splitParts = (line: string, clues: Clues): Part[] =>
-  findSpans(line, clues).flatMap(
-    ({ start, end, isWords, phone }, at, spans) => {
-      const text = cleanText(line.slice(start, end));
-      const gap = withAsciiSigns(line.slice(spans[at - 1]?.end ?? 0, start));
-      return isWords
-        ? splitKoreanNames({ text, gap, ...readWordsPart(text, clues) }, clues)
-        : { text, gap, phone, kind: 'detail', name: NO_NAME };
-    },
-  );
+  findSpans(line, clues).flatMap((span, at, spans) => {
+    const text = cleanText(line.slice(span.start, span.end));
+    const gap = withAsciiSigns(line.slice(spans[at - 1]?.end, span.start));
+    if (!span.isWords)
+      return { text, gap, kind: 'detail', name: NO_NAME, phone: span.phone };
+    return splitKoreanNames(text, clues).map((words, index) =>
+      readWords(words, index > 0 ? '\t' : gap, clues),
+    );
+  });
 
 export const isWords = ({ kind }: Part) => kind !== 'detail';
 

@@ -21,9 +21,9 @@ function findEntries(lines: Line[], clues: Clues): Entry[] {
 
 /** With no shape to go by: the likely names that have a number, or failing those the surest. */
 function guessPeople(entries: Entry[]): Entry[] {
-  const [only, second] = entries;
-  if (only?.shape === 'line' && !second && !only.lines[2] && only.name.weight)
-    return entries;
+  const [only] = entries.length === 1 ? entries : [];
+  const isOnePerson = only?.shape === 'line' && only.lines.length <= 2;
+  if (isOnePerson && (only.name.isPlain || only.name.weight)) return entries;
   const reachable = entries.filter(({ name, phone }) => phone && name.isLikely);
   const named = entries.filter(({ name, shape, line }) =>
     shape === 'run'

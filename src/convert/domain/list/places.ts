@@ -61,12 +61,9 @@ export function readItems(items: Item[]): Entry[] {
       const column = part === number ? role : `${part.kind} ${at - nameAt}`;
       return [{ column, text: part.text, role }];
     });
+    const shape = chosen?.kind === 'sentence' ? 'sentence' : 'line';
     return {
-      shape: isInRun
-        ? 'run'
-        : chosen?.kind === 'sentence'
-          ? 'sentence'
-          : 'line',
+      shape: isInRun ? 'run' : shape,
       line,
       lines: [line],
       name: chosen?.name ?? NO_NAME,

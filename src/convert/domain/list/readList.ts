@@ -38,11 +38,10 @@ function whatItIs(text: string): PastedList['nobody'] {
   if (!text) return 'empty';
   if (!hasLetter(text)) return /\d/.test(text) ? 'number' : 'sentence';
   if (LINK.test(text)) return 'link';
+  if (!isSentence(text)) return null;
   // "Tom from the gym" is a name that needs a look.
-  const isShort = /^(?:\S+ ){1,3}\w+$/.test(text);
-  return isSentence(text) && !(isShort && suggestName(text))
-    ? 'sentence'
-    : null;
+  const isLabeled = /^(?:\S+ ){1,3}\w+$/.test(text) && suggestName(text);
+  return isLabeled ? null : 'sentence';
 }
 
 function oneName(text: string): PastedList {
@@ -100,11 +99,9 @@ export function readList(text: string, settings: ListSettings): PastedList {
   // Guesses around a list never make it too long. Those that have no room are left out.
   const isAround = ({ guess }: Entry) => guess && guess !== 'noShape';
   const listed = [...read.filter((one) => !isAround(one)), ...broughtIn];
-  if (listed.length > MAX_LIST_PEOPLE) return TOO_MANY;
-  const people = [...listed, ...read.filter(isAround)].slice(
-    0,
-    MAX_LIST_PEOPLE,
-  );
+  const room = MAX_LIST_PEOPLE - listed.length;
+  if (room < 0) return TOO_MANY;
+  const people = [...listed, ...read.filter(isAround).slice(0, room)];
   const shown = linesOf(people);
 
   return {

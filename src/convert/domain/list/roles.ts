@@ -2,20 +2,16 @@ import { groupInto } from '@/lib/domain/groupInto';
 import type { Clues } from './clues';
 import { readNumberCell } from './parts';
 import type { ColumnRole, ListColumn, ListedPerson } from './pastedList';
-import { most, type Cell, type Entry } from './records';
+import { best, most, type Cell, type Entry } from './records';
 
 // 20231234, 2023-12345 or 23학번. Under its heading, 231234 too.
-const STUDENT_NUMBER = /^(?:19|20)(\d\d)-?\d{3,7}$|^(\d\d)학번$/;
-const SHORT_STUDENT_NUMBER = /^(\d\d)\d{4,7}$/;
+const STUDENT_NUMBER = /^(?:(?:19|20)(?=\d\d-?\d{3,7}$)|(?=\d\d학번$))(\d\d)/;
 
 function yearOf({ text, heading = '', role }: Cell): string | null {
-  if (role === 'number' || /생년|생일|birth|dob|date/i.test(heading))
+  if (role === 'number' || /생[년일]|birth|dob|date/i.test(heading))
     return null;
-  const short = heading.includes('학번')
-    ? SHORT_STUDENT_NUMBER.exec(text)
-    : null;
-  const match = STUDENT_NUMBER.exec(text) ?? short;
-  return match?.[1] ?? match?.[2] ?? null;
+  const isShort = heading.includes('학번') && /^\d{6,9}$/.test(text);
+  return STUDENT_NUMBER.exec(text)?.[1] ?? (isShort ? text.slice(0, 2) : null);
 }
 
 /** Namesakes are told apart by their numbers, and failing that by their order. */
@@ -37,9 +33,9 @@ export function applyRoles(
   roles?: ReadonlyMap<string, ColumnRole>,
 ) {
   const listed = entries.filter(({ guess }) => !guess || guess === 'noShape');
-  const filled = listed.flatMap(({ cells }) =>
-    cells.filter(({ text }) => text),
-  );
+  const filled = listed
+    .flatMap(({ cells }) => cells)
+    .filter(({ text }) => text);
   const byColumn = groupInto(filled, ({ column }) => column);
   const chosen = new Set([...byColumn.keys()].map((id) => roles?.get(id)));
   const roleOf = ({ column, role }: Cell) =>
@@ -47,40 +43,32 @@ export function applyRoles(
     (byColumn.has(column) && chosen.has(role) ? 'leftOut' : role);
 
   const columns = [...byColumn].map(([id, cells]): ListColumn => {
-    const cell = cells.reduce((a, b) =>
-      a.role === 'leftOut' && b.role !== a.role ? b : a,
-    );
+    const cell = best(cells, ({ role }) => Number(role !== 'leftOut')) as Cell;
     const year = most(cells, yearOf) ? yearOf(cell) : null;
     const heading = cell.heading || null;
     return { id, heading, sample: cell.text, year, role: roleOf(cell) };
   });
   const years = new Set(columns.filter(({ year }) => year).map(({ id }) => id));
+  const shortened = (cell: Cell) =>
+    (years.has(cell.column) && yearOf(cell)) || cell.text;
 
   const people = entries.map(({ name, phone, cells, line, guess = null }) => {
-    const textOf = (role: ColumnRole) =>
-      cells
-        .filter((cell) => cell.text && roleOf(cell) === role)
-        .map(
-          (cell) =>
-            (role !== 'number' && years.has(cell.column) && yearOf(cell)) ||
-            cell.text,
-        )
-        .join(role === 'number' ? ', ' : ' ');
+    const having = (role: ColumnRole) =>
+      cells.filter((cell) => cell.text && roleOf(cell) === role);
+    const textOf = (role: ColumnRole) => having(role).map(shortened).join(' ');
     const isAsFound = (role: ColumnRole) =>
       cells.every((cell) => (cell.role === role) === (roleOf(cell) === role));
     // A Korean family name takes no space after it.
-    const text = isAsFound('name')
-      ? name.text
-      : textOf('name').replace(/^([가-힣]) (?=[가-힣]+$)/, '$1');
+    const joined = textOf('name').replace(/^([가-힣]) (?=[가-힣]+$)/, '$1');
+    const text = isAsFound('name') ? name.text : joined;
+    const number = having('number')[0]?.text ?? '';
     return {
       // With nothing in the chosen column, the name that was found is only a guess.
       text: text || name.text,
       guess: text ? guess : ('within' as const),
       before: textOf('before'),
       after: textOf('after'),
-      phone: isAsFound('number')
-        ? phone
-        : readNumberCell(textOf('number'), clues),
+      phone: isAsFound('number') ? phone : readNumberCell(number, clues),
       line: line.source,
     };
   });

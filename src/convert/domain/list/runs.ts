@@ -25,7 +25,7 @@ const MIN_SHARE_OF_NAMES = 0.7;
 const countNumbers = (parts: Part[]) => parts.filter((p) => p.phone).length;
 
 function splitPeople(parts: Part[]): Part[][] {
-  const hasSeveralNumbers = countNumbers(parts) > 1;
+  const numbers = parts.filter(({ phone }) => phone);
   const people: Part[][] = [];
   let isAside = false;
   for (const part of parts) {
@@ -33,11 +33,11 @@ function splitPeople(parts: Part[]): Part[][] {
     const bracket = part.gap.match(/[()]/g)?.at(-1);
     if (bracket) isAside = bracket === '(';
     if (open && EMERGENCY.test(part.text)) isAside = true;
+    const last = open?.at(-1);
     const isParted =
-      BETWEEN_PEOPLE.test(part.gap) ||
-      (hasSeveralNumbers && open?.at(-1)?.phone);
+      BETWEEN_PEOPLE.test(part.gap) || (last?.phone && last !== numbers.at(-1));
     const opensPerson =
-      hasSeveralNumbers && parts[0]?.phone
+      numbers.length > 1 && parts[0]?.phone
         ? part.phone
         : isWords(part) && isParted && !isAside;
     if (open && !opensPerson) open.push(part);
@@ -63,17 +63,15 @@ function areRuns(lines: SplitLine[], isAmongRuns: boolean): boolean {
     : !haveNumbers && names.every(({ isFull }) => isFull);
 }
 
-/** Puts each two parts together again that `isOne` holds of. */
-function rejoin(
-  parts: Part[],
-  clues: Clues,
-  isOne: (before: Part, part: Part) => boolean,
-) {
+type Joins = (before: Part, part: Part) => boolean;
+
+/** Puts neighboring parts together again, two at a time. */
+function rejoin(parts: Part[], clues: Clues, joins: Joins): Part[] {
   const joined: Part[] = [];
   parts.forEach((part, at) => {
     const before = joined.at(-1);
     const areWords = before && isWords(before) && isWords(part);
-    if (areWords && before === parts[at - 1] && isOne(before, part)) {
+    if (areWords && before === parts[at - 1] && joins(before, part)) {
       const text = before.text + part.gap + part.text;
       joined.splice(-1, 1, { ...before, text, name: clues.name(text) });
     } else joined.push(part);
@@ -85,20 +83,17 @@ function rejoin(
 export function rejoinNames(items: Item[], clues: Clues): Item[] {
   const isInverted = (before: Part | undefined, { gap, text }: Part) =>
     gap === ', ' && clues.name(`${before?.text}, ${text}`).isPlain;
-  const areInverted =
-    items.length === 1 ||
-    items.some(({ parts }) =>
-      parts.some(
-        (part, at) => part.name.isLikely && isInverted(parts[at - 1], part),
-      ),
+  const hasGivenNameLast = ({ parts }: Item) =>
+    parts.some(
+      (one, at) => one.name.isLikely && isInverted(parts[at - 1], one),
     );
-  const isOne = (before: Part, part: Part) =>
-    AND.test(part.gap)
-      ? before.name.text === before.text && part.name.isPossible
-      : areInverted && isInverted(before, part);
-  return items.map((item) => ({
-    ...item,
-    parts: rejoin(item.parts, clues, isOne),
+  const areInverted = items.length === 1 || items.some(hasGivenNameLast);
+  const joins: Joins = (before, part) =>
+    (AND.test(part.gap) && part.kind === 'words') ||
+    (areInverted && isInverted(before, part));
+  return items.map((one) => ({
+    ...one,
+    parts: rejoin(one.parts, clues, joins),
   }));
 }
 
@@ -120,9 +115,9 @@ export function splitItems(lines: Line[], clues: Clues): Item[] {
   const split = lines.map((line) => splitLine(line, clues));
   const named = ({ people }: SplitLine) =>
     people.filter(({ name }) => name.isPossible);
-  const runs = new Set(
-    split.filter((one) => named(one).filter((p) => countNumbers(p.parts))[1]),
-  );
+  const hasNamedNumbers = (one: SplitLine) =>
+    named(one).filter(({ parts }) => countNumbers(parts)).length > 1;
+  const runs = new Set(split.filter(hasNamedNumbers));
   const bySize = groupInto(
     split.filter((one) => !runs.has(one) && one.people[1] && named(one)[0]),
     ({ people }) => people.length,

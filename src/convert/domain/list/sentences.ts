@@ -1,7 +1,7 @@
 import { nameLikeness } from '@/extraction/domain/nameLikeness';
 import { readWords } from '@/extraction/domain/words/readWords';
 
-// These words tell a sentence from a name. They never decide who is in a list.
+// These words tell a sentence from a name.
 const ENGLISH =
   "the|is|are|was|am|for|with|your?|we|our|i['’](?:m|ll|ve|d)|im|it['’]?s|it|this|that|please|pls|thanks?|thx|hi|hiya|hello|hey|dear|welcome|regards|sincerely|cheers|t?here|have|has|not|but|if|at|from|all|everyone|sorry|mines?|me|yes|yep|yeah|okay|sure|same|too|just|call|text|ring|ask|add|will do|(?:mon|tues|wednes|thurs|fri|satur)day";
 const KOREAN =
@@ -9,8 +9,9 @@ const KOREAN =
 const WORD = `(?:^|\\s)(?:${ENGLISH})(?:['’]s)?(?![^ ,.!?])`;
 const SENTENCE = new RegExp(`${WORD}|${KOREAN}|[でま]す|ください`, 'i');
 const SENTENCE_WORDS = new RegExp(WORD, 'gi');
-// Hi Tran and Jin You are people.
-const ALSO_IN_NAMES = /\b(?:Hi|You|Im|The|Me)\b/;
+// Mary Ann Ring, Jin You and Hi Tran are people.
+const TITLE_CASE = /^([A-Z]\S+)(?: [A-Z][a-z]+){1,3}$/;
+const NAME_OPENER = /^(?:Hi|You|Im|The) /;
 const MAX_NAME_WORDS = 7;
 const MAX_SENTENCE_LENGTH = 400;
 
@@ -35,6 +36,9 @@ const ABOUT_THE_LIST =
 const SOMEONE_ELSES =
   /\b(?:his|her|their|the \w+|(?!here|that|it)\w+['’]s) (?:number|phone|cell|is)\b|\b(?:call|ring) (?:the|him|her|them)\b/i;
 
+/** Hides a stretch of text from later patterns, and keeps every index. */
+export const blank = (text: string) => '\0'.repeat(text.length);
+
 /** Whether a message speaks of a shop's or a relative's number. */
 export const passesNumberOn = (text: string) =>
   SOMEONE_ELSES.test(text) ||
@@ -47,16 +51,14 @@ export const speaksOfSelf = (text: string) => FIRST_PERSON.test(text);
 export const speaksOfList = (text: string) => ABOUT_THE_LIST.test(text);
 
 export const isSentence = (text: string) =>
-  (SENTENCE.test(text) &&
-    !(ALSO_IN_NAMES.test(text) && nameLikeness(text) === 1)) ||
+  (SENTENCE.test(text.replace(TITLE_CASE, '$1')) &&
+    !(NAME_OPENER.test(text) && nameLikeness(text) === 1)) ||
   text.split(' ', MAX_NAME_WORDS + 1).length > MAX_NAME_WORDS;
 
 /** The words of a sentence that are written like names. "I'm Nora" and "Nora's number" introduce one. */
 export function findMentions(sentence: string) {
   if (sentence.length > MAX_SENTENCE_LENGTH) return [];
-  const rest = sentence.replace(SENTENCE_WORDS, (word) =>
-    ' '.repeat(word.length),
-  );
+  const rest = sentence.replace(SENTENCE_WORDS, blank);
   return [...rest.matchAll(NAME)].map(({ 0: word, index }) => {
     const text = word.replace(PARTICLE, '');
     const isIntroduced =

@@ -19,21 +19,18 @@ const DISTANCES = [1, 2, 3, 4, 5, 6];
 const mayBeName = ({ name, shape }: Entry) =>
   shape === 'line' && (name.isPossible || (name.isPlain && name.weight > 0));
 
+/** Words come before the number, other than a label, an address or "mine is". */
+const isWordy = ({ cells: [first], line: { text } }: Entry) =>
+  first?.role !== 'number' && !text.includes('@') && !speaksOfSelf(text);
+
 /** The numbers with no name on their line. Words before one may say whose it is, unless all have some, as comments do. */
 function findLoneNumbers(entries: Entry[]): Set<Entry> {
-  const isWordy = ({ cells: [first], line: { text }, shape }: Entry) =>
-    (shape === 'sentence'
-      ? first?.role !== 'number'
-      : hasLetter(first?.text ?? '')) &&
-    !text.includes('@') &&
-    !speaksOfSelf(text);
   const all = entries.filter(({ phone }) => phone);
-  const lone = all.filter(
-    (one) =>
-      !speaksOfList(one.line.text) &&
-      !(isWordy(one) ? one.name.isPossible : one.name.isLikely),
-  );
-  const isHabit = lone.filter(isWordy)[1] && lone.length > all.length / 2;
+  const lone = all
+    .filter((one) => !(isWordy(one) ? one.name.isPossible : one.name.isLikely))
+    .filter(({ line }) => !speaksOfList(line.text));
+  const isHabit =
+    lone.filter(isWordy).length > 1 && lone.length > all.length / 2;
   return new Set(lone.filter((one) => isHabit || !isWordy(one)));
 }
 
@@ -106,20 +103,17 @@ function readOnly(stack: Stack, entries: Entry[]): Entry[] {
   if (bare.length > 1 && bare.length === names.length)
     return names.map((name, at) => merge(name, [], bare.slice(at, at + 1)));
 
-  return readRepeated([stack]).filter((owner) => {
-    const lastOther = entries
-      .filter(
-        ({ name, line, phone }) =>
-          line.block === owner.line.block &&
-          name.isPlain &&
-          name !== owner.name &&
-          (name.isSure ||
-            (name.isPossible && phone) ||
-            (name.text === line.text && name.weight >= owner.name.weight)),
-      )
-      .at(-1);
-    return !lastOther || (lastOther.line.index > owner.line.index && !bare[1]);
-  });
+  const [owner] = readRepeated([stack]);
+  if (!owner) return [];
+  const isPeer = ({ name, line, phone }: Entry) =>
+    name.isSure ||
+    (phone && name.isPossible) ||
+    (name.text === line.text && name.weight >= owner.name.weight);
+  const peers = entries
+    .filter(({ name }) => name.isPlain && name !== owner.name)
+    .filter((one) => one.line.block === owner.line.block && isPeer(one));
+  const isInside = peers.some(({ line }) => line.index > owner.line.index);
+  return peers.length === 0 || (isInside && bare.length < 2) ? [owner] : [];
 }
 
 /** The records of plain lines. A number on a line of its own joins the name that it stands with. */
@@ -134,10 +128,8 @@ export function readLines(lines: Line[], clues: Clues): Entry[] {
   );
   const blocks = groupInto(entries, ({ line }) => isSpacedOut || line.block);
   const stacks = [...blocks.values()].flatMap((one) => findStacks(one, lone));
-  const merged =
-    stacks[0] && !stacks[1]
-      ? readOnly(stacks[0], entries)
-      : readRepeated(stacks);
+  const [only] = stacks.length === 1 ? stacks : [];
+  const merged = only ? readOnly(only, entries) : readRepeated(stacks);
   const used = linesOf(merged);
   return inOrder([...entries.filter(({ line }) => !used.has(line)), ...merged]);
 }

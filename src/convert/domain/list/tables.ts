@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { cleanText } from '@/lib/domain/cleanText';
 import { hasLetter, NO_NAME, type Clues } from './clues';
-import { findSubjects, joinName, type Column } from './columns';
-import { namesPerson, rankNumber } from './headings';
+import { findSubjects, joinName, type Column, type Subject } from './columns';
+import { namesPerson, rankNumber, type Heading } from './headings';
 import { readNumberCell } from './parts';
 import { readPerson } from './places';
 import { best, mean, most, type Cell, type Entry, type Line } from './records';
@@ -19,6 +19,7 @@ interface Table {
 
 const DELIMITERS = ['\t', '|', ';', ',', '  '];
 const DETAIL = /\d{4}|@/;
+const TOTAL = /^(?:(?:grand |sub)?total|sum|[합소총] ?계)$/i;
 const MAX_SAMPLES = 20;
 const MAX_TITLE_ROWS = 5;
 const MAX_COLUMNS = 250;
@@ -35,21 +36,18 @@ function splitCells(text: string, delimiter: string): string[] {
 function isKnownHeader(cells: string[], isOnTop: boolean, clues: Clues) {
   const headings = cells.filter(hasLetter).map(clues.heading);
   const known = headings.filter(({ kind }) => kind);
-  const isPossible =
-    known.some(
-      (one) =>
-        namesPerson(one) || (one.kind === 'phone' && !DETAIL.test(one.text)),
-    ) &&
-    cells.filter(Boolean).length > (known.some(({ isBare }) => isBare) ? 1 : 2);
-  if (!isPossible || cells.some(clues.number)) return false;
+  const isTelling = (one: Heading) =>
+    namesPerson(one) || (one.kind === 'phone' && !DETAIL.test(one.text));
+  const fewest = known.some(({ isBare }) => isBare) ? 2 : 3;
+  if (!known.some(isTelling) || cells.filter(Boolean).length < fewest)
+    return false;
   // "Parent" alone may be what the person beside it is.
-  const sign = known.every(({ kind }) => kind === 'member')
-    ? 'isLikely'
-    : 'isSure';
-  const names = headings.filter(
-    (one) => !one.kind && clues.name(one.text)[sign],
-  );
-  return known.length > (isOnTop ? names.length : headings.length / 2);
+  const isVague = known.every(({ kind }) => kind === 'member');
+  const names = headings
+    .flatMap(({ kind, text }) => (kind ? [] : clues.name(text)))
+    .filter((name) => (isVague ? name.isLikely : name.isSure));
+  const others = isOnTop ? names.length : headings.length / 2;
+  return known.length > others && !cells.some(clues.number);
 }
 
 /** In any language, a header has words where the rows have digits or full names, and no name like theirs. */
@@ -105,24 +103,40 @@ function isTable({ header, rows }: Table, delimiter: string): boolean {
   const width = (header ?? rows[0])?.cells.length;
   const isEven = most(rows, ({ cells }) => cells.length === width);
   if (header) return isEven || delimiter === '\t' || delimiter === ',';
-  const sign = delimiter === '\t' ? /\S\t+\S/ : /^\||[,;][^ ]/;
-  return (
-    (isEven || delimiter === '\t') &&
-    most(rows, ({ line }) => sign.test(line.text))
+  if (delimiter === '\t')
+    return most(rows, ({ line }) => /\S\t+\S/.test(line.text));
+  return isEven && most(rows, ({ line }) => /^\||[,;][^ ]/.test(line.text));
+}
+
+function readRow(row: Row, subject: Subject, columns: Column[], clues: Clues) {
+  const textOf = (column?: Column) => (column && row.cells[column.at]) ?? '';
+  const phoneIn = (column?: Column) => readNumberCell(textOf(column), clues);
+  const number = best(subject.numbers, (one) =>
+    phoneIn(one) ? rankNumber(one.text) : -Infinity,
   );
+  const cells = columns.slice(0, row.cells.length).map((one): Cell => {
+    const other = one === number ? 'number' : 'leftOut';
+    const role = subject.names.includes(one) ? 'name' : other;
+    const column = `${one.at} ${one.text}`;
+    return { column, heading: one.text, text: textOf(one), role };
+  });
+  const texts = subject.names.map(textOf).filter(hasLetter);
+  const parts = texts.map((text) => readPerson(text, row.line, clues));
+  const phone = phoneIn(number) ?? parts[0]?.phone ?? null;
+  const text = joinName(texts.map((all, at) => parts[at]?.name.text || all));
+  // The sum of a column of numbers can look like one.
+  const name = TOTAL.test(text) ? NO_NAME : clues.name(text);
+  return { ...row, shape: 'row' as const, name, phone, cells };
 }
 
 /** Reads every row by the roles of the columns. */
 export function readRows(header: string[], rows: Row[], clues: Clues): Entry[] {
   const widest = best(rows, ({ cells }) => cells.length)?.cells ?? [];
   const columns = widest.slice(0, MAX_COLUMNS).flatMap((_, at): Column[] => {
-    const filled = rows
-      .slice(0, MAX_COLUMNS)
-      .flatMap(({ cells }) => cells[at] || []);
+    const filled = rows.flatMap(({ cells }) => cells[at] || []);
     const samples = filled.slice(0, MAX_SAMPLES).map(clues.name);
-    return samples[0]
-      ? [{ ...clues.heading(header[at] ?? ''), at, samples }]
-      : [];
+    const heading = clues.heading(header[at] ?? '');
+    return samples.length > 0 ? [{ ...heading, at, samples }] : [];
   });
   const subjects = findSubjects(columns, clues);
   const name = subjects[0]?.names[0];
@@ -135,42 +149,8 @@ export function readRows(header: string[], rows: Row[], clues: Clues): Entry[] {
     text: isHeaded ? (cells[name.at] ?? '') : cells.join('\t'),
   }));
   if (most(splitItems(sample, clues), ({ isInRun }) => isInRun)) return [];
-
   return rows.flatMap((row) =>
-    subjects.map(({ names, numbers }): Entry => {
-      const textOf = (column?: Column) =>
-        (column && row.cells[column.at]) ?? '';
-      const phoneIn = (column?: Column) =>
-        readNumberCell(textOf(column), clues);
-      const number = best(numbers, (one) =>
-        phoneIn(one) ? rankNumber(one.text) : -Infinity,
-      );
-      const cells = columns.slice(0, row.cells.length).map((one): Cell => ({
-        column: `${one.at} ${one.text}`,
-        heading: one.text,
-        text: textOf(one),
-        role: names.includes(one)
-          ? 'name'
-          : one === number
-            ? 'number'
-            : 'leftOut',
-      }));
-      const parts = names.map((one) =>
-        readPerson(textOf(one), row.line, clues),
-      );
-      const whole = clues.name(joinName(parts.map((part) => part.name.text)));
-      const phone = phoneIn(number) ?? parts[0]?.phone ?? null;
-      // The sum of a column of numbers can look like one.
-      const isTotal =
-        !whole.weight && clues.heading(whole.text).kind === 'other';
-      return {
-        ...row,
-        shape: 'row',
-        name: isTotal ? NO_NAME : whole,
-        phone,
-        cells,
-      };
-    }),
+    subjects.map((one) => readRow(row, one, columns, clues)),
   );
 }
 
@@ -187,9 +167,8 @@ export function readTables(lines: Line[], clues: Clues): Entry[] {
       .filter((table) => isTable(table, delimiter))
       .flatMap(({ header, rows }) => {
         const read = readRows(header?.cells ?? [], rows, clues);
-        return header && read[0]
-          ? [readPerson('', header.line, clues), ...read]
-          : read;
+        if (!header || read.length === 0) return read;
+        return [readPerson('', header.line, clues), ...read];
       });
     if (entries.length > 0) return entries;
   }

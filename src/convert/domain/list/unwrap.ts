@@ -20,51 +20,48 @@ const TIME = String.raw`(?:${HALF_DAY} ?)?\d\d?[:.]\d\d(?:[:.]\d\d)?(?: ?${HALF_
 const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]{0,6}';
 const DAY = String.raw`(?:\d{1,4}[./년월-] ?\d\d?(?:[./월-] ?\d{1,4})?[.일]?|(?:${MONTH} \d\d?(?:[a-z]{2})?|\d\d? ${MONTH})(?:,? \d{4})?|[A-Z][a-z]{1,5}day|오늘|어제)`;
 const STAMP = String.raw`[\[(]?(?:${DAY},? (?:[^\s\d]{1,3} )?)?${TIME}(?:, ${DAY})?[\])]?`;
-const stamped = (pattern: string) => new RegExp(`^${pattern}`);
+const atStart = (pattern: string) => new RegExp(`^${pattern}`);
 
 // Each gives the sender, and ends where the message begins.
 const MESSAGE_STARTS = [
   // KakaoTalk on Windows
-  stamped(String.raw`\[(.{1,60}?)\] ?\[${TIME}\] ?`),
+  atStart(String.raw`\[(.{1,60}?)\] ?\[${TIME}\] ?`),
   // KakaoTalk on a phone, WhatsApp, Zoom
-  stamped(
+  atStart(
     String.raw`${STAMP}(?:,| [-–])?\s{1,3}(?!${HALF_DAY})([^\t:"]{1,80}):(?:\s|$)`,
   ),
 ];
 // These look like sheets, so they count only under their export's first line.
 const EXPORTS: [firstLine: RegExp, start: RegExp][] = [
-  [/^Date,User,Message/, stamped(`(?:${STAMP},"([^"]*)",|Date,User.*)`)],
-  [/^\[LINE\]|^[\d./]{10} ?\(.{1,3}\)$/, stamped(`${TIME}\t([^\t]*)\t`)],
+  [/^Date,User,Message/, atStart(`(?:${STAMP},"([^"]*)",|Date,User.*)`)],
+  [/^\[LINE\]|^[\d./]{10} ?\(.{1,3}\)$/, atStart(`${TIME}\t([^\t]*)\t`)],
 ];
 // Slack, Discord, Telegram and Teams put the sender on a line above the message.
 const SENDER_LINES = [
-  stamped(String.raw`([^\t:]{1,60}?)(?: [—–-]|,)?(?: {1,3}|(?=\[))${STAMP}:?$`),
-  stamped(String.raw`(?=\[)${STAMP} ([^\t:\d]{1,60})$`),
+  atStart(String.raw`([^\t:]{1,60}?)(?: [—–-]|,)?(?: {1,3}|(?=\[))${STAMP}:?$`),
+  atStart(String.raw`(?=\[)${STAMP} ([^\t:\d]{1,60})$`),
 ];
-const LONE_STAMP = stamped(` {0,3}${STAMP}$`);
-const NOTICE = stamped(`${STAMP}(?:[,:]| -|$)`);
+const STAMP_UNDER_SENDER = new RegExp(
+  `^([^0-9:.!?\n]{1,40})\n *(${STAMP})$`,
+  'gm',
+);
+const NOTICE = atStart(`${STAMP}(?:[,:]| -|$)`);
 const ZOOM_FRAME =
   /^(?:From|시작|발신자) | (?:대상|수신자) .*| [Tt]o (?:[Ee]veryone|Me\b|.*\((?:Direct|Priv)).*| to [A-Z].*| ?님이 모두에게/g;
 
-const cleanBetweenTabs = (text: string) =>
-  text
-    .split(/(\t| {2,})/)
-    .map((piece, at) => (at % 2 ? piece : cleanText(piece)))
-    .join('');
-
 /** A sheet quotes a cell that has line breaks. If that cell is all there is, its lines are the list. */
 function splitRows(pasted: string): string[] {
-  const text = pasted
+  const text = (/^"([^"]*)"$/.exec(pasted.trim())?.[1] ?? pasted)
     .replace(LINE_BREAK, '\n')
     .replace(MARKUP, ' ')
     .replace(MARKDOWN_LINK, '$1')
-    .replace(/^\ufeff|\*\*/g, '');
-  return (
-    /^"([^"]*)"$/.exec(text.trim())?.[1] ??
-    text.replace(QUOTED_CELL, (cell) => cell.replace(/\n/g, ' '))
-  )
-    .split('\n')
-    .map(cleanBetweenTabs);
+    .replace(/\*\*/g, '')
+    .split(/([\t\n]| {2,})/)
+    .map((piece, at) => (at % 2 ? piece : cleanText(piece)))
+    .join('')
+    .replace(QUOTED_CELL, (cell) => cell.replace(/\n/g, ' '))
+    .replace(STAMP_UNDER_SENDER, '$1 $2');
+  return withListNumbers(text).split('\n');
 }
 
 function findMessageStarts(rows: string[]): RegExp[] {
@@ -75,43 +72,26 @@ function findMessageStarts(rows: string[]): RegExp[] {
     );
     return below.length > 1 && most(below, (row) => row && !pattern.test(row));
   };
-  const starts = [
-    ...EXPORTS.filter(([firstLine]) => firstLine.test(filled[0] ?? '')).map(
-      ([, start]) => start,
-    ),
-    ...MESSAGE_STARTS.filter((start) => filled.some((row) => start.test(row))),
-  ];
+  const exported = EXPORTS.find(([first]) => first.test(filled[0] ?? ''));
+  if (exported) return [exported[1]];
+  const starts = MESSAGE_STARTS.filter((one) =>
+    rows.some((row) => one.test(row)),
+  );
   return starts.length > 0 ? starts : SENDER_LINES.filter(isAboveMessages);
 }
 
-/** Slack and Meet can also break the line between a sender and the time. */
-function joinLoneStamps(rows: string[]): string[] {
-  const joined: string[] = [];
-  for (const row of rows) {
-    const isAfterSender = /^[^\d:.!?]{1,40}$/.test(joined.at(-1) ?? '');
-    joined.push(
-      LONE_STAMP.test(row) && isAfterSender
-        ? `${joined.pop()} ${row.trim()}`
-        : row,
-    );
-  }
-  return joined;
-}
-
 /** Bare numbers are list numbers only if they count up from one: `23 김민지` has a year. */
-function withListNumbers(rows: string[]): string[] {
+function withListNumbers(text: string): string {
   let count = 0;
-  const numbered = rows.map((row) => {
-    if (!row.startsWith(`${count + 1} `)) return row;
-    count += 1;
-    return row.replace(' ', '. ');
-  });
-  return count > 1 ? numbered : rows;
+  const numbered = text.replace(/^[1-9]\d*(?= \D)/gm, (number) =>
+    Number(number) === count + 1 ? `${(count += 1)}.` : number,
+  );
+  return count > 1 ? numbered : text;
 }
 
 /** Stage 1: the lines of the text, with chat stamps, Markdown and bullets set apart. */
 export function unwrap(pasted: string, templates: readonly string[]): Line[] {
-  const rows = withListNumbers(joinLoneStamps(splitRows(pasted)));
+  const rows = splitRows(pasted);
   const messageStarts = findMessageStarts(rows);
   const lines: Line[] = [];
   let block = 0;
