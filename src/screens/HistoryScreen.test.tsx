@@ -292,7 +292,7 @@ test('after a kill with contacts access off, History says what it cannot know ye
   await save();
   await killAt(hold, 'none');
   expect([...cards(), ...rows()]).toEqual([
-    'Club · 1 renamed, 1 unconfirmed · 9:30 AM',
+    'Club · 1 renamed, 1 unknown · 9:30 AM',
     'Club/P0: Saved · was P0',
     'Club/P1: Not known yet if it was saved · was P1',
   ]);

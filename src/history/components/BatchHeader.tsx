@@ -14,9 +14,9 @@ import { deleteEvent } from '../removeFromHistory';
 import { describeOrigin, SEPARATOR } from './describeOrigin';
 
 function countPeople(people: readonly Line[]) {
-  const counts = { added: 0, renamed: 0, unsure: 0 };
+  const counts = { added: 0, renamed: 0, unknown: 0 };
   for (const { state, write } of people) {
-    if (state === 'pending' || state === 'unconfirmed') counts.unsure += 1;
+    if (state === 'pending' || state === 'unconfirmed') counts.unknown += 1;
     else if (write && isAddition(write.record)) counts.added += 1;
     else counts.renamed += 1;
   }
@@ -36,11 +36,11 @@ export function BatchHeader({ batch, categories, isOpen, onToggle }: Props) {
   const { color, name, time } = describeOrigin(batch.origin, categories);
   const tint = { backgroundColor: color.tint };
   const canUndo = people.some(isUndoable);
-  const { added, renamed, unsure } = countPeople(people);
+  const { added, renamed, unknown } = countPeople(people);
   const counts = [
     added && t.history.addedCount(added),
     renamed && t.history.renamedCount(renamed),
-    unsure && t.history.unsureCount(unsure),
+    unknown && t.history.unknownCount(unknown),
   ].filter(Boolean);
 
   return (
@@ -50,10 +50,10 @@ export function BatchHeader({ batch, categories, isOpen, onToggle }: Props) {
           repeatable
           testID="history-batch"
           aria-expanded={isOpen}
-          className="flex-1 flex-row items-center gap-1.5 py-2 pl-3"
+          className="flex-1 flex-row items-center gap-1.5 py-3 pl-3"
           style={tint}
           trailing={
-            <View className="max-w-[45%] justify-center px-2.5" style={tint}>
+            <View className="max-w-[44%] justify-center pr-2.5" style={tint}>
               {canUndo ? (
                 <TextButton
                   testID="undo-rename"

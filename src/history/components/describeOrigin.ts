@@ -14,7 +14,7 @@ const NO_COLOR = {
 };
 
 export const NO_BREAK_SPACE = '\u00A0';
-export const SEPARATOR = `${NO_BREAK_SPACE}· `;
+export const SEPARATOR = ' · ';
 
 /** An old undo record has no origin, and so no category or time to show. */
 export function describeOrigin(

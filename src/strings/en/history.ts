@@ -18,7 +18,7 @@ export const history = {
   was: (name: string) => `was ${name}`,
   addedCount: (amount: number) => `${amount} added`,
   renamedCount: (amount: number) => `${amount} renamed`,
-  unsureCount: (amount: number) => `${amount} unconfirmed`,
+  unknownCount: (amount: number) => `${amount} unknown`,
   allUndone: 'All undone',
   cutOff: (done: number, total: number) =>
     done > 0

@@ -17,10 +17,10 @@ export const history: Catalogue['history'] = {
     undoing: '되돌렸는지 아직 몰라요',
   },
   added: '추가됨',
-  was: (name) => `원래: ${name}`,
+  was: (name) => `이전: ${name}`,
   addedCount: (amount) => `${amount}명 추가`,
   renamedCount: (amount) => `${amount}명 변경`,
-  unsureCount: (amount) => `${amount}명 미확인`,
+  unknownCount: (amount) => `${amount}명 미확인`,
   allUndone: '모두 되돌림',
   cutOff: (done, total) =>
     done > 0

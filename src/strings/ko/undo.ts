@@ -7,7 +7,7 @@ export const undo: Catalogue['undo'] = {
   andMore: (names, amount) => `${names} 외 ${amount}명`,
   confirmTitle: '이 변경을 되돌릴까요?',
   confirmManyTitle: '변경을 모두 되돌릴까요?',
-  confirmOne: (now, before) => `지금: ${now}\n원래: ${before}`,
+  confirmOne: (now, before) => `지금: ${now}\n이전: ${before}`,
   confirmMany: (amount, names) =>
     `${amount}명의 이름을 원래대로 되돌려요: ${names}`,
   confirmRemoval: (amount, names) =>
