@@ -42,9 +42,6 @@ jest.mock('expo-contacts', () => ({
     return mockRig.library.Contact;
   },
 }));
-jest.mock('@/components/toast/showStorageProblem', () => ({
-  showStorageProblem() {},
-}));
 
 const goThrough = async (_name, call) => call();
 

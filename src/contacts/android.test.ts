@@ -60,6 +60,14 @@ describe('a rename', () => {
     expect((await addressBook.list()).map(({ id }) => id)).toEqual(ids);
   });
 
+  test('is not lost to a namesake that the same batch adds', async () => {
+    startAndroid([{ givenName: ARA.newName }]);
+    expect(await write([ARA, ...(await everyone())])).toEqual([
+      'saved',
+      'saved',
+    ]);
+  });
+
   test('writes no row if one is edited between the read and the write', async () => {
     startAndroid(withMessenger(HARIN));
     const edited = { ...HARIN, givenName: '하윤' };
@@ -221,6 +229,22 @@ test('200 linked contacts take at most 8 calls each and 1 MB, after 1,000 earlie
   }
 });
 
+test('with access off, nothing is written and nothing is judged by what the phone answers', async () => {
+  startAndroid([HARIN]);
+  await renameAll('earlier');
+  await killWhen(
+    (name) => name === 'create',
+    () => write([ARA], 'killed'),
+  );
+  const getPermissionsAsync = async () => ({ granted: false });
+  rig.library = { ...rig.library, getPermissionsAsync };
+  expect(await renameAll()).toEqual(['denied']);
+  expect(await undo('earlier')).toMatchObject({
+    leftAlone: [{ reason: 'denied' }],
+  });
+  expect(await statesAfterRestart()).toEqual(['saved', 'pending']);
+});
+
 test('a picked contact is followed to a new id, until it is deleted', async () => {
   [android.picked] = startAndroid([HARIN]);
   const picked = await pickContact();
@@ -252,24 +276,33 @@ describe.each(OLD_RECORDS)(
   ({ stored, rows, firstNames }) => {
     const undoBoth = async () => [await undo('g2'), await undo('g1')];
 
-    test('is undone, whichever call an earlier try was killed at', async () => {
-      for (let at = 0, calls = 0; calls >= at; at += 1) {
-        startAndroid();
-        android.rows = rows.map((row) => ({
-          ...row,
-          emails: [],
-          version: 1,
-          mode: '0',
-        }));
-        rig.storage.renames = JSON.stringify(stored);
-        calls = 0;
-        await killWhen(() => (calls += 1) > at, undoBoth);
-        expect(await undoBoth()).toMatchObject([
-          { leftAlone: [] },
-          { leftAlone: [] },
-        ]);
-        expect(androidNames()).toEqual(firstNames);
-      }
-    });
+    test.each(['killed', 'refused'])(
+      'is undone, whichever call an earlier try was %s at',
+      async (mishap) => {
+        for (let at = 0, calls = 0; calls >= at; at += 1) {
+          startAndroid();
+          android.rows = rows.map((row) => ({
+            ...row,
+            emails: [],
+            version: 1,
+            mode: '0',
+          }));
+          rig.storage.renames = JSON.stringify(stored);
+          calls = 0;
+          const isTime = () => calls++ === at;
+          await (mishap === 'killed'
+            ? killWhen(isTime, undoBoth)
+            : withCalls(
+                (_, call) => (isTime() ? refuse() : call()),
+                () => undo('g1'),
+              ));
+          expect(await undoBoth()).toMatchObject([
+            { leftAlone: [] },
+            { leftAlone: [] },
+          ]);
+          expect(androidNames()).toEqual(firstNames);
+        }
+      },
+    );
   },
 );

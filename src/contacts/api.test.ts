@@ -127,6 +127,13 @@ describe('Undo', () => {
       [{ contactId: '0', originalName: 'Club/Ara', newName: 'Ara' }],
       'second',
     );
+    // Killed once it has stored that it began.
+    let calls = 0;
+    await killWhen(
+      () => calls++ > 0,
+      () => undo('first'),
+    );
+    expect(await statesAfterRestart()).toEqual(['saved', 'saved']);
     expect(await undo('first')).toMatchObject({
       leftAlone: [{ reason: 'later' }],
     });
