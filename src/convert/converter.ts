@@ -29,18 +29,10 @@ const TYPING_PAUSE_MS = 250;
 export interface ConvertState extends Conversion {
   category: Category;
   settings: ReadingSettings;
-  /** The field's text and the name in it, while keys have taken them ahead of the rest. */
-  typing: { text: string; name: string } | null;
 }
 
-export const nameOf = ({ typing, single }: ConvertState) =>
-  (typing ?? single)?.name ?? '';
-
-export const resultOf = (state: ConvertState) =>
-  formatName(state.category.template, nameOf(state));
-
-export const isTooLong = (state: ConvertState) =>
-  isResultTooLong(resultOf(state));
+export const isTooLong = ({ category, single }: ConvertState) =>
+  !!single && isResultTooLong(formatName(category.template, single.name));
 
 /** Convert's state lives outside React, so a key renders only the parts that it changes. */
 export function createConverter(
@@ -52,29 +44,35 @@ export function createConverter(
     ...convertDraft(EMPTY_DRAFT, settings),
     category,
     settings,
-    typing: null,
   }));
+  // The field's text and the name in it, which keys take ahead of the store.
+  const live = createStore(() => ({ text: '', name: '' }));
+  let isAhead = false;
   let pause: ReturnType<typeof setTimeout> | undefined;
   let lastCopy = { text: '', at: 0 };
+
+  store.subscribe(({ text, single }) => {
+    if (!isAhead) live.setState({ text, name: single?.name ?? '' });
+  });
 
   /** The state with every key read. Actions start here, never from what is drawn. */
   function current(): ConvertState {
     const state = store.getState();
-    if (!state.typing) return state;
-    clearTimeout(pause);
-    const read = editText(state, state.typing.text, state.settings, true);
-    store.setState({ ...read, typing: null });
+    if (!isAhead) return state;
+    isAhead = false;
+    store.setState(editText(state, live.getState().text, state.settings, true));
     return store.getState();
   }
 
   function type(text: string): void {
     const state = store.getState();
-    const name = isOneKey((state.typing ?? state).text, text)
+    const name = isOneKey(live.getState().text, text)
       ? peekName(state, text, state.settings)
       : null;
     if (name === null)
       return store.setState(editText(current(), text, state.settings));
-    store.setState({ typing: { text, name } });
+    isAhead = true;
+    live.setState({ text, name });
     clearTimeout(pause);
     pause = setTimeout(current, TYPING_PAUSE_MS);
   }
@@ -140,7 +138,17 @@ export function createConverter(
       store.setState({ draft: { ...draft, unusedName: '' } });
   }
 
-  return { store, current, type, change, reread, chooseRows, copyNames, copy };
+  return {
+    store,
+    live,
+    current,
+    type,
+    change,
+    reread,
+    chooseRows,
+    copyNames,
+    copy,
+  };
 }
 
 export type Converter = ReturnType<typeof createConverter>;

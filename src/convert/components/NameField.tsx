@@ -14,7 +14,7 @@ import { selectRange } from '@/components/selectRange';
 import { StoreInput } from '@/components/StoreInput';
 import { showToast } from '@/components/toast/toastStore';
 import { t } from '@/strings';
-import { useConversion, useConverter, type ConvertState } from '../converter';
+import { useConversion, useConverter } from '../converter';
 import { FieldButtons } from './FieldButtons';
 
 // Room for the hint. It grows with the text size, until the buttons move to a line of their own.
@@ -22,8 +22,6 @@ const LEAST_WIDTH = 152;
 // One large line, or two small ones.
 const HEIGHT = 44;
 const TALL_HEIGHT = 154;
-
-const textOf = (state: ConvertState) => (state.typing ?? state).text;
 
 /** Someone who has just made a category comes to Convert to try it. */
 function useFocusOnNewCategory(field: RefObject<TextInput | null>): void {
@@ -42,7 +40,7 @@ function useFocusOnNewCategory(field: RefObject<TextInput | null>): void {
 
 export function NameField() {
   const { fontScale } = useWindowDimensions();
-  const { store, current, type, change, copy } = useConverter();
+  const { live, current, type, change, copy } = useConverter();
   const content = useConversion(({ text, isList }) => {
     if (isList) return 'list';
     if (text === '') return 'hint';
@@ -111,8 +109,8 @@ export function NameField() {
             variant={content === 'list' ? 'lines' : content}
             aria-label={t.convert.name}
             placeholder={t.convert.nameHint}
-            store={store}
-            textOf={textOf}
+            store={live}
+            textOf={({ text }) => text}
             onChangeText={type}
             onFocus={() => setEditing(true)}
             onBlur={leave}

@@ -1,19 +1,22 @@
 import { useContext } from 'react';
+import { useStore } from 'zustand';
 import {
   fitName,
   FormattedName,
   ResultMessage,
   ResultRoom,
 } from '@/categories';
+import { formatName } from '@/categories/domain/formatName';
 import { t } from '@/strings';
-import { resultOf, useConversion } from '../converter';
+import { useConversion, useConverter } from '../converter';
 import { ConvertedName } from './ConvertedName';
 
 export function ResultText() {
   const { template, colorIndex } = useConversion(({ category }) => category);
   const room = useContext(ResultRoom);
-  const size = useConversion(
-    (state) => state.single && fitName(resultOf(state), room),
+  const size = useStore(
+    useConverter().live,
+    ({ name }) => name && fitName(formatName(template, name), room),
   );
 
   if (!size) return <ResultMessage text={t.convert.resultHint} />;

@@ -1,3 +1,5 @@
+import { MAX_RESULT_LENGTH } from '@/categories/domain/formatName';
+import { MAX_TEMPLATE_LENGTH } from '@/categories/domain/template';
 import { extractName } from '@/extraction/domain/extractName';
 import { cleanText } from '@/lib/domain/cleanText';
 import { isOneKey, isSameList, typesOn } from './compareTexts';
@@ -10,12 +12,9 @@ import {
   NO_CHOICES,
   type ListChoices,
 } from './listChoices';
-import {
-  MAX_NAME_LENGTH,
-  onlyPerson,
-  readPeople,
-  type ReadingSettings,
-} from './people';
+import { onlyPerson, readPeople, type ReadingSettings } from './people';
+
+const NEVER_TOO_LONG = MAX_RESULT_LENGTH - MAX_TEMPLATE_LENGTH;
 
 /** The same list, with other text or other choices. */
 export function reviseList(
@@ -84,7 +83,7 @@ export function peekName(
   { region, templates: { current } }: ReadingSettings,
 ): string | null {
   if (isList) return '';
-  if (!single || draft.decision || text.length > MAX_NAME_LENGTH) return null;
+  if (!single || draft.decision || text.length > NEVER_TOO_LONG) return null;
   const person = onlyPerson(readList(text, { region, templates: current }));
   return person ? extractName(person.text, current, 'typed').name : null;
 }
