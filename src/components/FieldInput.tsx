@@ -40,7 +40,7 @@ export function FieldInput({
       lineBreakStrategyIOS="hangul-word"
       placeholderTextColor={theme.inkMuted}
       className={clsx(
-        'min-w-0 flex-1 pr-1 text-ink web:outline-none',
+        'min-w-0 flex-1 pr-1 text-ink web:outline-none web:[unicode-bidi:plaintext]',
         VARIANTS[variant],
       )}
       {...(onReturn && submitOnReturn(onReturn))}

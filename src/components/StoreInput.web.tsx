@@ -3,6 +3,9 @@ import type { TextInput } from 'react-native';
 import { FieldInput } from './FieldInput';
 import type { StoreInputProps } from './StoreInput';
 
+// With the default, 'auto', the time that Chromium takes for a paste grows faster than its lines.
+const DIRECTION = { dir: 'ltr' };
+
 // Given a `value`, React would rewrite the text area's contents on every key.
 export function StoreInput<State>(props: StoreInputProps<State>) {
   const { ref, store, textOf, ...rest } = props;
@@ -22,5 +25,5 @@ export function StoreInput<State>(props: StoreInputProps<State>) {
     return store.subscribe(show);
   }, [store, textOf]);
 
-  return <FieldInput ref={input} {...rest} />;
+  return <FieldInput ref={input} {...DIRECTION} {...rest} />;
 }

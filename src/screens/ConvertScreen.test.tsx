@@ -131,6 +131,7 @@ test('a half-typed name gets no offer', async () => {
   await launch();
   for (const text of ['김민ㅈ', 'Min-', 'Liam O’', 'Pike,']) {
     type(text);
+    await wait(250);
     expect(screen.queryByText(/^Use |Extracted/)).toBeNull();
   }
 });
@@ -154,4 +155,22 @@ test('a kept label lasts while typing on, and not for another name', async () =>
   expect(result()).toHaveTextContent('Club/Club/김민지');
   type('Club/김민수');
   expect(result()).toHaveTextContent('Club/김민수');
+});
+
+test('a key changes the result at once, and its offer after a pause', async () => {
+  await launch();
+  ['박서준', '박서준 선', '박서준 선배'].forEach(type);
+  expect(result()).toHaveTextContent('Club/박서준 선배');
+  expect(screen.queryByText('Use 박서준')).toBeNull();
+  await wait(250);
+  expect(screen.getByText('Use 박서준')).toBeOnTheScreen();
+});
+
+test('the key that makes a result too long disables Save at once', async () => {
+  await launch({ names: ['Ara'] });
+  await tap('pick-contact');
+  type('김'.repeat(95));
+  expect(screen.getByTestId('save')).toBeEnabled();
+  type('김'.repeat(96));
+  expect(screen.getByTestId('save')).toBeDisabled();
 });
