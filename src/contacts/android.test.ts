@@ -270,6 +270,23 @@ test('in Expo Go a contact can be picked, and saving needs the installed app', a
   expect(await statesAfterRestart()).toEqual([]);
 });
 
+function startFromOld({ stored, rows }) {
+  startAndroid();
+  const unchanged = { emails: [], version: 1, mode: '0' };
+  android.rows = rows.map((row) => ({ ...row, ...unchanged }));
+  rig.storage.renames = JSON.stringify(stored);
+}
+
+test('an older record stays open until its rows have been found', async () => {
+  startFromOld(OLD_RECORDS.find(({ stored }) => stored.unfinished));
+  let queries = 0;
+  await withCalls(
+    (name, call) => (name === 'query' && !queries++ ? refuse() : call()),
+    statesAfterRestart,
+  );
+  expect(await statesAfterRestart()).toEqual(['saved']);
+});
+
 // Each record and its rows are as that version's own code left them on the model.
 describe.each(OLD_RECORDS)(
   'version $stored.version’s record of $name',
@@ -280,14 +297,7 @@ describe.each(OLD_RECORDS)(
       'is undone, whichever call an earlier try was %s at',
       async (mishap) => {
         for (let at = 0, calls = 0; calls >= at; at += 1) {
-          startAndroid();
-          android.rows = rows.map((row) => ({
-            ...row,
-            emails: [],
-            version: 1,
-            mode: '0',
-          }));
-          rig.storage.renames = JSON.stringify(stored);
+          startFromOld({ stored, rows });
           calls = 0;
           const isTime = () => calls++ === at;
           await (mishap === 'killed'

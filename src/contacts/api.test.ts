@@ -68,6 +68,7 @@ describe('a rename', () => {
   test('that is ignored is read-only, and leaves no record', async () => {
     startIos({ ...NORA, readOnly: true });
     expect(await renameAll()).toEqual(['readOnly']);
+    expect(await write(await everyone(''))).toEqual(['readOnly']);
     expect(await records()).toEqual([]);
   });
 

@@ -61,7 +61,9 @@ export async function writeRename(
   let failure: WriteOutcome | undefined;
   try {
     await book.rows().rename(rows.map((row) => ({ row, name })));
-    if (showsAs(await book.read(record.key), record.newName)) return 'saved';
+    const card = await book.read(record.key);
+    if (showsAs(card, record.newName) && !showsAs(card, record.oldName))
+      return 'saved';
   } catch (error) {
     failure = await explainError(book, error);
   }
