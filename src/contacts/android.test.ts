@@ -46,6 +46,18 @@ describe('a rename', () => {
     expect(await statesAfterRestart()).toEqual([]);
   });
 
+  test('that a kill kept from being taken back is not called saved once a sync parts the rows', async () => {
+    startAndroid([
+      { ...HARIN, readOnly: true },
+      { ...HARIN, account: 'messenger' },
+    ]);
+    await killWhen(() => android.rows[1].version > 1, renameAll);
+    android.sync(android.rows[1]);
+    expect(await statesAfterRestart()).toEqual(['unconfirmed']);
+    await undo();
+    expect(androidNames()).toEqual([HARIN, HARIN]);
+  });
+
   test('is not stopped by a read-only messenger row or a namesake', async () => {
     const messenger = { ...HARIN, account: 'messenger', readOnly: true };
     const namesake = { givenName: '밴드부/김하린' };

@@ -28,9 +28,11 @@ export async function inspectRename(
   const renamed = rows.filter(({ isNew }) => isNew);
   if (!rows[0]) return 'missing';
   if (rows.every(({ isOld }) => isOld)) return 'untouched';
-  for (const { row } of renamed)
-    if (await shows(book, row, record.newName)) return 'saved';
-  if (renamed.length > 0) return 'hidden';
+  if (renamed[0]) {
+    // The contact that was asked for counts, even if a sync has since taken these rows out of it.
+    const [row = renamed[0].row] = await book.rows().ofContact(record.key);
+    return (await shows(book, row, record.newName)) ? 'saved' : 'hidden';
+  }
   // A messenger may have given its own row a name that nobody sees.
   return (await shows(book, rows[0].row, record.oldName))
     ? 'untouched'
