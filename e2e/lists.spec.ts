@@ -73,6 +73,6 @@ test('a list is edited in a tall field, which takes Return and lets a tap land o
   await expect
     .poll(() => clipboard(page))
     .toBe('Club/김민지\nClub/박서준\nClub/이하린');
-  await press(page, 'Done');
+  await press(page, 'Collapse');
   expect(await height()).toBe(short);
 });

@@ -65,7 +65,7 @@ export const CONVERT_PLACES = {
         page,
         `컴공 신입 연락망\n${SHEET}\n\n총무 오세린 010-9999-8888`,
       );
-      await press(page, t.common.done);
+      await press(page, t.convert.collapse);
       await page.getByText(t.convert.show, { exact: true }).click();
     },
     shows: (t) => t.convert.guesses.below,

@@ -191,10 +191,10 @@ test('a list is edited in a tall field, where Return makes a new line', async ()
   for (const text of ['김민지\n박서준', '김민지\n']) {
     type(text);
     expect(field().props.submitBehavior).not.toBe('submit');
-    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Collapse' })).toBeOnTheScreen();
   }
-  await tap('Done');
-  expect(screen.queryByText('Done')).toBeNull();
+  await tap('Collapse');
+  expect(screen.queryByText('Collapse')).toBeNull();
 });
 
 test('the rows wait for a pause in the typing', async () => {

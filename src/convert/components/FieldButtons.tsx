@@ -42,8 +42,8 @@ export const FieldButtons = memo(function FieldButtons({
       />
       {isTall && (
         <FieldButton
-          icon="checkmark"
-          label={t.common.done}
+          icon="chevron-up"
+          label={t.convert.collapse}
           onPress={stopEditing}
         />
       )}

@@ -74,7 +74,7 @@ export function convertDraft(
   if (choices)
     return { draft, text: draft.typed, list, isList: true, single: null };
 
-  let single = typedName(typed ?? '', list, decision, settings);
+  let single = typed ? typedName(typed, list, decision, settings) : null;
   if (pick) {
     const reading = withAnswer(
       readContactName(pick.contact, settings.templates),
@@ -85,13 +85,13 @@ export function convertDraft(
     if (typed === null || cleanText(typed) === own.name)
       single = { ...own, isPicked: true };
   }
-  const text = typed ?? single.name;
+  const text = typed ?? single?.name ?? '';
   return {
     draft,
     text,
     list,
     isList: false,
-    single: single.name ? single : null,
+    single: single?.name ? single : null,
   };
 }
 

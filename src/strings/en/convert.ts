@@ -7,6 +7,7 @@ export const convert = {
   name: 'Name',
   nameHint: 'Name or list',
   clear: 'Clear name',
+  collapse: 'Collapse',
   contacts: 'Contacts',
   pick: 'Pick from contacts',
   result: 'Result',

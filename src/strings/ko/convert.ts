@@ -7,6 +7,7 @@ export const convert: Catalogue['convert'] = {
   name: '이름',
   nameHint: '이름 또는 명단',
   clear: '이름 지우기',
+  collapse: '접기',
   contacts: '연락처',
   pick: '연락처 고르기',
   result: '결과',
@@ -36,8 +37,8 @@ export const convert: Catalogue['convert'] = {
     return selected === all ? `${all}명` : `${all}명 중 ${selected}명`;
   },
   guesses: {
-    above: '명단 위에 있던 줄:',
-    below: '명단 아래에 있던 줄:',
+    above: '명단 위:',
+    below: '명단 아래:',
     within: '모양이 다른 줄:',
     noShape: '찾은 곳:',
   },
@@ -45,7 +46,7 @@ export const convert: Catalogue['convert'] = {
   lineCount: (amount) => `${amount}줄`,
   columnCount: (amount) => `열 ${amount}개`,
   show: '보기',
-  hide: '접기',
+  hide: '숨기기',
   bringIn: (line) => `명단에 넣기: ${line}`,
   columns: '열 설정',
   unnamedColumn: (position) => `${position}번째 열`,
