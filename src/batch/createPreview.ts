@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { KnownTemplates } from '@/categories/domain/knownTemplates';
+import { countNames } from '@/contacts/domain/book/countNames';
 import { isWorthAsking } from '@/extraction/domain/aiRules';
 import {
   stopAsking,
@@ -8,7 +9,6 @@ import {
 } from '@/extraction/domain/createNameAssistant';
 import { readContactName, withAnswer } from '@/extraction/domain/readName';
 import { cleanText } from '@/lib/domain/cleanText';
-import { groupInto } from '@/lib/domain/groupInto';
 import { readPhoneNumber } from '@/lib/domain/phoneNumber';
 import { arrangeRows, type PreviewItem } from './domain/arrangeRows';
 import type {
@@ -72,7 +72,7 @@ export function createPreview(
   batch: BatchPeople,
   { template, templates, region, assistant }: Setting,
 ) {
-  const contactsByName = groupInto(batch.contacts, (one) => one.displayName);
+  const nameCounts = countNames(batch.contacts);
   const list = 'people' in batch ? batch : { contacts: [], people: [] };
   const findCandidates = createCandidateFinder(list, templates, region);
 
@@ -87,7 +87,7 @@ export function createPreview(
 
   function show(named: BatchRow[]) {
     const before = store.getState();
-    const rows = markIncluded(named, contactsByName);
+    const rows = markIncluded(named, nameCounts);
     const statuses = rows.map((row, index) => {
       const old = before.statuses[index];
       return old && (row === before.rows[index] || looksSame(old, row))
@@ -160,7 +160,7 @@ export function createPreview(
     store,
     includedRows: () => store.getState().rows.filter((row) => row.isIncluded),
     hasNamesake: ({ contact }: Pick<BatchRow, 'contact'>) =>
-      !!contact && contactsByName.get(contact.displayName)?.length !== 1,
+      !!contact && nameCounts.get(contact.displayName) !== 1,
 
     edit(at: number, typed: string) {
       const { rows, isTouched } = store.getState();

@@ -27,7 +27,7 @@ const personOf = (row: BatchRow) => row.contact?.displayName ?? row;
  */
 export function markIncluded(
   rows: readonly BatchRow[],
-  contactsByName: ReadonlyMap<string, readonly { id: string }[]>,
+  nameCounts: ReadonlyMap<string, number>,
 ): BatchRow[] {
   const wanting = groupInto(
     rows.filter(({ blocker, switched }) => !blocker && switched !== false),
@@ -42,16 +42,15 @@ export function markIncluded(
           personOf(other) !== personOf(row) &&
           (row.isEdited || !other.isEdited),
       );
-  const isSurelyRenamed = ({ id }: { id: string }) =>
-    rows.some(
-      (row) =>
-        row.contact?.id === id &&
-        isReady(row) &&
-        !hasRival(row) &&
-        !contactsByName.has(row.newName),
-    );
+  const isSurelyRenamed = (row: BatchRow) =>
+    isReady(row) && !hasRival(row) && !nameCounts.has(row.newName);
+  const countLeaving = (name: string) =>
+    rows.filter(
+      (row) => row.contact?.displayName === name && isSurelyRenamed(row),
+    ).length;
   const isTaken = ({ newName }: BatchRow) =>
-    contactsByName.get(newName)?.every(isSurelyRenamed) === false;
+    nameCounts.has(newName) &&
+    nameCounts.get(newName) !== countLeaving(newName);
 
   return rows.map((row) => {
     const clashes = !row.blocker && (hasRival(row) || isTaken(row));

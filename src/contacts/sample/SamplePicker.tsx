@@ -15,7 +15,7 @@ export function SamplePicker({
   onChoose: (id: string | null) => void;
 }) {
   const { data } = useContactList();
-  const { field, shown, namesakes } = useContactSearch(data?.contacts);
+  const { field, shown, hasNamesake } = useContactSearch(data?.contacts);
 
   return (
     <Sheet title={t.contacts.sampleTitle} onClose={() => onChoose(null)}>
@@ -33,10 +33,7 @@ export function SamplePicker({
               className="flex-row border-b border-rule px-1 py-3"
               onPress={() => onChoose(item.id)}
             >
-              <ContactName
-                contact={item}
-                hasNamesake={namesakes.has(item.displayName)}
-              />
+              <ContactName contact={item} hasNamesake={hasNamesake(item)} />
             </Tappable>
           )}
         />

@@ -10,7 +10,7 @@ import type { TextInput } from 'react-native';
 import { selectRange } from '@/components/selectRange';
 import { languageTag } from '@/strings';
 import type { ContactSummary } from '../domain/book/addressBook';
-import { findNamesakes } from '../domain/book/findNamesakes';
+import { countNames } from '../domain/book/countNames';
 import { createContactSearch } from '../domain/createContactSearch';
 
 const NOBODY: readonly ContactSummary[] = [];
@@ -64,7 +64,8 @@ export function useContactSearch(contacts = NOBODY) {
       () => search?.(query) ?? firstByName(contacts),
       [contacts, query, search],
     ),
-    namesakes: useMemo(() => findNamesakes(indexed), [indexed]),
+    hasNamesake: ({ displayName }: ContactSummary) =>
+      (countNames(indexed).get(displayName) ?? 0) > 1,
     /** Who matches the field now, even if the list has yet to catch up. */
     findMatches: () =>
       search?.(lastTyped.current) ??

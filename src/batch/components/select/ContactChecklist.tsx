@@ -104,7 +104,7 @@ export function ContactChecklist({
         renderItem={({ item, index }) => (
           <ChecklistRow
             contact={item}
-            hasNamesake={search.namesakes.has(item.displayName)}
+            hasNamesake={search.hasNamesake(item)}
             selection={selection}
             onToggle={toggle}
             first={index === 0}
