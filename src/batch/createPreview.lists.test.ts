@@ -255,3 +255,20 @@ test.each([
   });
   expect(describeRows(preview)).toEqual([expected]);
 });
+
+test('a new category does not turn "Add as new" into a rename', () => {
+  const preview = previewOf([['Club/민지', NUMBER]], {
+    listed: [['김민지', NUMBER]],
+  });
+  choose(preview, 0, 'add');
+  preview.retarget('{name} (Work)');
+  expect(preview.applied()).toEqual(['Club/민지', '김민지 (Work)']);
+});
+
+test('a switch that chooses a contact does not approve a risk that was not yet shown', () => {
+  const preview = previewOf(['#권오성'], { listed: [['권오성']] });
+  preview.include(0, true);
+  expect(preview.applied()).toEqual(['#권오성']);
+  preview.include(0, true);
+  expect(preview.applied()).toEqual(['Club/권오성']);
+});
