@@ -13,6 +13,8 @@ export interface Span {
 interface Label extends TemplateLabel {
   /** Without its spaces. */
   length: number;
+  /** In lower case. A text that lacks one is passed over without running the patterns. */
+  characters: string[];
   before: RegExp;
   after: RegExp;
 }
@@ -24,6 +26,7 @@ export interface LabelCut extends Span {
 
 // Spaces inside a label are optional, and so is an emoji's variation selector.
 const REQUIRED = /[^ \ufe0e\ufe0f]/gu;
+const PLAIN = /[!-~가-힣]/g;
 const SELECTOR = '[\\ufe0e\\ufe0f]?';
 const REACH = 4 * MAX_TEMPLATE_LENGTH;
 // These belong to the character before them, so a name cannot start with one.
@@ -48,7 +51,10 @@ function compile(template: string): Label[] {
   const gapAfter = /^ [\p{L}\p{Nd}]/u.test(suffix) ? ' ' : ' ?';
   const before = new RegExp(`^${patternOf(prefix)}${gapBefore}`, flags);
   const after = new RegExp(`${gapAfter}${patternOf(suffix)}$`, flags);
-  return [{ prefix, suffix, length, before, after }];
+  const characters = ((prefix + suffix).match(PLAIN) ?? []).map((one) =>
+    one.toLowerCase(),
+  );
+  return [{ prefix, suffix, length, characters, before, after }];
 }
 
 /** Remembers what `build` made of each list of templates, since every keystroke needs it. */
@@ -79,8 +85,11 @@ export function findLabels(
   const head = text.slice(span.start, Math.min(span.end, span.start + REACH));
   const tail = text.slice(Math.max(span.start, span.end - REACH), span.end);
 
+  const ends = (head + tail).toLowerCase();
+  const isThere = (character: string) => ends.includes(character);
   const cuts: LabelCut[] = [];
   for (const label of labelsOf(templates)) {
+    if (!label.characters.every(isThere)) continue;
     const before = label.before.exec(head);
     const after = before && label.after.exec(tail);
     if (!after) continue;
