@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { KnownTemplates } from '@/categories/domain/knownTemplates';
+import { PLACEHOLDER } from '@/categories/domain/template';
 import { countNames } from '@/contacts/domain/book/countNames';
 import { isWorthAsking } from '@/extraction/domain/aiRules';
 import {
@@ -268,4 +269,13 @@ export function createPreview(
       }
     },
   };
+}
+
+/** Code is slow on its first run, so Select has it run on a few contacts while the user is still choosing. */
+export function warmUpPreview(contacts: BatchPeople['contacts']): void {
+  const templates = { current: [], former: [] };
+  createPreview(
+    { contacts, selected: contacts.slice(0, 20) },
+    { template: PLACEHOLDER, templates, region: null, assistant: null },
+  );
 }

@@ -39,7 +39,8 @@ const withKept = (template: string, name: string, pieces: RowPiece[]) =>
 /** What choosing this name would give, with the pieces that are being kept. */
 export function resultOfOffer(row: PieceOwner, name: string, naming: Naming) {
   const { original, whole } = row.reading;
-  if (name === whole) return name;
+  const mayKeep = row.isInFormat || row.ownPieces || naming.keptPills.size > 0;
+  if (name === whole || !mayKeep) return name;
   const pieces = findPieces(original, name, naming.template, naming.templates);
   return formatWithPieces(PLACEHOLDER, name, pieces, (piece) =>
     isWanted(row, piece, naming),

@@ -40,13 +40,15 @@ function labelPieces(
 
 /** As whole words if it can be: the second Dan of "Dance/Dan". */
 function indexOfName(text: string, name: string): number {
+  const at = text.indexOf(name);
+  if (at === text.lastIndexOf(name)) return at;
   const words = readWords(text);
   const first = words.find(
     ({ start }) =>
       text.startsWith(name, start) &&
       words.some(({ end }) => end === start + name.length),
   );
-  return first?.start ?? text.indexOf(name);
+  return first?.start ?? at;
 }
 
 /** All that stands around `name` in cleaned text, in order. The target's own label stays, so it is no piece. */

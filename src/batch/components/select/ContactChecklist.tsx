@@ -13,11 +13,15 @@ import {
   type ContactSummary,
 } from '@/contacts';
 import { t } from '@/strings';
+import { warmUpPreview } from '../../createPreview';
 import { useSelection } from '../../hooks/useSelection';
 import type { SelectedContacts } from '../../domain/batchRow';
 import { ChecklistRow } from './ChecklistRow';
 import { SelectionButtons } from './SelectionButtons';
 import { SelectionFooter } from './SelectionFooter';
+
+// Once the list is drawn, and before a finger can reach it.
+const WARM_UP_MS = 100;
 
 interface Props {
   contacts: readonly ContactSummary[];
@@ -55,6 +59,11 @@ export function ContactChecklist({
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, review]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => warmUpPreview(contacts), WARM_UP_MS);
+    return () => clearTimeout(timer);
+  }, [contacts]);
 
   const nobody =
     contacts.length === 0 ? (
