@@ -64,7 +64,7 @@ for (const [locale, t] of LANGUAGES) {
       await tap(page, 'batch-convert', 'contact-search');
       await page.keyboard.type('신입');
       await tap(page, 'select-all', 'preview', 'use-suggestions', 'apply');
-      await press(page, t.batch.done);
+      await press(page, t.common.done);
       expect(await givenNames(page)).toEqual([
         ...MEMBERS.map((name) => `밴드부/${name}`),
         ...others,

@@ -13,7 +13,7 @@ const OLD_RENAMES = ['Owen Hart', '정예린', '한소희'].map((name, index) =>
 async function addList(page, t) {
   await type(page, 'Harin Lee +82 10-2345-6701\nNora Pike +1 202 555 0141');
   await tap(page, 'add-to-contacts', 'apply');
-  await press(page, t.batch.done);
+  await press(page, t.common.done);
 }
 
 export const HISTORY_PLACES = {
@@ -21,7 +21,7 @@ export const HISTORY_PLACES = {
     async reach(page, t) {
       await save(page);
       await tap(page, ...TO_PREVIEW, 'apply');
-      await press(page, t.batch.done);
+      await press(page, t.common.done);
       await tap(page, 'tab-history');
     },
     shows: (t) => t.history.was('Ara Han (Work)'),
@@ -75,7 +75,7 @@ export const HISTORY_PLACES = {
   'the undo report': {
     taps: [...TO_PREVIEW, 'apply'],
     async reach(page, t) {
-      await press(page, t.batch.done);
+      await press(page, t.common.done);
       await page.getByRole('radio', { name: 'Work' }).click();
       await pick(page, 'Chan Oh');
       await tap(page, 'save', 'tab-history');

@@ -115,5 +115,4 @@ export const batch = {
   was: (name: string) => `was ${name}`,
   retry: 'Retry failed',
   resume: (amount: number) => `Save the rest (${amount})`,
-  done: 'Done',
 };

@@ -112,5 +112,4 @@ export const batch: Catalogue['batch'] = {
   was: (name) => `이전: ${name}`,
   retry: '실패만 재시도',
   resume: (amount) => `나머지 저장하기 (${amount})`,
-  done: '완료',
 };

@@ -10,6 +10,8 @@ import { gatherPills } from '../../domain/pills';
 import { PiecePill } from './PiecePill';
 
 const PILLS_IN_A_LINE = 12;
+// As many as the narrowest phone shows without scrolling.
+const PILLS_IN_VIEW = 3;
 
 interface Props {
   preview: Preview;
@@ -40,7 +42,7 @@ export function PieceStrip({ preview, isInFormat }: Props) {
     <>
       <View className="flex-row flex-wrap items-end justify-between">
         <SectionLabel text={isInFormat ? t.batch.staying : t.batch.comingOff} />
-        {all.length > PILLS_IN_A_LINE / 2 && (
+        {all.length > PILLS_IN_VIEW && (
           <TextButton
             className="-mb-1.5"
             label={

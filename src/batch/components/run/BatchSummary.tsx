@@ -66,19 +66,19 @@ export function BatchSummary({ run, unselected = [], onDone }: Props) {
   ];
 
   const isList = results.some(({ row }) => row.match);
-  const savedText = [
-    added > 0 && t.batch.addedCount(added),
-    renamed > 0 && t.batch[isList ? 'renamedCount' : 'savedCount'](renamed),
-  ]
-    .flatMap((text) => (text ? `${text}, ` : []))
-    .join('');
-  const failedText = t.batch.failedCount(failed.length);
+  const counts = [
+    added > 0 && `${t.batch.addedCount(added)},`,
+    renamed > 0 &&
+      `${t.batch[isList ? 'renamedCount' : 'savedCount'](renamed)},`,
+    t.batch.failedCount(failed.length),
+  ].filter((text) => text !== false);
+  const headline = counts.join(' ');
   const applyAgain = (results: RowResult[]) =>
     run.apply(results.map(({ row }) => row));
 
   useEffect(
-    () => AccessibilityInfo.announceForAccessibility(savedText + failedText),
-    [savedText, failedText],
+    () => AccessibilityInfo.announceForAccessibility(headline),
+    [headline],
   );
 
   const header = (
@@ -88,14 +88,19 @@ export function BatchSummary({ run, unselected = [], onDone }: Props) {
         failed={failed.length}
         remaining={pending.length}
       >
-        {savedText}
-        <AppText
-          variant="result"
-          className="web:whitespace-nowrap"
-          tone={failed.length > 0 ? 'danger' : 'ink'}
-        >
-          {failedText}
-        </AppText>
+        {counts.flatMap((text, index) => [
+          index > 0 && ' ',
+          <AppText
+            key={text}
+            variant="result"
+            className="web:!inline-block"
+            tone={
+              failed.length > 0 && text === counts.at(-1) ? 'danger' : 'ink'
+            }
+          >
+            {text}
+          </AppText>,
+        ])}
       </TallyCard>
       <View className="flex-row flex-wrap justify-center gap-x-6">
         {failed.some(({ outcome }) => outcome === 'denied') && (
@@ -173,7 +178,7 @@ export function BatchSummary({ run, unselected = [], onDone }: Props) {
         )}
         <Button
           className="min-w-28 grow"
-          label={t.batch.done}
+          label={t.common.done}
           disabled={isUndoing}
           onPress={() => onDone(results.every(gotIn))}
         />
