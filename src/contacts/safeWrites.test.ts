@@ -1,5 +1,6 @@
 // The promises of a safe write, on both phones, with a mishap at every call to the phone or to storage.
 import * as fc from 'fast-check';
+import { Contact, nameOf as compose } from '../../test/androidContacts';
 import {
   android,
   ios,
@@ -81,6 +82,7 @@ const PHONES = {
         phones: row.phones.map(({ number }) => number),
         rest: [row.company, row.mode, !!row.nameId],
       })),
+    shown: (id) => new Contact(id).getFullName(),
     sync(kind) {
       for (const row of [...android.rows]) android.sync(row);
       const name = toNameParts(android.rows.at(-1));
@@ -95,6 +97,7 @@ const PHONES = {
         name: JSON.stringify(toNameParts(rows[0])),
         rest: [company],
       })),
+    shown: (id) => compose(ios.people.get(id).rows[0]),
     sync() {},
   },
 };
@@ -103,7 +106,7 @@ const whole = (givenName) => JSON.stringify({ givenName });
 const keyOf = ({ contactId, rowId }) => rowId ?? contactId;
 const withoutGrouping = (rows) => rows.map(({ contactId, ...row }) => row);
 
-async function expectTrueOutcomes(requests, outcomes, before, after) {
+async function expectTrueOutcomes(requests, outcomes, before, after, shown) {
   const nameOf = ({ id }) => after.find((row) => row.id === id).name;
   for (const [index, request] of requests.entries()) {
     const outcome = outcomes[index];
@@ -122,11 +125,8 @@ async function expectTrueOutcomes(requests, outcomes, before, after) {
     );
     const allowed = { saved: [newNames], unconfirmed: [oldNames, newNames] };
     expect(allowed[outcome] ?? [oldNames]).toContainEqual(own.map(nameOf));
-    // An added row may regroup a contact, but a rename never does.
-    if (outcome === 'saved' && after.length === before.length)
-      expect((await addressBook.read(request.contactId)).fullName).toBe(
-        request.newName,
-      );
+    if (outcome === 'saved')
+      expect(shown.get(request.contactId)).toBe(request.newName);
   }
 }
 
@@ -139,26 +139,38 @@ async function play(phone, story, struckCall) {
   /** For each batch: its requests, and the rows that it changed with both their names. */
   const done = [];
   let wasStruck = false;
+  /** The name that each contact showed as its rows were last written, before an added row or a sync regrouped them. */
+  let shown;
+
+  const regrouped = [];
+  async function noteWritten(before) {
+    for (const { id, contactId, name } of phone.rows()) {
+      const was = before.find((row) => row.id === id);
+      if (contactId !== was.contactId) regrouped.push(id);
+      if (name !== was.name) shown.set(contactId, await phone.shown(contactId));
+    }
+  }
 
   /** `mayHave` is checked after every call, as a sync could read a name then. */
   async function run(isStruck, work, mayHave) {
     const before = new Map(phone.rows().map(({ id, name }) => [id, name]));
     const wrong = [];
     let calls = 0;
-    const result = await withCalls(async (_, call) => {
+    const result = await withCalls(async (name, call) => {
       const since = isStruck ? calls++ - struckCall : -1;
       wasStruck ||= since === 0;
       const isLasting = mishap === 'kill' || mishap === 'outage';
       if (isLasting ? since >= 0 : since === 0 && mishap === 'failure')
         refuse();
-      const answer = await call();
+      const [rows, answer] = [phone.rows(), await call()];
+      if (name === 'apply' || name === 'patch') await noteWritten(rows);
       const changed = phone
         .rows()
         .filter((row) => row.name !== (before.get(row.id) ?? row.name));
       wrong.push(...changed.filter((row) => !mayHave(row, before.get(row.id))));
       return since === 0 ? refuse() : answer;
     }, work);
-    expect(wrong).toEqual([]);
+    expect({ wrong, regrouped }).toEqual({ wrong: [], regrouped: [] });
     if (isStruck && mishap === 'kill') restart();
     return result;
   }
@@ -166,6 +178,7 @@ async function play(phone, story, struckCall) {
   async function save(wishes, isStruck) {
     const groupId = `batch ${done.length}`;
     const [contacts, before] = [await addressBook.list(), phone.rows()];
+    shown = new Map(contacts.map(({ id, displayName }) => [id, displayName]));
     const wished = wishes.map(({ who, newName, isAdded }, index) => {
       const number = `010-2000-00${done.length}${index}`;
       const { id, displayName } = contacts[who % contacts.length];
@@ -196,7 +209,13 @@ async function play(phone, story, struckCall) {
     for (const isHit of isStruck && isRetried ? [true, false] : [isStruck]) {
       const atStart = phone.rows();
       const outcomes = await apply(isHit);
-      await expectTrueOutcomes(requests, outcomes, atStart, phone.rows());
+      await expectTrueOutcomes(
+        requests,
+        outcomes,
+        atStart,
+        phone.rows(),
+        shown,
+      );
       if (!isStruck)
         expect(['saved', 'readOnly']).toEqual(expect.arrayContaining(outcomes));
     }
