@@ -44,8 +44,7 @@ export function previewOf(
     },
   );
   const rows = () => preview.store.getState().rows;
-  const textOf = ({ piece }) =>
-    piece.kind === 'title' ? 'Titles' : piece.text;
+  const textOf = ({ kind, text }) => (kind === 'title' ? 'Titles' : text);
 
   /** The address book as Apply would leave it. */
   const bookAfter = () => [

@@ -76,8 +76,7 @@ export const BATCH_PLACES = {
   'Preview with suggestions taken and pieces kept': {
     data: WITH_PIECES,
     taps: [...TO_PREVIEW, 'use-suggestions', 'piece', 'old-name'],
-    reach: (page, t) => page.getByText(t.batch.allPieces(8)).click(),
-    shows: (t) => t.batch.fewerPieces,
+    shows: (t) => t.batch.shortcuts.suggestions.takeBack,
   },
   'Preview of a list with limited access': {
     data: { ...WITH_PARENT, access: 'limited' },

@@ -31,6 +31,7 @@ test.each([
   [['김민지', NUMBER], [['민지', NUMBER]], 'rename 0'],
   [['김민지', NUMBER], [['민지 김', NUMBER]], 'rename 0'],
   [['김민지', NUMBER], [[NUMBER, NUMBER]], 'rename 0'],
+  [['Nora Pike', NUMBER], [['Nora', NUMBER]], 'rename 0'],
   [['Min-ji Kim', NUMBER], [['KIM Minji', NUMBER]], 'rename 0'],
   [['Hana Seo', NUMBER], [['Dr. Hana Seo', NUMBER]], 'rename 0'],
   [['Dr. Hana Seo', NUMBER], [['Hana Seo', NUMBER]], 'rename 0'],
@@ -47,6 +48,8 @@ test.each([
   [['Max Dunn', NUMBER], [['Max babysitter', NUMBER]], 'look? add, rename 0'],
   [['김민지', NUMBER], [['김민수', NUMBER]], 'look? add, rename 0'],
   [['Nora Pike', NUMBER], [['Owen Pike', NUMBER]], 'look? add, rename 0'],
+  [['Nora Pike', NUMBER], [['Pike', NUMBER]], 'look? add, rename 0'],
+  [['Kim Jisoo', NUMBER], [['Kim', NUMBER]], 'look? add, rename 0'],
   [['Nora', NUMBER], [['Nora Pike', NUMBER]], 'look? add, rename 0'],
   [
     ['김민지', NUMBER],
@@ -180,13 +183,13 @@ test('pasting a list again keeps hand-typed years, unless their pill is tapped',
       templates: ['컴공 {name}'],
     },
   );
-  ['suggestions', 'nameMatches', 'listedNames'].forEach(preview.take);
+  ['suggestions', 'nameMatches'].forEach(preview.take);
   expect(preview.applied()).toEqual(['컴공 23 김민지', '컴공 24 박서준']);
   preview.tapPill('23');
   expect(preview.applied()).toEqual(['컴공 김민지', '컴공 24 박서준']);
 });
 
-test("a column's text needs no look, is never doubled, and reaches those in the format in one tap", () => {
+test("a column's text needs no look, is never doubled, and reaches one in the format by a tap on its row", () => {
   const year = { before: '23' };
   const preview = previewOf(
     [
@@ -207,7 +210,7 @@ test("a column's text needs no look, is never doubled, and reaches those in the 
     '컴공 박서준',
     '컴공 23 이하린 보컬',
   ]);
-  preview.take('listedNames');
+  choose(preview, 1, 'rename 1');
   expect(preview.applied()[1]).toBe('컴공 23 박서준');
 });
 
@@ -238,7 +241,7 @@ test('no shortcut renames a contact that may be someone else', () => {
   const preview = previewOf(book, {
     listed: [['Morgan Stanley'], ['김민지', NUMBER]],
   });
-  ['nameMatches', 'listedNames'].forEach(preview.take);
+  preview.take('nameMatches');
   expect(describeRows(preview)).toEqual([
     'look? rename 0',
     'unchanged? add, rename 1',
@@ -271,4 +274,14 @@ test('a switch that chooses a contact does not approve a risk that was not yet s
   expect(preview.applied()).toEqual(['#권오성']);
   preview.include(0, true);
   expect(preview.applied()).toEqual(['Club/권오성']);
+});
+
+test('a switch does not choose between contacts of one name', () => {
+  const book = [
+    ['최유나', NUMBER],
+    ['최유나', OTHER],
+  ];
+  const preview = previewOf(book, { listed: [['최유나']] });
+  preview.include(0, true);
+  expect(preview.bookAfter()).toEqual(book);
 });

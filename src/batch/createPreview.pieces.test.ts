@@ -134,3 +134,9 @@ test('an edited row strikes out what the edit leaves off', () => {
     { text: 'Club/' },
   ]);
 });
+
+test('a pill does not count a row that was edited by hand', () => {
+  const preview = previewOf(['Ara (Work)', 'Bomi (Work)']);
+  preview.edit(0, 'Club/Ara (Work)');
+  expect(preview.pills()).toEqual(['(Work) 1 off']);
+});

@@ -55,9 +55,7 @@ const pick = (list, at) => list[at % list.length];
 /** Everything that the user can do to row `at`. `n` picks among its options. */
 const STEPS = {
   shortcut: (preview, _, n) =>
-    preview.take(
-      pick(['suggestions', 'wholeNames', 'nameMatches', 'listedNames'], n),
-    ),
+    preview.take(pick(['suggestions', 'wholeNames', 'nameMatches'], n)),
   switchOn: (preview, at) => preview.include(at, true),
   offer: (preview, at, n) =>
     preview.decide(
@@ -99,10 +97,7 @@ const STEPS = {
       ],
       n,
     );
-    preview.edit(
-      at,
-      formatWithPieces(preview.store.getState().naming.template, slot, []),
-    );
+    preview.edit(at, formatWithPieces(preview.naming.template, slot));
   },
   retarget: (preview, _, n) => preview.retarget(pick(templates, n)),
 };
@@ -120,7 +115,7 @@ function tapped(contacts, listed, target, taps) {
 
 function expectQuietSecondRun(contacts, listed, firstTarget, taps) {
   const first = tapped(contacts, listed, firstTarget, taps);
-  const target = first.store.getState().naming.template;
+  const target = first.naming.template;
   const second = previewOf(first.bookAfter(), { listed, templates, target });
   const again = () =>
     second

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import cases from '../../test/cases/batch.json';
 import { previewOf, TEMPLATES } from '../../test/previews';
-import { needsLook } from './domain/inclusion';
+import { arrangeRows } from './domain/arrangeRows';
 
 test.each(cases)('$stored: $why', ({ stored, right, sure, ...options }) => {
   const preview = previewOf([stored], options);
@@ -20,13 +20,17 @@ test('after the first key of an edit, nothing but its field renders', () => {
   expect(preview.applied()[1]).toBe('Club/Bomi Seok');
 });
 
-test('rows that need a look come first, and stay there once decided', () => {
-  const preview = previewOf(['Club/Chan', 'Robotics/Sumi', 'Bomi', '김태형']);
-  preview.take('suggestions');
-  expect(
-    preview.store.getState().items.map((item) => item.name ?? item),
-  ).toEqual(['look', 1, 3, 'ready', 2, 'unchanged', 0]);
-  expect(preview.rows().filter(needsLook)).toHaveLength(1);
+test('rows that need a look come first, and those in the format last', () => {
+  const { rows } = previewOf(['Club/Chan', 'Robotics/Sumi', 'Bomi', '김태형']);
+  expect(arrangeRows(rows())).toEqual([
+    'look',
+    1,
+    3,
+    'ready',
+    2,
+    'unchanged',
+    0,
+  ]);
 });
 
 test.each(['suggestions', 'wholeNames'])(
@@ -79,12 +83,18 @@ test("an edit that takes another row's name holds back only itself", () => {
   expect(preview.applied()).toEqual(['Club/Ara', 'Bomi']);
 });
 
-test('a name is free once its contact is surely being renamed', () => {
-  const preview = previewOf(['Ara', 'Club/Ara', 'Club/Bomi']);
-  preview.edit(1, 'Club/Bomi');
-  expect(preview.applied()).toEqual(['Ara', 'Club/Ara', 'Club/Bomi']);
+test('a name is not free while its contact has it, since that rename may fail', () => {
+  const preview = previewOf(['Ara', 'Club/Ara']);
   preview.edit(1, 'Club/Ara Han');
-  expect(preview.applied()).toEqual(['Club/Ara', 'Club/Ara Han', 'Club/Bomi']);
+  expect(preview.applied()).toEqual(['Ara', 'Club/Ara Han']);
+});
+
+test('trying other targets and coming back leaves hand edits as they were typed', () => {
+  const edits = ['Club/Tom Reed (Work)', 'Club/류하은 회장'];
+  const preview = previewOf(['Tom Reed', '류하은']);
+  edits.forEach((text, at) => preview.edit(at, text));
+  ['{name} (Work)', '{name}님', 'Club/{name}'].forEach(preview.retarget);
+  expect(preview.applied()).toEqual(edits);
 });
 
 test('an approved clash does not cover another', () => {

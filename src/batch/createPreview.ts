@@ -8,10 +8,10 @@ import {
   stopAsking,
   type NameAssistant,
 } from '@/extraction/domain/createNameAssistant';
+import { slotOf } from '@/extraction/domain/pieces';
 import { readContactName, withAnswer } from '@/extraction/domain/readName';
 import { cleanText } from '@/lib/domain/cleanText';
 import { readPhoneNumber } from '@/lib/domain/phoneNumber';
-import { arrangeRows, type PreviewItem } from './domain/arrangeRows';
 import type {
   BatchPeople,
   BatchRow,
@@ -22,15 +22,10 @@ import type {
 } from './domain/batchRow';
 import { createCandidateFinder } from './domain/findCandidates';
 import { isUndecided, markIncluded } from './domain/inclusion';
-import { matchRows } from './domain/matchRows';
-import {
-  nameRow,
-  retargetEdit,
-  withTyped,
-  type Naming,
-} from './domain/nameRow';
+import { matchRows, wayOfSwitch } from './domain/matchRows';
+import { nameRow, withTyped, type Naming } from './domain/nameRow';
 import { canBeKept, pillKeyOf } from './domain/pills';
-import { isOpenTo, take, takeBack, type Shortcut } from './domain/shortcuts';
+import { choiceOf, type Shortcut } from './domain/shortcuts';
 
 interface Setting {
   template: string;
@@ -43,17 +38,15 @@ interface Setting {
 type RowChange = (row: BatchRow, index: number) => Partial<RowInput> | false;
 
 interface PreviewState {
-  naming: Naming;
   rows: readonly BatchRow[];
   /** The screen follows these, so most keys render only their field. */
   statuses: readonly RowStatus[];
-  items: readonly PreviewItem[];
   /** For each strip of pills, whether its contacts are already in the format. One that empties stays. */
   strips: readonly boolean[];
   isTouched: boolean;
 }
 
-const TEXT_FIELDS = { typed: '', newName: '', comingOff: null };
+const TEXT_FIELDS = { edit: null, typed: '', newName: '', comingOff: null };
 
 const looksSame = (a: RowStatus, b: RowStatus) =>
   shallow(a.comingOff, b.comingOff) &&
@@ -68,7 +61,11 @@ const keeping = (row: BatchRow, pieces: RowPiece[], isKept?: boolean) => ({
 
 export type Preview = ReturnType<typeof createPreview>;
 
-/** The rows of a batch and everything that can change them. */
+/**
+ * The rows of a batch and everything that can change them. An action only notes
+ * the user's choice in a row. The rest is derived in three stages: `matchRows`
+ * (which contact), `nameRow` (which name) and `markIncluded` (on or off).
+ */
 export function createPreview(
   batch: BatchPeople,
   { template, templates, region, assistant }: Setting,
@@ -77,11 +74,11 @@ export function createPreview(
   const list = 'people' in batch ? batch : { contacts: [], people: [] };
   const findCandidates = createCandidateFinder(list, templates, region);
 
+  const keptPills = new Map<string, boolean>();
+  const naming: Naming = { template, templates, keptPills };
   const store = createStore<PreviewState>(() => ({
-    naming: { template, templates, keptPills: new Map() },
     rows: [],
     statuses: [],
-    items: [],
     strips: [],
     isTouched: false,
   }));
@@ -107,26 +104,26 @@ export function createPreview(
     store.setState({ rows, statuses, strips });
   }
 
-  /** Only a new target arranges the rows again, so none jumps while the user works. */
-  function arrange(inputs: readonly RowInput[], to: string) {
-    const naming = { ...store.getState().naming, template: to };
-    store.setState({ naming, strips: [] });
-    show(matchRows(inputs, to).map((input) => nameRow(input, naming)));
-    store.setState(({ rows }) => ({ items: arrangeRows(rows) }));
+  /** A row that is still among the `named` ones is not named again. */
+  function derive(
+    inputs: readonly RowInput[],
+    named: readonly BatchRow[] = [],
+  ) {
+    show(
+      matchRows(inputs, naming.template).map((input, index) => {
+        const row = named[index];
+        return row && input === row ? row : nameRow(input, naming);
+      }),
+    );
   }
 
   function change(fieldsOf: RowChange) {
-    const { rows, naming } = store.getState();
+    const { rows } = store.getState();
     const changed = rows.map((row, index) => {
       const fields = fieldsOf(row, index);
       return fields ? { ...row, ...fields } : row;
     });
-    show(
-      matchRows(changed, naming.template).map((input, index) => {
-        const row = rows[index];
-        return row && input === row ? row : nameRow(input, naming);
-      }),
-    );
+    derive(changed, rows);
   }
 
   /** Once the user has acted on a row, a model's late answer must not change it. */
@@ -140,7 +137,7 @@ export function createPreview(
   const actOn = (at: number, fieldsOf: RowChange) =>
     act((row, index) => index === at && fieldsOf(row, index));
 
-  arrange(
+  derive(
     'selected' in batch
       ? batch.selected.map((selected) => {
           const reading = readContactName(selected, templates);
@@ -154,36 +151,42 @@ export function createPreview(
           candidates: findCandidates(person),
           ai: 'idle',
         })),
-    template,
   );
 
   return {
     store,
+    naming,
     includedRows: () => store.getState().rows.filter((row) => row.isIncluded),
     hasNamesake: ({ contact }: Pick<BatchRow, 'contact'>) =>
       !!contact && nameCounts.get(contact.displayName) !== 1,
+    /** What choosing this name would put inside the target's label, with the pieces that are being kept. */
+    nameIfChosen(row: RowInput, decision: string) {
+      const { proposed } = nameRow({ ...row, decision }, naming);
+      return slotOf(proposed, naming.template) ?? proposed;
+    },
 
-    edit(at: number, typed: string) {
+    edit(at: number, text: string) {
       const { rows, isTouched } = store.getState();
       if (!isTouched) store.setState({ isTouched: true });
       show(
         rows.map((row, index) => {
           if (index !== at) return row;
           // Typing that ends where it began decides nothing.
-          const isEdited = cleanText(typed) !== row.proposed;
-          return withTyped({ ...row, isEdited, ai: stopAsking(row.ai) }, typed);
+          const isEdited = cleanText(text) !== row.proposed;
+          const edit = isEdited ? { text, template: naming.template } : null;
+          return withTyped({ ...row, edit, ai: stopAsking(row.ai) }, text);
         }),
       );
     },
 
-    /** Switching a row on accepts it as it is shown, by its first way in. */
+    /** Switching a row on accepts it as it is shown. */
     include: (index: number, isOn: boolean) =>
       actOn(index, (row) => ({
         switched: isOn,
         approvedClash: isOn && row.clashes ? row.newName : undefined,
         ...(isOn && isUndecided(row) && { decision: row.name }),
         ...(row.match?.way === null && {
-          chosenWay: row.match.offered[0],
+          chosenWay: wayOfSwitch(row),
           switched: undefined,
         }),
       })),
@@ -191,7 +194,7 @@ export function createPreview(
     decide: (index: number, decision: string | null) =>
       actOn(index, ({ switched }) => ({
         decision,
-        isEdited: false,
+        edit: null,
         switched: switched || undefined,
         takenBy: [],
       })),
@@ -225,9 +228,8 @@ export function createPreview(
       actOn(index, (row) => keeping(row, [piece], isKept)),
 
     keepInAll(pillKey: string, isKept: boolean) {
-      const { naming } = store.getState();
-      const keptPills = new Map(naming.keptPills).set(pillKey, isKept);
-      store.setState({ naming: { ...naming, keptPills }, isTouched: true });
+      keptPills.set(pillKey, isKept);
+      store.setState({ isTouched: true });
       change((row) => {
         const own = row.pieces.filter((one) => pillKeyOf(row, one) === pillKey);
         // Only a row that chose its whole text needs telling. Any other follows the pill.
@@ -239,19 +241,25 @@ export function createPreview(
     },
 
     take: (shortcut: Shortcut) =>
-      act((row) => isOpenTo(shortcut, row) && take(shortcut, row)),
+      act((row) => {
+        const choice = choiceOf(shortcut, row);
+        const takenBy = [...(row.takenBy ?? []), shortcut];
+        return choice && { ...choice, takenBy };
+      }),
 
     takeBack: (shortcut: Shortcut) =>
       act(
-        (row) => !!row.takenBy?.includes(shortcut) && takeBack(shortcut, row),
+        ({ takenBy }) =>
+          !!takenBy?.includes(shortcut) && {
+            [shortcut === 'nameMatches' ? 'chosenWay' : 'decision']: null,
+            takenBy: takenBy.filter((other) => other !== shortcut),
+          },
       ),
 
     retarget(to: string) {
-      const { rows, naming } = store.getState();
-      arrange(
-        rows.map((row) => retargetEdit(row, naming.template, to)),
-        to,
-      );
+      naming.template = to;
+      store.setState({ strips: [], statuses: [] });
+      derive(store.getState().rows);
     },
 
     skipAnswers: () => change(({ ai }) => ai === 'asking' && { ai: 'idle' }),

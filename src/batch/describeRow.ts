@@ -3,6 +3,7 @@ import { nameToShow } from '@/contacts';
 import { t } from '@/strings';
 import type { RowResult } from './domain/batchResult';
 import type { RowStatus } from './domain/batchRow';
+import { candidateOf } from './domain/matchRows';
 
 const { found } = t.batch;
 
@@ -40,6 +41,32 @@ export function describeMatch(row: RowStatus): string | null {
   return namesakes[0]?.contact.phones.length
     ? found.withOtherNumber(name)
     : found.withoutNumber(name);
+}
+
+/** A row's first line and the spans to strike in it: what was found, the contact's name and the pasted text. */
+export function describeOrigin(row: RowStatus, finding: string | null) {
+  const { contact, reading, match } = row;
+  const stored = contact ? nameToShow(contact.displayName) : '';
+  const mayBeCut = reading.offers.length > 0 || reading.method !== 'none';
+  const pasted = match && mayBeCut ? reading.original : '';
+  const head = [finding, !finding?.includes(stored) && stored]
+    .filter(Boolean)
+    .join(' · ');
+  const original = pasted ? `${head} · ${pasted}` : head;
+
+  const storedAt = head.lastIndexOf(stored);
+  const pastedAt = original.length - pasted.length;
+  const dropped = row.comingOff.map(({ start, end, isListed }) => {
+    const at = isListed ? pastedAt : storedAt;
+    return { start: at + start, end: at + end };
+  });
+  // The listed name takes the place of one that is nothing like it.
+  const replaced = candidateOf(row);
+  if (replaced?.likeness === 'none' && !row.keepsName) {
+    const start = head.lastIndexOf(replaced.name);
+    dropped.push({ start, end: start + replaced.name.length });
+  }
+  return { original, dropped: dropped.sort((a, b) => a.start - b.start) };
 }
 
 /** A rename writes only the name, so a contact that was found by name does not get the listed number. */

@@ -1,40 +1,29 @@
-import type { BatchRow } from './batchRow';
+import type { RowStatus } from './batchRow';
 import { needsLook } from './inclusion';
-import { isOpenTo, type Shortcut } from './shortcuts';
+import { isAlike } from './matchRows';
 
-const SECTIONS = [
-  ['look', ['nameMatches', 'suggestions', 'wholeNames']],
-  ['ready', []],
-  ['unchanged', ['listedNames']],
-] as const;
+const SECTIONS = ['look', 'someoneElse', 'ready', 'unchanged'] as const;
 
-export interface Section {
-  name: (typeof SECTIONS)[number][0];
-  shortcuts: Shortcut[];
-  /** How many of its rows may hold more than a name. */
-  notPlain: number;
-}
+type Section = (typeof SECTIONS)[number];
 
 /** A section's heading, or the index of a row. */
 export type PreviewItem = Section | number;
 
-function sectionOf(row: BatchRow): Section['name'] {
+/** A new member with an old member's name or number must be seen before Apply passes over them. */
+const mayBeSomeoneElse = ({ match, candidates }: RowStatus) =>
+  match?.offered.includes('new') &&
+  !candidates?.owners.some((owner) => owner === match.way && isAlike(owner));
+
+function sectionOf(row: RowStatus): Section {
   if (needsLook(row)) return 'look';
-  if (row.blocker === 'unchanged') return 'unchanged';
-  return row.blocker ? 'look' : 'ready';
+  if (row.blocker !== 'unchanged') return row.blocker ? 'look' : 'ready';
+  return mayBeSomeoneElse(row) ? 'someoneElse' : 'unchanged';
 }
 
-export function arrangeRows(rows: readonly BatchRow[]): PreviewItem[] {
-  return SECTIONS.flatMap(([name, shortcuts]) => {
-    const members = rows.filter((row) => sectionOf(row) === name);
-    if (members.length === 0) return [];
-    const section: Section = {
-      name,
-      shortcuts: shortcuts.filter((shortcut) =>
-        members.some((row) => isOpenTo(shortcut, row)),
-      ),
-      notPlain: members.filter(({ concern }) => concern === 'notPlain').length,
-    };
-    return [section, ...members.map((row) => rows.indexOf(row))];
+export function arrangeRows(rows: readonly RowStatus[]): PreviewItem[] {
+  const sections = rows.map(sectionOf);
+  return SECTIONS.flatMap((section) => {
+    const members = [...rows.keys()].filter((at) => sections[at] === section);
+    return members.length > 0 ? [section, ...members] : [];
   });
 }

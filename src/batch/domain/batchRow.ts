@@ -8,7 +8,7 @@ import type {
   PastedPeople,
   PersonReading,
 } from '@/extraction/domain/personReading';
-import type { Piece } from '@/extraction/domain/pieces';
+import type { Piece } from '@/extraction/domain/splitPieces';
 import type { FoundName, JudgedName } from '@/extraction/domain/readName';
 
 export interface SelectedContacts {
@@ -62,9 +62,8 @@ export interface RowInput extends PersonReading {
   hasTypedNumber?: boolean;
   /** Whether a piece stays in this row, by its text. */
   ownPieces?: ReadonlyMap<string, boolean | undefined>;
-  /** Exactly what was typed. It is an edit only if it differs from the app's name. */
-  typed?: string;
-  isEdited?: boolean;
+  /** What was typed over the app's name, and the template that it was typed under. */
+  edit?: { text: string; template: string } | null;
   /** The user's own switch. Without it, the app decides. */
   switched?: boolean;
   /** The name that the row was switched on with, though another person has it. */
@@ -77,18 +76,23 @@ export interface RowPiece extends Piece {
   /** Whether it stands in the pasted text, and not in the contact's name. */
   isListed?: boolean;
   isKept: boolean;
-  /** Whether it would be kept once the row's suggestion is taken. */
-  isWanted: boolean;
+  /** What its pill says of it. */
+  countsAsKept: boolean;
 }
 
 export interface BatchRow extends RowInput, JudgedName {
   /** The contact to rename. With none, the row adds `phone`. */
   contact: ContactSummary | null;
   isInFormat: boolean;
+  /** Its contact's name stands as an earlier choice, so no other is offered. */
+  keepsName: boolean;
   pieces: readonly RowPiece[];
   comingOff: readonly RowPiece[];
   /** The new name before any hand edit. */
   proposed: string;
+  /** Exactly what its field holds. */
+  typed: string;
+  isEdited: boolean;
   newName: string;
   /** Why the row cannot be applied at all. */
   blocker: 'noWayIn' | 'empty' | 'tooLong' | 'unchanged' | null;
@@ -99,4 +103,4 @@ export interface BatchRow extends RowInput, JudgedName {
 }
 
 /** All of a row that most keys leave as it is. */
-export type RowStatus = Omit<BatchRow, 'typed' | 'newName'>;
+export type RowStatus = Omit<BatchRow, 'edit' | 'typed' | 'newName'>;

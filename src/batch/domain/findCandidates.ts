@@ -2,6 +2,7 @@ import type { KnownTemplates } from '@/categories/domain/knownTemplates';
 import type { ContactWithPhones } from '@/contacts/domain/book/addressBook';
 import { hasOnlyNumber } from '@/extraction/domain/contactRisks';
 import {
+  givenNamesIn,
   koreanGivenName,
   withoutCourtesyTitle,
 } from '@/extraction/domain/nameForms';
@@ -33,9 +34,11 @@ function wordsOf(name: string): string[] {
 /** Equal for one name, whatever its case, accents, hyphens, word order and courtesy title. */
 const keyOf = (name: string) => wordsOf(name).sort().join('');
 
-/** How friends may have saved this person: 민지 for 김민지, and Nora for Nora Pike. */
+/** How friends may have saved this person: 민지 for 김민지, and Nora for Nora Pike. Pike may be her father. */
 const shortKeysOf = (name: string) =>
-  HANGUL_NAME.test(name) ? [koreanGivenName(keyOf(name))] : wordsOf(name);
+  HANGUL_NAME.test(name)
+    ? [koreanGivenName(keyOf(name))]
+    : givenNamesIn(wordsOf(name));
 
 const namesIn = ({ whole, offers }: NameReading) => [
   whole,

@@ -42,18 +42,10 @@ export function markIncluded(
           personOf(other) !== personOf(row) &&
           (row.isEdited || !other.isEdited),
       );
-  const isSurelyRenamed = (row: BatchRow) =>
-    isReady(row) && !hasRival(row) && !nameCounts.has(row.newName);
-  const countLeaving = (name: string) =>
-    rows.filter(
-      (row) => row.contact?.displayName === name && isSurelyRenamed(row),
-    ).length;
-  const isTaken = ({ newName }: BatchRow) =>
-    nameCounts.has(newName) &&
-    nameCounts.get(newName) !== countLeaving(newName);
 
   return rows.map((row) => {
-    const clashes = !row.blocker && (hasRival(row) || isTaken(row));
+    const clashes =
+      !row.blocker && (hasRival(row) || nameCounts.has(row.newName));
     const isIncluded =
       isReady(row) && (!clashes || row.approvedClash === row.newName);
     return clashes === row.clashes && isIncluded === row.isIncluded

@@ -7,13 +7,13 @@ type ListedRow = RowInput & { candidates: Candidates };
 
 const isListed = (row: RowInput): row is ListedRow => !!row.candidates;
 
-/** False for a contact that shares only one side of Dave - Morgan Stanley. */
-const holdsNameOf =
-  ({ reading }: RowInput) =>
-  ({ likeness, contact }: Candidate) =>
-    likeness === 'same' ||
-    likeness === 'likely' ||
-    contact.displayName.includes(reading.suggestion ?? reading.whole);
+/** The contact that a listed person's row is set to rename. */
+export const candidateOf = ({ match }: Pick<RowInput, 'match'>) =>
+  match?.way === 'new' ? null : match?.way;
+
+/** Whether this is a contact whose person has the listed name. */
+export const isAlike = (way?: WayIn) =>
+  way !== 'new' && (way?.likeness === 'same' || way?.likeness === 'likely');
 
 const isSameMatch = (a: Match, b?: Match) =>
   a.way === b?.way &&
@@ -21,6 +21,51 @@ const isSameMatch = (a: Match, b?: Match) =>
   a.listedWith === b.listedWith &&
   a.offered.length === b.offered.length &&
   a.offered.every((way) => b.offered.includes(way));
+
+const isFormatted = (one: Candidate, template: string) =>
+  template === PLACEHOLDER
+    ? one.isAsListed && one.name === one.contact.displayName
+    : isInFormat(one.contact.displayName, template);
+
+/** The contacts that a row may be given unasked, each with the rank of its evidence. */
+function claimsOf(row: ListedRow, template: string) {
+  const { candidates, reading, phone, chosenWay } = row;
+  const { owners, namesakes } = candidates;
+  const inFormat = (one: Candidate) => isFormatted(one, template);
+  const isSame = ({ likeness }: Candidate) => likeness === 'same';
+  // False for a contact that shares only one side of Dave - Morgan Stanley.
+  const holdsName = (one: Candidate) =>
+    isAlike(one) ||
+    one.contact.displayName.includes(reading.suggestion ?? reading.whole);
+  const mayRename =
+    owners.length === 1 && phone?.isComplete && chosenWay !== 'new';
+  const settled = owners.filter(inFormat);
+  return [
+    settled.filter(isSame),
+    settled.filter(holdsName),
+    mayRename ? owners.filter(isSame) : [],
+    namesakes.filter(holdsName).filter(inFormat),
+    settled,
+  ].flatMap((some, rank) => some.map((way) => ({ row, way, rank })));
+}
+
+/** The way in, given the contact that is the row's `own` unasked and those that no other row has. */
+function chooseWay(
+  { candidates, phone, chosenWay }: ListedRow,
+  own: Candidate | undefined,
+  free: readonly Candidate[],
+): Omit<Match, 'listedWith'> {
+  const isThere =
+    own?.isAsListed &&
+    own.likeness === 'same' &&
+    candidates.owners.includes(own);
+  if (isThere) return { way: own, offered: [], isSettled: true };
+
+  const offered: WayIn[] = free.filter((one) => one !== own || !one.isAsListed);
+  if (phone?.isComplete) offered.unshift('new');
+  const chosen = offered.find((way) => way === chosenWay);
+  return { way: chosen ?? own ?? null, offered, isSettled: !!own && !chosen };
+}
 
 /**
  * Gives each listed person their way in, and the others that they are offered.
@@ -34,72 +79,36 @@ export function matchRows(
   const listed = rows
     .filter(isListed)
     .sort((a, b) => Number(!!a.hasTypedNumber) - Number(!!b.hasTypedNumber));
-  const isFormatted = ({ contact, name, isAsListed }: Candidate) =>
-    template === PLACEHOLDER
-      ? isAsListed && name === contact.displayName
-      : isInFormat(contact.displayName, template);
-
-  // The contact that a row gets unasked, by the strongest evidence first.
-  const rules: ((row: ListedRow) => readonly Candidate[])[] = [
-    ({ candidates: { owners } }) =>
-      owners.filter((one) => one.likeness === 'same' && isFormatted(one)),
-    (row) => row.candidates.owners.filter(holdsNameOf(row)).filter(isFormatted),
-    ({ candidates: { owners }, phone, chosenWay }) =>
-      owners.length === 1 && phone?.isComplete && chosenWay !== 'new'
-        ? owners.filter(({ likeness }) => likeness === 'same')
-        : [],
-    (row) =>
-      row.candidates.namesakes.filter(holdsNameOf(row)).filter(isFormatted),
-    ({ candidates: { owners } }) => owners.filter(isFormatted),
-  ];
-  const holders = new Map<ContactSummary, RowInput>();
-  function claim(row: RowInput, wanted: readonly Candidate[]) {
-    const free = wanted.find(({ contact }) => isFreeFor(row, contact));
-    if (free) holders.set(free.contact, row);
-    return free;
-  }
-  const isFreeFor = (row: RowInput, contact: ContactSummary) =>
-    (holders.get(contact) ?? row) === row;
-
-  const unasked = new Map<RowInput, Candidate | undefined>();
-  for (const rule of rules)
-    for (const row of listed)
-      unasked.set(row, unasked.get(row) ?? claim(row, rule(row)));
-  for (const row of listed)
-    if (row.chosenWay && row.chosenWay !== 'new') claim(row, [row.chosenWay]);
-
   const firstWithNumber = new Map(
     [...listed].reverse().map((row) => [row.phone?.key, row]),
   );
 
+  // Contacts go to the strongest evidence first, and then to the user's choices.
+  const holders = new Map<ContactSummary, RowInput>();
+  const unasked = new Map<RowInput, Candidate>();
+  const claims = listed.flatMap((row) => claimsOf(row, template));
+  for (const { row, way } of claims.sort((a, b) => a.rank - b.rank)) {
+    if (unasked.has(row) || holders.has(way.contact)) continue;
+    unasked.set(row, way);
+    holders.set(way.contact, row);
+  }
+  for (const row of listed) {
+    const contact = row.chosenWay !== 'new' && row.chosenWay?.contact;
+    if (contact && !holders.has(contact)) holders.set(contact, row);
+  }
+
   function matchOf(row: ListedRow): Match {
-    const { candidates, phone, chosenWay } = row;
+    const { candidates, phone } = row;
     const all = [...candidates.owners, ...candidates.namesakes];
     const first = phone && firstWithNumber.get(phone.key);
     const listedWith = first && first !== row ? first.reading.whole : null;
     const own = unasked.get(row);
     const sure = { offered: [], isSettled: false, listedWith };
-    if (own && !isFormatted(own)) return { ...sure, way: own };
+    if (own && !isFormatted(own, template)) return { ...sure, way: own };
     if (phone?.isComplete && all.length === 0 && !listedWith)
       return { ...sure, way: 'new' };
-
-    const isThere =
-      own?.isAsListed &&
-      own.likeness === 'same' &&
-      candidates.owners.includes(own);
-    if (isThere) return { ...sure, way: own, isSettled: true };
-
-    const offered: WayIn[] = all.filter((one) =>
-      one === own ? !one.isAsListed : isFreeFor(row, one.contact),
-    );
-    if (phone?.isComplete) offered.unshift('new');
-    const chosen = offered.find((way) => way === chosenWay);
-    return {
-      way: chosen ?? own ?? null,
-      offered,
-      isSettled: !!own && !chosen,
-      listedWith,
-    };
+    const free = all.filter((one) => (holders.get(one.contact) ?? row) === row);
+    return { ...chooseWay(row, own, free), listedWith };
   }
 
   return rows.map((row) => {
@@ -107,4 +116,10 @@ export function matchRows(
     const match = matchOf(row);
     return isSameMatch(match, row.match) ? row : { ...row, match };
   });
+}
+
+/** What switching a row on chooses. Between several contacts, only the user can. */
+export function wayOfSwitch({ match }: Pick<RowInput, 'match'>) {
+  const [first, second] = match?.offered ?? [];
+  return first === 'new' || !second ? first : undefined;
 }

@@ -9,11 +9,11 @@ import {
   formatWithPieces,
   nameInFormat,
   slotOf,
-  type Piece,
 } from '@/extraction/domain/pieces';
-import { decideName, type JudgedName } from '@/extraction/domain/readName';
+import { decideName } from '@/extraction/domain/readName';
 import { cleanText } from '@/lib/domain/cleanText';
-import type { BatchRow, RowInput, RowPiece, RowStatus } from './batchRow';
+import type { BatchRow, RowInput, RowPiece } from './batchRow';
+import { candidateOf } from './matchRows';
 import { canBeKept, pillKeyOf } from './pills';
 
 /** What holds for the whole batch. */
@@ -24,109 +24,108 @@ export interface Naming {
   keptPills: ReadonlyMap<string, boolean>;
 }
 
-type PieceOwner = Pick<RowStatus, 'reading' | 'ownPieces' | 'isInFormat'>;
+type PlacedRow = RowInput & Pick<BatchRow, 'contact' | 'isInFormat'>;
 
-const isWanted = (row: PieceOwner, piece: Piece, { keptPills }: Naming) =>
-  row.ownPieces?.get(piece.text) ??
-  keptPills.get(pillKeyOf(row, piece)) ??
-  row.isInFormat;
+/**
+ * What stands around `name`, and whether each piece stays: by the row's own
+ * choice, or else by its pill. One inside the `chosen` name ignores the pill.
+ */
+function piecesOf(
+  row: PlacedRow,
+  { template, templates, keptPills }: Naming,
+  text: string,
+  name: string,
+  chosen = name,
+): RowPiece[] {
+  const start = text.indexOf(chosen);
+  return findPieces(text, name, template, templates).map((piece) => {
+    const own = row.ownPieces?.get(piece.text);
+    const byPill = keptPills.get(pillKeyOf(row, piece)) ?? row.isInFormat;
+    const isInChosen =
+      chosen !== name &&
+      piece.start >= start &&
+      piece.end <= start + chosen.length;
+    const isKept = canBeKept(piece) && (own ?? (isInChosen || byPill));
+    // Until a name is chosen, the pill tells what its suggestion would lose.
+    const countsAsKept = row.decision === null ? (own ?? byPill) : isKept;
+    return { ...piece, isKept, countsAsKept };
+  });
+}
 
-const withKept = (template: string, name: string, pieces: RowPiece[]) =>
-  formatWithPieces(template, name, pieces, (piece) =>
-    pieces.some((other) => other === piece && other.isKept),
+/** The contact's own name, less any piece that was tapped off. */
+function keptName(row: PlacedRow, naming: Naming, person: string | null) {
+  const stored = row.contact?.displayName ?? '';
+  const name = person ?? stored;
+  const pieces = piecesOf(row, naming, stored, name);
+  const proposed = pieces.every(({ isKept }) => isKept)
+    ? stored
+    : formatWithPieces(naming.template, name, pieces);
+  const method = person ? 'pattern' : 'none';
+  return { name, method, concern: null, pieces, proposed } as const;
+}
+
+/** The name that was read or chosen, in the target's format. */
+function formattedName(row: PlacedRow, naming: Naming) {
+  const judged = decideName(row.reading, row.decision);
+  const { original, suggestion } = row.reading;
+  // Splitting around the suggestion gives its pieces their pills before it is taken.
+  const core =
+    suggestion && judged.name.includes(suggestion) ? suggestion : judged.name;
+  const pieces = piecesOf(row, naming, original, core, judged.name);
+  const proposed = formatWithPieces(
+    row.match ? PLACEHOLDER : naming.template,
+    core,
+    pieces,
   );
+  if (!row.match) return { ...judged, pieces, proposed };
 
-/** What choosing this name would give, with the pieces that are being kept. */
-export function resultOfOffer(row: PieceOwner, name: string, naming: Naming) {
-  const { original, whole } = row.reading;
-  const mayKeep = row.isInFormat || row.ownPieces || naming.keptPills.size > 0;
-  if (name === whole || !mayKeep) return name;
-  const pieces = findPieces(original, name, naming.template, naming.templates);
-  return formatWithPieces(PLACEHOLDER, name, pieces, (piece) =>
-    isWanted(row, piece, naming),
-  );
+  // A listed name then takes the place of the one in its contact, whose pieces can be kept too.
+  const { name = '', method = 'none' } = candidateOf(row) ?? {};
+  const stored = piecesOf(row, naming, row.contact?.displayName ?? '', name);
+  return {
+    ...judged,
+    method: judged.method === 'none' ? method : judged.method,
+    pieces: [...stored, ...pieces.map((one) => ({ ...one, isListed: true }))],
+    proposed: formatWithPieces(
+      naming.template,
+      withColumns(row, proposed),
+      stored.filter(({ text }) => pieces.every((one) => one.text !== text)),
+    ),
+  };
+}
+
+/** An edit inside another target's label moves into this one's. Any other stays as typed. */
+function editUnder(target: string, { edit }: RowInput) {
+  if (!edit || edit.template === target) return edit?.text;
+  const { name, method } = extractName(edit.text, [edit.template], 'typed');
+  const hasLabel =
+    edit.template === PLACEHOLDER ||
+    method === 'pattern' ||
+    slotOf(cleanText(edit.text), edit.template);
+  return hasLabel ? formatWithPieces(target, name) : edit.text;
 }
 
 /** Derives a row's new name from what was read and what the user chose. */
 export function nameRow(input: RowInput, naming: Naming): BatchRow {
   const { template, templates } = naming;
-  const { reading, match } = input;
-  const candidate = match?.way === 'new' ? null : match?.way;
-  const contact = input.selected ?? candidate?.contact ?? null;
-  const stored = contact?.displayName ?? '';
-  const formatted = nameInFormat(stored, template, templates);
-  const row = { ...input, contact, isInFormat: formatted !== null };
-
-  /** What stands around `name`. A piece that is part of the `chosen` name stays unless it was tapped. */
-  function piecesOf(text: string, name: string, chosen = name): RowPiece[] {
-    const start = text.indexOf(chosen);
-    const isInChosen = (piece: Piece) =>
-      chosen !== name &&
-      piece.start >= start &&
-      piece.end <= start + chosen.length;
-    return findPieces(text, name, template, templates).map((piece) => {
-      const wanted = canBeKept(piece) && isWanted(row, piece, naming);
-      return {
-        ...piece,
-        isWanted: wanted,
-        isKept: isInChosen(piece)
-          ? (row.ownPieces?.get(piece.text) ?? true)
-          : wanted,
-      };
-    });
-  }
-
-  const finish = (judged: JudgedName, pieces: RowPiece[], proposed: string) =>
-    withTyped(
-      {
-        ...row,
-        ...judged,
-        pieces,
-        proposed,
-        // A contact that is only a number has nothing to lose to a listed name.
-        risks:
-          !contact || (candidate && hasOnlyNumber(contact))
-            ? []
-            : contactRisks(contact),
-      },
-      row.isEdited ? row.typed : undefined,
-    );
-
-  // A contact that is already in the format keeps its name, as an earlier choice.
-  if (match ? match.isSettled : row.isInFormat) {
-    const name = formatted ?? stored;
-    const pieces = piecesOf(stored, name);
-    const isWhole = pieces.every(({ isKept }) => isKept);
-    return finish(
-      { name, method: formatted ? 'pattern' : 'none', concern: null },
-      pieces,
-      isWhole ? stored : withKept(template, name, pieces),
-    );
-  }
-
-  const judged = decideName(reading, row.decision);
-  // Splitting around the suggestion gives its pieces their pills before it is taken.
-  const { original, suggestion } = reading;
-  const core =
-    suggestion && judged.name.includes(suggestion) ? suggestion : judged.name;
-  const pieces = piecesOf(original, core, judged.name);
-  if (!match) return finish(judged, pieces, withKept(template, core, pieces));
-
-  const listedName = withColumns(row, withKept(PLACEHOLDER, core, pieces));
-  const storedPieces = piecesOf(stored, candidate?.name ?? '');
-  const notListed = storedPieces.filter(({ text }) =>
-    pieces.every((listed) => listed.text !== text),
-  );
-  return finish(
-    judged.method === 'none'
-      ? { ...judged, method: candidate?.method ?? 'none' }
-      : judged,
-    [...storedPieces, ...pieces.map((piece) => ({ ...piece, isListed: true }))],
-    withKept(template, listedName, notListed),
+  const contact = input.selected ?? candidateOf(input)?.contact ?? null;
+  const person = nameInFormat(contact?.displayName ?? '', template, templates);
+  const row = { ...input, contact, isInFormat: person !== null };
+  const keepsName = row.match?.isSettled ?? row.isInFormat;
+  const named = keepsName
+    ? keptName(row, naming, person)
+    : formattedName(row, naming);
+  // A contact that is only a number has nothing to lose to a listed name.
+  const isSafe = !contact || (row.match && hasOnlyNumber(contact));
+  const risks = isSafe ? [] : contactRisks(contact);
+  return withTyped(
+    { ...row, ...named, keepsName, risks },
+    editUnder(template, row),
   );
 }
 
-type Proposal = Omit<BatchRow, 'newName' | 'blocker' | 'comingOff'>;
+type TypedFields = 'typed' | 'isEdited' | 'newName' | 'comingOff' | 'blocker';
+type Proposal = Omit<BatchRow, TypedFields>;
 
 function blockerOf(row: Proposal, newName: string): BatchRow['blocker'] {
   if (row.match?.way === null) return 'noWayIn';
@@ -136,24 +135,12 @@ function blockerOf(row: Proposal, newName: string): BatchRow['blocker'] {
 }
 
 /** All that a key changes in its own row. */
-export function withTyped(row: Proposal, typed?: string): BatchRow {
-  const newName = typed === undefined ? row.proposed : cleanText(typed);
-  return {
-    ...row,
-    typed,
-    newName,
-    blocker: blockerOf(row, newName),
-    comingOff: row.pieces.filter(({ isKept, written }) =>
-      row.isEdited ? !newName.includes(written.trim()) : !isKept,
-    ),
-  };
-}
-
-/** A hand edit inside the old label moves into the new one. Any other stays as typed. */
-export function retargetEdit(row: BatchRow, from: string, to: string) {
-  if (!row.isEdited) return row;
-  const { name, method } = extractName(row.newName, [from], 'typed');
-  const isInFormat =
-    from === PLACEHOLDER || method === 'pattern' || slotOf(row.newName, from);
-  return isInFormat ? { ...row, typed: withKept(to, name, []) } : row;
+export function withTyped(row: Proposal, typed = row.proposed): BatchRow {
+  const isEdited = !!row.edit;
+  const newName = isEdited ? cleanText(typed) : row.proposed;
+  const comingOff = row.pieces.filter(({ isKept, written }) =>
+    isEdited ? !newName.includes(written.trim()) : !isKept,
+  );
+  const blocker = blockerOf(row, newName);
+  return { ...row, typed, isEdited, newName, comingOff, blocker };
 }

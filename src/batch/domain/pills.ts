@@ -1,40 +1,44 @@
-import type { Piece } from '@/extraction/domain/pieces';
+import type { Piece } from '@/extraction/domain/splitPieces';
 import { groupInto } from '@/lib/domain/groupInto';
 import type { RowStatus } from './batchRow';
 
 /** A second copy of the target's own label always comes off. */
 export const canBeKept = ({ kind }: Piece) => kind !== 'repeat';
 
+/** One for each text, as both halves of [{name}] go together. An edit leaves none. */
+export const switchablePieces = ({ pieces, isEdited }: RowStatus) =>
+  (isEdited ? [] : pieces.filter(canBeKept)).filter(
+    (piece, _, all) => piece === all.find(({ text }) => text === piece.text),
+  );
+
 /** A piece of contacts that are already in the format has a pill of its own. */
 export const pillKeyOf = (row: { isInFormat: boolean }, { key }: Piece) =>
   `${row.isInFormat} ${key}`;
 
 /**
- * One pill for each piece in the batch, commonest first. It counts the rows
- * that are losing the piece or, where none is, the rows that keep it.
+ * One pill for each piece in the rows that a pill can change, commonest first.
+ * It counts the rows that are losing the piece or, where none is, those that keep it.
  */
 export function gatherPills(rows: readonly RowStatus[]) {
   const found = rows.flatMap((row) =>
-    row.pieces.filter(canBeKept).map((piece) => ({ row, piece })),
+    switchablePieces(row).map((piece) => ({ row, piece })),
   );
   const countRows = (some: typeof found) =>
     new Set(some.map(({ row }) => row)).size;
 
   return [...groupInto(found, ({ row, piece }) => pillKeyOf(row, piece))]
-    .flatMap(([key, all]) => {
+    .map(([key, all]) => {
       const total = countRows(all);
-      const losing = countRows(
-        all.filter(({ row, piece }) =>
-          row.decision === null ? !piece.isWanted : !piece.isKept,
-        ),
-      );
-      return all.slice(0, 1).map(({ piece }) => ({
+      const losing = countRows(all.filter(({ piece }) => !piece.countsAsKept));
+      const { kind, text = '' } = all[0]?.piece ?? {};
+      return {
         key,
-        piece,
+        kind,
+        text,
         total,
-        isKept: losing === 0,
+        isKept: !losing,
         count: losing || total,
-      }));
+      };
     })
     .sort((a, b) => b.total - a.total);
 }

@@ -1,55 +1,23 @@
-import type { RowInput, RowStatus, WayIn } from './batchRow';
+import type { RowInput, RowStatus } from './batchRow';
 import { isUndecided, needsLook } from './inclusion';
+import { isAlike } from './matchRows';
 
-const isOpenName = (row: RowStatus) => isUndecided(row) && needsLook(row);
+export const SHORTCUTS = ['nameMatches', 'suggestions', 'wholeNames'] as const;
 
-/** A contact that may be someone else is never chosen for many rows at once. */
-const ifAlike = (way?: WayIn | null) =>
-  way && way !== 'new' && ['same', 'likely'].includes(way.likeness) && way;
+export type Shortcut = (typeof SHORTCUTS)[number];
 
-/** What each shortcut would choose for a row, if anything, and the field that it sets. */
-const SHORTCUTS = {
-  nameMatches: {
-    field: 'chosenWay',
-    choose: ({ match, phone }: RowStatus) =>
-      !phone &&
-      match?.way === null &&
-      match.offered.length === 1 &&
-      ifAlike(match.offered[0]),
-  },
-  suggestions: {
-    field: 'decision',
-    choose: (row: RowStatus) => isOpenName(row) && row.reading.suggestion,
-  },
-  wholeNames: {
-    field: 'decision',
-    choose: (row: RowStatus) => isOpenName(row) && row.reading.whole,
-  },
-  listedNames: {
-    field: 'chosenWay',
-    choose: ({ match, candidates, isEdited }: RowStatus) =>
-      match?.isSettled &&
-      !isEdited &&
-      ifAlike(
-        candidates?.owners.find((one) => one === match.way && !one.isAsListed),
-      ),
-  },
-} as const;
-
-export type Shortcut = keyof typeof SHORTCUTS;
-
-export const isOpenTo = (shortcut: Shortcut, row: RowStatus) =>
-  !!SHORTCUTS[shortcut].choose(row);
-
-export function take(shortcut: Shortcut, row: RowStatus): Partial<RowInput> {
-  const { field, choose } = SHORTCUTS[shortcut];
-  return { [field]: choose(row), takenBy: [...(row.takenBy ?? []), shortcut] };
-}
-
-export const takeBack = (
+/** What a shortcut would choose for a row, if anything. */
+export function choiceOf(
   shortcut: Shortcut,
-  { takenBy }: RowStatus,
-): Partial<RowInput> => ({
-  [SHORTCUTS[shortcut].field]: null,
-  takenBy: takenBy?.filter((other) => other !== shortcut),
-});
+  row: RowStatus,
+): Partial<RowInput> | false {
+  const { match, phone, reading } = row;
+  if (shortcut === 'nameMatches') {
+    const [only, another] = match?.way === null && !phone ? match.offered : [];
+    // A contact that may be someone else is never chosen for many rows at once.
+    return !another && isAlike(only) && { chosenWay: only };
+  }
+  const decision =
+    shortcut === 'suggestions' ? reading.suggestion : reading.whole;
+  return !!decision && isUndecided(row) && needsLook(row) && { decision };
+}

@@ -1,4 +1,4 @@
-import { bareForm, COURTESY_TITLES } from './words/alphabeticNames';
+import { bareForm, COURTESY_TITLES, isSurname } from './words/alphabeticNames';
 import { TWO_SYLLABLE_SURNAMES } from './words/koreanNames';
 
 /** Hana Seo for Dr. Hana Seo. Mr. Kim and Mrs. Kim keep theirs, as nothing else tells them apart. */
@@ -11,3 +11,7 @@ export function withoutCourtesyTitle(name: string): string {
 /** 민수 for 남궁민수. */
 export const koreanGivenName = (fullName: string) =>
   fullName.slice(TWO_SYLLABLE_SURNAMES.has(fullName.slice(0, 2)) ? 2 : 1);
+
+/** The first of these words that is no known surname, if any. */
+export const givenNamesIn = (words: readonly string[]) =>
+  words.filter((bare) => !isSurname(bare)).slice(0, 1);

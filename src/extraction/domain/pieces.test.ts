@@ -4,7 +4,6 @@ import {
   formatWithPieces,
   isInFormat,
   nameInFormat,
-  TITLES_KEY,
 } from './pieces';
 
 const templates = {
@@ -21,7 +20,14 @@ const templates = {
 const piecesOf = (stored, name, target = '새봄/{name}') =>
   findPieces(stored, name, target, templates);
 const renamed = (stored, name, isKept, target = '새봄/{name}') =>
-  formatWithPieces(target, name, piecesOf(stored, name, target), isKept);
+  formatWithPieces(
+    target,
+    name,
+    piecesOf(stored, name, target).map((piece) => ({
+      ...piece,
+      isKept: piece.kind !== 'repeat' && isKept(piece),
+    })),
+  );
 
 test.each([
   [
@@ -35,6 +41,10 @@ test.each([
   ['Emma Walsh (mom of Liam)', 'Emma Walsh', 'other (mom of Liam)'],
   ['ADA#2 Tess Quill she/her', 'Tess Quill', 'other ADA#2, other she/her'],
   ['표상훈 연구원님(KIST)', '표상훈', 'title 연구원님, other (KIST)'],
+  ['송하늘 상무님', '송하늘', 'title 상무님'],
+  ['송하늘님', '송하늘', 'label 님'],
+  ['Ann Lee (Acme, CFO)', 'Ann Lee', 'other Acme, title CFO'],
+  ['한빛[김민지]', '김민지', 'other 한빛, other [], other []'],
   ['Dance/Dan', 'Dan', 'other Dance'],
   ['*민지*', '민지', 'label *…*, label *…*'],
   ['새봄/새봄/민지', '민지', 'repeat 새봄/'],
@@ -61,6 +71,10 @@ test.each([
   ['Club/[Lab] Ivy Chen', 'Ivy Chen', 'Club/', 'Club/Ivy Chen'],
   ['Club/Tom Reed (Work)', 'Tom Reed', '(Work)', 'Tom Reed (Work)'],
   ['김민지(인사팀)대리', '김민지', '대리', '김민지 대리'],
+  ['한빛전자(김민지)', '김민지', '한빛전자', '한빛전자 김민지'],
+  ['Acme Inc.(Tom Reed)', 'Tom Reed', 'Acme Inc.', 'Acme Inc. Tom Reed'],
+  ['Ann Lee (Acme, CFO) old', 'Ann Lee', 'Acme', 'Ann Lee (Acme)'],
+  ['Ann Lee (Acme, CFO) old', 'Ann Lee', 'old', 'Ann Lee old'],
   ['Sean (한소율), 카카오', '한소율', 'Sean', 'Sean 한소율'],
   ['Sean (한소율), 카카오', '한소율', '카카오', '한소율, 카카오'],
 ])('%s, as %s with %s kept, is %s', (stored, name, kept, result) => {
@@ -96,9 +110,12 @@ test.each([
   ],
   ['Tom Reed (Acme) Head of Sales', 'Tom Reed', 'Tom Reed Head of Sales'],
   ['Tom Reed, Cardiologist, Mercy', 'Tom Reed', 'Tom Reed, Cardiologist'],
+  ['최유진(한빛전자 과장)', '최유진', '최유진(과장)'],
+  ['23 [한빛/과장] 최유진', '최유진', '[과장] 최유진'],
+  ['한빛전자(김민지 대리)', '김민지', '김민지 대리'],
   ['병원 Dr. 김민지', '김민지', 'Dr. 김민지'],
 ])('%s, as %s with titles kept, is %s', (stored, name, titled) => {
-  expect(renamed(stored, name, ({ key }) => key === TITLES_KEY)).toBe(
+  expect(renamed(stored, name, ({ kind }) => kind === 'title')).toBe(
     `새봄/${titled}`,
   );
 });

@@ -6,13 +6,11 @@ import { findLabels, type LabelCut, type Span } from './findLabels';
 import { keyOf, placeOf, splitPieces, type Piece } from './splitPieces';
 import { readStoredName } from './readName';
 import { readWords } from './words/readWords';
-import { isPersonWord } from './words/word';
-
-export { TITLES_KEY, type Piece } from './splitPieces';
+import { isPersonWord, isTitle } from './words/word';
 
 // Marks where a piece came off. Cleaned text has no line break of its own.
 const GONE = '\n';
-const GONE_BETWEEN_WORDS = /([\p{L}\p{Nd}])\n+(?=[\p{L}\p{Nd}])/gu;
+const GONE_BETWEEN_WORDS = /([\p{L}\p{Nd}.])\n+(?=[\p{L}\p{Nd}])/gu;
 
 let lastTarget: readonly string[] = [];
 
@@ -51,6 +49,13 @@ function indexOfName(text: string, name: string): number {
   return first?.start ?? at;
 }
 
+/** With {name}님 saved, the 님 of 부장님 is still part of the title. */
+const cutsTitle = (text: string, at: number) =>
+  /\p{L}/u.test(text.charAt(at)) &&
+  readWords(text).some(
+    (word) => isTitle(word) && word.start < at && at <= word.end,
+  );
+
 /** All that stands around `name` in cleaned text, in order. The target's own label stays, so it is no piece. */
 export function findPieces(
   original: string,
@@ -63,14 +68,18 @@ export function findPieces(
   const pieces: Piece[] = [];
   let span: Span = { start: 0, end: original.length };
   let hasTarget = false;
-  const nextLabel = (templates: readonly string[]) =>
-    findLabels(original, span, templates).find(({ start, end }) =>
+  const labelsIn = (templates: readonly string[]) =>
+    findLabels(original, span, templates).filter(({ start, end }) =>
       original.slice(start, end).includes(name),
     );
 
   for (;;) {
-    const own = nextLabel(listOf(target));
-    const cut = own ?? nextLabel(current) ?? nextLabel(former);
+    const [own] = labelsIn(listOf(target));
+    const cut =
+      own ??
+      [current, former]
+        .flatMap(labelsIn)
+        .find(({ end }) => end === span.end || !cutsTitle(original, end));
     if (!cut) break;
     if (!own || hasTarget)
       pieces.push(
@@ -80,32 +89,28 @@ export function findPieces(
     span = cut;
   }
 
-  const at =
+  const start =
     span.start + indexOfName(original.slice(span.start, span.end), name);
-  return [
-    ...pieces,
-    ...splitPieces(original, { start: span.start, end: at }, 'before'),
-    ...splitPieces(
-      original,
-      { start: at + name.length, end: span.end },
-      'after',
-    ),
-  ].sort((a, b) => a.start - b.start);
+  return pieces
+    .concat(splitPieces(original, span, { start, end: start + name.length }))
+    .sort((a, b) => a.start - b.start);
 }
 
 /** The new name: each kept piece on its side of `name`, and the target's label around them once. */
 export function formatWithPieces(
   target: string,
   name: string,
-  pieces: readonly Piece[],
-  isKept: (piece: Piece) => boolean,
+  pieces: readonly (Piece & { isKept: boolean })[] = [],
 ): string {
+  const isBrokenUp = (start: number) =>
+    pieces.some(({ inNote, isKept }) => !isKept && inNote?.start === start);
   const written = (side: Piece['side']) =>
     pieces
       .filter((piece) => piece.side === side)
-      .map((piece) =>
-        piece.kind !== 'repeat' && isKept(piece) ? piece.written : GONE,
-      )
+      .map(({ isKept, inNote, written }) => {
+        if (!isKept) return GONE;
+        return inNote && isBrokenUp(inNote.start) ? inNote.alone : written;
+      })
       .join('');
   const joined = (written('before') + name + written('after'))
     .replace(GONE_BETWEEN_WORDS, '$1 ')

@@ -1,5 +1,5 @@
 import { alphabeticScript } from './words/alphabeticScript';
-import { findNames, type NameRun } from './words/readWords';
+import { CLOSING, findNames, OPENING, type NameRun } from './words/readWords';
 import { isPersonWord, isTitle, SCORE, type Word } from './words/word';
 
 export interface Candidate extends NameRun {
@@ -14,8 +14,10 @@ export interface Candidate extends NameRun {
   relation?: Word;
 }
 
-export const ENDS_INSIDE_BRACKETS =
-  /[([{<（［【「『〈《][^)\]}>）］】」』〉》]*$/;
+export const ENDS_INSIDE_BRACKETS = new RegExp(
+  `[${OPENING}][^${CLOSING}]*$`,
+  'u',
+);
 // Each name is weighed against the others, and no contact's name has more words.
 const MAX_WORDS = 24;
 const BRACKET_PENALTY = 1.5;

@@ -33,8 +33,6 @@ export const batch = {
   staying: 'Already in format · tap to take off',
   pieceKept: 'Kept · tap to take off',
   titles: 'Titles',
-  allPieces: (amount: number) => `All ${amount}`,
-  fewerPieces: 'Fewer',
   noPieces: 'Nothing now',
   showPieces: 'Shows what can be kept of this name',
   newNameFor: (name: string) => `New name for ${name}`,
@@ -51,10 +49,6 @@ export const batch = {
     },
     wholeNames: { take: 'Use whole names', takeBack: 'Undo whole names' },
     nameMatches: { take: 'Rename name matches', takeBack: 'Undo name matches' },
-    listedNames: {
-      take: 'Use the list’s names',
-      takeBack: 'Undo the list’s names',
-    },
   },
   found: {
     nothing: (number: string) => `New · ${number}`,
@@ -102,6 +96,7 @@ export const batch = {
   renamedCount: (amount: number) => `${amount} renamed`,
   failedCount: (amount: number) => `${amount} failed`,
   sections: {
+    someoneElse: 'May be someone else',
     ready: 'Ready',
     unchanged: 'Already in this format',
     failed: 'Failed',

@@ -32,8 +32,6 @@ export const batch: Catalogue['batch'] = {
   staying: '이미 이 형식 · 누르면 빼요',
   pieceKept: '남는 말 · 누르면 빼요',
   titles: '호칭·직함',
-  allPieces: (amount) => `전체 ${amount}개`,
-  fewerPieces: '접기',
   noPieces: '지금은 없어요',
   showPieces: '이 이름에서 남길 수 있는 말을 보여 줘요',
   newNameFor: (name) => `${name}의 새 이름`,
@@ -47,10 +45,6 @@ export const batch: Catalogue['batch'] = {
     nameMatches: {
       take: '이름으로 찾은 사람 바꾸기',
       takeBack: '찾은 사람 바꾸기 취소',
-    },
-    listedNames: {
-      take: '명단의 이름 사용',
-      takeBack: '명단의 이름 사용 취소',
     },
   },
   found: {
@@ -99,6 +93,7 @@ export const batch: Catalogue['batch'] = {
   renamedCount: (amount) => `${amount}명 변경`,
   failedCount: (amount) => `${amount}명 실패`,
   sections: {
+    someoneElse: '다른 사람일 수 있어요',
     ready: '준비됨',
     unchanged: '이미 이 형식',
     failed: '실패',

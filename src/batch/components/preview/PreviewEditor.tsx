@@ -5,13 +5,14 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { Target } from '@/categories';
 import { Remark } from '@/components/Remark';
+import { SectionLabel } from '@/components/SectionLabel';
 import { t } from '@/strings';
 import type { Preview } from '../../createPreview';
-import type { PreviewItem } from '../../domain/arrangeRows';
+import { arrangeRows, type PreviewItem } from '../../domain/arrangeRows';
 import { ApplyFooter } from './ApplyFooter';
+import { LookHeading } from './LookHeading';
 import { PieceStrip } from './PieceStrip';
 import { PreviewRow } from './PreviewRow';
-import { SectionHeading } from './SectionHeading';
 
 interface Props {
   preview: Preview;
@@ -22,7 +23,8 @@ interface Props {
 }
 
 export function PreviewEditor({ preview, target, isLimited, onApply }: Props) {
-  const items = useStore(preview.store, (state) => state.items);
+  // The rows are arranged once, so none jumps while the user works.
+  const [items] = useState(() => arrangeRows(preview.store.getState().rows));
   const list = useRef<FlatList<PreviewItem>>(null);
   const editedRow = useRef<number | null>(null);
   const noteEditing = useCallback(
@@ -54,8 +56,9 @@ export function PreviewEditor({ preview, target, isLimited, onApply }: Props) {
   }
 
   function renderItem({ item, index }: ListRenderItemInfo<PreviewItem>) {
-    if (typeof item !== 'number')
-      return <SectionHeading preview={preview} {...item} />;
+    if (item === 'look') return <LookHeading preview={preview} />;
+    if (typeof item === 'string')
+      return <SectionLabel text={t.batch.sections[item]} />;
     return (
       <PreviewRow
         preview={preview}
@@ -74,9 +77,7 @@ export function PreviewEditor({ preview, target, isLimited, onApply }: Props) {
       <FlatList
         ref={list}
         data={items}
-        keyExtractor={(item) =>
-          typeof item === 'number' ? `${item}` : item.name
-        }
+        keyExtractor={String}
         initialNumToRender={5}
         windowSize={5}
         removeClippedSubviews={false}

@@ -10,7 +10,8 @@ import { nameToShow } from '@/contacts';
 import { t } from '@/strings';
 import type { Preview } from '../../createPreview';
 import { warningsOf } from '../../describeRow';
-import { canBeKept } from '../../domain/pills';
+import { wayOfSwitch } from '../../domain/matchRows';
+import { switchablePieces } from '../../domain/pills';
 import { NewNameField } from './NewNameField';
 import { PiecePill } from './PiecePill';
 import { RowOffers } from './RowOffers';
@@ -36,13 +37,7 @@ export const PreviewRow = memo(function PreviewRow({
 
   const { blocker, isIncluded = false } = row;
   const original = nameToShow(row.reading.original);
-  // Both halves of a label such as [{name}] are one pill.
-  const pieces = row.pieces.filter(
-    (piece, at, all) =>
-      !row.isEdited &&
-      canBeKept(piece) &&
-      all.findIndex(({ text }) => text === piece.text) === at,
-  );
+  const pieces = switchablePieces(row);
 
   return (
     <GroupedRow {...place}>
@@ -68,9 +63,7 @@ export const PreviewRow = memo(function PreviewRow({
           />
           <Toggle
             on={isIncluded}
-            disabled={
-              blocker === 'noWayIn' ? !row.match?.offered.length : !!blocker
-            }
+            disabled={blocker === 'noWayIn' ? !wayOfSwitch(row) : !!blocker}
             aria-label={t.batch.include(original)}
             onPress={() => preview.include(index, !isIncluded)}
           />

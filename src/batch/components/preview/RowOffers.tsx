@@ -6,7 +6,6 @@ import { digitsOf } from '@/lib/domain/phoneNumber';
 import { t } from '@/strings';
 import type { Preview } from '../../createPreview';
 import type { RowStatus, WayIn } from '../../domain/batchRow';
-import { resultOfOffer } from '../../domain/nameRow';
 import { NumberField } from './NumberField';
 
 interface Props {
@@ -28,9 +27,8 @@ function labelOf(way: WayIn, preview: Preview): string {
 
 /** The ways to settle a row, one tap apiece. They stay once it is settled, so that it does not move. */
 export function RowOffers({ preview, index, row, onEditing }: Props) {
-  const { reading, match, ai } = row;
+  const { reading, match, ai, keepsName } = row;
   const { concern, offers, suggestion } = reading;
-  const keepsName = match ? match.isSettled : row.isInFormat;
   const hasNames = !keepsName && (concern !== null || offers.length > 0);
   const hasNumberField =
     row.hasTypedNumber || (match && !row.phone?.isComplete);
@@ -65,9 +63,7 @@ export function RowOffers({ preview, index, row, onEditing }: Props) {
           offersWhole={
             offers.length === 0 || (concern === 'doubtfulCut' && !suggestion)
           }
-          resultOf={(name) =>
-            resultOfOffer(row, name, preview.store.getState().naming)
-          }
+          resultOf={(name) => preview.nameIfChosen(row, name)}
           // A name that a model made sure has no undecided state to go back to.
           onDecide={(name) =>
             preview.decide(index, name ?? (concern ? null : reading.whole))

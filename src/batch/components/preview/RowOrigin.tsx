@@ -2,10 +2,10 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
-import { nameToShow, NumberEnding } from '@/contacts';
+import { NumberEnding } from '@/contacts';
 import { MethodBadge, OriginalName } from '@/extraction';
 import { t } from '@/strings';
-import { describeMatch } from '../../describeRow';
+import { describeMatch, describeOrigin } from '../../describeRow';
 import type { RowStatus } from '../../domain/batchRow';
 
 const NAME_BOX =
@@ -19,38 +19,10 @@ interface Props {
   onPress?: () => void;
 }
 
-/** One line of what was found, the contact's name and the pasted text, each only if it says something more. */
-function lineOf(row: RowStatus, found: string | null) {
-  const { contact, reading, match } = row;
-  const stored = contact ? nameToShow(contact.displayName) : '';
-  const mayBeCut = reading.offers.length > 0 || reading.method !== 'none';
-  const pasted = match && mayBeCut ? reading.original : '';
-  const head = [found, !found?.includes(stored) && stored]
-    .filter(Boolean)
-    .join(' · ');
-  const original = pasted ? `${head} · ${pasted}` : head;
-  const dropped = row.comingOff.map(({ start, end, isListed }) => {
-    const at = isListed
-      ? original.length - pasted.length
-      : head.lastIndexOf(stored);
-    return { start: at + start, end: at + end };
-  });
-  // The listed name takes the place of one that is nothing like it.
-  if (
-    match?.way !== 'new' &&
-    match?.way?.likeness === 'none' &&
-    !match.isSettled
-  ) {
-    const start = head.lastIndexOf(match.way.name);
-    dropped.push({ start, end: start + match.way.name.length });
-  }
-  return { original, dropped: dropped.sort((a, b) => a.start - b.start) };
-}
-
 /** Whom a row is about, with all that comes off their name struck out. */
 export function RowOrigin({ row, hasNamesake, isOpen, onPress }: Props) {
   const found = describeMatch(row);
-  const line = <OriginalName {...lineOf(row, found)} />;
+  const line = <OriginalName {...describeOrigin(row, found)} />;
   return (
     <View className="-mb-2 flex-row flex-wrap items-center gap-x-2">
       {onPress ? (

@@ -6,6 +6,10 @@ import { SCORE, type Script, type Token, type Word } from './word';
 /** No rule reads a longer text, which bounds the work of them all. */
 export const MAX_READ_LENGTH = 200;
 
+/** Every bracket, for a character class. */
+export const OPENING = '\\p{Ps}<';
+export const CLOSING = '\\p{Pe}>';
+
 // Kana, and ideographs with the rare ones and the variant selectors that family names use.
 const HAN =
   '\\u3005\\u3006\\u3041-\\u309f\\u30a1-\\u30fa\\u30fc-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff\\u{20000}-\\u{323af}\\u{e0100}-\\u{e01ef}';

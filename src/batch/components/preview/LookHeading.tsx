@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
@@ -6,21 +7,23 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { TextButton } from '@/components/TextButton';
 import { t } from '@/strings';
 import type { Preview } from '../../createPreview';
-import type { Section } from '../../domain/arrangeRows';
-import { needsLook } from '../../domain/inclusion';
-import { isOpenTo, type Shortcut } from '../../domain/shortcuts';
+import { isUndecided, needsLook } from '../../domain/inclusion';
+import { choiceOf, SHORTCUTS, type Shortcut } from '../../domain/shortcuts';
 
-interface Props extends Section {
-  preview: Preview;
-}
-
-/** A shortcut that has been used stays, to take it back, so the rows do not move. */
-export function SectionHeading({ preview, name, shortcuts, notPlain }: Props) {
+/** Heads the rows that need a look. A shortcut that has been used stays, to take it back, so the rows do not move. */
+export function LookHeading({ preview }: { preview: Preview }) {
   const rows = useStore(preview.store, ({ statuses }) => statuses);
+  const countOpen = (shortcut: Shortcut) =>
+    rows.filter((row) => choiceOf(shortcut, row)).length;
+  const [shortcuts] = useState(() => SHORTCUTS.filter(countOpen));
+  const waiting = rows.filter(needsLook);
+  const notPlain = waiting.filter(
+    (row) => isUndecided(row) && row.concern === 'notPlain',
+  ).length;
 
   function buttonOf(shortcut: Shortcut) {
     const words = t.batch.shortcuts[shortcut];
-    const open = rows.filter((row) => isOpenTo(shortcut, row)).length;
+    const open = countOpen(shortcut);
     if (open === 0 && rows.some(({ takenBy }) => takenBy?.includes(shortcut)))
       return {
         label: words.takeBack,
@@ -37,13 +40,7 @@ export function SectionHeading({ preview, name, shortcuts, notPlain }: Props) {
 
   return (
     <>
-      <SectionLabel
-        text={
-          name === 'look'
-            ? t.batch.needLook(rows.filter(needsLook).length)
-            : t.batch.sections[name]
-        }
-      />
+      <SectionLabel text={t.batch.needLook(waiting.length)} />
       {shortcuts
         .filter((shortcut) => shortcut !== 'wholeNames')
         .map((shortcut) => (
@@ -56,7 +53,7 @@ export function SectionHeading({ preview, name, shortcuts, notPlain }: Props) {
           />
         ))}
       {shortcuts.includes('wholeNames') && (
-        <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="-mt-2 flex-row flex-wrap items-center justify-end gap-x-2">
           {notPlain > 0 && (
             <Remark
               className="shrink grow basis-24 pl-1 web:!basis-[6rem]"
