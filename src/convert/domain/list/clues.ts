@@ -6,7 +6,7 @@ import { readWords } from '@/extraction/domain/words/readWords';
 import { readPhoneNumber } from '@/lib/domain/phoneNumber';
 import { readHeading } from './headings';
 import type { ListSettings } from './pastedList';
-import { isSentence } from './sentences';
+import { isSentence, LIKELY, POSSIBLE, SURE } from './sentences';
 
 /** A text, and how much it reads like a name. */
 export interface Name {
@@ -24,14 +24,16 @@ export interface Name {
   isPlain: boolean;
 }
 
-const [POSSIBLE, LIKELY, SURE] = [0.4, 0.6, 0.8];
 const FULL_NAME_BONUS = 0.3;
 const MAX_NAME_LENGTH = 80;
-const ENDS_IN_LOWER_CASE = /(?:^| )[a-zß-ÿа-я]+$/;
+// Only a short particle, such as "van", is written so in a name.
+const LOWER_CASE_WORD = /(?:^| )[a-zß-ÿа-я]+$| (?!dell|bint)[a-zß-ÿ]{4,} /;
+const NINE_DIGITS = /(?:[\d０-９][^\w:가-힣]{0,3}){9}/;
 const STUDENT_ID = /^(?:19|20)\d{8}$/;
 
 export const hasLetter = (text: string) => /\p{L}/u.test(text);
 export const hasHangul = (text: string) => /[가-힣]/.test(text);
+export const mayHoldNumber = (text: string) => NINE_DIGITS.test(text);
 
 function scoreName(name: string): number {
   // 박지수 엄마 is as surely someone as 박지수 is.
@@ -45,7 +47,7 @@ function scoreName(name: string): number {
   if (/^[가-힣]+ [가-힣]+$/.test(name)) return Math.min(score, POSSIBLE);
   if (score < SURE && readHeading(name).isBare) return 0;
   const isKnown = score >= (name.includes(' ') ? SURE : LIKELY);
-  return !isKnown && ENDS_IN_LOWER_CASE.test(name) ? score / 2 : score;
+  return !isKnown && LOWER_CASE_WORD.test(name) ? score / 2 : score;
 }
 
 function readName(text: string, unlabeled: string): Name {
@@ -69,10 +71,11 @@ function readName(text: string, unlabeled: string): Name {
 export const NO_NAME = readName('', '');
 
 function remembered<T>(read: (text: string) => T) {
-  const answers = new Map<string, T>();
+  const answers = new Map<string, { answer: T }>();
   return (text: string) => {
-    if (!answers.has(text)) answers.set(text, read(text));
-    return answers.get(text) as T;
+    const known = answers.get(text) ?? { answer: read(text) };
+    answers.set(text, known);
+    return known.answer;
   };
 }
 

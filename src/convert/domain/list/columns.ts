@@ -15,9 +15,11 @@ export interface Column extends Heading {
 export interface Subject {
   names: Column[];
   numbers: Column[];
+  isDoubtful: boolean;
 }
 
 const MIN_NAME_WEIGHT = 0.3;
+const MIN_DIFFERENT_SHARE = 0.6;
 const EAST_ASIAN = /^[가-힣぀-ヿ一-鿿々]+$/;
 
 /** Joins given names and a family name, which comes last of the parts, in the name's own order. */
@@ -27,22 +29,22 @@ export function joinName(parts: string[]): string {
   return filled.reverse().join(filled.some(hasHangul) ? '' : ' ');
 }
 
+/** Bare digits may be a member's or an article's code. */
+const isWrittenAsNumbers = ({ samples }: Column) =>
+  most(samples, ({ text }) => /^0|\D/.test(text));
+
 /** The columns headed as phone numbers, and one that only holds them if none of those is the person's own. */
 function findNumberColumns(columns: Column[], clues: Clues): Column[] {
-  const isNumber = ({ text }: Name) =>
-    /^\D{0,8}\d/.test(text) && readNumberCell(text, clues)?.isComplete;
+  const isNumber = ({ text }: Name) => readNumberCell(text, clues)?.isComplete;
   const found = columns.filter(({ kind, samples }) => {
     const digits = samples.filter(({ text }) => /\d/.test(text));
     if (kind === 'phone') return digits.length > 0;
     return kind !== 'code' && most(digits, isNumber);
   });
-  const headed = found.filter(({ kind }) => kind === 'phone');
-  if (headed.some(({ owner }) => !owner)) return headed;
-  // Bare digits may be a membership number.
-  const other = best(found, ({ samples, owner }) =>
-    owner ? -1 : Number(most(samples, ({ text }) => /^0|\D/.test(text))),
-  );
-  return found.filter((column) => column === other || column.kind === 'phone');
+  const isHeaded = ({ kind }: Column) => kind === 'phone';
+  const own = found.filter(({ owner }) => !owner);
+  const main = own.find(isHeaded) ?? own.find(isWrittenAsNumbers) ?? own[0];
+  return found.filter((column) => column === main || isHeaded(column));
 }
 
 /** The columns of a name under headings: a whole one, or its given, middle and family names. */
@@ -63,13 +65,13 @@ function findNameParts(name: Column, columns: Column[]): Column[] {
 function findNameHalves(name: Column, columns: Column[]): Column[] {
   const isHalf = ({ samples }: Column) =>
     most(samples, ({ isPossible, isFull }) => isPossible && !isFull) &&
-    new Set(samples).size > samples.length * 0.6;
+    new Set(samples).size > samples.length * MIN_DIFFERENT_SHARE;
   const isKorean = most(name.samples, ({ text }) => hasHangul(text));
   const family = columns.find((one) =>
     isKorean
       ? one.at === name.at - 1 &&
         most(one.samples, ({ text }) => /^(?![남여])[가-힣]$/.test(text))
-      : Math.abs(one.at - name.at) === 1 && !one.kind && isHalf(one),
+      : Math.abs(one.at - name.at) === 1 && !one.text && isHalf(one),
   );
   return family && isHalf(name) ? [name, family] : [name];
 }
@@ -92,17 +94,23 @@ function findOwner(number: Column, names: Column[], numbers: Column[]) {
   return best(near.length > 0 ? near : names, rankName);
 }
 
+/** Goods and bus stops read like rare names, and their codes like numbers. */
+function holdsPeople({ text: heading, samples }: Column, number?: Column) {
+  if (number && (number.kind || isWrittenAsNumbers(number))) return true;
+  if (heading && !samples.some(({ isSure }) => isSure)) return false;
+  return number || most(samples, ({ isPossible }) => isPossible);
+}
+
 /** Stage 3 for a table: which columns are a person's name and numbers. */
 export function findSubjects(columns: Column[], clues: Clues): Subject[] {
-  const weigh = ({ samples }: Column) => weighColumn(samples);
   const likely = columns.filter(
-    (one) =>
-      weigh(one) >= MIN_NAME_WEIGHT || (one.isBare && one.kind !== 'member'),
+    ({ samples, isBare, kind }) =>
+      weighColumn(samples) >= MIN_NAME_WEIGHT || (isBare && kind !== 'member'),
   );
   const hasOwnName = likely.some((one) => namesPerson(one) && !one.owner);
   const unheaded = best(
     hasOwnName ? [] : likely.filter(({ kind, owner }) => !kind && !owner),
-    (one) => weigh(one) + FIRST_PLACE_BONUS / (one.at + 1),
+    ({ samples, at }) => weighColumn(samples) + FIRST_PLACE_BONUS / (at + 1),
   );
   const names = likely.filter((one) => one === unheaded || namesPerson(one));
   const numbers = findNumberColumns(columns, clues);
@@ -119,5 +127,6 @@ export function findSubjects(columns: Column[], clues: Clues): Subject[] {
   return listed.filter(isLikeFirst).map((name) => ({
     names: (name.kind ? findNameParts : findNameHalves)(name, columns),
     numbers: owned.get(name) ?? (name === first ? spare.slice(0, 1) : []),
+    isDoubtful: !name.kind && !holdsPeople(name, numbers[0]),
   }));
 }

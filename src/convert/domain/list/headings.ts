@@ -26,7 +26,7 @@ const KINDS: [Heading['kind'], RegExp][] = [
   ],
   [
     'phone',
-    /연락처|(?:휴대)?전화(?:번호)?|(?:휴대|핸드)?폰(?:번호)?|전번|(?:tele|cell ?)?phone|\b(?:mobile|mob|cell|tel|h[./]?p|whats ?app|contact (?:number|no))\b/,
+    /연락처|(?:휴대)?전화(?:번호)?|(?:휴대|핸드)?폰(?:번호)?|전번|(?:tele|cell ?)?phone|\b(?:mobile|mob|cell|tel|h[./·]?p|whats ?app|contact (?:number|no))\b/,
   ],
   ['name', /\bfirst\b.*\b(?:last|surname)\b|\blast\b.*\bfirst\b/],
   [
@@ -41,7 +41,7 @@ const KINDS: [Heading['kind'], RegExp][] = [
   ['name', /이름|성명|성함|\bnames?\b/],
   [
     'member',
-    /^(?:학생|회원|부원|선수|[참신지][가석청원여]자|원아|자녀|보호자|학부모|어머니|아버지|담당자|고객)명?$|^(?:player|student|child|member|athlete|participant|attendee|employee|volunteer|parent|guardian|parent ?\/ ?guardian|mother|father|m[ou]m|dad|(?:emergency )?contact)s?$/,
+    /[자인]명$|^(?:학생|회원|부원|선수|[참신지][가석청원여]자|원아|자녀|보호자|학부모|어머니|아버지|담당자|고객)명?$|^(?:player|student|child|member|athlete|participant|attendee|employee|volunteer|parent|guardian|(?:parent|mother) ?(?:\/|or) ?\w+|mother|father|m[ou]m|dad|(?:emergency )?contact)s?$/,
   ],
   [
     'other',
@@ -53,10 +53,13 @@ const OWNERS: [Heading['owner'], RegExp][] = [
     'stranger',
     /비상|긴급|추천인|담임|\b(?:emergency|ice|kin|doctor|teacher|coach|manager|refer\w+)\b/,
   ],
-  ['mother', /어머|엄마|^모(?:연락|전화|성명)|\(모\)|\b(?:mother|m[ou]m)\b/],
-  ['father', /아버|아빠|^부(?:연락|전화|성명)|\(부\)|\b(?:father|dad)\b/],
+  ['mother', /어머|엄마|^모(?:연락|전화|성명|$)|\(모\)|\b(?:mother|m[ou]m)\b/],
+  ['father', /아버|아빠|^부(?:연락|전화|성명|$)|\(부\)|\b(?:father|dad)\b/],
   ['parent', /보호자|부모|\b(?:parent|guardian)/],
 ];
+/** In a line: `Ava Chen (parent: Lisa Chen)`. */
+export const PARENT_LABEL =
+  /(?<=[-(,/|\0] ?)(?:[Mm][ou]m|[Dd]ad|[Mm]other|[Ff]ather|[Pp]arent|[Gg]uardian|[모부]|엄마|아빠|보호자)(?: ?: ?| )(?=[A-Z가-힣]|$)/;
 
 /** What a column's heading, or a field's label, says is under it. */
 export function readHeading(text: string): Heading {
@@ -68,8 +71,7 @@ export function readHeading(text: string): Heading {
   const main = words
     .replace(/\((?!first|last)[^)]*\)?|\b(?:your|full)\b|[*:#?\d]|\.$/g, '')
     .trim();
-  const [kind = null, pattern] =
-    KINDS.find(([, known]) => known.test(main)) ?? [];
+  const [kind = null, pattern] = KINDS.find(([, one]) => one.test(main)) ?? [];
   const isBare = pattern?.exec(main)?.[0] === main;
   return {
     text,

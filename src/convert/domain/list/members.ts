@@ -1,27 +1,26 @@
 import { groupInto } from '@/lib/domain/groupInto';
 import { hasHangul } from './clues';
-import { most, type Entry } from './records';
+import { best, hasRepeats, isFramed, most, type Entry } from './records';
 import { speaksOfList } from './sentences';
 
+const SIGNS = ['isFull', 'isPossible'] as const;
 const MAX_STRAYS = 2;
-const HEADING = /:$|^[#[<【*]/;
-const THIRD_WORD = /^(?:\S{2,} ){2,}(\S+)$/;
+const HEADING = /:$|^[#[<【]|^\*\S/;
 // A line of a chat that has no stamps.
 const TALK = /^[^\t:,]+: [^\d ]+ \D/;
 
-/** A header, a label or a stamp marks these as records, whatever they hold. */
-const isFramed = ({ shape }: Entry) => shape === 'row' || shape === 'message';
-
 /** List numbers are all one kind of mark, and so are the bullets of one depth. */
-function markOf(entry: Entry): string {
-  const mark = isFramed(entry) || entry.shape === 'run' ? '' : entry.line.mark;
+function markOf({ shape, line: { mark } }: Entry): string {
+  if (shape === 'run') return '';
   return /[\d①-⑳]/.test(mark) ? '1' : mark.replace(/[^\s#※].*/, '-');
 }
 
+// Records are compared in three degrees of detail.
 const formOf = (entry: Entry) =>
   isFramed(entry) ? 'framed' : `${markOf(entry)} ${entry.lines.length > 1}`;
-
 const looksOf = (entry: Entry) => `${formOf(entry)} ${!!entry.hasLead}`;
+const layoutOf = (entry: Entry) =>
+  markOf(entry) + entry.cells.map(({ column, text }) => text && column).join();
 
 const touches = (one?: Entry, other?: Entry) =>
   [one?.lines[0], one?.lines.at(-1)].some((a) =>
@@ -31,11 +30,15 @@ const touches = (one?: Entry, other?: Entry) =>
   );
 
 /** A street's name reads like a person's, but has its digits beside it. */
-function holdsName(entry: Entry, sign: 'isFull' | 'isPossible'): boolean {
+function holdsName(entry: Entry, sign: 'isFull' | 'isPossible') {
   const { name, phone, line } = entry;
   if (isFramed(entry) || (phone && name.weight > 0)) return true;
-  return name[sign] && (name.isSure || !/\d{3}/.test(line.text));
+  const digits = name.isFull ? /\b\d{3,5}\b/ : /\d{3}/;
+  const isStreet = !name.isSure && !line.mark && digits.test(line.text);
+  return name[sign] && (name.isFull || name.isPlain) && !isStreet;
 }
+
+const isClear = (one: Entry) => isFramed(one) || one.phone || one.name.isSure;
 
 /** The records that repeat a shape and mostly hold names. A weaker sign counts only where there is no clearer one. */
 function findRepeating(entries: Entry[]): Entry[] {
@@ -51,63 +54,59 @@ function findRepeating(entries: Entry[]): Entry[] {
   const listed = loose.filter(({ shape }) => shape !== 'sentence');
   const runs = listed.filter(({ shape }) => shape === 'run');
   const sure = listed.filter(({ name }) => name.isSure && name.isPlain);
-  const full = listed.filter(({ name }) => name.isFull);
   const shapes = [
     [framed, listed.filter(({ phone }) => phone), ...marked.values()],
     runs.length > 0 ? [[...runs, ...sure]] : [],
     [loose],
-    sure.length > 1 && full.length > 2 ? [full] : [],
+    sure.length > 1 ? [listed.filter(({ name }) => name.isFull)] : [],
   ];
 
-  for (const sign of ['isFull', 'isPossible'] as const)
-    for (const groups of shapes) {
-      const lists = groups.filter(
-        (group) => group[1] && most(group, (one) => holdsName(one, sign)),
-      );
-      if (lists.length > 0) return lists.flat();
-    }
-  return framed.filter(({ name, phone }) => phone || name.isLikely);
+  const lists = SIGNS.flatMap((sign) => {
+    const isList = (group: Entry[]) =>
+      group[1] && most(group, (one) => holdsName(one, sign));
+    return shapes.map((groups) => groups.filter(isList).flat());
+  });
+  const found = [...lists, framed].filter((list) => list.length > 0);
+  return best(found, (list) => Number(list.some(isClear))) ?? [];
 }
 
 /** A bullet, a stamp, a run or the other cells of a row speak for a name that has no number. */
-function hasCompany({ shape, cells, line }: Entry): boolean {
-  if (shape === 'row')
-    return cells.some((one) => one.text && one.role !== 'name');
-  return shape !== 'line' || (!!line.mark && !line.text.endsWith(':'));
-}
+const hasCompany = ({ shape, cells, line, name }: Entry) =>
+  shape === 'row'
+    ? name.isPlain && cells.some(({ text, role }) => text && role !== 'name')
+    : shape !== 'line' || (line.mark && !line.text.endsWith(':'));
 
 /** The entries that read enough like the repeating ones to be people. */
 function findAlike(entries: Entry[], repeating: Set<Entry>): Entry[] {
   const list = [...repeating].filter(({ name }) => name.isPossible);
   const areFull = most(list, ({ name }) => name.isFull);
   const areBare = most(list, (one) => !one.phone && !hasCompany(one));
-  const areDense =
-    new Set(list.map((one) => one.line.block)).size < list.length;
+  const areDense = hasRepeats(list, ({ line }) => line.block);
+  const full = groupInto(list, (one) => one.name.isFull && layoutOf(one));
 
-  function mayBeHeading(entry: Entry, at: number): boolean {
+  function mayBeHeading(entry: Entry, above?: Entry, below?: Entry): boolean {
     if (HEADING.test(entry.line.source) || (entry.hasLead && !areBare))
       return true;
-    if (touches(entries[at - 1], entry)) return false;
-    return touches(entry, entries[at + 1]) ? !areBare : areDense;
+    if (above?.name.text && touches(above, entry)) return false;
+    return touches(entry, below) ? !areBare : areDense;
   }
 
   return entries.filter((entry, at) => {
-    const { name, phone, shape, line } = entry;
-    if (!name.text) return false;
-    if (phone)
-      return isFramed(entry) || name.weight > 0 || (name.isPlain && line.mark);
+    const { name, phone, shape, line, cells } = entry;
+    if (phone) return isFramed(entry) ? name.text : name.weight > 0;
     const talks = shape === 'line' && !entry.hasLead && TALK.test(line.text);
     if (shape === 'sentence' || (talks && !areBare)) return false;
+    // `24 박찬` is too short to be sure, but is laid out as full names are.
+    if (cells[1] && full.get(layoutOf(entry))?.[1]) return name.weight > 0;
 
     const isVouchedFor = !areBare && hasCompany(entry) && repeating.has(entry);
-    if (!name.isPlain || (!isVouchedFor && mayBeHeading(entry, at)))
-      return areFull
-        ? name.isSure || (isVouchedFor && name.isFull)
-        : name.isLikely;
+    const isApart = mayBeHeading(entry, entries[at - 1], entries[at + 1]);
+    if (!isVouchedFor && (isApart || !name.isPlain))
+      return areFull ? name.isSure : name.isLikely;
     // Korean names are short, and a foreign one in Hangul reads like nothing.
-    if (areFull && (!hasHangul(name.text) || entry.cells.length > 1))
+    if (areFull && (!hasHangul(name.text) || cells[1]))
       return isVouchedFor ? name.isPossible : name.isLikely;
-    return isVouchedFor ? name.weight > 0 : name.isPossible;
+    return isVouchedFor && name.isPlain ? name.weight > 0 : name.isPossible;
   });
 }
 
@@ -127,22 +126,11 @@ function withoutStrays(records: Entry[]): Entry[] {
 /** Leaves out whom to ask, and the writer's own name under "Thanks,". */
 function withoutAsides(entries: Entry[]): Entry[] {
   const [earlier, signOff, last] = entries.slice(-3);
-  const isSigned =
-    signOff?.shape === 'sentence' &&
-    !touches(earlier, signOff) &&
-    last?.shape === 'line' &&
-    !last.line.mark;
-  return (isSigned ? entries.slice(0, -1) : entries)
-    .filter(({ isDoubtful }) => !isDoubtful)
+  const isSigned = signOff?.shape === 'sentence' && !touches(earlier, signOff);
+  const writer = isSigned && last?.shape === 'line' && !last.line.mark && last;
+  return entries
+    .filter((one) => one !== writer && !one.isDoubtful)
     .filter((one) => isFramed(one) || !speaksOfList(one.line.text));
-}
-
-/** In `Nora Pike Alto`, nothing but the repeating last word shows that a column has run into the names. */
-function runIntoColumn(entries: Entry[]): boolean {
-  const thirds = entries.map(
-    ({ name, shape }) => shape === 'line' && THIRD_WORD.exec(name.bare)?.[1],
-  );
-  return thirds.every(Boolean) && new Set(thirds).size < thirds.length;
 }
 
 /** Stage 4: the records that fit the list. */
@@ -152,23 +140,27 @@ export function findMembers(entries: Entry[]): Set<Entry> {
   const alike = findAlike(candidates, repeating);
   const fromTop = withoutStrays(alike.filter((one) => repeating.has(one)));
   const core = withoutStrays(fromTop.reverse()).reverse();
-  if (runIntoColumn(core)) return new Set();
-  const usual = new Set(core.map(looksOf));
-  const top = core[0]?.line.index ?? Infinity;
-  const bottom = core.at(-1)?.line.index ?? 0;
+  // A signature has a name or two, and no two of one form.
+  const isList =
+    hasRepeats(core, formOf) || core.filter((one) => one.name.isSure)[1];
+  if (!isList && !core.some(isFramed)) return new Set();
 
   // Someone who lacks the number or the bullet of the others may still stand among or beside them.
   const members = new Set(core);
+  const usual = new Set(core.map(looksOf));
+  const areFull = most(core, ({ name }) => name.isFull);
+  const [top = 0, bottom = 0] = [core[0]?.line.index, core.at(-1)?.line.index];
   function belongs(entry: Entry, neighbor = entry) {
-    const isAmong = entry.line.index > top && entry.line.index < bottom;
+    const { name, phone, line, shape, hasLead } = entry;
+    const isAmong = line.index > top && line.index < bottom;
     const isBeside = members.has(neighbor) && touches(neighbor, entry);
-    const isStrong = entry.phone || entry.name.isSure;
-    if (entry.shape === 'sentence') return isAmong;
-    const asIfStacked = { ...entry, lines: [entry.line, entry.line] };
+    const isStrong = phone || (name.isSure && (name.isPlain || isAmong));
+    if (shape === 'sentence') return isAmong;
+    const asIfStacked = { ...entry, lines: [line, line] };
     if (![entry, asIfStacked].some((one) => usual.has(looksOf(one))))
-      return isStrong && (isAmong || (isBeside && !entry.hasLead));
-    const continuesList = markOf(entry) && (isStrong || !entry.name.isFull);
-    return isAmong || isBeside || continuesList;
+      return isStrong && (isAmong || (isBeside && !hasLead));
+    const goesOn = markOf(entry) && (isStrong || name.isFull === areFull);
+    return isAmong || isBeside || goesOn;
   }
   for (const order of [alike, [...alike].reverse()])
     order.forEach((one, at) => belongs(one, order[at - 1]) && members.add(one));

@@ -6,9 +6,9 @@ import {
   type PhoneNumber,
 } from '@/lib/domain/phoneNumber';
 import { hasHangul, hasLetter, NO_NAME, type Clues, type Name } from './clues';
-import { rankNumber } from './headings';
+import { PARENT_LABEL, rankNumber } from './headings';
 import { best, most } from './records';
-import { blank, findMentions, isSentence } from './sentences';
+import { findMentions, isSentence, maskAs } from './sentences';
 
 /** A stretch of a line between separators. */
 export interface Part {
@@ -19,158 +19,147 @@ export interface Part {
   kind: 'words' | 'introduction' | 'sentence' | 'detail';
   /** The words themselves, or whom a sentence names. */
   name: Name;
-  phone?: PhoneNumber;
+  phone?: PhoneNumber | null;
 }
 
-interface Span {
-  start: number;
-  end: number;
-  isWords?: boolean;
-  phone?: PhoneNumber;
-}
+const anyOf = (flags: string, patterns: RegExp[]) =>
+  new RegExp(patterns.map(({ source }) => source).join('|'), flags);
 
+const MAX_LINE_LENGTH = 40_000;
+const MAX_PARTS = 1000;
 const LONG_DASH = /[–—](?=\D)|(?<=\D)[–—]/g;
 const ADDRESS =
   /(?:https?:\/\/|www\.)[^\s,;|)>]+|\b[\w.+-]{1,64}@[\w-]+\.[\w.-]+|@[a-z][\w.-]+/g;
 const DIGITS =
   /(?:\(?\+ ?|\((?=\d{1,5}\)))?\d(?:[ ()./-]{0,3}\d){6,40}(?: ?(?:ext\.?|x) ?\d{1,5})?/gi;
 // Tried in turn on digits that hold more than a number, such as a year beside it.
+// The first two are a Korean mobile and an American number.
 const NUMBER_INSIDE = [
   /(?:\+82[ -]?0?|\b0)1\d[ .-]{0,3}\d{3,4}[ .-]{0,3}\d{4}(?![\d-])/,
   /(?:\+?1[ .-])?(?:\(\d{3}\) ?|\b\d{3}[.-])\d{3}[.-]\d{4}(?![\d-])(?: ?[ex].*)?/,
   /.+/,
-  /.+?(?= ?\/| - | \(|\) | [+0]\d\d)/,
-  /(?<=[ /(])\(?[+0].+/,
-  /(?<=[ /])[\d(].+/,
-  /.+(?= \d)/,
+  /.+?(?= ?\/| - | \(|\) | [+0]\d\d)/, // Up to a second number.
+  /(?<=[ /])[\d(].+/, // Without the first group.
+  /.+(?= \d)/, // Without the last.
 ];
-const PHONE_LABEL =
-  /(?:(?:\b(?:(?:tele|cell ?)?phone|tel|ph|mobile|mob|cell|home|work|office|direct|fax|whatsapp|n[uú]m(?:[bm]er|[eé]ro)|h\.?p)(?: (?:number|no|phone))?|(?<![가-힣])(?:연락처|(?:휴대|집 ?)?전화(?:번호)?|(?:휴대|핸드)?폰(?: ?번호)?|팩스|직통))[\s.:)\]#-]{0,4}|(?<!^[a-z]{1,20} )\b[mtcpowhf] ?[:)]\s{0,3}|(?<=^|[\d|/,] {1,3})[mtcpowhf]\.? {0,3})\(?$/i;
+const PHONE_LABEL = anyOf('gi', [
+  /\b(?:(?:tele|cell ?)?phone|tel|ph|mobile|mob|cell|home|work|office|direct|fax|whatsapp|n[uú]m(?:[bm]er|[eé]ro)|h\.?p)(?: (?:number|no|phone))?(?=[\s.:)\]#-]{0,4}\(?\x01)/,
+  /(?<![가-힣])(?:연락처|(?:휴대|집 ?)?전화(?:번호)?|(?:휴대|핸드)?폰(?: ?번호)?|팩스|직통)(?=[\s.:)\]#-]{0,4}\(?\x01)/,
+  // One letter, unless it is the initial in "Brooke T:".
+  /\b[mtcpowhf](?:(?<!^[a-z]{1,20} .) ?[:)]|(?<=(?:^|[\d\x01|/,] {1,3}).)\.?)(?=\s{0,3}\(?\x01)/,
+]);
 const AMOUNT = /^\d{1,3}(?:,?\d{3}){2,4}(?:\.00?)?$/;
-const LABEL_REACH = 24;
+const FIRST_FIELD = /^[^\0-\x02\t]*[^\0-\x02\s,:(-]/;
+const KOREAN_WORDS = /^(?:\w+[가-힣]{1,2} )?[가-힣]{2,5} [가-힣 ]+$/;
 const FAX = /fax|팩스|\bf\b/i;
-const OTHER_DIGITS =
-  /(?<![^\s(,/|;])(?:(?:오[전후] )?\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?|\d{4}\. ?\d\d?\. ?\d\d?|\d[\d./-]{2,30}\d|[$£€]?\d{1,3}(?:,\d{3}){1,4}원?)(?![^\s),/|;.:-])/gi;
+const TIME = /(?:오[전후] )?\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?/.source;
+const DATE_OR_CODE = /\d{4}\. ?\d\d?\. ?\d\d?|\d[\d./-]{2,30}\d/.source;
+const PRICE = /[$£€]?\d{1,3}(?:,\d{3}){1,4}원?/.source;
+const GENDER = /(?<=[가-힣]{2} )[남여]/.source;
+const DETAIL = new RegExp(
+  String.raw`(?<![^\s(,/|;])(?:${TIME}|${DATE_OR_CODE}|${PRICE}|${GENDER})(?![^\s),/|;.:-])`,
+  'gi',
+);
 
-// What belongs to a name although it looks like a separator: Marsh, Jr.; Bob (Rob) Pike; 정예린(모).
-const INSIDE_NAME =
-  /, (?:[JS]r|II|III|IV|Ph\.?D|M\.?D|Esq)\b\.?|(?<=^[A-Za-z]{1,20} )\([A-Z][a-z]+\)(?= [A-Z])|(?<=[가-힣] ?)\((?:[모부맘A-C]|엄마|아빠|어머[니님]|아버[지님])\)|(?<![가-힣])[가-힣](?: {2,6}[가-힣](?![가-힣])){1,2}|\b[sd]\/o\b/g;
-const SEPARATOR =
-  /[\t,;|:=!?~()[\]<>【】「」、。·•→\0]| {3,}| -+|-+ |\.{2,}|(?<=[a-z]{4}|[가-힣])\. | \/|\/ | (?:and|&|및|그리고) | \d{1,3}[.)](?!\d)| (?=@)/g;
-const TRIMMED =
-  /[\p{L}\p{N}](?:[^\0]*[\p{L}\p{N}])?\p{M}*(?:(?<=\b[A-Z]r?)\.)?/gu;
+// What belongs to a name although it looks like a separator.
+const INSIDE_NAME = anyOf('g', [
+  /, (?:[JS]r|II|III|IV|Ph\.?D|M\.?D|Esq)\b\.?|\b[sd]\/o\b/,
+  /(?<=^[A-Za-z]{1,20} )\([A-Z][a-z]+\)(?= [A-Z])/, // Bob (Rob) Pike
+  /(?<=[가-힣] ?)\((?:[모부맘A-C]|엄마|아빠|어머[니님]|아버[지님])\)/,
+  /(?<![가-힣])[가-힣](?: {2,6}[가-힣](?![가-힣])){1,2}/, // 채   훈
+]);
+const SEPARATOR = anyOf('g', [
+  /[\t,;|:=!?~()[\]<>【】「」、。·•→]| {3,}| -+|-+ |\.{2,}| \/|\/ | (?=@)/,
+  /(?<=[a-z]{4}|[가-힣])\. | \d{1,3}[.)](?!\d)/, // A sentence ends, or the next item begins.
+  / (?:and|und|et|[&+]|vs?\.?|VS|및|그리고) /,
+  PARENT_LABEL,
+]);
+const PART =
+  /\x01+|\x02+|[\p{L}\p{N}](?:[^\0-\x02]*[\p{L}\p{N}])?\p{M}*(?:(?<=\b[A-Z]r?)\.)?/gu;
 
-const shield = (text: string) => 'x'.repeat(text.length);
+// Each thing found is masked in a copy of the line, where the patterns above see these signs.
+const [asGap, asNumber] = [maskAs('\0'), maskAs('\x01')];
+const [asDetail, asWord] = [maskAs('\x02'), maskAs('x')];
 
-function findNumbers(digits: string, offset: number, clues: Clues): Span[] {
-  if (digits.length < 7) return [];
-  let found: Span | undefined;
-  for (const pattern of NUMBER_INSIDE) {
-    const match = pattern.exec(digits);
+function maskNumbers(text: string, clues: Clues): string {
+  function numberIn({ 0: digits, index, input }: RegExpExecArray) {
     // A number never begins inside another, or after a country code.
-    if (!match || /\d[.-]?$|\+[\d (]*$/.test(digits.slice(0, match.index)))
-      continue;
-    const phone = clues.number(match[0]);
+    if (/\d[.-]?$|\+[\d (]*$/.test(input.slice(0, index))) return null;
+    const phone = clues.number(digits);
     // Outside a sheet's cell, only a home number may have lost its zero.
-    if (/^\d{10}$/.test(match[0]) && phone?.shown.startsWith('+')) continue;
-    const start = offset + match.index;
-    const isOnePiece = match[0] === digits || !match[0].includes(' ');
-    if (phone && (phone.isComplete || (isOnePiece && !found)))
-      found = { start, end: start + match[0].length, phone };
-    if (phone?.isComplete) break;
+    return /^\d{10}$/.test(digits) && phone?.shown[0] === '+' ? null : phone;
   }
-  if (!found) return [];
-  const after = digits.slice(found.end - offset).replace(/^[ )./-]+/, '');
-  const before = digits.slice(0, found.start - offset).replace(/\D+$/, '');
-  return [
-    ...findNumbers(before, offset, clues),
-    found,
-    ...findNumbers(after, offset + digits.length - after.length, clues),
-  ];
+  return text.replace(DIGITS, (digits) => {
+    const matches = NUMBER_INSIDE.map((pattern) => pattern.exec(digits));
+    const tries = matches.filter((match) => !!match);
+    const whole = tries.filter(([one]) => one === digits || !one.includes(' '));
+    const found =
+      tries.find((one) => numberIn(one)?.isComplete) ?? whole.find(numberIn);
+    if (!found) return digits;
+    return maskNumbers(digits.replace(found[0], asNumber), clues);
+  });
 }
 
 /** Words are their own name, unless they are a sentence. */
 function readWords(text: string, gap: string, clues: Clues): Part {
-  const whole = clues.name(text);
-  if (whole.weight > 0 || !isSentence(text))
-    return { text, gap, kind: 'words', name: whole };
+  const words: Part = { text, gap, kind: 'words', name: clues.name(text) };
+  if (words.name.weight > 0 || !isSentence(text)) return words;
 
-  const isShort = text.split(' ').length < 3;
+  const sentence: Part = { text, gap, kind: 'sentence', name: NO_NAME };
   const mentions = findMentions(text).flatMap((mention): Part[] => {
     const name = clues.name(mention.text);
-    const kind = mention.isIntroduced ? 'introduction' : 'sentence';
     // Korean has no capitals to mark a name, so it must read more like one.
     const [isClear, isEnough] = hasHangul(name.text)
-      ? [nameLikeness(name.text) === 1, isShort ? name.isLikely : name.isFull]
+      ? [nameLikeness(name.text) === 1, name.isFull]
       : [name.isFull, name.isPossible];
-    const isName = mention.isIntroduced ? isEnough : isClear;
-    return isName ? [{ text, gap, kind, name }] : [];
+    if (!mention.isIntroduced) return isClear ? [{ ...sentence, name }] : [];
+    return isEnough ? [{ ...sentence, kind: 'introduction', name }] : [];
   });
-  const weigh = ({ name, kind }: Part) =>
-    name.weight + Number(kind === 'introduction');
-  return (
-    best(mentions, weigh) ?? { text, gap, kind: 'sentence', name: NO_NAME }
-  );
+  const introduced = mentions.find(({ kind }) => kind === 'introduction');
+  return introduced ?? best(mentions, ({ name }) => name.weight) ?? sentence;
 }
 
-/** Korean names need nothing but spaces between them. */
+/** Korean names need nothing but spaces between them. A room's or a team's number stays with the first. */
 function splitKoreanNames(text: string, clues: Clues): string[] {
-  const words = text.split(' ');
+  if (!KOREAN_WORDS.test(text)) return [text];
+  const words = text.split(/ (?<!^\w\S* )/);
+  const names = words.map(clues.name);
   const sign = words.length > 2 ? 'isLikely' : 'isFull';
-  const areNames =
-    /^[가-힣]{2,5} [가-힣 ]+$/.test(text) &&
-    words.every((word) => clues.name(word).isPossible) &&
-    most(words, (word) => clues.name(word)[sign]);
-  return areNames ? words : [text];
+  const mayBeNames = names.every(({ isPossible }) => isPossible);
+  return mayBeNames && most(names, (name) => name[sign]) ? words : [text];
 }
 
-/** Each thing found is blanked in a copy of the line, and what is left at the end are its words. */
-function findSpans(text: string, clues: Clues): Span[] {
-  const spans: Span[] = [];
-  const takeDetail = (found: string, start: number) => {
-    spans.push({ start, end: start + found.length });
-    return blank(found);
-  };
-
+function maskLine(text: string, clues: Clues): string {
   // Only between digits is a long dash a hyphen. The kana ー is a letter.
   const dashless = text.replace(LONG_DASH, '|').replace(/ー(?!\d)/g, 'x');
-  const signs = withAsciiSigns(dashless).replace(ADDRESS, takeDetail);
-  const numbers = [...signs.matchAll(DIGITS)].flatMap((match) =>
-    findNumbers(match[0], match.index, clues),
-  );
-  let rest = '';
-  for (const { start, end } of numbers) {
-    const reach = Math.max(rest.length, start - LABEL_REACH);
-    rest +=
-      signs.slice(rest.length, reach) +
-      signs.slice(reach, start).replace(PHONE_LABEL, blank) +
-      blank(signs.slice(start, end));
-  }
-  rest = (rest + signs.slice(rest.length))
-    .replace(/^[^\0\t]*[^\0\s,:(-]/, (head) =>
-      clues.hasSavedLabel(text.slice(0, head.length)) ? shield(head) : head,
+  const signs = withAsciiSigns(dashless).replace(ADDRESS, asDetail);
+  const mask = maskNumbers(signs, clues)
+    .replace(PHONE_LABEL, asGap)
+    .replace(FIRST_FIELD, (head) =>
+      clues.hasSavedLabel(text.slice(0, head.length)) ? asWord(head) : head,
     )
-    .replace(OTHER_DIGITS, takeDetail)
-    .replace(INSIDE_NAME, shield);
+    .replace(DETAIL, asDetail)
+    .replace(INSIDE_NAME, asWord);
   // One slash joins a label to a name, and several part fields.
-  if (rest.indexOf('/') !== rest.lastIndexOf('/'))
-    rest = rest.replace(/\//g, blank);
-  const pieces = rest.replace(SEPARATOR, blank).matchAll(TRIMMED);
-  for (const { 0: piece, index: start } of pieces)
-    spans.push({ start, end: start + piece.length, isWords: hasLetter(piece) });
-  return [...spans, ...numbers].sort((a, b) => a.start - b.start);
+  const fields = /\/[^/]*\//.test(mask) ? mask.replace(/\//g, asGap) : mask;
+  return fields.replace(SEPARATOR, asGap);
 }
 
-export const splitParts = (line: string, clues: Clues): Part[] =>
-  findSpans(line, clues).flatMap((span, at, spans) => {
-    const text = cleanText(line.slice(span.start, span.end));
-    const gap = withAsciiSigns(line.slice(spans[at - 1]?.end, span.start));
-    if (!span.isWords)
-      return { text, gap, kind: 'detail', name: NO_NAME, phone: span.phone };
+export function splitParts(line: string, clues: Clues): Part[] {
+  const mask = maskLine(line.slice(0, MAX_LINE_LENGTH), clues);
+  let end = 0;
+  return [...mask.matchAll(PART)].slice(0, MAX_PARTS).flatMap((match) => {
+    const gap = withAsciiSigns(line.slice(end, match.index));
+    end = match.index + match[0].length;
+    const text = cleanText(line.slice(match.index, end));
+    const phone = match[0] === asNumber(match[0]) ? clues.number(text) : null;
+    if (!hasLetter(match[0]))
+      return { text, gap, kind: 'detail', name: NO_NAME, phone };
     return splitKoreanNames(text, clues).map((words, index) =>
       readWords(words, index > 0 ? '\t' : gap, clues),
     );
   });
+}
 
 export const isWords = ({ kind }: Part) => kind !== 'detail';
 

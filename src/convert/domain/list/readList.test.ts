@@ -266,6 +266,21 @@ describe('limits', () => {
     expect(selected(read(sheet))).toHaveLength(60);
   });
 
+  test('people are found after thousands of lines of talk or of a photo', () => {
+    const talk = '[민지] [오후 3:12] 내일 몇 시에 만나요?\n'.repeat(5000);
+    const photo = ' QUJDREVGR0hJSktMTU5PUFFSU1RVVldYWVo\n'.repeat(5000);
+    const card = (name, number) =>
+      `BEGIN:VCARD\nFN:${name}\nPHOTO:\n${photo}TEL:${number}\nEND:VCARD\n`;
+    for (const text of [
+      `${talk}[김민지] [오후 3:13] 010-2345-6701\n${talk}[박서준] [오후 3:14] 010-2345-6702`,
+      card('김민지', '010-2345-6701') + card('박서준', '010-2345-6702'),
+    ])
+      expect(selected(read(text))).toEqual([
+        ['김민지', '01023456701'],
+        ['박서준', '01023456702'],
+      ]);
+  });
+
   test('length', () => {
     expect(read('a'.repeat(MAX_LIST_LENGTH)).problem).toBeNull();
     expect(read('a'.repeat(MAX_LIST_LENGTH + 1))).toMatchObject({

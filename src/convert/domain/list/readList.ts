@@ -5,7 +5,7 @@ import { createClues, hasLetter, type Clues } from './clues';
 import type { ListSettings, PastedList } from './pastedList';
 import { readPeople } from './people';
 import { readPerson } from './places';
-import { inOrder, linesOf, type Entry, type Line } from './records';
+import { inOrder, unread, type Entry, type Line } from './records';
 import { applyRoles } from './roles';
 import { isSentence } from './sentences';
 import { unwrap } from './unwrap';
@@ -14,14 +14,13 @@ export type * from './pastedList';
 
 export const MAX_LIST_PEOPLE = 200;
 export const MAX_LIST_LENGTH = 1_000_000;
-// A list of thousands is refused on its beginning, without reading the rest.
-const BEGINNING = 20_000;
 
 // A line with no mark, separator, address or number, nor three Korean words, is one name.
 const MAY_BE_MORE =
   /^[^A-Za-zÀ-ɏㄱ-ㅣ가-힣]|^[oㅇ] |[\0-\x1f\u0085\u2028\u2029,，、;:|@·]|[\d０-９]{3}|\d\d\D\d\d|\/[^/]*\/|[가-힣]{2} [가-힣]{2,5} [가-힣]{2}/;
 // An emoji or `23-` is a bullet only in a list.
 const MAY_BE_LABEL = /\d ?[-:\]]|[#☀-☏☓-➿⭐\ud83c-\ud83e]/;
+const QUOTES_OR_STOP = /^[“‘]([^“‘]+)[”’]$|[.!](?<=(?:\w{3}|[가-힣]).)$/;
 const LINK = /:\/\/|^www\.|^\S{1,64}@\S+$|^[\w.-]+\.(?:com|org|net|kr)\b/i;
 
 const NOBODY: PastedList = {
@@ -32,7 +31,6 @@ const NOBODY: PastedList = {
   nobody: null,
   problem: null,
 };
-const TOO_MANY: PastedList = { ...NOBODY, problem: 'tooManyPeople' };
 
 function whatItIs(text: string): PastedList['nobody'] {
   if (!text) return 'empty';
@@ -44,9 +42,10 @@ function whatItIs(text: string): PastedList['nobody'] {
   return isLabeled ? null : 'sentence';
 }
 
-function oneName(text: string): PastedList {
+function oneName(line: string): PastedList {
+  const text = isSentence(line) ? line : line.replace(QUOTES_OR_STOP, '$1');
   const person = { before: '', after: '', phone: null, guess: null };
-  const people = text ? [{ ...person, key: text, text, line: text }] : [];
+  const people = text ? [{ ...person, key: text, text, line }] : [];
   return { ...NOBODY, people, nobody: whatItIs(text) };
 }
 
@@ -69,16 +68,13 @@ function bringIn(line: Line, clues: Clues): Entry {
  * 1. `unwrap` takes off chat stamps, Markdown and bullets.
  * 2. `cards`, `tables`, `messages`, `runs` and `stacks` find the records.
  * 3. `columns` and `places` give each place in a record one role.
- * 4. `members` tells who fits the list. Other likely names are guesses.
+ * 4. `members` tells who fits the list, and `people` who is a guess.
  * 5. `roles` applies the roles that the user chose.
  */
 export function readList(text: string, settings: ListSettings): PastedList {
   if (text.length > MAX_LIST_LENGTH)
     return { ...NOBODY, problem: 'listTooLong' };
   if (!MAY_BE_MORE.test(text)) return oneName(cleanText(text));
-  const isLong = text.length > BEGINNING * 2;
-  if (isLong && readList(text.slice(0, BEGINNING), settings).problem)
-    return TOO_MANY;
 
   const clues = createClues(text, settings);
   const lines = unwrap(text, settings.templates);
@@ -92,22 +88,20 @@ export function readList(text: string, settings: ListSettings): PastedList {
   }
 
   const asked = new Set(settings.broughtIn);
-  const used = linesOf(read);
-  const broughtIn = lines
-    .filter((line) => !used.has(line) && asked.delete(line.source))
+  const broughtIn = unread(lines, read)
+    .filter(({ source }) => asked.delete(source))
     .map((line) => bringIn(line, clues));
   // Guesses around a list never make it too long. Those that have no room are left out.
   const isAround = ({ guess }: Entry) => guess && guess !== 'noShape';
   const listed = [...read.filter((one) => !isAround(one)), ...broughtIn];
   const room = MAX_LIST_PEOPLE - listed.length;
-  if (room < 0) return TOO_MANY;
+  if (room < 0) return { ...NOBODY, problem: 'tooManyPeople' };
   const people = [...listed, ...read.filter(isAround).slice(0, room)];
-  const shown = linesOf(people);
 
   return {
     ...applyRoles(inOrder(people), clues, settings.roles),
     hasShape: read.some(({ guess }) => !guess),
-    leftOut: lines.flatMap((line) => (shown.has(line) ? [] : line.source)),
+    leftOut: unread(lines, people).map(({ source }) => source),
     nobody: people[0] ? null : (whatItIs(first.source) ?? 'sentence'),
     problem: null,
   };

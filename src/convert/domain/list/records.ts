@@ -32,22 +32,33 @@ export interface Entry {
   cells: Cell[];
   /** Words stand before the name, as 총무 does in `총무 오세린`. */
   hasLead?: boolean;
+  isIntroduced?: boolean;
   /** The name may be the wrong one, so it is a guess at best. */
   isDoubtful?: boolean;
   guess?: ListedPerson['guess'];
 }
 
+/** A header, a label or a stamp marks these as records, whatever they hold. */
+export const isFramed = ({ shape }: Entry) =>
+  shape === 'row' || shape === 'message';
+
 export const inOrder = (entries: Entry[]) =>
   entries.sort((a, b) => a.line.index - b.line.index);
 
-export const linesOf = (entries: Entry[]) =>
-  new Set(entries.flatMap(({ lines }) => lines));
+/** The lines that belong to none of the entries. */
+export function unread(lines: Line[], entries: Entry[]): Line[] {
+  const read = new Set(entries.flatMap((entry) => entry.lines));
+  return lines.filter((line) => !read.has(line));
+}
 
 export const mean = <T>(items: readonly T[], valueOf: (item: T) => number) =>
   items.reduce((sum, item) => sum + valueOf(item), 0) / (items.length || 1);
 
 export const most = <T>(items: readonly T[], holds: (item: T) => unknown) =>
   items.filter(holds).length > items.length / 2;
+
+export const hasRepeats = <T>(items: T[], keyOf: (item: T) => unknown) =>
+  new Set(items.map(keyOf)).size < items.length;
 
 /** The first of the items with the highest value. */
 export function best<T>(items: readonly T[], valueOf: (item: T) => number) {

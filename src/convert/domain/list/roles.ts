@@ -2,7 +2,7 @@ import { groupInto } from '@/lib/domain/groupInto';
 import type { Clues } from './clues';
 import { readNumberCell } from './parts';
 import type { ColumnRole, ListColumn, ListedPerson } from './pastedList';
-import { best, most, type Cell, type Entry } from './records';
+import { most, type Cell, type Entry } from './records';
 
 // 20231234, 2023-12345 or 23학번. Under its heading, 231234 too.
 const STUDENT_NUMBER = /^(?:(?:19|20)(?=\d\d-?\d{3,7}$)|(?=\d\d학번$))(\d\d)/;
@@ -33,17 +33,16 @@ export function applyRoles(
   roles?: ReadonlyMap<string, ColumnRole>,
 ) {
   const listed = entries.filter(({ guess }) => !guess || guess === 'noShape');
-  const filled = listed
-    .flatMap(({ cells }) => cells)
-    .filter(({ text }) => text);
+  const filled = listed.flatMap((one) => one.cells).filter(({ text }) => text);
   const byColumn = groupInto(filled, ({ column }) => column);
   const chosen = new Set([...byColumn.keys()].map((id) => roles?.get(id)));
   const roleOf = ({ column, role }: Cell) =>
     roles?.get(column) ??
     (byColumn.has(column) && chosen.has(role) ? 'leftOut' : role);
 
+  const isUsed = ({ role }: Cell) => role !== 'leftOut';
   const columns = [...byColumn].map(([id, cells]): ListColumn => {
-    const cell = best(cells, ({ role }) => Number(role !== 'leftOut')) as Cell;
+    const cell = cells.reduce((a, b) => (isUsed(b) && !isUsed(a) ? b : a));
     const year = most(cells, yearOf) ? yearOf(cell) : null;
     const heading = cell.heading || null;
     return { id, heading, sample: cell.text, year, role: roleOf(cell) };

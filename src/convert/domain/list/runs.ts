@@ -12,20 +12,19 @@ export interface Item {
 
 /** A line, with the people that it holds if it is a run. */
 interface SplitLine extends Item {
-  people: { parts: Part[]; name: Name }[];
+  people: (Item & { name: Name })[];
 }
 
-const BETWEEN_PEOPLE = /[\t,;、·•/|&@]| {3}|and|및|그리고|\d[.)]|[)>] +$/;
+const NEXT_PERSON = /[\t,;、·•/|&@]| {3}|^ [\w+.가-힣]+ $|\d[.)]|[)>] +$/;
 const EMERGENCY = /^(?:emergency|ice\b|비상|긴급)/i;
 const AND = /^ (?:and|&) $/;
-// Towns and teams beside a name weigh less than it does. Other people weigh about the same.
-const MAX_WEIGHT_GAP = 0.45;
 const MIN_SHARE_OF_NAMES = 0.7;
 
-const countNumbers = (parts: Part[]) => parts.filter((p) => p.phone).length;
+const hasNumber = ({ parts }: Item) => parts.some(({ phone }) => phone);
 
 function splitPeople(parts: Part[]): Part[][] {
   const numbers = parts.filter(({ phone }) => phone);
+  const numbersLead = numbers.length > 1 && parts[0] === numbers[0];
   const people: Part[][] = [];
   let isAside = false;
   for (const part of parts) {
@@ -35,11 +34,9 @@ function splitPeople(parts: Part[]): Part[][] {
     if (open && EMERGENCY.test(part.text)) isAside = true;
     const last = open?.at(-1);
     const isParted =
-      BETWEEN_PEOPLE.test(part.gap) || (last?.phone && last !== numbers.at(-1));
-    const opensPerson =
-      numbers.length > 1 && parts[0]?.phone
-        ? part.phone
-        : isWords(part) && isParted && !isAside;
+      NEXT_PERSON.test(part.gap) || (last?.phone && last !== numbers.at(-1));
+    const isName = isWords(part) && isParted && !isAside;
+    const opensPerson = numbersLead ? part.phone : isName;
     if (open && !opensPerson) open.push(part);
     else people.push([part]);
   }
@@ -48,29 +45,28 @@ function splitPeople(parts: Part[]): Part[][] {
 
 /** Whether lines that split alike hold several people each, and not one person's fields. */
 function areRuns(lines: SplitLine[], isAmongRuns: boolean): boolean {
-  const namesIn = (from: number, to?: number) =>
-    lines.flatMap(({ people }) => people.slice(from, to).map((p) => p.name));
-  const weigh = (some: Name[]) => mean(some, ({ weight }) => weight);
-  const names = namesIn(0);
-  const areAlike =
-    weigh(namesIn(0, 1)) - weigh(namesIn(1)) <= MAX_WEIGHT_GAP &&
-    mean(names, (name) => Number(name.isPossible)) >= MIN_SHARE_OF_NAMES;
-  if (!areAlike || isAmongRuns) return areAlike;
+  const names = lines.flatMap(({ people }) => people.map(({ name }) => name));
+  const share = mean(names, ({ isPossible }) => Number(isPossible));
+  const full = names.filter(({ isFull }) => isFull);
+  // Towns and teams follow a full name on every line, and few of them read like one.
+  const leaders = lines.filter(({ people }) => people[0]?.name.isFull);
+  if (leaders.length > 1 && full.length <= names.length / 2) return false;
+  if (share < MIN_SHARE_OF_NAMES) return false;
+  if (isAmongRuns) return true;
 
-  const haveNumbers = most(lines, ({ parts }) => countNumbers(parts));
-  return names.length > lines.length * 2
-    ? !haveNumbers || lines.length === 1
-    : !haveNumbers && names.every(({ isFull }) => isFull);
+  const areLong = names.length > lines.length * 2;
+  if (!most(lines, hasNumber)) return areLong || full.length === names.length;
+  return areLong && (lines.length === 1 || most(names, (one) => one.isLikely));
 }
 
 type Joins = (before: Part, part: Part) => boolean;
 
-/** Puts neighboring parts together again, two at a time. */
+/** Puts neighboring words together again, two at a time. */
 function rejoin(parts: Part[], clues: Clues, joins: Joins): Part[] {
   const joined: Part[] = [];
   parts.forEach((part, at) => {
     const before = joined.at(-1);
-    const areWords = before && isWords(before) && isWords(part);
+    const areWords = before?.kind === 'words' && part.kind === 'words';
     if (areWords && before === parts[at - 1] && joins(before, part)) {
       const text = before.text + part.gap + part.text;
       joined.splice(-1, 1, { ...before, text, name: clues.name(text) });
@@ -79,22 +75,14 @@ function rejoin(parts: Part[], clues: Clues, joins: Joins): Part[] {
   return joined;
 }
 
-/** `Pike, Nora` and `Nora & Owen Pike` are one name. The other lines tell them from `Dan, Goalie`. */
-export function rejoinNames(items: Item[], clues: Clues): Item[] {
-  const isInverted = (before: Part | undefined, { gap, text }: Part) =>
-    gap === ', ' && clues.name(`${before?.text}, ${text}`).isPlain;
-  const hasGivenNameLast = ({ parts }: Item) =>
-    parts.some(
-      (one, at) => one.name.isLikely && isInverted(parts[at - 1], one),
-    );
-  const areInverted = items.length === 1 || items.some(hasGivenNameLast);
+const isInverted = (before: Part | undefined, part: Part, clues: Clues) =>
+  part.gap === ', ' && clues.name(`${before?.text}, ${part.text}`).isPlain;
+
+/** `Nora & Owen Pike` is one name, and so may `Pike, Nora` be. */
+export function rejoinName(parts: Part[], clues: Clues, mayInvert = true) {
   const joins: Joins = (before, part) =>
-    (AND.test(part.gap) && part.kind === 'words') ||
-    (areInverted && isInverted(before, part));
-  return items.map((one) => ({
-    ...one,
-    parts: rejoin(one.parts, clues, joins),
-  }));
+    AND.test(part.gap) || (mayInvert && isInverted(before, part, clues));
+  return rejoin(parts, clues, joins);
 }
 
 function splitLine(line: Line, clues: Clues): SplitLine {
@@ -103,10 +91,10 @@ function splitLine(line: Line, clues: Clues): SplitLine {
   const whole = /; |>,/.test(line.text)
     ? rejoin(parts, clues, ({ name }, { gap }) => gap === ', ' && !name.isSure)
     : parts;
-  const people = splitPeople(whole).map((own) => ({
-    parts: own,
-    name: best(own, ({ name }) => name.weight)?.name ?? NO_NAME,
-  }));
+  const people = splitPeople(whole).map((own) => {
+    const name = best(own, (part) => part.name.weight)?.name ?? NO_NAME;
+    return { line, parts: own, name, isInRun: true };
+  });
   return { line, parts, people };
 }
 
@@ -115,22 +103,23 @@ export function splitItems(lines: Line[], clues: Clues): Item[] {
   const split = lines.map((line) => splitLine(line, clues));
   const named = ({ people }: SplitLine) =>
     people.filter(({ name }) => name.isPossible);
-  const hasNamedNumbers = (one: SplitLine) =>
-    named(one).filter(({ parts }) => countNumbers(parts)).length > 1;
-  const runs = new Set(split.filter(hasNamedNumbers));
-  const bySize = groupInto(
-    split.filter((one) => !runs.has(one) && one.people[1] && named(one)[0]),
-    ({ people }) => people.length,
-  );
+  const runs = new Set(split.filter((one) => named(one).filter(hasNumber)[1]));
+  const others = split.filter((one) => one.people[1] && named(one)[0]);
+  const bySize = groupInto(others, ({ people }) => people.length);
   // Long runs show first, and vouch for a short one beside them.
   for (const [, alike] of [...bySize].sort(([a], [b]) => b - a))
-    if (areRuns(alike, runs.size >= alike.length))
+    if (areRuns(alike, runs.size >= alike.length / 2))
       alike.forEach((one) => runs.add(one));
 
-  const items = split.flatMap((one): Item[] =>
-    runs.has(one)
-      ? one.people.map(({ parts }) => ({ ...one, parts, isInRun: true }))
-      : [one],
-  );
-  return rejoinNames(items, clues);
+  const items = split.map((one) => (runs.has(one) ? one.people : one)).flat();
+  // The other lines tell `Pike, Nora` from `Dan, Goalie`.
+  const isGivenName = (part: Part, at: number, parts: Part[]) =>
+    part.name.isLikely && isInverted(parts[at - 1], part, clues);
+  const opensWithSurname = ({ parts: [first, second] }: Item) =>
+    !first?.name.isLikely && second?.gap === ', ';
+  const inverts =
+    items.slice(1).every(opensWithSurname) ||
+    items.some(({ parts }) => parts.some(isGivenName));
+  for (const one of items) one.parts = rejoinName(one.parts, clues, inverts);
+  return items;
 }

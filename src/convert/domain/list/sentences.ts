@@ -1,16 +1,22 @@
 import { nameLikeness } from '@/extraction/domain/nameLikeness';
+import { holdsKoreanFullName } from '@/extraction/domain/words/alphabeticNames';
 import { readWords } from '@/extraction/domain/words/readWords';
+
+/** Degrees of `nameLikeness`. */
+export const [POSSIBLE, LIKELY, SURE] = [0.4, 0.6, 0.8];
 
 // These words tell a sentence from a name.
 const ENGLISH =
-  "the|is|are|was|am|for|with|your?|we|our|i['’](?:m|ll|ve|d)|im|it['’]?s|it|this|that|please|pls|thanks?|thx|hi|hiya|hello|hey|dear|welcome|regards|sincerely|cheers|t?here|have|has|not|but|if|at|from|all|everyone|sorry|mines?|me|yes|yep|yeah|okay|sure|same|too|just|call|text|ring|ask|add|will do|(?:mon|tues|wednes|thurs|fri|satur)day";
+  "the|is|are|was|am|for|with|your?|we|our|i['’](?:m|ll|ve|d)|im|it['’]?s|it|this|that|please|pls|thanks?|thx|hi|hiya|hello|hey|dear|welcome|regards|sincerely|cheers|t?here|have|has|not|but|if|at|from|all|everyone|sorry|mines?|me|yes|yep|yeah|okay|sure|same|too|just|call|text|ring|ask|add|contact|will do|(?:mon|tues|wednes|thurs|fri|satur)day";
 const KOREAN =
   '[가-힣](?:니다|요|요일|죠|[한온간된린는했있없었았이]다|에게|한테)(?![가-힣])';
 const WORD = `(?:^|\\s)(?:${ENGLISH})(?:['’]s)?(?![^ ,.!?])`;
 const SENTENCE = new RegExp(`${WORD}|${KOREAN}|[でま]す|ください`, 'i');
 const SENTENCE_WORDS = new RegExp(WORD, 'gi');
+// These are names too, unless they alone are in lower case.
+const LINKING_WORD = /^[^A-Z]*[A-Z].* (?:to |an |on$)/;
 // Mary Ann Ring, Jin You and Hi Tran are people.
-const TITLE_CASE = /^([A-Z]\S+)(?: [A-Z][a-z]+){1,3}$/;
+const TITLE_CASE = /^([A-Z]\S+)(?: [A-Z][a-z]+| IT){1,3}$/;
 const NAME_OPENER = /^(?:Hi|You|Im|The) /;
 const MAX_NAME_WORDS = 7;
 const MAX_SENTENCE_LENGTH = 400;
@@ -33,36 +39,50 @@ const FIRST_PERSON =
 const ABOUT_THE_LIST =
   /^(?:from|to|b?cc|subject|보낸 ?사람|받는 ?사람|참조|제목) ?:|^[^가-힣]{0,3}(?:문의(?:처|는|사항)?|작성자)(?![가-힣])|\b(?:questions|queries|enquiries)\b/i;
 
-const SOMEONE_ELSES =
-  /\b(?:his|her|their|the \w+|(?!here|that|it)\w+['’]s) (?:number|phone|cell|is)\b|\b(?:call|ring) (?:the|him|her|them)\b/i;
+const SOMEONE_ELSES = [
+  /\b(?:his|her|their|the \w+|(?!here|that|it)\w+['’]s) (?:number|phone|cell|is(?! [a-z]{3}))\b/i,
+  /(?:\b(?:the \w+|him|her|them)(?: on| at)?(?= )|\bis on|\bhers|your number|[가-힣][^\s요다폰화뀐할단인제내새!.,~] (?:전화)?번호는?)[:?]? \(?\d\d/i,
+];
+// "reach Dave at 202…" and 최지훈은 010…
+const BEFORE_NUMBER =
+  /\b[A-Z][a-z]+(?=(?: [a-z]+){1,2}:? \(?\d{3})|[가-힣]{3}(?=[은는] \d{3})/;
+const PERSON_AND_NUMBER =
+  /^[a-z가-힣]+?(?<![요다]) ?(?:전화|번호|연락처|\d{3})/i;
 
-/** Hides a stretch of text from later patterns, and keeps every index. */
-export const blank = (text: string) => '\0'.repeat(text.length);
-
-/** Whether a message speaks of a shop's or a relative's number. */
-export const passesNumberOn = (text: string) =>
-  SOMEONE_ELSES.test(text) ||
-  readWords(text).some(({ kind, end }) =>
+/** Whether a message speaks of the number of a shop, a relative or anyone but its sender. */
+export function passesNumberOn(text: string, sender: string): boolean {
+  const [owner = ''] = BEFORE_NUMBER.exec(text) ?? [];
+  if (!sender.includes(owner) && nameLikeness(owner) >= LIKELY) return true;
+  if (SOMEONE_ELSES.some((phrase) => phrase.test(text))) return true;
+  return readWords(text).some(({ kind, start }) =>
     kind === 'relative' || kind === 'title'
-      ? /^님? ?(?:전화|번호|연락처)/.test(text.slice(end))
+      ? PERSON_AND_NUMBER.test(text.slice(start))
       : kind === 'business' && !speaksOfSelf(text),
   );
+}
+
+/** Hides a stretch of text from later patterns, and keeps every index. */
+export const maskAs = (sign: string) => (text: string) =>
+  sign.repeat(text.length);
 export const speaksOfSelf = (text: string) => FIRST_PERSON.test(text);
 export const speaksOfList = (text: string) => ABOUT_THE_LIST.test(text);
 
-export const isSentence = (text: string) =>
-  (SENTENCE.test(text.replace(TITLE_CASE, '$1')) &&
-    !(NAME_OPENER.test(text) && nameLikeness(text) === 1)) ||
-  text.split(' ', MAX_NAME_WORDS + 1).length > MAX_NAME_WORDS;
+export function isSentence(text: string): boolean {
+  const words = text.toLowerCase().split(' ', MAX_NAME_WORDS + 1);
+  if (words.length > MAX_NAME_WORDS) return true;
+  if (SENTENCE.test(text.replace(TITLE_CASE, '$1')))
+    return !(NAME_OPENER.test(text) && nameLikeness(text) === 1);
+  return LINKING_WORD.test(text) && !holdsKoreanFullName(words);
+}
 
 /** The words of a sentence that are written like names. "I'm Nora" and "Nora's number" introduce one. */
 export function findMentions(sentence: string) {
   if (sentence.length > MAX_SENTENCE_LENGTH) return [];
-  const rest = sentence.replace(SENTENCE_WORDS, blank);
+  const rest = sentence.replace(SENTENCE_WORDS, maskAs('.'));
   return [...rest.matchAll(NAME)].map(({ 0: word, index }) => {
     const text = word.replace(PARTICLE, '');
     const isIntroduced =
-      BEFORE_OWNER.test(sentence.slice(0, index)) ||
+      (BEFORE_OWNER.test(sentence.slice(0, index)) && !/['’]s$/.test(word)) ||
       AFTER_OWNER.test(sentence.slice(index + text.length));
     return { text, isIntroduced };
   });

@@ -2,7 +2,7 @@ import { groupInto } from '@/lib/domain/groupInto';
 import { hasLetter, NO_NAME, type Clues } from './clues';
 import { rankNumber } from './headings';
 import { FIRST_PLACE_BONUS, readItems } from './places';
-import { best, inOrder, linesOf, mean, most } from './records';
+import { best, inOrder, mean, most, unread } from './records';
 import type { Cell, Entry, Line } from './records';
 import { splitItems } from './runs';
 import { speaksOfList, speaksOfSelf } from './sentences';
@@ -14,14 +14,16 @@ interface Stack {
 }
 
 const LIST_TITLE = /명단|연락망|list|roster|s$/i;
+const AFTER_SPEAKER = /[:>\]] .*/;
 const DISTANCES = [1, 2, 3, 4, 5, 6];
 
 const mayBeName = ({ name, shape }: Entry) =>
   shape === 'line' && (name.isPossible || (name.isPlain && name.weight > 0));
 
-/** Words come before the number, other than a label, an address or "mine is". */
-const isWordy = ({ cells: [first], line: { text } }: Entry) =>
-  first?.role !== 'number' && !text.includes('@') && !speaksOfSelf(text);
+/** Words come before the number, other than a label or "mine is". */
+const isWordy = ({ cells, line }: Entry) =>
+  cells.find(({ column }) => !column.startsWith('detail'))?.role !== 'number' &&
+  !speaksOfSelf(line.text.replace(AFTER_SPEAKER, ''));
 
 /** The numbers with no name on their line. Words before one may say whose it is, unless all have some, as comments do. */
 function findLoneNumbers(entries: Entry[]): Set<Entry> {
@@ -29,8 +31,7 @@ function findLoneNumbers(entries: Entry[]): Set<Entry> {
   const lone = all
     .filter((one) => !(isWordy(one) ? one.name.isPossible : one.name.isLikely))
     .filter(({ line }) => !speaksOfList(line.text));
-  const isHabit =
-    lone.filter(isWordy).length > 1 && lone.length > all.length / 2;
+  const isHabit = lone.filter(isWordy)[1] && lone.length > all.length / 2;
   return new Set(lone.filter((one) => isHabit || !isWordy(one)));
 }
 
@@ -47,10 +48,10 @@ function findStacks(block: Entry[], lone: Set<Entry>): Stack[] {
     if (lone.has(entry)) {
       if (open.numbers.length === 0) stacks.push(open);
       open.numbers.push(entry);
-      continue;
+    } else if (entry.phone || entry.name.text) {
+      if (entry.phone || open.numbers[0]) open = { words: [], numbers: [] };
+      if (!entry.phone) open.words.push(entry);
     }
-    if (entry.phone || open.numbers[0]) open = { words: [], numbers: [] };
-    if (!entry.phone && entry.name.text) open.words.push(entry);
   }
   return stacks;
 }
@@ -58,40 +59,35 @@ function findStacks(block: Entry[], lone: Set<Entry>): Stack[] {
 /** How many lines from its number a name stands. A job or a company may come between, but not another person. */
 function findDistance(stacks: Stack[]): number {
   const nameAt = (distance: number, { words }: Stack) =>
-    words.at(-distance)?.name ?? NO_NAME;
+    (words.at(-distance) ?? (words[1] && words[0]))?.name ?? NO_NAME;
   const nearest = DISTANCES.find((distance) =>
     most(stacks, (stack) => nameAt(distance, stack).isSure),
   );
-  const likeliest = best(DISTANCES, (distance) =>
-    mean(stacks, (stack) => {
-      const bonus = stack.words.length === distance ? FIRST_PLACE_BONUS : 0;
-      return nameAt(distance, stack).weight * (1 + bonus);
-    }),
-  );
-  return nearest ?? likeliest ?? 1;
+  const weigh = (distance: number) => (stack: Stack) =>
+    nameAt(distance, stack).weight *
+    (stack.words.length <= distance ? 1 + FIRST_PLACE_BONUS : 1);
+  return nearest ?? best(DISTANCES, (one) => mean(stacks, weigh(one))) ?? 1;
 }
 
 function merge(owner: Entry, between: Entry[], numbers: Entry[]): Entry {
   const number = best(numbers, (one) => rankNumber(one.line.text, one.phone));
   const phone = number?.phone ?? null;
   const others = [...between, ...numbers];
-  const cells = others.map((one, at): Cell =>
-    one === number
-      ? { column: 'number', text: one.line.text, role: 'number' }
-      : { column: `line ${at}`, text: one.line.text, role: 'leftOut' },
-  );
+  const cells = others.map(({ line: { text } }, at): Cell => {
+    const role = others[at] === number ? 'number' : 'leftOut';
+    return { column: role === 'number' ? role : `line ${at}`, text, role };
+  });
   const lines = [owner, ...others].map(({ line }) => line);
   return { ...owner, phone, lines, cells: [...owner.cells, ...cells] };
 }
 
 /** Stacks that repeat have their name in one place, though a record may lack a line. */
 function readRepeated(stacks: Stack[]): Entry[] {
-  const distance = findDistance(stacks);
+  const usual = findDistance(stacks);
   return stacks.flatMap(({ words, numbers }) => {
-    const isUsual = distance === 1 || words.at(-distance)?.name.isFull;
-    const [owner, ...between] = words.slice(
-      isUsual ? -distance : -findDistance([{ words, numbers }]),
-    );
+    const isUsual = usual === 1 || words.at(-usual)?.name.isFull;
+    const distance = isUsual ? usual : findDistance([{ words, numbers }]);
+    const [owner, ...between] = words.slice(-distance);
     return owner && mayBeName(owner) ? merge(owner, between, numbers) : [];
   });
 }
@@ -105,31 +101,25 @@ function readOnly(stack: Stack, entries: Entry[]): Entry[] {
 
   const [owner] = readRepeated([stack]);
   if (!owner) return [];
-  const isPeer = ({ name, line, phone }: Entry) =>
-    name.isSure ||
-    (phone && name.isPossible) ||
-    (name.text === line.text && name.weight >= owner.name.weight);
-  const peers = entries
-    .filter(({ name }) => name.isPlain && name !== owner.name)
-    .filter((one) => one.line.block === owner.line.block && isPeer(one));
-  const isInside = peers.some(({ line }) => line.index > owner.line.index);
-  return peers.length === 0 || (isInside && bare.length < 2) ? [owner] : [];
+  const isPeer = ({ name, phone }: Entry) =>
+    name.isPlain && (phone ? name.isPossible : name.isSure);
+  const block = entries.filter(({ line }) => line.block === owner.line.block);
+  const peer = block.findLast((one) => one.name !== owner.name && isPeer(one));
+  if (peer && peer.line.index < owner.line.index) return [];
+  return [{ ...owner, isDoubtful: names.at(-1)?.name !== owner.name }];
 }
 
 /** The records of plain lines. A number on a line of its own joins the name that it stands with. */
 export function readLines(lines: Line[], clues: Clues): Entry[] {
   const entries = readItems(splitItems(lines, clues));
   const lone = findLoneNumbers(entries);
-  if (lone.size === 0) return entries;
-
-  const isSpacedOut = most(
-    findStacks(entries, lone),
-    ({ words, numbers }) => words.at(-1)?.line.block !== numbers[0]?.line.block,
-  );
+  // Blank lines part the records, unless they part every number from its name.
+  const named = new Set(entries.filter(mayBeName).map((one) => one.line.block));
+  const isSpacedOut = most([...lone], ({ line }) => !named.has(line.block));
   const blocks = groupInto(entries, ({ line }) => isSpacedOut || line.block);
   const stacks = [...blocks.values()].flatMap((one) => findStacks(one, lone));
   const [only] = stacks.length === 1 ? stacks : [];
   const merged = only ? readOnly(only, entries) : readRepeated(stacks);
-  const used = linesOf(merged);
-  return inOrder([...entries.filter(({ line }) => !used.has(line)), ...merged]);
+  const rest = new Set(unread(lines, merged));
+  return inOrder([...entries.filter(({ line }) => rest.has(line)), ...merged]);
 }

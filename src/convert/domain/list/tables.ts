@@ -5,7 +5,7 @@ import { findSubjects, joinName, type Column, type Subject } from './columns';
 import { namesPerson, rankNumber, type Heading } from './headings';
 import { readNumberCell } from './parts';
 import { readPerson } from './places';
-import { best, mean, most, type Cell, type Entry, type Line } from './records';
+import { best, most, type Cell, type Entry, type Line } from './records';
 import { splitItems } from './runs';
 
 interface Row extends Pick<Entry, 'line' | 'lines'> {
@@ -18,19 +18,23 @@ interface Table {
 }
 
 const DELIMITERS = ['\t', '|', ';', ',', '  '];
+const TABBED_ROW = /\S\t+\S/;
+// Markdown, a comma with no space after it, or columns lined up with spaces.
+const PRINTED_ROW = /^\||[^\d][,;]\S|[,;][^\d ]|\S\S {2}\S.*\S\S {2}\S/;
 const DETAIL = /\d{4}|@/;
 const TOTAL = /^(?:(?:grand |sub)?total|sum|[합소총] ?계)$/i;
+const NUMBER_IN_THREE_CELLS = /\b(01\d)([\t,;])(\d{3,4})\2(\d{4})\b/g;
 const MAX_SAMPLES = 20;
-const MAX_TITLE_ROWS = 5;
 const MAX_COLUMNS = 250;
 
-function splitCells(text: string, delimiter: string): string[] {
-  if (delimiter === '  ') return text.trim().split(/ {2,}/);
-  const parsed =
-    text.includes('"') && Papa.parse<string[]>(text, { delimiter });
+function splitCells(row: string, delimiter: string): string[] {
+  if (!row.includes(delimiter)) return [];
+  if (delimiter === '  ') return row.trim().split(/ {2,}/, MAX_COLUMNS);
+  const text = row.replace(NUMBER_IN_THREE_CELLS, '$1-$3-$4$2$2');
+  const csv = text.includes('"') && Papa.parse<string[]>(text, { delimiter });
   // A stray quote is only text.
-  const cells = parsed && parsed.errors.length === 0 && parsed.data[0];
-  return (cells || text.split(delimiter)).map(cleanText);
+  const cells = csv && !csv.errors[0] ? csv.data.flat() : text.split(delimiter);
+  return cells.slice(0, MAX_COLUMNS).map(cleanText);
 }
 
 function isKnownHeader(cells: string[], isOnTop: boolean, clues: Clues) {
@@ -39,13 +43,11 @@ function isKnownHeader(cells: string[], isOnTop: boolean, clues: Clues) {
   const isTelling = (one: Heading) =>
     namesPerson(one) || (one.kind === 'phone' && !DETAIL.test(one.text));
   const fewest = known.some(({ isBare }) => isBare) ? 2 : 3;
-  if (!known.some(isTelling) || cells.filter(Boolean).length < fewest)
-    return false;
+  if (!known.some(isTelling) || headings.length < fewest) return false;
   // "Parent" alone may be what the person beside it is.
   const isVague = known.every(({ kind }) => kind === 'member');
-  const names = headings
-    .flatMap(({ kind, text }) => (kind ? [] : clues.name(text)))
-    .filter((name) => (isVague ? name.isLikely : name.isSure));
+  const sign = isVague ? 'isLikely' : 'isSure';
+  const names = cells.filter((cell) => clues.name(cell)[sign]);
   const others = isOnTop ? names.length : headings.length / 2;
   return known.length > others && !cells.some(clues.number);
 }
@@ -54,14 +56,11 @@ function isKnownHeader(cells: string[], isOnTop: boolean, clues: Clues) {
 function lacksWhatRowsHave({ cells }: Row, rows: Row[], clues: Clues): boolean {
   const below = (at: number) =>
     rows.slice(0, MAX_SAMPLES).map((row) => clues.name(row.cells[at] ?? ''));
-  const isLikeRows = (top: string, at: number) => {
-    const { isLikely, weight } = clues.name(top);
-    const gap = Math.abs(mean(below(at), (one) => one.weight) - weight);
-    return DETAIL.test(top) || (isLikely && gap < 0.25);
-  };
+  const isLikeRows = (top: string, at: number) =>
+    DETAIL.test(top) ||
+    (clues.name(top).isLikely && most(below(at), (one) => one.isPossible));
   const lacks = (top: string, at: number) =>
-    hasLetter(top) &&
-    most(below(at), (one) => one.isFull || DETAIL.test(one.text));
+    top && most(below(at), (one) => one.isFull || DETAIL.test(one.text));
   return rows.length > 1 && !cells.some(isLikeRows) && cells.some(lacks);
 }
 
@@ -70,13 +69,10 @@ function turnUpright(rows: Row[], clues: Clues): Row[] {
   const [top] = rows;
   if (!top?.cells.every(hasLetter) || rows.length > MAX_SAMPLES) return rows;
   const side = rows.map(({ cells }) => cells[0] ?? '');
-  const [numbers, more] = rows.filter(({ cells }) => cells.some(clues.number));
   const isOnItsSide =
-    !more &&
-    !isKnownHeader(top.cells, true, clues) &&
-    (isKnownHeader([...new Set(side)], false, clues) ||
-      numbers?.cells.every(clues.number));
-  if (!isOnItsSide) return rows;
+    isKnownHeader([...new Set(side)], false, clues) ||
+    rows.some(({ cells }) => cells.every(clues.number));
+  if (!isOnItsSide || isKnownHeader(top.cells, true, clues)) return rows;
   const lines = rows.map(({ line }) => line);
   const column = (at: number) => rows.map(({ cells }) => cells[at] ?? '');
   return top.cells.map((_, at) => ({ ...top, lines, cells: column(at) }));
@@ -87,8 +83,8 @@ function splitTables(rows: Row[], clues: Clues): Table[] {
   const top: Table = { rows: [] };
   const tables = [top];
   for (const row of rows) {
-    const isOnTop = !tables[1] && top.rows.length <= MAX_TITLE_ROWS;
-    const isTitle = !tables[1] && !top.rows[0] && !row.cells.filter(Boolean)[1];
+    const isOnTop = tables.length === 1;
+    const isTitle = isOnTop && !top.rows[0] && !row.cells.filter(Boolean)[1];
     if (isKnownHeader(row.cells, isOnTop, clues))
       tables.push({ header: row, rows: [] });
     else if (!isTitle) tables.at(-1)?.rows.push(row);
@@ -96,16 +92,6 @@ function splitTables(rows: Row[], clues: Clues): Table[] {
   if (top.rows[0] && lacksWhatRowsHave(top.rows[0], top.rows.slice(1), clues))
     top.header = top.rows.shift();
   return tables;
-}
-
-/** With no header, only a program's output is a table. What people type is read line by line. */
-function isTable({ header, rows }: Table, delimiter: string): boolean {
-  const width = (header ?? rows[0])?.cells.length;
-  const isEven = most(rows, ({ cells }) => cells.length === width);
-  if (header) return isEven || delimiter === '\t' || delimiter === ',';
-  if (delimiter === '\t')
-    return most(rows, ({ line }) => /\S\t+\S/.test(line.text));
-  return isEven && most(rows, ({ line }) => /^\||[,;][^ ]/.test(line.text));
 }
 
 function readRow(row: Row, subject: Subject, columns: Column[], clues: Clues) {
@@ -126,13 +112,14 @@ function readRow(row: Row, subject: Subject, columns: Column[], clues: Clues) {
   const text = joinName(texts.map((all, at) => parts[at]?.name.text || all));
   // The sum of a column of numbers can look like one.
   const name = TOTAL.test(text) ? NO_NAME : clues.name(text);
-  return { ...row, shape: 'row' as const, name, phone, cells };
+  const { isDoubtful } = subject;
+  return { ...row, shape: 'row' as const, name, phone, cells, isDoubtful };
 }
 
 /** Reads every row by the roles of the columns. */
 export function readRows(header: string[], rows: Row[], clues: Clues): Entry[] {
   const widest = best(rows, ({ cells }) => cells.length)?.cells ?? [];
-  const columns = widest.slice(0, MAX_COLUMNS).flatMap((_, at): Column[] => {
+  const columns = widest.flatMap((_, at): Column[] => {
     const filled = rows.flatMap(({ cells }) => cells[at] || []);
     const samples = filled.slice(0, MAX_SAMPLES).map(clues.name);
     const heading = clues.heading(header[at] ?? '');
@@ -154,22 +141,29 @@ export function readRows(header: string[], rows: Row[], clues: Clues): Entry[] {
   );
 }
 
-/** The records of whatever sheets, CSV or Markdown tables the lines hold. A header is a record of nobody. */
+/** With no header, only a program's output is a table. What people type is read line by line, and so is a form. */
+function readTable({ header, rows }: Table, delimiter: string, clues: Clues) {
+  const printed = delimiter === '\t' ? TABBED_ROW : PRINTED_ROW;
+  if (!header && !most(rows, ({ line }) => printed.test(line.text))) return [];
+  const isFormField = ({ cells: [label = '', value = ''] }: Row) =>
+    clues.heading(label).kind === 'phone' && clues.number(value);
+  if (rows.some(isFormField)) return [];
+  const read = readRows(header?.cells ?? [], rows, clues);
+  // A header is a record of nobody.
+  if (header && read[0]) read.unshift(readPerson('', header.line, clues));
+  return read;
+}
+
+/** The records of whatever sheets, CSV or Markdown tables the lines hold. */
 export function readTables(lines: Line[], clues: Clues): Entry[] {
   for (const delimiter of DELIMITERS) {
     const all = lines.flatMap((line) => {
-      const text = line.mark + line.text;
-      const cells = text.includes(delimiter) ? splitCells(text, delimiter) : [];
+      const cells = splitCells(line.mark + line.text, delimiter);
       return cells.length > 1 ? { line, lines: [line], cells } : [];
     });
     const entries = splitTables(turnUpright(all, clues), clues)
       .filter(({ header, rows }) => header || rows[1] || !lines[1])
-      .filter((table) => isTable(table, delimiter))
-      .flatMap(({ header, rows }) => {
-        const read = readRows(header?.cells ?? [], rows, clues);
-        if (!header || read.length === 0) return read;
-        return [readPerson('', header.line, clues), ...read];
-      });
+      .flatMap((table) => readTable(table, delimiter, clues));
     if (entries.length > 0) return entries;
   }
   return [];
