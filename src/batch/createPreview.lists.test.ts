@@ -285,3 +285,14 @@ test('a switch does not choose between contacts of one name', () => {
   preview.include(0, true);
   expect(preview.bookAfter()).toEqual(book);
 });
+
+test.each([
+  ['Club/정예린', OTHER],
+  ['Club/정예린(모)', NUMBER],
+])('editing a new member does not rename %s', (...contact) => {
+  const preview = previewOf([contact], { listed: [['정예린', NUMBER]] });
+  preview.edit(0, 'Club/정예린B');
+  expect(preview.bookAfter()).toEqual([contact]);
+  preview.include(0, true);
+  expect(preview.bookAfter()).toEqual([contact, ['Club/정예린B', NUMBER]]);
+});

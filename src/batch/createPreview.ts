@@ -76,6 +76,8 @@ export function createPreview(
 
   const keptPills = new Map<string, boolean>();
   const naming: Naming = { template, templates, keptPills };
+  /** The row that has the keyboard. Nothing renders it. */
+  const focus: { index: number | null } = { index: null };
   const store = createStore<PreviewState>(() => ({
     rows: [],
     statuses: [],
@@ -156,9 +158,14 @@ export function createPreview(
   return {
     store,
     naming,
+    focus,
+    noteFocus: (index: number | null) => void (focus.index = index),
     includedRows: () => store.getState().rows.filter((row) => row.isIncluded),
-    hasNamesake: ({ contact }: Pick<BatchRow, 'contact'>) =>
-      !!contact && nameCounts.get(contact.displayName) !== 1,
+    /** The row's contact, if only its number can tell it from another. */
+    namesakeIdOf({ contact, clashes, isEdited }: Partial<RowStatus>) {
+      const hasNamesake = contact && nameCounts.get(contact.displayName) !== 1;
+      return hasNamesake || (clashes && !isEdited) ? contact?.id : undefined;
+    },
     /** What choosing this name would put inside the target's label, with the pieces that are being kept. */
     nameIfChosen(row: RowInput, decision: string) {
       const { proposed } = nameRow({ ...row, decision }, naming);
@@ -185,7 +192,7 @@ export function createPreview(
         switched: isOn,
         approvedClash: isOn && row.clashes ? row.newName : undefined,
         ...(isOn && isUndecided(row) && { decision: row.name }),
-        ...(row.match?.way === null && {
+        ...(row.blocker === 'noWayIn' && {
           chosenWay: wayOfSwitch(row),
           switched: undefined,
         }),

@@ -212,3 +212,14 @@ test("a new member with an old member's name is shown above the ready rows", asy
   await tap('Add as new', 'apply');
   expect(screen.getByText('2 added, 0 failed')).toBeOnTheScreen();
 });
+
+test('a member whose year was typed by hand is not reported as left out', async () => {
+  await launch({
+    names: [{ givenName: 'Club/23 김민지', phones: ['010-2345-6701'] }],
+  });
+  type('박서준 010-2345-6702\n김민지 010-2345-6701');
+  await wait(0);
+  await tap('add-to-contacts', 'apply');
+  expect(screen.getByText('Already in this format')).toBeOnTheScreen();
+  expect(screen.queryByText('Left out')).toBeNull();
+});

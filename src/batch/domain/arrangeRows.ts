@@ -1,6 +1,5 @@
 import type { RowStatus } from './batchRow';
 import { needsLook } from './inclusion';
-import { isAlike } from './matchRows';
 
 const SECTIONS = ['look', 'someoneElse', 'ready', 'unchanged'] as const;
 
@@ -9,15 +8,11 @@ type Section = (typeof SECTIONS)[number];
 /** A section's heading, or the index of a row. */
 export type PreviewItem = Section | number;
 
-/** A new member with an old member's name or number must be seen before Apply passes over them. */
-const mayBeSomeoneElse = ({ match, candidates }: RowStatus) =>
-  match?.offered.includes('new') &&
-  !candidates?.owners.some((owner) => owner === match.way && isAlike(owner));
-
-function sectionOf(row: RowStatus): Section {
+export function sectionOf(row: RowStatus): Section {
   if (needsLook(row)) return 'look';
   if (row.blocker !== 'unchanged') return row.blocker ? 'look' : 'ready';
-  return mayBeSomeoneElse(row) ? 'someoneElse' : 'unchanged';
+  // A new member with an old member's name must be seen before Apply passes over them.
+  return row.match?.mayBeSomeoneElse ? 'someoneElse' : 'unchanged';
 }
 
 export function arrangeRows(rows: readonly RowStatus[]): PreviewItem[] {

@@ -3,8 +3,8 @@ import type {
   AddRequest,
   RenameRequest,
 } from '@/contacts/domain/renameContacts';
+import { sectionOf } from './arrangeRows';
 import type { BatchRow } from './batchRow';
-import { needsLook } from './inclusion';
 
 type NamedRequest = (RenameRequest | AddRequest) & { inputName: string };
 
@@ -25,8 +25,17 @@ export function requestsOf(rows: readonly BatchRow[]): NamedRequest[] {
   });
 }
 
-export type ResultStatus =
-  'failed' | 'pending' | 'leftOut' | 'added' | 'renamed' | 'unchanged';
+/** In the summary's order. */
+export const RESULT_STATUSES = [
+  'failed',
+  'pending',
+  'leftOut',
+  'added',
+  'renamed',
+  'unchanged',
+] as const;
+
+export type ResultStatus = (typeof RESULT_STATUSES)[number];
 
 export interface RowResult {
   row: BatchRow;
@@ -37,10 +46,7 @@ export interface RowResult {
 function statusOf(row: BatchRow, outcome?: WriteOutcome): ResultStatus {
   if (outcome === 'saved') return row.contact ? 'renamed' : 'added';
   if (row.isIncluded) return outcome ? 'failed' : 'pending';
-  // Where "Add as new" was offered, the unchanged contact may be someone else.
-  const isThere =
-    row.blocker === 'unchanged' && !row.match?.offered.includes('new');
-  return isThere && !needsLook(row) ? 'unchanged' : 'leftOut';
+  return sectionOf(row) === 'unchanged' ? 'unchanged' : 'leftOut';
 }
 
 export function resultsOf(
@@ -52,6 +58,3 @@ export function resultsOf(
     return { row, outcome, status: statusOf(row, outcome) };
   });
 }
-
-export const gotIn = ({ status }: RowResult) =>
-  status === 'added' || status === 'renamed' || status === 'unchanged';

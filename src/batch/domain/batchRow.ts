@@ -46,6 +46,8 @@ export interface Match {
   offered: readonly WayIn[];
   /** Its contact is already in the format, and keeps its name unless the user says otherwise. */
   isSettled: boolean;
+  /** That contact has only their name, or only their number. */
+  mayBeSomeoneElse?: boolean;
   /** Someone else in the list who has this number. */
   listedWith: string | null;
 }

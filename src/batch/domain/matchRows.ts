@@ -55,16 +55,16 @@ function chooseWay(
   own: Candidate | undefined,
   free: readonly Candidate[],
 ): Omit<Match, 'listedWith'> {
-  const isThere =
-    own?.isAsListed &&
-    own.likeness === 'same' &&
-    candidates.owners.includes(own);
-  if (isThere) return { way: own, offered: [], isSettled: true };
+  const isSamePerson = own && isAlike(own) && candidates.owners.includes(own);
+  if (isSamePerson && own.likeness === 'same' && own.isAsListed)
+    return { way: own, offered: [], isSettled: true };
 
   const offered: WayIn[] = free.filter((one) => one !== own || !one.isAsListed);
   if (phone?.isComplete) offered.unshift('new');
   const chosen = offered.find((way) => way === chosenWay);
-  return { way: chosen ?? own ?? null, offered, isSettled: !!own && !chosen };
+  if (chosen || !own) return { way: chosen ?? null, offered, isSettled: false };
+  const mayBeSomeoneElse = phone?.isComplete && !isSamePerson;
+  return { way: own, offered, isSettled: true, mayBeSomeoneElse };
 }
 
 /**

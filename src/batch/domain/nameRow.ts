@@ -129,6 +129,8 @@ type Proposal = Omit<BatchRow, TypedFields>;
 
 function blockerOf(row: Proposal, newName: string): BatchRow['blocker'] {
   if (row.match?.way === null) return 'noWayIn';
+  // Typing 김민지B for a new member must not rename the old one.
+  if (row.edit && row.match?.mayBeSomeoneElse) return 'noWayIn';
   if (!newName) return 'empty';
   if (newName === row.contact?.displayName) return 'unchanged';
   return isResultTooLong(newName) ? 'tooLong' : null;

@@ -45,6 +45,7 @@ test.each([
   ["Soccer - Minji's mom", "Minji's mom"],
   ['김영희(서준 엄마)', '김영희'],
   ['김나현 대학 친구', '김나현'],
+  ['Rosa Diaz (nanny)', 'Rosa Diaz'],
   ['엄마❤️', '엄마'],
 ])('%s offers %s', (stored, name) => {
   expect(suggestName(stored)).toBe(name);
@@ -53,6 +54,10 @@ test.each([
 test.each([
   '박지수 엄마',
   '박지수(엄마)',
+  '정예린(모)',
+  '햇살반 김도윤(부)',
+  '이서아 모',
+  '한지우_모',
   '박지수 대리 남편',
   '지우맘',
   '민지 친구',
@@ -63,6 +68,7 @@ test.each([
   'friend of Minji',
   '小明妈妈',
   'Minji sister',
+  'Max babysitter',
 ])('%s is not turned into someone else', (stored) => {
   expect(suggestName(stored)).toBeNull();
 });

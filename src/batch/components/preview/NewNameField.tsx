@@ -15,7 +15,6 @@ interface Props {
   index: number;
   target: Target;
   label: string;
-  onEditing: (index: number | null) => void;
 }
 
 /** A field's text has one color, so at rest the name is drawn over it with its label in the category's. */
@@ -24,7 +23,6 @@ export const NewNameField = memo(function NewNameField({
   index,
   target,
   label,
-  onEditing,
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
   const name = useStore(preview.store, ({ rows }) =>
@@ -34,7 +32,7 @@ export const NewNameField = memo(function NewNameField({
   );
   function noteFocus(hasFocus: boolean) {
     setIsFocused(hasFocus);
-    onEditing(hasFocus ? index : null);
+    preview.noteFocus(hasFocus ? index : null);
   }
 
   return (

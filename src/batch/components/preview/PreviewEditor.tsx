@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -26,11 +26,6 @@ export function PreviewEditor({ preview, target, isLimited, onApply }: Props) {
   // The rows are arranged once, so none jumps while the user works.
   const [items] = useState(() => arrangeRows(preview.store.getState().rows));
   const list = useRef<FlatList<PreviewItem>>(null);
-  const editedRow = useRef<number | null>(null);
-  const noteEditing = useCallback(
-    (row: number | null) => void (editedRow.current = row),
-    [],
-  );
 
   // A choice in a row can bring the batch its first pills. The list then scrolls by their height, so the row stays put.
   const strips = useStore(
@@ -48,11 +43,8 @@ export function PreviewEditor({ preview, target, isLimited, onApply }: Props) {
   }, [strips, firstStrips]);
 
   function revealEditedRow() {
-    if (editedRow.current !== null)
-      list.current?.scrollToItem({
-        item: editedRow.current,
-        viewPosition: 0.5,
-      });
+    const item = preview.focus.index;
+    if (item !== null) list.current?.scrollToItem({ item, viewPosition: 0.5 });
   }
 
   function renderItem({ item, index }: ListRenderItemInfo<PreviewItem>) {
@@ -64,7 +56,6 @@ export function PreviewEditor({ preview, target, isLimited, onApply }: Props) {
         preview={preview}
         target={target}
         index={item}
-        onEditing={noteEditing}
         first={typeof items[index - 1] !== 'number'}
         last={typeof items[index + 1] !== 'number'}
       />
@@ -91,7 +82,7 @@ export function PreviewEditor({ preview, target, isLimited, onApply }: Props) {
         }}
         // The list shrinks when the keyboard opens.
         onLayout={revealEditedRow}
-        onScrollToIndexFailed={() => noteEditing(null)}
+        onScrollToIndexFailed={() => preview.noteFocus(null)}
         ListHeaderComponent={
           <View
             ref={header}

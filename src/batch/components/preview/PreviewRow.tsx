@@ -21,14 +21,12 @@ interface Props extends RowPlace {
   preview: Preview;
   target: Target;
   index: number;
-  onEditing: (index: number | null) => void;
 }
 
 export const PreviewRow = memo(function PreviewRow({
   preview,
   target,
   index,
-  onEditing,
   ...place
 }: Props) {
   const row = useStore(preview.store, ({ statuses }) => statuses[index]);
@@ -47,9 +45,7 @@ export const PreviewRow = memo(function PreviewRow({
       >
         <RowOrigin
           row={row}
-          hasNamesake={
-            preview.hasNamesake(row) || (!!row.clashes && !row.isEdited)
-          }
+          namesakeId={preview.namesakeIdOf(row)}
           isOpen={isOpen}
           onPress={pieces.length > 0 ? () => setIsOpen(!isOpen) : undefined}
         />
@@ -59,7 +55,6 @@ export const PreviewRow = memo(function PreviewRow({
             index={index}
             target={target}
             label={t.batch.newNameFor(original)}
-            onEditing={onEditing}
           />
           <Toggle
             on={isIncluded}
@@ -68,12 +63,7 @@ export const PreviewRow = memo(function PreviewRow({
             onPress={() => preview.include(index, !isIncluded)}
           />
         </View>
-        <RowOffers
-          preview={preview}
-          index={index}
-          row={row}
-          onEditing={onEditing}
-        />
+        <RowOffers preview={preview} index={index} row={row} />
         {isOpen && (
           <View className="-mt-1 flex-row flex-wrap gap-x-2 pb-1">
             {pieces.map((piece) => (

@@ -12,7 +12,6 @@ interface Props {
   preview: Preview;
   index: number;
   row: RowStatus;
-  onEditing: (index: number | null) => void;
 }
 
 /** The end of a contact's number tells it from another of the same name. */
@@ -21,12 +20,12 @@ function labelOf(way: WayIn, preview: Preview): string {
   const { displayName, phones } = way.contact;
   const label = t.batch.rename(nameToShow(displayName));
   const ending =
-    preview.hasNamesake(way) && digitsOf(phones[0] ?? '').slice(-4);
+    preview.namesakeIdOf(way) && digitsOf(phones[0] ?? '').slice(-4);
   return ending ? `${label} · ${ending}` : label;
 }
 
 /** The ways to settle a row, one tap apiece. They stay once it is settled, so that it does not move. */
-export function RowOffers({ preview, index, row, onEditing }: Props) {
+export function RowOffers({ preview, index, row }: Props) {
   const { reading, match, ai, keepsName } = row;
   const { concern, offers, suggestion } = reading;
   const hasNames = !keepsName && (concern !== null || offers.length > 0);
@@ -41,8 +40,8 @@ export function RowOffers({ preview, index, row, onEditing }: Props) {
         <NumberField
           row={row}
           onChangeText={(text) => preview.typeNumber(index, text)}
-          onFocus={() => onEditing(index)}
-          onBlur={() => onEditing(null)}
+          onFocus={() => preview.noteFocus(index)}
+          onBlur={() => preview.noteFocus(null)}
         />
       )}
       {ways.map((way) => (

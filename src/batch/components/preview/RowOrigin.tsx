@@ -13,14 +13,14 @@ const NAME_BOX =
 
 interface Props {
   row: RowStatus;
-  hasNamesake: boolean;
+  namesakeId?: string;
   isOpen: boolean;
   /** Shows or hides the row's own pieces, if it has any. */
   onPress?: () => void;
 }
 
 /** Whom a row is about, with all that comes off their name struck out. */
-export function RowOrigin({ row, hasNamesake, isOpen, onPress }: Props) {
+export function RowOrigin({ row, namesakeId, isOpen, onPress }: Props) {
   const found = describeMatch(row);
   const line = <OriginalName {...describeOrigin(row, found)} />;
   return (
@@ -44,9 +44,7 @@ export function RowOrigin({ row, hasNamesake, isOpen, onPress }: Props) {
         // Room for the chevron, which a choice may bring.
         <View className={clsx(NAME_BOX, 'pr-4.5')}>{line}</View>
       )}
-      {!found && row.contact && hasNamesake && (
-        <NumberEnding contactId={row.contact.id} />
-      )}
+      {!found && !!namesakeId && <NumberEnding contactId={namesakeId} />}
       {!found && <MethodBadge method={row.method} />}
     </View>
   );

@@ -5,34 +5,22 @@ import { Button } from '@/components/Button';
 import { SectionLabel } from '@/components/SectionLabel';
 import { StickyFooter } from '@/components/StickyFooter';
 import { TextButton } from '@/components/TextButton';
-import {
-  NumberEnding,
-  openSystemSettings,
-  useCanUndo,
-  useUndoRenames,
-} from '@/contacts';
+import { openSystemSettings, useCanUndo, useUndoRenames } from '@/contacts';
 import { canRetry } from '@/contacts/domain/book/contactFailure';
 import { t } from '@/strings';
 import { describeResult } from '../../describeRow';
 import {
-  gotIn,
+  RESULT_STATUSES,
   resultsOf,
   type ResultStatus,
   type RowResult,
 } from '../../domain/batchResult';
 import type { BatchRun } from '../../hooks/useBatch';
-import { ResultRow } from './ResultRow';
+import { ResultRow, type ResultLine } from './ResultRow';
 import { TallyCard } from './TallyCard';
 
 const CONTENT_PADDING = { padding: 16, paddingTop: 12 };
-const SECTIONS: ResultStatus[] = [
-  'failed',
-  'pending',
-  'leftOut',
-  'added',
-  'renamed',
-  'unchanged',
-];
+const NOT_SELECTED = { status: 'leftOut', note: t.batch.notSelected } as const;
 
 interface Props {
   run: BatchRun;
@@ -52,17 +40,18 @@ export function BatchSummary({ run, unselected = [], onDone }: Props) {
   const pending = withStatus('pending');
   const added = withStatus('added').length;
   const renamed = withStatus('renamed').length;
+  const isEveryoneIn =
+    added + renamed + withStatus('unchanged').length === results.length;
   const toRetry = failed.filter(
     ({ outcome }) => outcome && outcome !== 'saved' && canRetry(outcome),
   );
-  const lines = [
-    ...results.map((result) => ({ ...result, ...describeResult(result) })),
-    ...unselected.map((title) => ({
-      row: null,
-      status: 'leftOut' as const,
-      title,
-      note: t.batch.notSelected,
+  const lines: ResultLine[] = [
+    ...results.map((result) => ({
+      ...describeResult(result),
+      status: result.status,
+      namesakeId: preview.namesakeIdOf(result.row),
     })),
+    ...unselected.map((title) => ({ title, ...NOT_SELECTED })),
   ];
 
   const isList = results.some(({ row }) => row.match);
@@ -136,7 +125,7 @@ export function BatchSummary({ run, unselected = [], onDone }: Props) {
     <>
       <SectionList
         tabIndex={0}
-        sections={SECTIONS.map((key) => ({
+        sections={RESULT_STATUSES.map((key) => ({
           key,
           data: lines.filter(({ status }) => status === key),
         })).filter(({ data }) => data.length > 0)}
@@ -147,22 +136,8 @@ export function BatchSummary({ run, unselected = [], onDone }: Props) {
         renderSectionHeader={({ section }) => (
           <SectionLabel text={t.batch.sections[section.key]} />
         )}
-        renderItem={({
-          item: { row, status, title, note },
-          index,
-          section,
-        }) => (
-          <ResultRow
-            status={status}
-            title={title}
-            note={note}
-            first={index === 0}
-            last={index === section.data.length - 1}
-          >
-            {row?.contact && (row.clashes || preview.hasNamesake(row)) && (
-              <NumberEnding contactId={row.contact.id} />
-            )}
-          </ResultRow>
+        renderItem={({ item, index, section: { data } }) => (
+          <ResultRow {...item} first={index === 0} last={!data[index + 1]} />
         )}
       />
       <StickyFooter>
@@ -180,7 +155,7 @@ export function BatchSummary({ run, unselected = [], onDone }: Props) {
           className="min-w-28 grow"
           label={t.common.done}
           disabled={isUndoing}
-          onPress={() => onDone(results.every(gotIn))}
+          onPress={() => onDone(isEveryoneIn)}
         />
       </StickyFooter>
     </>

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { GroupedRow, type RowPlace } from '@/components/GroupedRow';
 import { Icon } from '@/components/Icon';
+import { NumberEnding } from '@/contacts';
 import type { ResultStatus } from '../../domain/batchResult';
 
 const ICONS = {
@@ -14,14 +14,15 @@ const ICONS = {
   unchanged: { name: 'checkmark-circle-outline', tone: 'inkMuted' },
 } as const;
 
-interface Props extends RowPlace {
+export interface ResultLine {
   status: ResultStatus;
   title: string;
   note?: string | null;
-  children: ReactNode;
+  namesakeId?: string;
 }
 
-export function ResultRow({ status, title, note, children, ...place }: Props) {
+export function ResultRow(props: ResultLine & RowPlace) {
+  const { status, title, note, namesakeId, ...place } = props;
   return (
     <GroupedRow {...place}>
       <View
@@ -40,7 +41,7 @@ export function ResultRow({ status, title, note, children, ...place }: Props) {
               {note}
             </AppText>
           )}
-          {children}
+          {!!namesakeId && <NumberEnding contactId={namesakeId} />}
         </View>
       </View>
     </GroupedRow>

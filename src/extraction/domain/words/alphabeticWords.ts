@@ -6,7 +6,7 @@ const TITLES = `
   developer designer analyst consultant recruiter researcher scientist coordinator specialist producer editor
   photographer architect accountant lawyer attorney solicitor agent broker realtor landlord landlady tenant plumber
   mechanic handyman contractor builder roofer cleaner landscaper locksmith movers dentist doctor therapist physio
-  chiropractor vet pharmacist surgeon trainer hairdresser stylist babysitter sitter nanny caterer chef captain capt
+  chiropractor vet pharmacist surgeon trainer hairdresser stylist caterer chef captain capt
   sgt lt rev reverend rabbi ceo cto cfo coo cmo vp neighbor neighbour roommate roomie flatmate housemate classmate
   teammate coworker colleague client customer leader lead owner assistant secretary chair chairperson organizer
   organiser speaker moderator administrator technician inspector receptionist representative rep associate fellow
@@ -23,7 +23,7 @@ const RELATIVES = `
 `;
 
 const COMPANIONS = `
-  uncle aunt auntie aunty brother bro sis niece nephew friend bff bestie partner
+  uncle aunt auntie aunty brother bro sis niece nephew friend bff bestie partner babysitter sitter nanny
 `;
 
 const BUSINESSES = `

@@ -16,7 +16,6 @@ import {
 
 const KANA = /[\u3041-\u30ff]/;
 const GIVEN_NAME = /^(?:[^\u3041-\u30ff]{1,3}|.?[\u3041-\u30ff]{1,3}.?)$/u;
-const AFTER_GROUP = new RegExp(`^(.*[${GROUP_ENDINGS}])(.*)$`);
 const LONGEST_USUAL_NAME = 4;
 // Foreign names are written with a dot between their parts: ジョン・スミス.
 const NAME_DOT = /^[・·･＝]$/;
@@ -71,18 +70,9 @@ function kindIfWhole(word: string): WordKind | undefined {
 }
 
 function readUnknown(text: string): Token[] {
-  const [, group = '', name = ''] = AFTER_GROUP.exec(text) ?? [];
-  if (group.length > 2 && !name) return [{ text, kind: 'label' }];
-  // 篮球队陈航, 剣道部宮崎進.
-  if (
-    group.length > 2 &&
-    !rate(text).isFull &&
-    rate(name).score >= SCORE.givenName
-  )
-    return [
-      { text: group, kind: 'label' },
-      { text: name, kind: 'name' },
-    ];
+  if (text.length > 2 && GROUP_ENDINGS.includes(text.slice(-1)))
+    return [{ text, kind: 'label' }];
+  // An unknown label may be stuck to a name: 合唱团李志强.
   const holdsLabel =
     text.length > LONGEST_USUAL_NAME &&
     !KANA.test(text) &&
@@ -91,12 +81,7 @@ function readUnknown(text: string): Token[] {
   return [{ text, kind: holdsLabel ? 'unclear' : 'name' }];
 }
 
-const RULES: CompoundRules = {
-  kindIfKnown,
-  rate,
-  kindIfWhole,
-  readUnknown,
-};
+const RULES: CompoundRules = { kindIfKnown, rate, kindIfWhole, readUnknown };
 
 const read = (stretch: string) =>
   stretch

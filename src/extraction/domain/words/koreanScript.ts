@@ -107,20 +107,29 @@ const RULES: CompoundRules = {
   readUnknown,
 };
 
-/** An honorific follows a name, so the 형 of 형 예지 and of 김 태 형 is none. */
-const isSyllableOfName = (words: readonly string[], index: number) =>
-  words[index] === '형' &&
-  (index === 0
-    ? words[1]?.length === 2
-    : index > 1 && words[index - 1]?.length === 1);
+const isComplete = (word: string) =>
+  word.length >= USUAL_NAME_LENGTH &&
+  !FOREIGN_NAMES.has(word) &&
+  rateKoreanName(word).isFull;
+
+/** The syllables whose kind only their place tells. */
+function kindByPlace(words: readonly string[], index: number) {
+  const [before = '', word, after] = [-1, 0, 1].map((by) => words[index + by]);
+  // 정예린(모) is her mother, though 모 and 부 are surnames too.
+  if (word === '모' || word === '부')
+    return words.length === 1 || isComplete(before) ? 'relative' : null;
+  // An honorific follows a name, so the 형 of 형 예지 and of 김 태 형 is none.
+  const isInName =
+    index === 0 ? after?.length === 2 : index > 1 && before.length === 1;
+  return word === '형' && isInName ? 'name' : null;
+}
 
 function read(stretch: string): Token[] {
   const words = stretch.trim().split(' ');
-  const tokens = words.flatMap((text, index): Token[] =>
-    isSyllableOfName(words, index)
-      ? [{ text, kind: 'name' }]
-      : splitCompound(text, RULES),
-  );
+  const tokens = words.flatMap((text, index): Token[] => {
+    const kind = text.length === 1 && kindByPlace(words, index);
+    return kind ? [{ text, kind }] : splitCompound(text, RULES);
+  });
   return tokens.flatMap((token, index): Token[] =>
     isPersonWord(tokens[index + 1]) && isFamiliarForm(token.text)
       ? [
@@ -132,10 +141,6 @@ function read(stretch: string): Token[] {
 }
 
 function continues(name: string, gap: string, next: string): boolean {
-  const isComplete = (word: string) =>
-    word.length >= USUAL_NAME_LENGTH &&
-    !FOREIGN_NAMES.has(word) &&
-    rateKoreanName(word).isFull;
   if (gap !== ' ' || isComplete(next)) return false;
   const words = name.split(' ');
   // 김 하린, 김 하 린, 제임스 쿡.
