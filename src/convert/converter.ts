@@ -28,7 +28,6 @@ const TYPING_PAUSE_MS = 250;
 
 export interface ConvertState extends Conversion {
   category: Category;
-  settings: ReadingSettings;
 }
 
 export const isTooLong = ({ category, single }: ConvertState) =>
@@ -60,17 +59,16 @@ export function createConverter(
     const state = store.getState();
     if (!isAhead) return state;
     isAhead = false;
-    store.setState(editText(state, live.getState().text, state.settings, true));
+    store.setState(editText(state, live.getState().text, true));
     return store.getState();
   }
 
   function type(text: string): void {
     const state = store.getState();
     const name = isOneKey(live.getState().text, text)
-      ? peekName(state, text, state.settings)
+      ? peekName(state, text)
       : null;
-    if (name === null)
-      return store.setState(editText(current(), text, state.settings));
+    if (name === null) return store.setState(editText(current(), text));
     isAhead = true;
     live.setState({ text, name });
     clearTimeout(pause);
@@ -88,7 +86,7 @@ export function createConverter(
     const state = current();
     const choices = state.draft.choices ?? NO_CHOICES;
     const edited = { ...choices, ...edit(choices) };
-    const revised = reviseList(state, state.text, edited, state.settings);
+    const revised = reviseList(state, state.text, edited);
     const limit = describeLimit(revised.list);
     if (limit) showFailure(limit);
     else store.setState(revised);

@@ -12,6 +12,7 @@ function refuse() {
 test.each([
   ['Jisoo Park', 'Club/Jisoo Park'],
   ['Jisoo Park (Work)\n', 'Club/Jisoo Park'],
+  ['Club/Thaddeus', 'Club/Thaddeus'],
   ['ㅇ 김민지,', 'Club/김민지'],
   ['o\tNora Pike', 'Club/Nora Pike'],
   ['[이름] 김민지\n[휴대전화] 010-2345-6701', 'Club/김민지'],
@@ -33,6 +34,7 @@ test.each([
 test.each([
   ['경영22 박서준 선배', /Look this name over/],
   ['Please call Nora Pike on +1 202 555 0141 tonight', 'Club/Nora Pike'],
+  ['Sunshine', /Look this name over/],
   [LIST, '3 people'],
 ])('%j is shown but not copied', async (text, sign) => {
   await launch({ paste: () => text });
@@ -49,6 +51,7 @@ test.each([
   [/a number/, () => '010-2345-6701'],
   [/No name/, () => 'See you all at the station tomorrow!'],
   [/No name/, () => '내일 몇 시에 만날까요?\n저는 조금 늦을 것 같아요'],
+  [/No name/, () => 'correcthorsebatterystaple'],
   [/over 1,000,000 characters/, () => '김'.repeat(1_000_001)],
 ])('a clipboard with nobody in it changes nothing: %s', async (why, paste) => {
   await launch({ paste });
@@ -57,6 +60,16 @@ test.each([
   expect(screen.getByText(why)).toBeOnTheScreen();
   expect(field()).toBe('Ara');
   expect(device.copy).not.toHaveBeenCalled();
+});
+
+test('a name that was taken for words can be pasted anyway, and is not copied', async () => {
+  await launch({ paste: () => 'thaddeus' });
+  type(LIST);
+  await tap('paste', 'Paste anyway');
+  expect(screen.getByTestId('result')).toHaveTextContent('Club/thaddeus');
+  expect(device.copy).not.toHaveBeenCalled();
+  await tap('Undo');
+  expect(field()).toBe(LIST);
 });
 
 test.each(['See you there!', '010-2345-6701', 'https://example.com'])(

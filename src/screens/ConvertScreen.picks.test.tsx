@@ -76,7 +76,7 @@ test.each([
   [['save', 'Use Club/김태형'], 'Club/김태형'],
   [['save', 'Use Club/김태'], 'Club/김태'],
   [['save', 'Cancel'], '김태형'],
-  [['Use 김태형', 'save'], 'Club/김태형'],
+  [['Use 김태', 'save'], 'Club/김태'],
 ])('with a doubtful cut, %j writes %s', async (taps, name) => {
   await launch({ names: ['김태형'], documents });
   await tap('pick-contact', ...taps);

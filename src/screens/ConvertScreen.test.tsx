@@ -110,6 +110,17 @@ test('one name loses its bullet and number, and a tap on the note turns that aro
   expect(screen.getByTestId('add-to-contacts')).toBeOnTheScreen();
 });
 
+test('a name with a number has Add in the place of Save, unless a contact is picked', async () => {
+  await launch({ names: ['Nora'] });
+  type('Nora Pike +1 202 555 0141');
+  expect(screen.getByTestId('add-to-contacts')).toBeEnabled();
+  expect(screen.queryByTestId('save')).toBeNull();
+  await tap('pick-contact');
+  type('Nora Pike +1 202 555 0141');
+  expect(screen.getByTestId('save')).toBeEnabled();
+  expect(screen.queryByTestId('add-to-contacts')).toBeNull();
+});
+
 test('a tap on the result copies it', async () => {
   await launch();
   type('Ara');

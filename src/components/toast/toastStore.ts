@@ -34,8 +34,8 @@ export function showToast(toast: Toast, slot: ToastSlot = 'outcome'): void {
   );
 }
 
-export function showFailure(message: string): void {
-  showToast({ message, failed: true });
+export function showFailure(message: string, more?: Partial<Toast>): void {
+  showToast({ ...more, message, failed: true });
 }
 
 export function showStorageProblem(problem: StorageProblem): void {

@@ -7,11 +7,11 @@ import { ConversionPanel } from './ConversionPanel';
 import { PeopleList } from './list/PeopleList';
 import { NameField } from './NameField';
 import { NameNotes } from './NameNotes';
-import { ResultActions, type ResultActionsProps } from './ResultActions';
+import { ResultActions, type AddPeople } from './ResultActions';
 import { SaveTarget } from './SaveTarget';
 
 interface Props {
-  onAdd: ResultActionsProps['onAdd'];
+  onAdd: AddPeople;
   /** New each time that everyone who was sent to be added got in. */
   savedList?: string;
   footer: ReactElement;
@@ -39,7 +39,7 @@ export function ConvertForm({ onAdd, savedList, footer }: Props) {
             <ConversionPanel />
           </>
         )}
-        <ResultActions isList={isList} onAdd={onAdd} />
+        <ResultActions onAdd={onAdd} />
         <SaveTarget />
       </View>
     </>

@@ -30,8 +30,8 @@ export function ConverterProvider({ firstCategory, children }: Props) {
 
   useLayoutEffect(() => store.setState({ category }), [store, category]);
   useLayoutEffect(() => {
-    const settings = { ...current().settings, templates };
-    store.setState({ settings, ...convertDraft(current().draft, settings) });
+    const { draft, settings } = current();
+    store.setState(convertDraft(draft, { ...settings, templates }));
   }, [store, current, templates]);
 
   return <ConverterContext value={converter}>{children}</ConverterContext>;

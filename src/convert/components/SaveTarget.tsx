@@ -2,19 +2,22 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Remark } from '@/components/Remark';
 import { nameToShow } from '@/contacts';
-import { AiStatus } from '@/extraction';
+import { AiStatus, NameChoice } from '@/extraction';
 import { t } from '@/strings';
 import { useConversion, useConverter } from '../converter';
-import { withoutPick } from '../domain/draft';
+import { withoutPick, withPickChanged } from '../domain/draft';
 
 export function SaveTarget() {
   const { change } = useConverter();
   const pick = useConversion(({ draft }) => draft.pick);
+  const typedName = useConversion(({ draft: { pick, unusedName }, single }) =>
+    pick?.edited === null && unusedName !== single?.name ? unusedName : '',
+  );
   if (!pick) return null;
 
   return (
-    <View className="gap-2 pt-2.5">
-      <View className="flex-row items-center rounded-field border border-brassEdge bg-brassTint pl-3">
+    <View className="items-start gap-1 pt-2.5">
+      <View className="w-full flex-row items-center rounded-field border border-brassEdge bg-brassTint pl-3">
         <Remark
           icon="person-circle"
           tone="ink"
@@ -28,6 +31,14 @@ export function SaveTarget() {
           onPress={() => change(withoutPick)}
         />
       </View>
+      {!!typedName && (
+        <NameChoice
+          label={t.extraction.use(typedName)}
+          onPress={() =>
+            change((draft) => withPickChanged(draft, { edited: typedName }))
+          }
+        />
+      )}
       <AiStatus progress={pick.ai} />
     </View>
   );

@@ -28,6 +28,7 @@ export interface SingleName extends PersonReading, JudgedName {
 
 export interface Conversion {
   draft: Draft;
+  settings: ReadingSettings;
   /** What the field shows. */
   text: string;
   list: PeopleList;
@@ -71,8 +72,8 @@ export function convertDraft(
   const typed = pick ? pick.edited : draft.typed;
   const choices = pick ? null : draft.choices;
   const list = known ?? readPeople(typed ?? '', choices, settings);
-  if (choices)
-    return { draft, text: draft.typed, list, isList: true, single: null };
+  const read = { draft, settings, list, isList: !!choices };
+  if (choices) return { ...read, text: draft.typed, single: null };
 
   let single = typed ? typedName(typed, list, decision, settings) : null;
   if (pick) {
@@ -86,33 +87,19 @@ export function convertDraft(
       single = { ...own, isPicked: true };
   }
   const text = typed ?? single?.name ?? '';
-  return {
-    draft,
-    text,
-    list,
-    isList: false,
-    single: single?.name ? single : null,
-  };
+  return { ...read, text, single: single?.name ? single : null };
 }
 
 /** A list's people as the user has left them. */
-export function decidedPeople({ list, draft }: Conversion) {
-  return list.people.map((person) =>
+export function decidedPeople({ isList, list, draft }: Conversion) {
+  return (isList ? list.people : []).map((person) =>
     decidePerson(person, draft.choices?.rows.get(person.key)),
   );
 }
 
-export function countChosen({ single, list, draft }: Conversion): number {
-  if (single) return 1;
-  return list.people.filter(
-    ({ key, guess }) => draft.choices?.rows.get(key)?.isSelected ?? !guess,
-  ).length;
-}
-
 /** What Copy would put into the template: the one name, or everyone who is selected. */
 export function chosenNames(conversion: Conversion): string[] {
-  if (!conversion.isList)
-    return conversion.single ? [conversion.single.name] : [];
+  if (conversion.single) return [conversion.single.name];
   return decidedPeople(conversion).flatMap(({ isSelected, fullName }) =>
     isSelected ? fullName : [],
   );

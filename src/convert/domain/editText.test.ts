@@ -27,8 +27,8 @@ test('the name that a key shows is the name that Copy takes', () => {
     fc.property(lines, (line) => {
       let before = empty;
       for (const text of keysOf(line)) {
-        const shown = peekName(before, text, settings);
-        before = editText(before, text, settings);
+        const shown = peekName(before, text);
+        before = editText(before, text);
         if (shown) expect(chosenNames(before)).toEqual([shown]);
       }
     }),
@@ -40,9 +40,9 @@ test('no keys lose a picked contact, or the text that waits behind it', () => {
   const contact = { id: '1', displayName: '김하린', hasNameParts: true };
   fc.assert(
     fc.property(fc.array(lines, { maxLength: 3 }), lines, (waiting, line) => {
-      const { draft, text } = editText(empty, waiting.join('\n'), settings);
+      const { draft, text } = editText(empty, waiting.join('\n'));
       const typed = ['김하', '김', '', ...keysOf(line)].reduce(
-        (before, keyed) => editText(before, keyed, settings),
+        (before, keyed) => editText(before, keyed),
         convertDraft(withPick(draft, contact), settings),
       );
       expect(typed.text).toBe(line);

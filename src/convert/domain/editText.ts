@@ -12,48 +12,44 @@ import {
   NO_CHOICES,
   type ListChoices,
 } from './listChoices';
-import { onlyPerson, readPeople, type ReadingSettings } from './people';
+import { onlyPerson, readPeople } from './people';
 
 const NEVER_TOO_LONG = MAX_RESULT_LENGTH - MAX_TEMPLATE_LENGTH;
 
 /** The same list, with other text or other choices. */
 export function reviseList(
-  before: Conversion,
+  { list: before, settings }: Conversion,
   typed: string,
   chosen: ListChoices,
-  settings: ReadingSettings,
 ): Conversion {
   const read = readPeople(typed, chosen, settings);
-  const followed = followLines(chosen, before.list, read);
+  const followed = followLines(chosen, before, read);
   const list =
     followed === chosen ? read : readPeople(typed, followed, settings);
-  const choices = followPeople(followed, before.list, list);
+  const choices = followPeople(followed, before, list);
   return convertDraft({ ...EMPTY_DRAFT, typed, choices }, settings, list);
 }
 
-/** The field holds a new text, to which no choice about a list carries over. */
+/** A new text, to which no list's choices carry over. `was` is the text that it was typed on to. */
 export function replaceText(
-  { draft, text: was }: Pick<Conversion, 'draft' | 'text'>,
+  { draft, settings }: Conversion,
   text: string,
-  settings: ReadingSettings,
+  was = '',
 ): Conversion {
   const list = readPeople(text, null, settings);
   const person = onlyPerson(list);
+  const typed = { ...EMPTY_DRAFT, typed: text };
   // A contact's name may have commas in it, and a key there must not let the contact go.
   const editsPick = draft.pick && isOneKey(was, text) && !text.includes('\n');
   if (!person && list.nobody !== 'empty' && !editsPick)
-    return convertDraft(
-      { ...EMPTY_DRAFT, typed: text, choices: NO_CHOICES },
-      settings,
-      list,
-    );
+    return convertDraft({ ...typed, choices: NO_CHOICES }, settings, list);
 
-  let decision = draft.decision && typesOn(was, text) ? draft.decision : null;
+  let decision = was && typesOn(was, text) ? draft.decision : null;
   // A text that was kept whole stays whole as it grows.
   if (decision && decision === cleanText(was)) decision = cleanText(text);
   const next = draft.pick
     ? withPickChanged(withoutLateAnswer(draft), { edited: text })
-    : { ...EMPTY_DRAFT, typed: text, unusedName: person?.reading.name ?? '' };
+    : { ...typed, unusedName: person?.reading.name ?? '' };
   return convertDraft({ ...next, decision }, settings, list);
 }
 
@@ -61,16 +57,15 @@ export function replaceText(
 export function editText(
   before: Conversion,
   text: string,
-  settings: ReadingSettings,
   isByKeys = false,
 ): Conversion {
   const isSame = before.isList && (isByKeys || isSameList(before.text, text));
   if (isSame && before.draft.choices && text.trim()) {
-    const after = reviseList(before, text, before.draft.choices, settings);
+    const after = reviseList(before, text, before.draft.choices);
     // While it has lines, it stays a list even with one person left.
     if (text.includes('\n') || !onlyPerson(after.list)) return after;
   }
-  return replaceText(before, text, settings);
+  return replaceText(before, text, before.text);
 }
 
 /**
@@ -78,12 +73,12 @@ export function editText(
  * null if the key changes more than the name.
  */
 export function peekName(
-  { isList, single, draft }: Conversion,
+  { isList, single, draft, settings: { region, templates } }: Conversion,
   text: string,
-  { region, templates: { current } }: ReadingSettings,
 ): string | null {
   if (isList) return '';
   if (!single || draft.decision || text.length > NEVER_TOO_LONG) return null;
+  const { current } = templates;
   const person = onlyPerson(readList(text, { region, templates: current }));
   return person ? extractName(person.text, current, 'typed').name : null;
 }

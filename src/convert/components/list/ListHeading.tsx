@@ -9,7 +9,7 @@ import { Tappable } from '@/components/Tappable';
 import { categoryColor } from '@/design-system';
 import { t } from '@/strings';
 import { useConversion, useConverter } from '../../converter';
-import { countChosen } from '../../domain/convertDraft';
+import { chosenNames } from '../../domain/convertDraft';
 import { suggestChoices, type PeopleList } from '../../domain/people';
 import { describeLimit } from '../../listWords';
 
@@ -26,7 +26,7 @@ export function ListHeading({ list, onColumns }: Props) {
     useConversion(({ category }) => category.colorIndex),
   );
   const choices = useConversion(({ draft }) => draft.choices);
-  const selected = useConversion(countChosen);
+  const selected = useConversion((state) => chosenNames(state).length);
   const suggestions = suggestChoices(list, choices).length;
   const isEmpty = list.people.length === 0;
 

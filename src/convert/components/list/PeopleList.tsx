@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useConversion } from '../../converter';
 import { ColumnsSheet } from './ColumnsSheet';
@@ -18,13 +18,11 @@ export function PeopleList({ header, footer }: Props) {
   const list = useConversion((state) =>
     state.isList || state.list.leftOut.length > 0 ? state.list : null,
   );
-  // The rows give way to the next key.
-  const drawn = useDeferredValue(list) ?? list;
   const [showsLines, setShowsLines] = useState(false);
   const [showsColumns, setShowsColumns] = useState(false);
   const openColumns = () => setShowsColumns(true);
 
-  const people = isList && drawn ? drawn.people : [];
+  const people = isList && list ? list.people : [];
   const lines = showsLines && list ? list.leftOut : [];
   const rows = list && [
     ...people.map((person, index) => (
