@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { t } from '@/strings';
 import { findTemplateProblem } from '../domain/template';
-import { ResultMessage } from '../result/ResultMessage';
+import { fitName } from '../result/fitName';
 import { ResultPanel } from '../result/ResultPanel';
-import { SampleName } from '../result/SampleName';
+import { FormattedName } from './FormattedName';
 
 interface Props {
   template: string;
@@ -16,11 +16,17 @@ export const SamplePanel = memo(function SamplePanel({
 }: Props) {
   const problem = template ? findTemplateProblem(template) : 'empty';
   return (
-    <ResultPanel title={t.editor.sample} colorIndex={colorIndex}>
-      {problem ? (
-        <ResultMessage text={t.editor.sampleProblems[problem]} />
-      ) : (
-        <SampleName template={template} colorIndex={colorIndex} />
+    <ResultPanel
+      title={t.editor.sample}
+      colorIndex={colorIndex}
+      message={problem && t.editor.sampleProblems[problem]}
+    >
+      {(width) => (
+        <FormattedName
+          variant={fitName(template, t.categories.sampleName, width)}
+          template={template}
+          colorIndex={colorIndex}
+        />
       )}
     </ResultPanel>
   );

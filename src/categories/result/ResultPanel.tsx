@@ -1,10 +1,15 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { AppText } from '@/components/AppText';
-import { Tappable } from '@/components/Tappable';
 import { categoryColor } from '@/design-system';
-import { t } from '@/strings';
-import { ResultBody } from './ResultBody';
+
+const HEIGHT = 72;
+const PADDING = 16;
 
 interface Props {
   title: string;
@@ -12,20 +17,25 @@ interface Props {
   /** Takes the title's place, so that the heading never needs a second line. */
   warning?: ReactNode;
   badge?: ReactNode;
-  /** Given while there is a result to copy. */
-  onCopy?: () => void;
-  children: ReactNode;
+  /** Shown while there is no result. */
+  message: string | null;
+  /** Draws the result in this width, which is in points at the standard text size. */
+  children: (width: number) => ReactNode;
 }
 
-export function ResultPanel({
-  title,
-  colorIndex,
-  warning,
-  badge,
-  onCopy,
-  children,
-}: Props) {
+/** Keeps one height, so text never moves the buttons below. What no type size can fit scrolls. */
+export function ResultPanel(props: Props) {
+  const { title, colorIndex, warning, badge, message, children } = props;
   const { strong, tint, border } = categoryColor(colorIndex);
+  const screen = useWindowDimensions();
+  const [width, setWidth] = useState(screen.width - 4 * PADDING);
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // The height follows the user's text size. A screen that is covered has none.
+    const textScale = layout.height / HEIGHT;
+    if (textScale > 0) setWidth((layout.width - 2 * PADDING) / textScale);
+  }
+
   return (
     <View
       className="overflow-hidden rounded-panel border bg-card web:block"
@@ -42,19 +52,24 @@ export function ResultPanel({
         )}
         {badge}
       </View>
-      <ResultBody>
-        {onCopy ? (
-          <Tappable
-            accessibilityHint={t.convert.copy}
-            className="grow justify-center web:block web:!min-h-[4.5rem] web:w-full web:text-left"
-            onPress={onCopy}
-          >
-            {children}
-          </Tappable>
+      <ScrollView
+        tabIndex={0}
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        className="grow-0 web:block web:!h-[4.5rem] web:[contain:strict]"
+        style={{ height: HEIGHT * screen.fontScale }}
+        // A browser lays a block out in one pass, and a flex box in two.
+        contentContainerClassName="grow justify-center px-4 web:block web:min-h-full web:content-center web:leading-[0]"
+        onLayout={measure}
+      >
+        {message ? (
+          <AppText variant="prose" tone="inkMuted">
+            {message}
+          </AppText>
         ) : (
-          children
+          children(width)
         )}
-      </ResultBody>
+      </ScrollView>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { MAX_RESULT_LENGTH } from '@/categories/domain/formatName';
 import { Pill } from '@/components/Pill';
 import { MethodBadge } from '@/extraction';
 import { t } from '@/strings';
-import { isTooLong, useConversion, useConverter } from '../converter';
+import { isTooLong, useConversion } from '../converter';
 import { ResultText } from './ResultText';
 
 const TOO_LONG = (
@@ -12,7 +12,6 @@ const TOO_LONG = (
 const NEEDS_LOOK = <Pill tone="brass" label={t.extraction.check} />;
 
 export function ConversionPanel() {
-  const { copy } = useConverter();
   const colorIndex = useConversion(({ category }) => category.colorIndex);
   const hasName = useConversion(({ single }) => !!single);
   const warning = useConversion((state) => {
@@ -30,9 +29,9 @@ export function ConversionPanel() {
       colorIndex={colorIndex}
       warning={warning}
       badge={method && <MethodBadge method={method} />}
-      onCopy={hasName ? copy : undefined}
+      message={hasName ? null : t.convert.resultHint}
     >
-      <ResultText />
+      {(width) => <ResultText width={width} />}
     </ResultPanel>
   );
 }

@@ -1,32 +1,27 @@
-import { useContext } from 'react';
 import { useStore } from 'zustand';
-import {
-  fitName,
-  FormattedName,
-  ResultMessage,
-  ResultRoom,
-} from '@/categories';
-import { formatName } from '@/categories/domain/formatName';
+import { fitName, FormattedName } from '@/categories';
+import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
 import { useConversion, useConverter } from '../converter';
 import { ConvertedName } from './ConvertedName';
 
-export function ResultText() {
+export function ResultText({ width }: { width: number }) {
+  const { live, copy } = useConverter();
   const { template, colorIndex } = useConversion(({ category }) => category);
-  const room = useContext(ResultRoom);
-  const size = useStore(
-    useConverter().live,
-    ({ name }) => name && fitName(formatName(template, name), room),
-  );
-
-  if (!size) return <ResultMessage text={t.convert.resultHint} />;
+  const size = useStore(live, ({ name }) => fitName(template, name, width));
   return (
-    <FormattedName
-      variant={size}
-      testID="result"
-      template={template}
-      colorIndex={colorIndex}
-      name={<ConvertedName />}
-    />
+    <Tappable
+      accessibilityHint={t.convert.copy}
+      className="grow justify-center web:block web:!min-h-[4.5rem] web:w-full web:text-left"
+      onPress={copy}
+    >
+      <FormattedName
+        variant={size}
+        testID="result"
+        template={template}
+        colorIndex={colorIndex}
+        name={<ConvertedName />}
+      />
+    </Tappable>
   );
 }

@@ -46,15 +46,12 @@ export function readPeople(
   return { ...list, people };
 }
 
-/** The person, if the text is one name. A guess among other lines is a list of one. */
+/** The person, if the text is one name. A guess is a list of one, so that it starts unselected. */
 export function onlyPerson<Person extends ListedPerson>(list: {
   people: Person[];
-  leftOut: string[];
 }) {
   const [first, second] = list.people;
-  return second || (first?.guess && list.leftOut.length > 0)
-    ? undefined
-    : first;
+  return second || first?.guess ? undefined : first;
 }
 
 /** A chosen name counts only while the text and the templates still give it. */

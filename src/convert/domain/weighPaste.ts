@@ -22,6 +22,6 @@ export function weighPaste({ single, list, settings }: Conversion) {
     readWords(name)[0]?.kind === 'relative';
   return {
     nobody: isPossible || hasSavedLabel || phone ? null : ('sentence' as const),
-    isSure: isKnown && !concern && !list.people[0]?.guess,
+    isSure: isKnown && !concern,
   };
 }

@@ -1,4 +1,4 @@
-import { fitName } from './fitType';
+import { fitName } from './fitName';
 
 test.each([
   ['Club/Ara Han', 324, 'result'],
@@ -7,5 +7,5 @@ test.each([
   ['The Friday evening band - Emma Walsh', 324, 'rowTitle'],
   ['김민지 '.repeat(20), 324, 'note'],
 ])('%s in %i points shrinks to %s', (text, width, size) => {
-  expect(fitName(text, { width, height: 64 })).toBe(size);
+  expect(fitName('{name}', text, width)).toBe(size);
 });
