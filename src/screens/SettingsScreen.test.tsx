@@ -131,7 +131,7 @@ describe('with a cloud endpoint', () => {
   test('Settings says what is sent, and that a key is missing', async () => {
     await launchWith(undefined);
     await tap('Settings');
-    expect(screen.getByText(/whole saved name is sent/)).toBeOnTheScreen();
+    expect(screen.getByText(/whole saved name is sent to/)).toBeOnTheScreen();
     expect(screen.getByText(/No key is saved/)).toBeOnTheScreen();
   });
 

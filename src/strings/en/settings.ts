@@ -41,5 +41,5 @@ export const settings = {
   forgetConfirm: 'Forget',
   privacy: 'Privacy',
   privacyNote:
-    'This app collects no data. Nothing leaves your phone unless you allow cloud, and then only a contact’s saved name is sent, never one that holds a phone number or email address. Whether a contact syncs depends on the account that your phone keeps it in.',
+    'This app collects no data. Nothing leaves your phone unless you allow cloud, and then only a contact’s whole saved name is sent, never one that holds a phone number or email address. Whether a contact syncs depends on the account that your phone keeps it in.',
 };
