@@ -14,6 +14,7 @@ const WITH_PIECES = withContacts(
 );
 const WITH_PARENT = withContacts(
   person('이하린(모)', { phone: '010-2345-6701' }),
+  person('Club/박서준', { phone: '010-9876-5432' }),
 );
 
 async function previewSheet(page, ...taps) {

@@ -17,14 +17,10 @@ export const EXTRACTION_INSTRUCTION =
   'school, company, year, title or other label.';
 
 /** The name is its own message, so nothing in it can pose as part of the instruction. */
-export function promptFor(
-  name: string,
-): { role: 'system' | 'user'; content: string }[] {
-  return [
-    { role: 'system', content: EXTRACTION_INSTRUCTION },
-    { role: 'user', content: name },
-  ];
-}
+export const promptFor = (name: string) => [
+  { role: 'system' as const, content: EXTRACTION_INSTRUCTION },
+  { role: 'user' as const, content: name },
+];
 
 export function isWorthAsking({
   original,

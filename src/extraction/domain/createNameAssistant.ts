@@ -31,12 +31,9 @@ const MAX_TIMEOUTS_IN_A_ROW = 3;
 function withTimeLimit(model: NameModel | null, limitMs: number) {
   let timeoutsInARow = 0;
 
-  return async (
-    name: string,
-    signal: AbortSignal,
-  ): Promise<{ text: string | null } | 'unavailable'> => {
+  return async (name: string, signal: AbortSignal) => {
     if (!model || signal.aborted || timeoutsInARow >= MAX_TIMEOUTS_IN_A_ROW)
-      return 'unavailable';
+      throw new Error('The model cannot be asked');
     const call = new AbortController();
     const abort = () => call.abort();
     const aborted = new Promise<null>((resolve) =>
@@ -45,11 +42,7 @@ function withTimeLimit(model: NameModel | null, limitMs: number) {
     const timer = setTimeout(abort, limitMs);
     signal.addEventListener('abort', abort);
     try {
-      return {
-        text: await Promise.race([aborted, model.extract(name, call.signal)]),
-      };
-    } catch {
-      return 'unavailable';
+      return await Promise.race([aborted, model.extract(name, call.signal)]);
     } finally {
       timeoutsInARow = call.signal.aborted ? timeoutsInARow + 1 : 0;
       clearTimeout(timer);
@@ -77,15 +70,12 @@ export function createNameAssistant(
   return async (original, signal) => {
     for (const { method, ask } of sources) {
       if (!(await isAllowed(method))) break;
-      const reply = await ask(original, signal);
+      const reply = await ask(original, signal).catch(() => false as const);
       // The user may have changed the mode during the wait.
       if (!(await isAllowed(method))) break;
-      if (reply === 'unavailable') {
-        if (method === 'cloud_ai')
-          return { found: null, ai: 'cloudUnavailable' };
-        continue;
-      }
-      const name = checkAnswer(original, reply.text ?? '');
+      if (reply === false && method === 'cloud_ai')
+        return { found: null, ai: 'cloudUnavailable' };
+      const name = reply && checkAnswer(original, reply);
       if (name) return { found: { name, method }, ai: 'idle' };
     }
     return { found: null, ai: 'idle' };

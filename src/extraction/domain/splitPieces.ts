@@ -22,9 +22,11 @@ export interface Piece extends Span {
 const TITLES_KEY = '/titles';
 
 const PUNCTUATION = `-/_|,:;@~·•–—／｜：、， ${OPENING}${CLOSING}`;
-// A note in brackets, a word (3-2 and she/her are one each), or a bracket whose partner is beyond the name.
+const UNBRACKETED = `[^${OPENING}${CLOSING}]`;
+const bracketed = (inside: string) => `[${OPENING}](?:${inside})*[${CLOSING}]`;
+// A note in brackets, which may hold another, a word (3-2 and she/her are one each), or a bracket whose partner is beyond the name.
 const PART = new RegExp(
-  `[${OPENING}][^${CLOSING}]*[${CLOSING}]+|(?:\\d[-/:](?=\\d)|[a-z][-/_@](?=[a-z])|[^${PUNCTUATION}])+|[${OPENING}${CLOSING}]`,
+  `${bracketed(`${UNBRACKETED}|${bracketed(UNBRACKETED)}`)}|(?:\\d[-/:](?=\\d)|[a-z][-/_@](?=[a-z])|[^${PUNCTUATION}])+|[${OPENING}${CLOSING}]`,
   'gu',
 );
 const NOTE = new RegExp(`^[${OPENING}].+[${CLOSING}]$`, 'u');
@@ -144,6 +146,6 @@ export function splitPieces(original: string, span: Span, name: Span): Piece[] {
 
 function aloneIn(original: string, { start, end }: Span, text: string) {
   const spaceAt = (at: number) => (original[at] === ' ' ? ' ' : '');
-  const bracketed = original.charAt(start) + text + original.charAt(end - 1);
-  return { start, alone: spaceAt(start - 1) + bracketed + spaceAt(end) };
+  const note = original.charAt(start) + text + original.charAt(end - 1);
+  return { start, alone: spaceAt(start - 1) + note + spaceAt(end) };
 }

@@ -69,6 +69,15 @@ function isRival(best: Candidate, gap: string, other: Candidate): boolean {
   return isKnownName || (isInPlace && other.alone >= SCORE.possible);
 }
 
+/** 박지수 엄마 and 정예린(모) are offered whole, if nothing else stands between their words. */
+function offerOf({ text: name, end, relation }: Candidate, text: string) {
+  if (!relation) return isPlainName(name) ? name : null;
+  const between = text.slice(end, relation.end);
+  if (/^(?:['’]s )?[\p{L}\d ]+$/u.test(between)) return name + between;
+  const isNote = /^ ?\(\p{L}+$/u.test(between) && text[relation.end] === ')';
+  return isNote ? `${name}${between})` : null;
+}
+
 /** Each part of cleaned text that could be the person's whole name, in order. None if any may lack a word. */
 export function findPeople(text: string, words = readWords(text)): string[] {
   const [best, ...others] = weighNames(text, words);
@@ -93,17 +102,10 @@ export function findPeople(text: string, words = readWords(text)): string[] {
   const people = [
     best,
     ...others.filter((other) => isRival(best, gapTo(other), other)),
-  ].sort((a, b) => a.start - b.start);
-  // 박지수 엄마 is offered whole, if only spaces stand between its words.
-  const canBeOffered = ({ text: name, end, relation }: Candidate) =>
-    relation
-      ? /^(?:['’]s )?[\p{L}\d ]+$/u.test(text.slice(end, relation.end))
-      : isPlainName(name);
-  return people.every(canBeOffered)
-    ? people.map(({ start, end, relation }) =>
-        text.slice(start, relation?.end ?? end),
-      )
-    : [];
+  ]
+    .sort((a, b) => a.start - b.start)
+    .map((person) => offerOf(person, text));
+  return people.every((offer) => offer !== null) ? people : [];
 }
 
 /** The person's name inside a labelled name. Null for a plain name, and whenever unsure. */
