@@ -34,12 +34,13 @@ export const CONVERT_PLACES = {
   },
   'Convert after a refused paste': {
     async reach(page) {
+      await type(page, 'Ara Han 010-2345-6701');
       await page.evaluate(() => {
-        navigator.clipboard.readText = () => Promise.reject(new Error('No'));
+        navigator.clipboard.readText = async () => 'lol';
       });
       await tap(page, 'paste');
     },
-    shows: (t) => t.clipboard.nobody.empty,
+    shows: (t) => t.clipboard.pasteAnyway,
   },
   'Convert with a typed name set aside': {
     async reach(page) {

@@ -1,4 +1,3 @@
-export { CategoryChips } from './components/CategoryChips';
 export { CategoryForm } from './components/CategoryForm';
 export { CategoryList } from './components/CategoryList';
 export { CategoryStrip } from './target/CategoryStrip';

@@ -77,6 +77,14 @@ test('where the text has no shape, the suggested names are its guesses', async (
   expect(await copied()).toEqual(['Lena Voss']);
 });
 
+test('someone found in one sentence is a guess too', async () => {
+  await launch();
+  type("Hey it's Nora Pike from the gym, my number is +1 202 555 0141");
+  expect(screen.getByTestId('add-to-contacts')).toBeDisabled();
+  toggle('Nora Pike');
+  expect(await copied()).toEqual(['Nora Pike']);
+});
+
 test('a left-out line is brought in by a tap, and stays in when it is corrected', async () => {
   await launch();
   const list = '1. 김민지\n2. 박서준\n3. 이하린';
@@ -149,6 +157,20 @@ describe('with 박서준 deselected and a suggestion taken', () => {
       '김민지 이하린',
     ],
     [
+      'his name is retyped from its first syllable',
+      ['박서', '박', '박성', '박성준'].map(
+        (name) => `- 김민지\n- ${name}\n- 23 이하린`,
+      ),
+      '김민지 이하린',
+    ],
+    [
+      'he is erased, and someone with his surname is typed',
+      ['박서', '박', '', '박', '박지', '박지수'].map(
+        (name) => `- 김민지\n- ${name}\n- 23 이하린`,
+      ),
+      '김민지 박지수 이하린',
+    ],
+    [
       'her name is corrected',
       ['- 김민지\n- 박서준\n- 23 이하윤'],
       '김민지 이하윤',
@@ -164,7 +186,10 @@ describe('with 박서준 deselected and a suggestion taken', () => {
       '김민지 최하준 이하린',
     ],
   ])('the choices stay with their people when %s', async (_, edits, names) => {
-    edits.forEach(type);
+    for (const text of edits) {
+      type(text);
+      await wait(250);
+    }
     expect(await copied()).toEqual(names.split(' '));
   });
 

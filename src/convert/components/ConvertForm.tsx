@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useConversion, useConverter } from '../converter';
 import { decidedPeople } from '../domain/convertDraft';
-import { CategoryChooser } from './CategoryChooser';
+import { CategoryChips } from './CategoryChips';
 import { ConversionPanel } from './ConversionPanel';
 import { PeopleList } from './list/PeopleList';
 import { NameField } from './NameField';
@@ -30,7 +30,7 @@ export function ConvertForm({ onAdd, savedList, footer }: Props) {
 
   const form = (
     <>
-      <CategoryChooser />
+      <CategoryChips />
       <View className="px-4">
         <NameField />
         {!isList && (

@@ -1,4 +1,5 @@
 import type { NameReading } from '@/extraction/domain/readName';
+import { hasLetter } from './list/clues';
 import type { ColumnRole } from './list/readList';
 import type { PeopleList } from './people';
 import { isCorrection } from './compareTexts';
@@ -32,20 +33,26 @@ function onlyIn({ people }: PeopleList, other: PeopleList) {
   return people.filter(({ key }) => !keys.has(key));
 }
 
-/** A line that was brought in stays in when it is corrected. */
+/** A line that was brought in, selected or deselected stays in while it is corrected, as from 박서준 by way of 박. */
 export function followLines(
   choices: ListChoices,
   before: PeopleList,
   after: PeopleList,
 ): ListChoices {
-  const lines = [...choices.broughtIn];
+  const { broughtIn, rows } = choices;
+  const chosen = onlyIn(before, after).filter(
+    ({ key, line }) =>
+      broughtIn.has(line) || rows.get(key)?.isSelected !== undefined,
+  );
   const wereLeftOut = new Set(before.leftOut);
   const corrected = after.leftOut.filter(
     (line) =>
-      !wereLeftOut.has(line) && lines.some((old) => isCorrection(old, line)),
+      hasLetter(line) &&
+      !wereLeftOut.has(line) &&
+      chosen.some((old) => isCorrection(old.line, line)),
   );
   return corrected.length > 0
-    ? { ...choices, broughtIn: new Set([...lines, ...corrected]) }
+    ? { ...choices, broughtIn: new Set([...broughtIn, ...corrected]) }
     : choices;
 }
 
@@ -72,5 +79,8 @@ export function followPeople(
     const decision = namesIn(same.reading)[place];
     rows.set(same.key, { ...choice, decision }).delete(key);
   }
-  return { ...choices, rows };
+  // A line that was erased must not bring in the next one that begins like it.
+  const lines = after.people.map(({ line }) => line);
+  const broughtIn = lines.filter((line) => choices.broughtIn.has(line));
+  return { ...choices, rows, broughtIn: new Set(broughtIn) };
 }

@@ -22,7 +22,13 @@ const CLIPBOARDS = {
   ],
   shown: [
     ...['Thaddeus', 'xKfjQpLmZr', '안녕', '김태형', '박지수 엄마'],
-    ...['ADA#2 Minji', 'Tom from the gym', '김민지\n박서준'],
+    ...[
+      'ADA#2 Minji',
+      'Tom from the gym',
+      'Happy Birthday',
+      'haha',
+      '김민지\n박서준',
+    ],
   ],
   refused: [
     ...['hunter2!Xq', 'correcthorsebatterystaple', '482913', 'G-482913'],

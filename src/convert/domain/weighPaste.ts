@@ -3,6 +3,9 @@ import { readWords } from '@/extraction/domain/words/readWords';
 import type { Conversion } from './convertDraft';
 import { createClues } from './list/clues';
 
+// These are written just as a rare name is.
+const GREETING = /^(?:good|happy|merry) |^(?:h[ae]){2,}$/i;
+
 /**
  * Whatever is typed is meant as a name, but a clipboard may as well hold a
  * password or a reply. So Paste wants evidence, and more of it to copy unasked.
@@ -17,7 +20,7 @@ export function weighPaste({ single, list, settings }: Conversion) {
   );
   const isKnown =
     (isPossible && hasSavedLabel) ||
-    clues.name(name).isLikely ||
+    (clues.name(name).isLikely && !GREETING.test(name)) ||
     nameLikeness(name) === 1 ||
     readWords(name)[0]?.kind === 'relative';
   return {

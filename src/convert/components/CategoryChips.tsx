@@ -1,23 +1,22 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useCategories } from '@/categories';
+import { useChangeSettings } from '@/settings';
 import { t } from '@/strings';
-import { useCategories } from '../hooks/useCategories';
+import { useConversion } from '../converter';
 import { CategoryChip } from './CategoryChip';
 
-interface Props {
-  selectedId: string;
-  onSelect: (id: string) => void;
-}
-
-export function CategoryChips({ selectedId, onSelect }: Props) {
+export function CategoryChips() {
   const categories = useCategories();
+  const selectedId = useConversion(({ category }) => category.id);
+  const changeSettings = useChangeSettings();
   const { width } = useWindowDimensions();
   const scroller = useRef<ScrollView>(null);
   const row = useRef<View>(null);
   const selectedChip = useRef<View>(null);
 
-  const centreSelected = useCallback(() => {
+  const centerSelected = useCallback(() => {
     if (!row.current) return;
     selectedChip.current?.measureLayout(row.current, (x, _, chipWidth) => {
       const margin = Math.max(0, (width - chipWidth) / 2);
@@ -28,7 +27,7 @@ export function CategoryChips({ selectedId, onSelect }: Props) {
     });
   }, [width]);
   // Chips are added, moved and deleted on other screens.
-  useFocusEffect(centreSelected);
+  useFocusEffect(centerSelected);
 
   return (
     <ScrollView
@@ -39,7 +38,7 @@ export function CategoryChips({ selectedId, onSelect }: Props) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="grow-0"
-      onContentSizeChange={centreSelected}
+      onContentSizeChange={centerSelected}
     >
       <View ref={row} className="flex-row gap-2 px-4 py-2">
         {categories.map((category) => (
@@ -48,7 +47,7 @@ export function CategoryChips({ selectedId, onSelect }: Props) {
             ref={category.id === selectedId ? selectedChip : undefined}
             category={category}
             selected={category.id === selectedId}
-            onSelect={onSelect}
+            onSelect={changeSettings}
           />
         ))}
       </View>

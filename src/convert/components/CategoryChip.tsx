@@ -1,17 +1,17 @@
 import { memo, type Ref } from 'react';
 import { View } from 'react-native';
+import type { Category } from '@/categories';
 import { AppText } from '@/components/AppText';
 import { ColorDot } from '@/components/ColorDot';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { categoryColor, theme } from '@/design-system';
-import type { Category } from '../domain/category';
 
 interface Props {
   ref?: Ref<View>;
   category: Category;
   selected: boolean;
-  onSelect: (id: string) => void;
+  onSelect: (choice: { lastCategoryId: string }) => void;
 }
 
 export const CategoryChip = memo(function CategoryChip({
@@ -29,7 +29,7 @@ export const CategoryChip = memo(function CategoryChip({
       role="radio"
       aria-checked={selected}
       className="justify-center"
-      onPress={() => onSelect(category.id)}
+      onPress={() => onSelect({ lastCategoryId: category.id })}
     >
       <View
         className="flex-row items-center gap-1 rounded-full border py-2 pl-3 pr-3.5"
