@@ -28,6 +28,7 @@ const FULL_NAME_BONUS = 0.3;
 const MAX_NAME_LENGTH = 80;
 // Only a short particle, such as "van", is written so in a name.
 const LOWER_CASE_WORD = /(?:^| )[a-zß-ÿа-я]+$| (?!dell|bint)[a-zß-ÿ]{4,} /;
+const LETTER_OR_TIME = /^.?$|\d:\d\d/;
 const NINE_DIGITS = /(?:[\d０-９][^\w:가-힣]{0,3}){9}/;
 const STUDENT_ID = /^(?:19|20)\d{8}$/;
 
@@ -51,7 +52,7 @@ function scoreName(name: string): number {
 }
 
 function readName(text: string, unlabeled: string): Name {
-  const mayBeName = unlabeled.length > 1 && !isSentence(unlabeled);
+  const mayBeName = !LETTER_OR_TIME.test(unlabeled) && !isSentence(unlabeled);
   const isPlain = mayBeName && isPlainName(unlabeled);
   const bare = (mayBeName && !isPlain && suggestName(unlabeled)) || unlabeled;
   const score = mayBeName ? scoreName(bare) : 0;

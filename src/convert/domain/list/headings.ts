@@ -38,7 +38,7 @@ const KINDS: [Heading['kind'], RegExp][] = [
     'family',
     /\b(?:last|family|sur|l) ?name|\blast$|^(?:성씨?|姓|(?:nach|familien)name|nom(?: de famille)?|apellidos?|(?:cog|sobre)nome|achternaam|efternamn|nazwisko|фамилия|họ)$/,
   ],
-  ['name', /이름|성명|성함|\bnames?\b/],
+  ['name', /이름|성명|성함|[姓氏]名|\bnames?\b/],
   [
     'member',
     /[자인]명$|^(?:학생|회원|부원|선수|[참신지][가석청원여]자|원아|자녀|보호자|학부모|어머니|아버지|담당자|고객)명?$|^(?:player|student|child|member|athlete|participant|attendee|employee|volunteer|parent|guardian|(?:parent|mother) ?(?:\/|or) ?\w+|mother|father|m[ou]m|dad|(?:emergency )?contact)s?$/,

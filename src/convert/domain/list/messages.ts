@@ -6,6 +6,7 @@ import type { Entry, Line } from './records';
 import { passesNumberOn, speaksOfSelf } from './sentences';
 import { readLines } from './stacks';
 
+const AT_A_PLACE = /\b(?:from|in|at|near) [A-Z]/;
 const CORRECTION = /typo|meant|wrong|correct|oops|잘못|오타|수정|정정|아니/i;
 
 /** A number is the sender's, unless the message names someone. */
@@ -16,12 +17,12 @@ function findOwner(entry: Entry, sender: Entry): Entry {
 
   const isOwn = lines.some(({ text }) => speaksOfSelf(text));
   const rest = line.text.replace(name.text, '').replace(/\([^(\d]*\)/, '');
-  // A greeting may follow the number, a place stand in a sentence, and anything on the line below.
-  const isLoose = shape === 'sentence' || cells[0]?.role === 'number';
+  // A place may stand before the number, a greeting after it, and anything on the line below.
+  const isLoose = AT_A_PLACE.test(line.text) || cells[0]?.role === 'number';
   const isBelow = lines.some(({ index }) => index < line.index);
-  const mayBeAside = isBelow || (isLoose && (isOwn || !name.isSure));
+  const mayBeAside = name.isSure ? isOwn && shape === 'sentence' : isLoose;
   if (name.isSure || (name.isFull && !isOwn && !rest.startsWith('!')))
-    return { ...entry, isDoubtful: mayBeAside };
+    return { ...entry, isDoubtful: mayBeAside || isBelow };
   // One word is a name in `Nora 202-555-0141`, but not in `Cool, 202-555-0141`.
   const standsAlone = name.isPlain && !hasLetter(rest) && !/[,!?]/.test(rest);
   if (standsAlone && isOther && name.isPossible && !isOwn)

@@ -118,8 +118,9 @@ function withoutRepeats(people: Entry[]): Entry[] {
 export function readPeople(lines: Line[], clues: Clues): Entry[] {
   const entries = inOrder(findEntries(lines, clues));
   const [only] = entries.length === 1 ? entries : [];
-  const fits = only?.shape === 'line' && only.name.weight && !only.isDoubtful;
-  if (fits && !only.cells.some(({ text }) => isSentence(text))) return [only];
+  const isShort = only?.shape === 'line' && only.lines.length <= 2;
+  const isProse = only?.cells.some(({ text }) => isSentence(text));
+  if (isShort && !isProse && only.name.weight > 0) return entries;
 
   const members = findMembers(entries);
   const spaced = findSpacedColumn([...members], clues);

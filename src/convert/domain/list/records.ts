@@ -63,6 +63,5 @@ export const hasRepeats = <T>(items: T[], keyOf: (item: T) => unknown) =>
 /** The first of the items with the highest value. */
 export function best<T>(items: readonly T[], valueOf: (item: T) => number) {
   const values = items.map(valueOf);
-  const highest = values.reduce((a, b) => Math.max(a, b), -Infinity);
-  return items[values.indexOf(highest)];
+  return items[values.indexOf(Math.max(...values))];
 }

@@ -32,9 +32,8 @@ function splitPeople(parts: Part[]): Part[][] {
     const bracket = part.gap.match(/[()]/g)?.at(-1);
     if (bracket) isAside = bracket === '(';
     if (open && EMERGENCY.test(part.text)) isAside = true;
-    const last = open?.at(-1);
-    const isParted =
-      NEXT_PERSON.test(part.gap) || (last?.phone && last !== numbers.at(-1));
+    const followsNumber = numbers.length > 1 && open?.at(-1)?.phone;
+    const isParted = followsNumber || NEXT_PERSON.test(part.gap);
     const isName = isWords(part) && isParted && !isAside;
     const opensPerson = numbersLead ? part.phone : isName;
     if (open && !opensPerson) open.push(part);
