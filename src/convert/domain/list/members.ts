@@ -66,8 +66,8 @@ function findRepeating(entries: Entry[]): Entry[] {
       group[1] && most(group, (one) => holdsName(one, sign));
     return shapes.map((groups) => groups.filter(isList).flat());
   });
-  const found = [...lists, framed].filter((list) => list.length > 0);
-  return best(found, (list) => Number(list.some(isClear))) ?? [];
+  const clear = [...lists, framed].find((list) => list.some(isClear));
+  return clear ?? lists.find((list) => list.length > 0) ?? [];
 }
 
 /** A bullet, a stamp, a run or the other cells of a row speak for a name that has no number. */

@@ -16,10 +16,9 @@ function yearOf({ text, heading = '', role }: Cell): string | null {
 
 /** Namesakes are told apart by their numbers, and failing that by their order. */
 function withKeys(people: Omit<ListedPerson, 'key'>[]): ListedPerson[] {
-  const namesakes = groupInto(people, ({ text }) => text);
   return people.map((person) => {
     const { text, phone } = person;
-    const same = namesakes.get(text) ?? [];
+    const same = people.filter((other) => other.text === text);
     const twins = same.filter((other) => other.phone?.key === phone?.key);
     const detail = same[1] ? `\n${phone?.key}\n${twins.indexOf(person)}` : '';
     return { ...person, key: text + detail };
