@@ -1,6 +1,6 @@
 import { groupInto } from '@/lib/domain/groupInto';
 import { hasHangul } from './clues';
-import { best, hasRepeats, isFramed, most, type Entry } from './records';
+import { hasRepeats, isFramed, most, type Entry } from './records';
 import { speaksOfList } from './sentences';
 
 const SIGNS = ['isFull', 'isPossible'] as const;

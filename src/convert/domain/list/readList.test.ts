@@ -188,6 +188,12 @@ describe('correcting', () => {
     expect(pairOf(people[2])).toEqual(['오세린', '01099998888']);
   });
 
+  test('a chosen role outlasts an edit of the header', () => {
+    const roles = new Map([[read(SHEET).columns[0].id, 'before']]);
+    const { people } = read(SHEET.replace('학번', '입학 학번'), { roles });
+    expect(people[0].before).toBe('23');
+  });
+
   test('with no name column, everyone is only a guess', () => {
     const list = withRoles(SHEET, { 보호자: 'leftOut' });
     expect([selected(list), list.columns.length]).toEqual([[], 5]);

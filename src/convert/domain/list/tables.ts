@@ -103,7 +103,7 @@ function readRow(row: Row, subject: Subject, columns: Column[], clues: Clues) {
   const cells = columns.slice(0, row.cells.length).map((one): Cell => {
     const other = one === number ? 'number' : 'leftOut';
     const role = subject.names.includes(one) ? 'name' : other;
-    const column = `${one.at} ${one.text}`;
+    const column = `${one.at} of ${columns.length}`;
     return { column, heading: one.text, text: textOf(one), role };
   });
   const texts = subject.names.map(textOf).filter(hasLetter);
