@@ -45,7 +45,7 @@ describe('a rename', () => {
     startIos({ ...parts, ...rest });
     expect(await renameAll()).toEqual(['saved']);
     expect(partsOf()).toEqual({ givenName: name });
-    expect(await undo()).toMatchObject({ restored: 1 });
+    expect(await undo()).toMatchObject({ undone: [{}] });
     expect(partsOf()).toEqual(parts);
     expect(person()).toMatchObject(rest);
   });
@@ -102,7 +102,7 @@ describe('a rename', () => {
     expect(await renameAll()).toEqual(['unconfirmed']);
     expect(await undo()).toMatchObject({ leftAlone: [{ reason: 'denied' }] });
     phone.access = 'all';
-    expect(await undo()).toMatchObject({ restored: 1 });
+    expect(await undo()).toMatchObject({ undone: [{}] });
     expect(partsOf()).toEqual(NORA);
   });
 
@@ -139,7 +139,7 @@ describe('Undo', () => {
       leftAlone: [{ reason: 'later' }],
     });
     await undo('second');
-    expect(await undo('first')).toMatchObject({ restored: 1 });
+    expect(await undo('first')).toMatchObject({ undone: [{}] });
     expect(givenNames()).toEqual(['Ara']);
   });
 
@@ -181,7 +181,7 @@ describe('Undo', () => {
     startIos(NORA);
     await renameAll();
     person().rows = [{ ...NORA, givenName: 'Club/Nora' }];
-    expect(await undo()).toMatchObject({ restored: 1 });
+    expect(await undo()).toMatchObject({ undone: [{}] });
     expect(partsOf()).toEqual(NORA);
   });
 
@@ -196,7 +196,7 @@ describe('Undo', () => {
     Object.assign(phone, trouble);
     expect(await undo()).toMatchObject({ undone: [], leftAlone: [{}, {}] });
     Object.assign(phone, healthy);
-    expect(await undo()).toMatchObject({ restored: 1, removed: 1 });
+    expect(await undo()).toMatchObject({ undone: [{}, {}] });
     expect(await statesAfterRestart()).toEqual(['undone', 'undone']);
   });
 
@@ -229,7 +229,7 @@ test('the empty fields that a new contact is given are no gain', async () => {
     emails: [],
     isFavourite: false,
   });
-  expect(await undo()).toMatchObject({ removed: 1 });
+  expect(await undo()).toMatchObject({ undone: [{}] });
 });
 
 test('a retry adds nobody while the last try cannot be looked up', async () => {
@@ -294,7 +294,7 @@ describe('after a kill', () => {
         rows: [{ givenName: newName }],
         phones: [number],
       });
-      expect(await undo()).toMatchObject({ removed: 2, leftAlone });
+      expect(await undo()).toMatchObject({ undone: [{}, {}], leftAlone });
       expect(givenNames()).toEqual([newName]);
     },
   );

@@ -73,6 +73,7 @@ export async function renameContacts(
   const people = new Set([...earlier.keys(), ...requests.map(keyOf)]).size;
   const change = { groupId, about, total: people > 1 ? people : undefined };
   const holdersOf = createHolderSearch(book, region);
+  const written = new Set<string>();
   const isDenied = await isAccessOff(book);
   // The clock keeps the order where the log could not be read, and the log where the clock was set back.
   let lastOrder = Math.max(
@@ -118,9 +119,12 @@ export async function renameContacts(
       (row) => row.isWritable && !sameName(row.name, { givenName: newName }),
     );
     const card = await book.read(contactId);
-    if (!showsAs(card, originalName)) return 'changed';
+    // A sync can join someone who was just renamed to a namesake further down the batch.
+    if (!showsAs(card, originalName) || rows.some(({ id }) => written.has(id)))
+      return 'changed';
     if (rows.length === 0) return showsAs(card, newName) ? 'saved' : 'readOnly';
 
+    for (const { id } of rows) written.add(id);
     const record = {
       ...startRecord(request),
       oldName: card.fullName,

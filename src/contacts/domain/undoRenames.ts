@@ -18,13 +18,11 @@ import {
 import { undoRename } from './writing/renaming';
 import { settleLog } from './writing/settleLog';
 
-/** Why Undo left someone alone. `gained` and `unsure` are for a contact that the app added. */
-export type UndoObstacle = ContactFailure | 'later' | 'gained' | 'unsure';
+/** `gained` and `unsure` are for a contact that the app added, and `unmatched` for an older version's record. */
+type UndoObstacle =
+  ContactFailure | 'later' | 'gained' | 'unsure' | 'unmatched';
 
 export interface UndoReport {
-  restored: number;
-  removed: number;
-  /** Also those who were back as before already, whom the counts leave out. */
   undone: WriteRecord[];
   leftAlone: (WriteRecord & { reason: UndoObstacle })[];
 }
@@ -52,12 +50,7 @@ export async function undoRenames(
   const laterThan = createLaterSearch(before);
   const mustWait = (record: WriteRecord) =>
     laterThan(record).some((later) => !records.includes(later));
-  const report: UndoReport = {
-    restored: 0,
-    removed: 0,
-    undone: [],
-    leftAlone: [],
-  };
+  const report: UndoReport = { undone: [], leftAlone: [] };
   if (records.length === 0) return report;
 
   const isDenied = await isAccessOff(book);
@@ -81,12 +74,7 @@ export async function undoRenames(
   for (const record of records) {
     try {
       const outcome = await undo(record);
-      if (
-        outcome === 'restored' ||
-        outcome === 'removed' ||
-        outcome === 'untouched'
-      ) {
-        if (outcome !== 'untouched') report[outcome] += 1;
+      if (outcome === 'untouched') {
         report.undone.unshift(record);
         ended.push({ ...record, state: 'undone', rows: [] });
       } else {

@@ -85,7 +85,7 @@ test('an added contact with any further field is kept', async () => {
     '"Club/Ara","note":"Drummer"',
   );
   expect(await undo()).toMatchObject({
-    removed: 1,
+    undone: [{ key: 'P1' }, { key: 'bomi' }],
     leftAlone: [{ newName: 'Club/Ara', reason: 'gained' }],
   });
 });

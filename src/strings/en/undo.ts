@@ -25,6 +25,8 @@ export const undo = {
     changed: 'Changed elsewhere since',
     gained: 'Kept, because it has gained other details',
     unsure: 'Kept, because it may be a contact that you added yourself',
+    unmatched:
+      'Could not tell which contact this is now. Check it in Contacts.',
     notRecorded: 'Could not store the Undo. Free some storage and try again.',
     unconfirmed: 'Could not confirm the old name. Check it in Contacts.',
   },

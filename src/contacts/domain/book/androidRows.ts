@@ -40,6 +40,8 @@ const DATA_COLUMNS = Array.from({ length: 15 }, (_, i) => `data${i + 1}`);
 const NAME_COLUMNS = ['raw_contact_id', 'contact_id', ...DATA_COLUMNS];
 const ROW_COLUMNS = ['_id', 'contact_id', 'version', 'aggregation_mode'];
 
+const REGROUPED = 'A row changed contacts while it was read';
+
 const hasPhoneticName = (line: Line = {}) =>
   !!(line.data7 || line.data8 || line.data9);
 
@@ -110,6 +112,13 @@ export function androidRows(
 
     const rowLines = new Map(writable.map((line) => [line._id, line]));
     const nameLines = new Map(names.map((line) => [line.raw_contact_id, line]));
+    // A sync can move a row to another contact between two queries, and it would pass for nameless.
+    for (const id of where.contact_id ? rowLines.keys() : []) {
+      if (!id || nameLines.has(id)) continue;
+      const ofRow = { raw_contact_id: id, mimetype: NAME };
+      const [moved] = await native.query('data', ['_id'], ofRow);
+      if (moved) throw new Error(REGROUPED);
+    }
     const lockedIds = new Set(locked.map((line) => line.raw_contact_id));
     return [...new Set([...rowLines.keys(), ...nameLines.keys()])].map((id) => {
       const [rowLine, nameLine] = [rowLines.get(id), nameLines.get(id)];
@@ -138,7 +147,9 @@ export function androidRows(
           _id,
           deleted: '0',
         });
-        if (line?.contact_id) seen.push(...(await ofContact(line.contact_id)));
+        if (!line?.contact_id) continue;
+        seen.push(...(await ofContact(line.contact_id)));
+        if (!seen.some(({ id }) => id === _id)) throw new Error(REGROUPED);
       }
       return ids.flatMap((id) => seen.find((row) => row.id === id) ?? []);
     },

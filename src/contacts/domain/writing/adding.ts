@@ -65,5 +65,5 @@ export async function undoAddition(book: AddressBook, record: AddRecord) {
   if (!row.isWritable) return 'readOnly';
   if (!(await book.rows().holdsOnly(row, record.phone))) return 'gained';
   await book.rows().remove(row);
-  return (await isThere()) ? 'refused' : 'removed';
+  return (await isThere()) ? 'refused' : 'untouched';
 }

@@ -39,18 +39,18 @@ export async function inspectRename(
     : 'changed';
 }
 
-/** Gives its old name back to each row that still has the new one. */
+/** Gives its old name back to each row that still has the new one. `untouched` means that all is as before. */
 export async function undoRename(book: AddressBook, record: RenameRecord) {
+  if (record.rows.length === 0) return 'unmatched';
   const edits = (await findRows(book, record)).filter(
     ({ row, isNew }) => isNew && row.isWritable,
   );
   if (edits[0]) {
     await book.rows().rename(edits);
-    if (await shows(book, edits[0].row, record.oldName)) return 'restored';
+    if (await shows(book, edits[0].row, record.oldName)) return 'untouched';
   }
   const finding = await inspectRename(book, record);
-  if (finding === 'saved' || finding === 'hidden') return 'readOnly';
-  return finding === 'untouched' && edits[0] ? 'restored' : finding;
+  return finding === 'saved' || finding === 'hidden' ? 'readOnly' : finding;
 }
 
 /** Unless the outcome is `saved` or `unconfirmed`, no row is left changed. */
@@ -75,6 +75,6 @@ export async function writeRename(
   if (finding === 'saved') return finding;
   if (finding === 'untouched') return failure ?? 'readOnly';
   if (finding !== 'hidden') return failure ? finding : 'unconfirmed';
-  const isTakenBack = (await undoRename(book, record)) === 'restored';
+  const isTakenBack = (await undoRename(book, record)) === 'untouched';
   return isTakenBack ? 'readOnly' : 'unconfirmed';
 }

@@ -1,51 +1,35 @@
 import * as v from 'valibot';
 import { groupInto } from '@/lib/domain/groupInto';
+import { lenientList } from '@/lib/domain/lenientList';
 import { storedNameSchema } from '../book/storedName';
-
-const idsSchema = v.optional(v.array(v.string()), []);
-const endSchema = v.optional(v.picklist(['first', 'last']));
 
 const renamedRowSchema = v.object({
   old: storedNameSchema,
   /** Its end among the rows that are linked to it. */
-  end: endSchema,
+  end: v.optional(v.picklist(['first', 'last'])),
   /** The phone entries of those rows. */
   phoneIds: v.optional(v.array(v.string())),
-  /** Its side of a namesake whom the new name joined it to. */
-  side: endSchema,
   /** Its place by age among rows that nothing else tells apart. */
   rank: v.optional(v.number()),
 });
 
 /** Versions 1 and 2 had no row ids on Android. This is what they noted in their place. */
 export const cluesSchema = v.object({
-  contactIds: idsSchema,
+  contactIds: v.array(v.string()),
   /** The person's phone entries. Version 1 did not note them. */
   phoneIds: v.optional(v.array(v.string())),
-  namesakes: v.optional(
-    v.array(
-      v.object({
-        id: v.string(),
-        phoneIds: idsSchema,
-        isJoined: v.optional(v.boolean()),
-      }),
-    ),
-    [],
-  ),
+  namesakes: lenientList(v.object({ fullName: v.string() })),
+  renamed: lenientList(renamedRowSchema),
   /** Rows whose names were made to end in these signs for a moment. */
-  marks: v.optional(
-    v.array(
-      v.object({
-        signs: v.string(),
-        was: storedNameSchema,
-        /** What the row is, if the new name had just replaced its mark. */
-        becomes: v.optional(renamedRowSchema),
-      }),
-    ),
-    [],
+  marks: lenientList(
+    v.object({ serial: v.number(), signs: v.string(), was: storedNameSchema }),
   ),
-  /** Rows that have, or may have, the new name. */
-  renamed: v.optional(v.array(renamedRowSchema), []),
+  /** A direct write went to the last row, and was noted only afterwards. */
+  plan: v.optional(v.object({ isDirect: v.boolean() })),
+  /** The write that was to replace a mark with the new name. */
+  writing: v.optional(
+    v.partial(v.object({ unmarking: v.number(), renamed: renamedRowSchema })),
+  ),
 });
 
 export type Clues = v.InferOutput<typeof cluesSchema>;
@@ -57,87 +41,46 @@ const oldFields = {
   entryId: v.optional(v.string()),
 };
 
-const oldRenameSchema = v.object({
-  ...oldFields,
-  contactId: v.string(),
-  before: v.object({
-    fullName: v.string(),
-    parts: storedNameSchema,
-    /** Version 1, on Android. */
-    firstRow: v.nullish(storedNameSchema),
-  }),
-  /** Version 2, on Android. */
-  trail: v.optional(
-    v.object({
-      ...cluesSchema.entries,
-      marks: v.array(
-        v.object({
-          serial: v.number(),
-          signs: v.string(),
-          was: storedNameSchema,
-        }),
-      ),
-      plan: v.optional(v.object({ isDirect: v.boolean() })),
-      writing: v.optional(
-        v.object({
-          unmarking: v.optional(v.number()),
-          renamed: v.optional(renamedRowSchema),
-        }),
-      ),
+const oldRenameSchema = v.pipe(
+  v.object({
+    ...oldFields,
+    contactId: v.string(),
+    before: v.object({
+      fullName: v.string(),
+      parts: storedNameSchema,
+      /** Version 1, on Android. */
+      firstRow: v.nullish(storedNameSchema),
     }),
-  ),
-});
+    /** Version 2, on Android. */
+    trail: v.optional(cluesSchema),
+  }),
+  v.transform(({ contactId: id, before, trail, ...fields }) => {
+    const { fullName: oldName, parts: name, firstRow } = before;
+    const renamed = [
+      { old: firstRow, end: 'first' },
+      { old: name, end: 'last' },
+    ];
+    const clues = firstRow ? { contactIds: [id], renamed } : trail;
+    return { ...fields, key: id, oldName, rows: [{ id, name }], clues };
+  }),
+);
 
-const oldRecordSchema = v.union([
-  oldRenameSchema,
+const oldAdditionSchema = v.pipe(
   v.object({
     ...oldFields,
     rowId: v.string(),
     phone: v.string(),
     contactId: v.optional(v.string()),
   }),
-]);
+  v.transform(({ rowId: key, contactId: id, ...fields }) => {
+    // An addition does not say whether it was made on Android.
+    const clues = id && { contactIds: [id] };
+    return { ...fields, key, rows: id ? [{ id, name: {} }] : [], clues };
+  }),
+);
 
+const oldRecordSchema = v.union([oldRenameSchema, oldAdditionSchema]);
 const unfinishedSchema = v.object({ groupId: v.string(), total: v.number() });
-
-function cluesOf({
-  contactId,
-  before,
-  trail,
-}: v.InferOutput<typeof oldRenameSchema>) {
-  const lastRow = { old: before.parts, end: 'last' };
-  if (before.firstRow) {
-    const firstRow = { old: before.firstRow, end: 'first' };
-    return { contactIds: [contactId], renamed: [firstRow, lastRow] };
-  }
-  if (!trail) return undefined;
-  const { plan, writing, marks, renamed, ...clues } = trail;
-  return {
-    ...clues,
-    marks: marks.map(({ serial, ...mark }) =>
-      serial === writing?.unmarking
-        ? { ...mark, becomes: writing.renamed }
-        : mark,
-    ),
-    renamed: plan?.isDirect ? [lastRow] : renamed,
-  };
-}
-
-function upgradeRecord(
-  old: v.InferOutput<typeof oldRecordSchema> & { order: number },
-) {
-  const { contactId: id, order, newName, state, entryId } = old;
-  const record = { order, newName, state, entryId };
-  if ('before' in old) {
-    const { fullName: oldName, parts: name } = old.before;
-    const rows = [{ id, name }];
-    return { ...record, key: id, oldName, rows, clues: cluesOf(old) };
-  }
-  // An addition does not say whether it was made on Android.
-  const clues = id && { contactIds: [id] };
-  const rows = id ? [{ id, name: {} }] : [];
-  return { ...record, key: old.rowId, phone: old.phone, rows, clues };
-}
 
 /** Gathers the flat list of version 1 or 2 into changes. */
 export function upgradeRenameLog({
@@ -158,7 +101,7 @@ export function upgradeRenameLog({
     ([groupId, group]) => ({
       groupId,
       total: groupId === cutOff?.groupId ? cutOff.total : undefined,
-      records: group.map(upgradeRecord),
+      records: group.map(({ groupId: _, ...record }) => record),
     }),
   );
   const unreadable = renames.filter((_, index) => !parsed[index]?.success);
