@@ -42,10 +42,7 @@ test.each([
 
 test('history from version 2 keeps its entries, and what only it knew of them', async () => {
   const { entries, waiting } = version2.history;
-  expect(await open(version2, 'history')).toEqual({
-    entries: entries.map((entry) => ({ ...entry, undone: undefined })),
-    fromVersion2: { undoneIds: ['undone'], cutOff: waiting },
-  });
+  expect(await open(version2, 'history')).toEqual({ entries, cutOff: waiting });
 });
 
 test.each([

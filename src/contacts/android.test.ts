@@ -14,7 +14,7 @@ import {
 } from '../../test/writingRig';
 import OLD_RECORDS from '../../test/stored/androidRecords.json';
 import { addressBook } from './api';
-import { pickContact, refreshContact } from './book/pickContact';
+import { pickContact, refreshContact } from './book/readContacts';
 
 // A pick has the record read a moment later, which must not fall into the next test.
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });

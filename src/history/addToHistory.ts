@@ -1,16 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import type { Category, Target } from '@/categories';
-import { readChanges, runRenames } from '@/contacts';
-import {
-  keyOf,
-  type RenameJob,
-  type RenameOutcomes,
-} from '@/contacts/domain/renameContacts';
+import { readRecords, runRenames } from '@/contacts';
+import { keyOf, type RenameJob } from '@/contacts/domain/renameContacts';
 import { newId } from '@/lib/newId';
 import { throwUnlessStorageError } from '@/lib/storage/StorageError';
 import { addEntries, type HistoryEntry } from './domain/historyLog';
 import { originOf } from './domain/listEvents';
 import { storedHistory } from './storedHistory';
+
+const store = (added: HistoryEntry[]) =>
+  storedHistory
+    .update((log) => addEntries(log, added))
+    .catch(throwUnlessStorageError);
 
 const stampOf = (category: Target) => ({
   createdAt: new Date().toISOString(),
@@ -18,21 +18,22 @@ const stampOf = (category: Target) => ({
   colorIndex: category?.colorIndex ?? 0,
 });
 
-interface Copies {
+export function addCopies(
+  category: Category,
+  names: Pick<HistoryEntry, 'inputName' | 'result'>[],
+): void {
+  const origin = originOf({ ...stampOf(category), action: 'copy' });
+  void store(
+    names.map((name) => ({ id: newId(), ...name, contactId: null, ...origin })),
+  );
+}
+
+export const useAddHistory = () => addCopiesOf;
+const addCopiesOf = (copies: {
   category: Category;
   action: 'copy';
-  names: Pick<HistoryEntry, 'inputName' | 'result' | 'contactId'>[];
-}
-
-function addCopies({ category, action, names }: Copies) {
-  const origin = originOf({ ...stampOf(category), action });
-  const added = names.map((name) => ({ id: newId(), ...name, ...origin }));
-  return storedHistory.update((log) => addEntries(log, added));
-}
-
-export function useAddHistory() {
-  return useMutation({ mutationFn: addCopies }).mutate;
-}
+  names: Parameters<typeof addCopies>[1];
+}) => addCopies(copies.category, copies.names);
 
 interface Saving extends RenameJob {
   category: Target;
@@ -41,11 +42,7 @@ interface Saving extends RenameJob {
 }
 
 /** Renames and adds contacts, and gives each one that is saved a History entry. */
-export async function saveNames({
-  category,
-  action,
-  ...job
-}: Saving): Promise<RenameOutcomes> {
+export async function saveNames({ category, action, ...job }: Saving) {
   const about = { ...stampOf(category), action };
   const outcomes = await runRenames({
     ...job,
@@ -54,15 +51,10 @@ export async function saveNames({
   });
 
   // From the records, since a retry can find one that an earlier try left.
-  const change = (await readChanges()).find(
-    ({ groupId }) => groupId === job.groupId,
-  );
-  const entryIds = new Map(
-    change?.records.map(({ key, entryId }) => [key, entryId]),
-  );
+  const records = await readRecords(job.groupId);
   const added = job.requests.flatMap((request) => {
     const key = keyOf(request);
-    const id = entryIds.get(key);
+    const id = records.find((record) => record.key === key)?.entryId;
     if (!id || outcomes.get(key) !== 'saved') return [];
     return {
       id,
@@ -72,9 +64,6 @@ export async function saveNames({
       ...originOf(about),
     };
   });
-  if (added.length > 0)
-    await storedHistory
-      .update((log) => addEntries(log, added))
-      .catch(throwUnlessStorageError);
+  if (added.length > 0) await store(added);
   return outcomes;
 }

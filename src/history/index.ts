@@ -1,4 +1,4 @@
-export { saveNames, useAddHistory } from './addToHistory';
+export { addCopies, saveNames, useAddHistory } from './addToHistory';
 export { HistoryList } from './components/HistoryList';
 export { clearHistory, useDetachCategory } from './removeFromHistory';
 export { useHistory } from './storedHistory';

@@ -4,14 +4,14 @@ import { useMemo } from 'react';
 import { showStorageProblem } from '@/components/toast/toastStore';
 import { changesQuery } from '@/contacts';
 import { createStoredDocument } from '@/lib/storage/createStoredDocument';
-import { historyLogSchema, upgradeFromVersion2 } from './domain/historyLog';
+import { historyLogSchema } from './domain/historyLog';
 import { listEvents, type HistoryEvent } from './domain/listEvents';
 
 export const storedHistory = createStoredDocument({
   key: 'history',
   version: 3,
   schema: historyLogSchema,
-  migrations: { 2: upgradeFromVersion2 },
+  migrations: { 2: ({ entries, waiting }) => ({ entries, cutOff: waiting }) },
   report: showStorageProblem,
 });
 

@@ -25,9 +25,7 @@ export async function shareMoreContacts(): Promise<void> {
 }
 
 /** Says why a contact is out of reach, and stops saying so if access is granted meanwhile. */
-export async function explainAccess(
-  problem: 'denied' | 'notShared',
-): Promise<void> {
+async function explainAccess(problem: 'denied' | 'notShared') {
   const question: Question = {
     icon: 'people-outline',
     confirmLabel: t.contacts.openSettings,

@@ -6,12 +6,12 @@ import {
 } from './book/contactFailure';
 import { undoAddition } from './writing/adding';
 import {
-  canUndo,
   changeOf,
   createLaterSearch,
   isAddition,
   newestFirst,
   recordsOf,
+  undoable,
   type RenameLogStore,
   type WriteRecord,
 } from './writing/renameLog';
@@ -43,10 +43,7 @@ export async function undoRenames(
   await settleLog(book, log);
   const before = await log.read();
   const change = { groupId, total: changeOf(before, groupId)?.total };
-  const records = recordsOf(before, groupId)
-    .filter(canUndo)
-    .filter((record) => key === undefined || key === record.key)
-    .sort(newestFirst);
+  const records = undoable(recordsOf(before, groupId), key).sort(newestFirst);
   const laterThan = createLaterSearch(before);
   const mustWait = (record: WriteRecord) =>
     laterThan(record).some((later) => !records.includes(later));

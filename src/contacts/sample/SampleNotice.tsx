@@ -1,4 +1,15 @@
-/** Phones have real contacts. The browser's twin says that its own are not. */
+import { Platform } from 'react-native';
+import { Remark } from '@/components/Remark';
+import { t } from '@/strings';
+
 export function SampleNotice() {
-  return null;
+  if (Platform.OS !== 'web') return null;
+  return (
+    <Remark
+      icon="flask-outline"
+      tone="brass"
+      text={t.contacts.sampleNotice}
+      className="px-1 pb-2"
+    />
+  );
 }

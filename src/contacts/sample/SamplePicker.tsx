@@ -2,7 +2,7 @@ import { FlatList, View } from 'react-native';
 import { Sheet } from '@/components/Sheet';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
-import { ContactName } from '../book/components/ContactName';
+import { ContactName } from '../book/ContactName';
 import { ContactSearchField } from '../search/ContactSearchField';
 import { NoMatchPanel } from '../search/NoMatchPanel';
 import { useContactList } from '../book/contactListQuery';

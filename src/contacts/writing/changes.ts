@@ -4,21 +4,17 @@ import { deviceRegion } from '@/lib/deviceRegion';
 import { keepAwakeDuring } from '@/lib/keepAwakeDuring';
 import { queryClient } from '@/lib/queryClient';
 import { addressBook } from '../api';
-import { ensureAccess } from '../book/access';
-import {
-  renameContacts,
-  type RenameJob,
-  type RenameOutcomes,
-} from '../domain/renameContacts';
-import { undoRenames, type UndoReport } from '../domain/undoRenames';
-import { withoutRecords } from '../domain/writing/renameLog';
+import { renameContacts, type RenameJob } from '../domain/renameContacts';
+import { undoRenames } from '../domain/undoRenames';
+import { recordsOf, withoutRecords } from '../domain/writing/renameLog';
 import { settleLog } from '../domain/writing/settleLog';
 import { renameLog, storedRenames } from './storedRenames';
 
-export const readChanges = async () => (await storedRenames.read()).renames;
+export const readRecords = async (groupId: string) =>
+  recordsOf(await storedRenames.read(), groupId);
 
 const readForScreens = async () => ({
-  changes: await readChanges(),
+  ...(await storedRenames.read()),
   isWhole: !(await storedRenames.isLocked()),
 });
 
@@ -54,7 +50,7 @@ export function onContactsWritten(listener: () => void): () => void {
   return () => void listeners.delete(listener);
 }
 
-export function runRenames(job: RenameJob): Promise<RenameOutcomes> {
+export function runRenames(job: RenameJob) {
   const region = deviceRegion();
   const work = inTurn(() =>
     renameContacts(addressBook, renameLog, { ...job, region }),
@@ -62,16 +58,10 @@ export function runRenames(job: RenameJob): Promise<RenameOutcomes> {
   return job.requests.length > 1 ? keepAwakeDuring(work) : work;
 }
 
-/** Null once the user has been told that access is off. */
-export async function runUndo(
-  groupId: string,
-  key?: string,
-): Promise<UndoReport | null> {
-  if (!(await ensureAccess())) return null;
-  return keepAwakeDuring(
+export const runUndo = (groupId: string, key?: string) =>
+  keepAwakeDuring(
     inTurn(() => undoRenames(addressBook, renameLog, groupId, key)),
   ).finally(announceWrites);
-}
 
 /** Looks up what a kill left open. It never prompts for access. */
 export const settleRenames = () =>
@@ -80,7 +70,8 @@ export const settleRenames = () =>
 /** Forgets one person, one Save or batch, or else all that could be read. */
 export function forgetRenames(groupId?: string, key?: string): Promise<void> {
   return inTurn(async () => {
-    const known = (await readChanges()).map((change) => change.groupId);
+    const { renames } = await storedRenames.read();
+    const known = renames.map((change) => change.groupId);
     const groupIds = new Set(groupId ? [groupId] : known);
     await storedRenames.update((log) => withoutRecords(log, groupIds, key));
   });

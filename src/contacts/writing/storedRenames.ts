@@ -1,6 +1,5 @@
 import { showStorageProblem } from '@/components/toast/toastStore';
 import { createStoredDocument } from '@/lib/storage/createStoredDocument';
-import { throwUnlessStorageError } from '@/lib/storage/StorageError';
 import {
   renameLogSchema,
   stepSchema,
@@ -27,10 +26,5 @@ export const renameLog: RenameLogStore = {
       () => true,
       () => false,
     ),
-  async tidy() {
-    if (await storedRenames.isRewriteDue())
-      await storedRenames
-        .updateQuietly(withinCap)
-        .catch(throwUnlessStorageError);
-  },
+  tidy: () => storedRenames.tidy(withinCap),
 };

@@ -2,47 +2,38 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { hideToast, showFailure } from '@/components/toast/toastStore';
 import { useSingleFlight } from '@/lib/useSingleFlight';
 import { t } from '@/strings';
-import { canUndo, type Change } from '../domain/writing/renameLog';
-import { changesQuery, readChanges, runUndo } from './changes';
+import { ensureAccess } from '../book/access';
+import { canUndo, recordsOf, undoable } from '../domain/writing/renameLog';
+import { changesQuery, readRecords, runUndo } from './changes';
 import { askToUndo, showUndoReport } from './undoMessages';
 
-function undoableIn(changes: readonly Change[], groupId: string) {
-  const change = changes.find((candidate) => candidate.groupId === groupId);
-  return change?.records.filter(canUndo) ?? [];
-}
-
 export function useCanUndo(groupId: string): boolean {
-  const changes = useQuery(changesQuery).data?.changes ?? [];
-  return undoableIn(changes, groupId).length > 0;
+  const { data: log } = useQuery(changesQuery);
+  return !!log && recordsOf(log, groupId).some(canUndo);
 }
 
-async function undoAndReport({
-  groupId,
-  key,
-}: {
-  groupId: string;
-  key?: string;
-}) {
+/** A change, or one person of it. */
+type Which = [groupId: string, key?: string];
+
+async function undoAndReport([groupId, key]: Which) {
   hideToast(groupId);
-  const report = await runUndo(groupId, key);
-  if (report) showUndoReport(report);
-  return report !== null;
+  const isAllowed = await ensureAccess();
+  if (isAllowed) showUndoReport(await runUndo(groupId, key));
+  return isAllowed;
 }
 
-/** `undo` and `confirmUndo` take back a change, or with `key` one person of it, and resolve true if that ran. */
+/** `undo` and `confirmUndo` resolve true if the Undo ran. */
 export function useUndoRenames() {
   const { mutateAsync, isPending } = useMutation({
     mutationFn: undoAndReport,
     onError: () => showFailure(t.contacts.failures.refused),
   });
-  const undo = useSingleFlight((groupId: string, key?: string) =>
-    mutateAsync({ groupId, key }).catch(() => false),
+  const undo = useSingleFlight((...which: Which) =>
+    mutateAsync(which).catch(() => false),
   );
 
   async function confirmUndo(groupId: string, key?: string) {
-    const records = undoableIn(await readChanges(), groupId).filter(
-      (record) => key === undefined || record.key === key,
-    );
+    const records = undoable(await readRecords(groupId), key);
     return (
       records.length > 0 && (await askToUndo(records)) && undo(groupId, key)
     );

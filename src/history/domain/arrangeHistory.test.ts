@@ -53,7 +53,7 @@ test.each([1, 2, 3])(
     fc.assert(
       fc.property(deeds, (done) => {
         const { log, changes } = store(done, version);
-        const events = listEvents(log, { changes, isWhole: true });
+        const events = listEvents(log, { renames: changes, isWhole: true });
         const items = arrangeHistory(events, ALL_OPEN);
         const lines = items.flatMap(({ line }) => line ?? []);
         const groupsIn = (some) => [

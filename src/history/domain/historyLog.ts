@@ -16,45 +16,19 @@ const historyEntrySchema = v.object({
   createdAt: timestampSchema,
   /** It never had a category, which is not the same as a deleted one. */
   noLabel: v.optional(v.boolean()),
-});
-
-/** What version 2 knew and its undo record did not. Nothing is added to it. */
-const version2Schema = v.object({
-  /** Their records were deleted by the Undo. */
-  undoneIds: lenientList(v.string()),
-  /** Entries of a batch that was cut off, which hold its time and category. */
-  cutOff: lenientList(historyEntrySchema),
+  /** Only from version 2, whose Undo deleted the record that now says this. */
+  undone: v.optional(v.boolean()),
 });
 
 export const historyLogSchema = v.object({
   /** Newest first. */
   entries: lenientList(historyEntrySchema),
-  fromVersion2: v.fallback(v.optional(version2Schema), undefined),
+  /** Only from version 2: entries of a batch that was cut off, which hold its time and category. */
+  cutOff: v.optional(lenientList(historyEntrySchema)),
 });
 
 export type HistoryEntry = v.InferOutput<typeof historyEntrySchema>;
 export type HistoryLog = v.InferOutput<typeof historyLogSchema>;
-
-const flaggedSchema = v.looseObject({ id: v.string(), undone: v.boolean() });
-
-/** It reads no other key, so it does not matter which key is upgraded first. */
-export function upgradeFromVersion2({
-  entries,
-  waiting,
-}: Record<string, unknown>) {
-  if (!Array.isArray(entries)) return { entries };
-  const undoneIds: string[] = [];
-  const unflagged = entries.map((stored: unknown) => {
-    if (!v.is(flaggedSchema, stored)) return stored;
-    const { undone, ...entry } = stored;
-    if (undone) undoneIds.push(entry.id);
-    return entry;
-  });
-  const cutOff = Array.isArray(waiting) ? waiting : [];
-  return undoneIds.length + cutOff.length > 0
-    ? { entries: unflagged, fromVersion2: { undoneIds, cutOff } }
-    : { entries: unflagged };
-}
 
 /** `added` is in the order that things happened. */
 export function addEntries(
@@ -77,22 +51,13 @@ export function detachCategory(
   };
 }
 
-export const everyEntry = ({ entries, fromVersion2 }: HistoryLog) => [
-  ...entries,
-  ...(fromVersion2?.cutOff ?? []),
-];
+export const everyEntry = ({ entries, cutOff = [] }: HistoryLog) =>
+  entries.concat(cutOff);
 
 export function withoutEntries(
-  { entries, fromVersion2 }: HistoryLog,
+  { entries, cutOff }: HistoryLog,
   ids: readonly string[],
 ): HistoryLog {
-  const dropped = new Set(ids);
-  const isKept = ({ id }: HistoryEntry) => !dropped.has(id);
-  return {
-    entries: entries.filter(isKept),
-    fromVersion2: fromVersion2 && {
-      undoneIds: fromVersion2.undoneIds.filter((id) => !dropped.has(id)),
-      cutOff: fromVersion2.cutOff.filter(isKept),
-    },
-  };
+  const isKept = ({ id }: HistoryEntry) => !ids.includes(id);
+  return { entries: entries.filter(isKept), cutOff: cutOff?.filter(isKept) };
 }

@@ -63,14 +63,11 @@ export function originOf({ colorIndex, ...stamp }: Stamp): Origin {
  */
 export function listEvents(
   log: HistoryLog,
-  { changes, isWhole }: { changes: readonly Change[]; isWhole: boolean },
+  { renames, isWhole }: { renames: readonly Change[]; isWhole: boolean },
 ): HistoryEvent[] {
-  const undoneIds = new Set(log.fromVersion2?.undoneIds);
   const unclaimed = new Map(everyEntry(log).map((entry) => [entry.id, entry]));
   const byContact = groupInto(
-    log.entries.filter(
-      ({ id, action }) => action !== 'copy' && !undoneIds.has(id),
-    ),
+    log.entries.filter(({ action, undone }) => action !== 'copy' && !undone),
     ({ contactId }) => contactId,
   );
 
@@ -102,14 +99,14 @@ export function listEvents(
       : people;
   }
 
-  function stateWithoutRecord({ id, action }: HistoryEntry): Line['state'] {
+  function stateWithoutRecord({ action, undone }: HistoryEntry): Line['state'] {
     if (action === 'copy') return 'copied';
-    if (undoneIds.has(id)) return 'undone';
+    if (undone) return 'undone';
     // Its record may be in the part that could not be read, and may say undone.
     return isWhole ? 'saved' : 'undoing';
   }
 
-  const recorded = [...changes].reverse().flatMap(eventsOfChange);
+  const recorded = [...renames].reverse().flatMap(eventsOfChange);
   const others = log.entries
     .filter(({ id }) => unclaimed.has(id))
     .map((entry) => ({

@@ -9,7 +9,11 @@ import {
   type DocumentFormat,
   type LoadedDocument,
 } from './readDocument';
-import { StorageError, type StorageProblem } from './StorageError';
+import {
+  StorageError,
+  throwUnlessStorageError,
+  type StorageProblem,
+} from './StorageError';
 
 type Change<Value> = (value: Value) => Value;
 
@@ -135,15 +139,16 @@ export function createStoredDocument<Value extends object, Step = never>({
         if (error instanceof StorageError) report(error.problem);
         throw error;
       }),
-    /** The same, for a caller that knows better what a failure means to the user. */
-    updateQuietly,
     /** A quiet update that stores only the step. */
     async append(step: Step): Promise<void> {
       await changeInMemory((value) => steps?.apply(value, step) ?? value, step);
       await inTurn(writeSteps);
     },
-    /** Whether the steps have grown enough for an update to fold them in. */
-    isRewriteDue: async () => (await load()).roomForSteps < 0,
+    /** A quiet update, made only once the steps have grown enough to be worth folding in. */
+    async tidy(change: Change<Value>): Promise<void> {
+      if ((await load()).roomForSteps < 0)
+        await updateQuietly(change).catch(throwUnlessStorageError);
+    },
     /** Tries the disk again if the first read failed. */
     readWhole: async () => (await inTurn(loadUnlocked)).value,
   };

@@ -85,6 +85,10 @@ export const changeOf = ({ renames }: RenameLog, groupId: string) =>
 export const recordsOf = (log: RenameLog, groupId: string) =>
   changeOf(log, groupId)?.records ?? [];
 
+/** With a key, only that person's. */
+export const undoable = (records: WriteRecord[], key?: string) =>
+  records.filter((one) => canUndo(one) && one.key === (key ?? one.key));
+
 export const allRecords = ({ renames }: RenameLog) =>
   renames.flatMap(({ records }) => records);
 

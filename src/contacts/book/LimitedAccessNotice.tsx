@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Remark } from '@/components/Remark';
 import { TextButton } from '@/components/TextButton';
 import { t } from '@/strings';
-import { openSystemSettings, shareMoreContacts } from '../access';
+import { openSystemSettings, shareMoreContacts } from './access';
 
 export function LimitedAccessNotice() {
   return (

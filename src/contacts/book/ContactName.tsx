@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import type { ContactSummary } from '../../domain/book/addressBook';
+import type { ContactSummary } from '../domain/book/addressBook';
 import { NumberEnding } from './NumberEnding';
-import { nameToShow } from '../nameToShow';
+import { nameToShow } from './nameToShow';
 
 interface Props {
   contact: ContactSummary;

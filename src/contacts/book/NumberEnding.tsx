@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { AppText } from '@/components/AppText';
 import { digitsOf } from '@/lib/domain/phoneNumber';
 import { t } from '@/strings';
-import { addressBook } from '../../api';
+import { addressBook } from '../api';
 
 async function readNumberEnding(contactId: string) {
   const { phones } = await addressBook.read(contactId);

@@ -2,7 +2,7 @@ import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { StatePanel } from '@/components/StatePanel';
 import { t } from '@/strings';
-import { openSystemSettings } from '../access';
+import { openSystemSettings } from './access';
 
 export function AccessDeniedPanel() {
   return (
