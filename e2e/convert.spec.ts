@@ -96,6 +96,9 @@ for (const [locale, t] of LANGUAGES) {
       await expectCalm(t.clipboard.nobody.empty);
       await type(page, '1. 경영22 박서준 선배 +82 10-2345-6701');
       await expectCalm(t.extraction.use('박서준'));
+      await expect(
+        page.getByRole('button', { name: '+82 10-2345-6701' }),
+      ).toBeInViewport({ ratio: 1 });
       await pick(page, cluttered);
       await expectCalm(t.common.tooLong(100));
       await save(page);

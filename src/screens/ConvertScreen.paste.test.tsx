@@ -34,7 +34,7 @@ test.each([
 test.each([
   ['경영22 박서준 선배', /Look this name over/],
   ['Please call Nora Pike on +1 202 555 0141 tonight', 'Club/Nora Pike'],
-  ['Sunshine', /Look this name over/],
+  ['xKfjQpLmZr', /Look this name over/],
   [LIST, '3 people'],
 ])('%j is shown but not copied', async (text, sign) => {
   await launch({ paste: () => text });

@@ -2,8 +2,8 @@ import { typeScale } from '@/design-system';
 import { formatName } from '../domain/formatName';
 
 const ONE_LINE_SIZES = ['result', 'headline', 'screenTitle'] as const;
-// A break between words leaves part of two lines empty.
-const TWO_LINES = 1.5;
+// The panel has room for a third line, should the words break badly.
+const WRAPPED_LINES = 2;
 
 // Generous averages: measuring for real would cost a second layout on each keystroke.
 function widthOf(character: string): number {
@@ -19,6 +19,8 @@ export function fitName(template: string, name: string, width: number) {
   for (const character of formatName(template, name)) ems += widthOf(character);
   return (
     ONE_LINE_SIZES.find((size) => ems * typeScale[size].size <= width) ??
-    (ems * typeScale.rowTitle.size <= width * TWO_LINES ? 'rowTitle' : 'note')
+    (ems * typeScale.rowTitle.size <= width * WRAPPED_LINES
+      ? 'rowTitle'
+      : 'note')
   );
 }

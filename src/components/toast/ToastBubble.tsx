@@ -33,15 +33,15 @@ export function ToastBubble({ slot }: { slot: ToastSlot }) {
     <View
       pointerEvents={action ? 'auto' : 'none'}
       className={clsx(
-        'min-h-11 max-w-full flex-row items-center gap-2 rounded-panel bg-ink px-4',
-        action ? 'self-stretch' : 'self-center',
+        'min-h-11 max-w-full flex-row items-center gap-x-2 rounded-panel bg-ink px-4',
+        action ? 'flex-wrap justify-end self-stretch' : 'self-center',
       )}
     >
       <Icon
         name={failed ? 'alert-circle' : 'checkmark-circle'}
         tone={failed ? 'dangerEdge' : 'brassOnInk'}
       />
-      <View className="shrink grow py-1.5">
+      <View className={clsx('shrink grow py-1.5', action && 'basis-[6rem]')}>
         <AppText variant="control" tone="card">
           {message}
         </AppText>

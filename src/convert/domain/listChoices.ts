@@ -33,7 +33,7 @@ function onlyIn({ people }: PeopleList, other: PeopleList) {
   return people.filter(({ key }) => !keys.has(key));
 }
 
-/** A line that was brought in, selected or deselected stays in while it is corrected, as from 박서준 by way of 박. */
+/** A line that the user has ruled on stays in while it is corrected, even as a bare 박. */
 export function followLines(
   choices: ListChoices,
   before: PeopleList,

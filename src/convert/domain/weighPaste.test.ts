@@ -18,10 +18,10 @@ const CLIPBOARDS = {
   copied: [
     ...['jisoo park', 'Minji', '민지', '김 민지', '남궁민수', '엄마'],
     ...['“김민지”', 'Pike, Nora', 'Owen Marsh Jr.', 'Oluwaseun Adeyemi'],
-    ...['田中太郎', 'Иван Петров', 'Club/Thaddeus'],
+    ...['田中太郎', 'Иван Петров', 'Club/Thaddeus', 'Niamh', '김별'],
   ],
   shown: [
-    ...['Thaddeus', 'xKfjQpLmZr', '안녕', '김태형', '박지수 엄마'],
+    ...['Cool', 'xKfjQpLmZr', '안녕', '김태형', '박지수 엄마'],
     ...[
       'ADA#2 Minji',
       'Tom from the gym',
