@@ -5,7 +5,7 @@ import { formatName, isResultTooLong } from '@/categories/domain/formatName';
 import { copyText } from '@/clipboard';
 import { DOUBLE_TAP_MS } from '@/components/TapShield';
 import { showFailure, type Toast } from '@/components/toast/toastStore';
-import type { useAddHistory } from '@/history';
+import { addCopies } from '@/history';
 import { t } from '@/strings';
 import { isOneKey } from './domain/compareTexts';
 import {
@@ -34,11 +34,7 @@ export const isTooLong = ({ category, single }: ConvertState) =>
   !!single && isResultTooLong(formatName(category.template, single.name));
 
 /** Convert's state lives outside React, so a key renders only the parts that it changes. */
-export function createConverter(
-  category: Category,
-  settings: ReadingSettings,
-  addHistory: ReturnType<typeof useAddHistory>,
-) {
+export function createConverter(category: Category, settings: ReadingSettings) {
   const store = createStore<ConvertState>(() => ({
     ...convertDraft(EMPTY_DRAFT, settings),
     category,
@@ -109,14 +105,13 @@ export function createConverter(
     const entries = names.map((inputName) => ({
       inputName,
       result: formatName(category.template, inputName),
-      contactId: null,
     }));
     const text = entries.map(({ result }) => result).join('\n');
     const at = Date.now();
     if (!text || !(await copyText(text, toast))) return false;
 
     if (text !== lastCopy.text || at - lastCopy.at >= DOUBLE_TAP_MS)
-      addHistory({ category, action: 'copy', names: entries });
+      addCopies(category, entries);
     lastCopy = { text, at };
     return true;
   }

@@ -28,13 +28,6 @@ export function addCopies(
   );
 }
 
-export const useAddHistory = () => addCopiesOf;
-const addCopiesOf = (copies: {
-  category: Category;
-  action: 'copy';
-  names: Parameters<typeof addCopies>[1];
-}) => addCopies(copies.category, copies.names);
-
 interface Saving extends RenameJob {
   category: Target;
   action: 'save' | 'batch';

@@ -1,4 +1,4 @@
-export { addCopies, saveNames, useAddHistory } from './addToHistory';
+export { addCopies, saveNames } from './addToHistory';
 export { HistoryList } from './components/HistoryList';
 export { clearHistory, useDetachCategory } from './removeFromHistory';
 export { useHistory } from './storedHistory';

@@ -1,6 +1,5 @@
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useCategories, useTemplates, type Category } from '@/categories';
-import { useAddHistory } from '@/history';
 import { deviceRegion } from '@/lib/deviceRegion';
 import { useSettings } from '@/settings';
 import { ConverterContext, createConverter } from '../converter';
@@ -18,13 +17,8 @@ export function ConverterProvider({ firstCategory, children }: Props) {
   const category =
     useCategories().find(({ id }) => id === lastCategoryId) ?? firstCategory;
   const templates = useTemplates();
-  const addHistory = useAddHistory();
   const [converter] = useState(() =>
-    createConverter(
-      category,
-      { templates, region: deviceRegion() },
-      addHistory,
-    ),
+    createConverter(category, { templates, region: deviceRegion() }),
   );
   const { store, current } = converter;
 
