@@ -72,7 +72,7 @@ test('the undo record of version 3 opens with the steps of a batch that was cut 
   const { renames } = await open(version3, 'renames');
   expect(renames.slice(0, -1)).toEqual(version3.renames.renames);
   expect(renames.at(-1)).toMatchObject({
-    about: { action: 'batch', categoryId: 'Work', colorIndex: 1 },
+    about: { action: 'batch', categoryId: 'Work', categoryColorIndex: 1 },
     total: 3,
     records: [
       { oldName: '김하린', state: 'saved' },

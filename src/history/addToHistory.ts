@@ -4,7 +4,6 @@ import { keyOf, type RenameJob } from '@/contacts/domain/renameContacts';
 import { newId } from '@/lib/newId';
 import { throwUnlessStorageError } from '@/lib/storage/StorageError';
 import { addEntries, type HistoryEntry } from './domain/historyLog';
-import { originOf } from './domain/listEvents';
 import { storedHistory } from './storedHistory';
 
 const store = (added: HistoryEntry[]) =>
@@ -15,14 +14,15 @@ const store = (added: HistoryEntry[]) =>
 const stampOf = (category: Target) => ({
   createdAt: new Date().toISOString(),
   categoryId: category?.id ?? null,
-  colorIndex: category?.colorIndex ?? 0,
+  categoryColorIndex: category?.colorIndex ?? 0,
+  ...(!category && { noLabel: true }),
 });
 
 export function addCopies(
   category: Category,
   names: Pick<HistoryEntry, 'inputName' | 'result'>[],
 ): void {
-  const origin = originOf({ ...stampOf(category), action: 'copy' });
+  const origin = { ...stampOf(category), action: 'copy' as const };
   void store(
     names.map((name) => ({ id: newId(), ...name, contactId: null, ...origin })),
   );
@@ -54,7 +54,7 @@ export async function saveNames({ category, action, ...job }: Saving) {
       inputName: request.inputName,
       result: request.newName,
       contactId: 'rowId' in request ? null : key,
-      ...originOf(about),
+      ...about,
     };
   });
   if (added.length > 0) await store(added);

@@ -11,7 +11,7 @@ import {
   canUndo,
   isAddition,
   recordsOf,
-  type ChangeAbout,
+  type Change,
   type RenameLogStore,
   type WriteRecord,
 } from './writing/renameLog';
@@ -44,7 +44,7 @@ export interface RenameJob {
   /** The same on a retry, so that one Undo covers both. */
   groupId: string;
   requests: readonly WriteRequest[];
-  about?: ChangeAbout;
+  about?: Change['about'];
   /** Where a number with no country code is read. */
   region?: string | null;
   signal?: AbortSignal;
@@ -52,7 +52,7 @@ export interface RenameJob {
 }
 
 /** By `contactId` or `rowId`. A request that was not reached before Stop has none. */
-export type RenameOutcomes = ReadonlyMap<string, WriteOutcome>;
+type RenameOutcomes = ReadonlyMap<string, WriteOutcome>;
 
 const isAdding = (request: WriteRequest) => 'rowId' in request;
 

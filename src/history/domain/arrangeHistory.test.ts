@@ -22,7 +22,12 @@ function store(done, version) {
   const changes = [];
   done.forEach(({ action, size }, index) => {
     const createdAt = new Date(2027, 0, 1, index * 7).toISOString();
-    const about = { action, createdAt, categoryId: 'Club', colorIndex: 6 };
+    const about = {
+      action,
+      createdAt,
+      categoryId: 'Club',
+      categoryColorIndex: 6,
+    };
     const entries = Array.from({ length: size }, (_, person) => ({
       id: `deed ${index} entry ${person}`,
       contactId: `${person}`,

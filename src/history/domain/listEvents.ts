@@ -1,8 +1,4 @@
-import type {
-  Change,
-  ChangeAbout,
-  WriteRecord,
-} from '@/contacts/domain/writing/renameLog';
+import type { Change, WriteRecord } from '@/contacts/domain/writing/renameLog';
 import { groupInto } from '@/lib/domain/groupInto';
 import { everyEntry, type HistoryEntry, type HistoryLog } from './historyLog';
 
@@ -47,16 +43,6 @@ export const isUnsettled = (event: HistoryEvent) =>
     ({ write, state }) => write && (state === 'pending' || state === 'undoing'),
   );
 
-type Stamp = Omit<ChangeAbout, 'action'> & Pick<Origin, 'action'>;
-
-export function originOf({ colorIndex, ...stamp }: Stamp): Origin {
-  return {
-    ...stamp,
-    categoryColorIndex: colorIndex,
-    ...(stamp.categoryId === null && { noLabel: true }),
-  };
-}
-
 /**
  * Joins the entries with the undo record, newest first. Only the record says whether
  * a write happened or was undone.
@@ -85,7 +71,7 @@ export function listEvents(
   function eventsOfChange(change: Change): HistoryEvent[] {
     const { groupId, about, total, records } = change;
     const entries = records.map(claimEntry);
-    const origin = about ? originOf(about) : entries.find(Boolean);
+    const origin = about ?? entries.find(Boolean);
     const people = records.map((record, index) => ({
       key: `${groupId} ${record.key}`,
       result: record.newName,

@@ -23,11 +23,13 @@ const hasNumber = ({ phones }: Row, number: string) =>
     digitsOf(own.number).endsWith(digitsOf(number).slice(-8)),
   );
 
-function fits({ row, end, phoneIds }: Match, near: Row[]) {
+function fits({ row, old, end, phoneIds }: Match, near: Row[]) {
   if (phoneIds)
     return row.phones[0] ? holdsAny(row, phoneIds) : end || !phoneIds[0];
   const contact = near.filter((other) => other.contactId === row.contactId);
-  return !end || !contact[1] || (end === 'first') === (row === contact[0]);
+  // A read-only row with no name is not among those listed.
+  const isAlone = !contact[1] && !sameName(old, {});
+  return !end || isAlone || (end === 'first') === (row === (contact[0] ?? row));
 }
 
 /** They take the same row, or `a` was noted as the older and takes the newer. */

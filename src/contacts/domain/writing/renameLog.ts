@@ -29,12 +29,13 @@ const recordFields = {
 const renameSchema = v.object({ ...recordFields, oldName: v.string() });
 const additionSchema = v.object({ ...recordFields, phone: v.string() });
 
+/** As in its History entries, which it outlives. */
 const aboutSchema = v.object({
   createdAt: timestampSchema,
   action: v.picklist(['save', 'batch']),
-  /** Null is the target "No label". */
   categoryId: v.nullable(v.string()),
-  colorIndex: v.number(),
+  categoryColorIndex: v.number(),
+  noLabel: v.optional(v.boolean()),
 });
 
 const changeSchema = v.object({
@@ -60,10 +61,9 @@ export const stepSchema = v.object({
 export type RenameRecord = v.InferOutput<typeof renameSchema>;
 export type AddRecord = v.InferOutput<typeof additionSchema>;
 export type WriteRecord = RenameRecord | AddRecord;
-export type ChangeAbout = v.InferOutput<typeof aboutSchema>;
 /** One Save or one batch. */
 export type Change = v.InferOutput<typeof changeSchema>;
-export type RenameLog = v.InferOutput<typeof renameLogSchema>;
+type RenameLog = v.InferOutput<typeof renameLogSchema>;
 export type Step = v.InferOutput<typeof stepSchema>;
 
 export interface RenameLogStore {
