@@ -91,6 +91,24 @@ describe('a rename', () => {
     expect(androidNames()[0]).toEqual({ givenName: '밴드부/김하린' });
   });
 
+  test('leaves alone a namesake whom a sync joins to the person in mid-batch', async () => {
+    startAndroid(
+      [{ givenName: 'Ara' }],
+      [HARIN],
+      [{ ...HARIN, account: 'maker' }],
+    );
+    const requests = (await everyone()).slice(0, 2);
+    const outcomes = await withCalls(
+      (name, call) => {
+        if (name === 'apply') android.sync(android.rows[1]);
+        return call();
+      },
+      () => write(requests),
+    );
+    expect(outcomes).toEqual(['saved', 'changed']);
+    expect(androidNames().slice(1)).toEqual([HARIN, HARIN]);
+  });
+
   test('can be undone, at whichever call a sync parts the rows', async () => {
     for (let at = 0, calls = 0; calls >= at; at += 1) {
       startAndroid([
@@ -261,6 +279,7 @@ test('200 linked contacts take at most 8 calls each and 1 MB, after 1,000 earlie
   const { query, apply } = rig.nativeModule;
   const all = android.rows;
   function amongOwnRows({ contact_id, _id }, call) {
+    if (!contact_id && !_id) return call();
     const id = contact_id ?? all.find((row) => row.id === _id).contactId;
     android.rows = all.filter(({ contactId }) => contactId === id);
     return call().finally(() => (android.rows = all));

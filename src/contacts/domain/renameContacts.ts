@@ -73,7 +73,7 @@ export async function renameContacts(
   const people = new Set([...earlier.keys(), ...requests.map(keyOf)]).size;
   const change = { groupId, about, total: people > 1 ? people : undefined };
   const holdersOf = createHolderSearch(book, region);
-  const written = new Set<string>();
+  let contactAtStart: Map<string, string> | undefined;
   const isDenied = await isAccessOff(book);
   // The clock keeps the order where the log could not be read, and the log where the clock was set back.
   let lastOrder = Math.max(
@@ -115,16 +115,19 @@ export async function renameContacts(
 
   async function rename(request: RenameRequest): Promise<WriteOutcome> {
     const { contactId, originalName, newName } = request;
+    if (requests.length > 1)
+      contactAtStart ??= await book.rows().contactByRow?.();
     const rows = (await book.rows().ofContact(contactId)).filter(
       (row) => row.isWritable && !sameName(row.name, { givenName: newName }),
     );
     const card = await book.read(contactId);
-    // A sync can join someone who was just renamed to a namesake further down the batch.
-    if (!showsAs(card, originalName) || rows.some(({ id }) => written.has(id)))
-      return 'changed';
+    // A sync in mid-batch can bring a namesake's row into this contact.
+    const hasOthers = rows.some(
+      ({ id }) => (contactAtStart?.get(id) ?? contactId) !== contactId,
+    );
+    if (hasOthers || !showsAs(card, originalName)) return 'changed';
     if (rows.length === 0) return showsAs(card, newName) ? 'saved' : 'readOnly';
 
-    for (const { id } of rows) written.add(id);
     const record = {
       ...startRecord(request),
       oldName: card.fullName,

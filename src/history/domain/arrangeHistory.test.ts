@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { arrangeHistory } from './arrangeHistory';
 import { addEntries } from './historyLog';
-import { listEvents, originOf } from './listEvents';
+import { listEvents } from './listEvents';
 
 const deeds = fc.array(
   fc.oneof(
@@ -32,7 +32,7 @@ function store(done, version) {
       id: `deed ${index} entry ${person}`,
       contactId: `${person}`,
       result: `Club/${person}`,
-      ...originOf(about),
+      ...about,
     }));
     log = addEntries(log, entries);
     if (action === 'copy') return;

@@ -67,7 +67,8 @@ export interface Rows<Read extends Row = Row> {
   /** Whether it holds nothing but a name and this number. */
   holdsOnly(row: Read, number: string): Promise<boolean>;
   remove(row: Read): Promise<void>;
-  /** Only where a contact can have several rows. */
+  /** These two only where a contact can have several rows. */
+  contactByRow?(): Promise<Map<string, string>>;
   listAll?(): Promise<(Read & RowWithPhones)[]>;
 }
 

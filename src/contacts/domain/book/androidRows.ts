@@ -201,6 +201,11 @@ export function androidRows(
         { action: 'delete', table: 'raw_contacts', where: asRead(row) },
       ]),
 
+    async contactByRow() {
+      const all = await native.query('raw_contacts', ['_id', 'contact_id'], {});
+      return new Map(all.map((row) => [row._id ?? '', row.contact_id ?? '']));
+    },
+
     async listAll() {
       const phones = groupInto(
         await native.query('data', ['_id', 'raw_contact_id', 'data1'], {
