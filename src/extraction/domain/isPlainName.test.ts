@@ -25,8 +25,8 @@ test.each([
   '',
   ...cells(`
   23 류하은 | Robotics/Sumi | SNU Jiho | ACME Nora Pike | Nora Pike (Work) | Lena Voss, Northwind | Minji Mom
-  MIT-Owen Lane | Tom Reed Church | Ji Young Park, Hooli
-  Tess Quill she/her | Minsu hyung | Tanaka-san | Likelion Chaewon Lim | Nora Pike, Owen Marsh
+  MIT-Owen Lane | Tom Reed Church | Ji Young Park, Hooli | Ida Stone paid | Luis mows lawns
+  Tess Quill she/her | Minsu hyung | Tanaka-san | MinjiWork | Likelion Chaewon Lim | Nora Pike, Owen Marsh
   nora@example.com | 010-5555-1234 | ADA#2 | ❤️Mom | ❤️ | 양준오 대리 | 양준오대리 | 김대리 | 박지수 엄마 | 지우맘
   민수형 | 정우형 | 블루문 김하린 | 블루문김하린 | 김민지A | 김민지 박서준 | 경영학과 | 田中さん | 华为 李思远
 `),

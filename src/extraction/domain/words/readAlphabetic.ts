@@ -25,6 +25,8 @@ interface Place {
 // The possessive is a word of its own. Other apostrophes and an abbreviation's dot stay in theirs.
 const WORD =
   /(['’]s(?![^ .])|(?:[^-\u2010\u2011'’. ]|['’](?!s(?![^ .])))+)(?:\.ª?)?/g;
+const TWO_WORDS_IN_ONE =
+  /^(?=.*[a-z])([A-Z][a-z]{2,}|[A-Z]{3,})([A-Z][a-z]{2,}|[A-Z]{3,})$/;
 const PREPOSITION = /(?:^| )(?:[Ff]rom|at|of|for|with|via) /;
 const POSSESSIVE = /^['’]s$/;
 // Endings of English nouns that names do not have.
@@ -113,15 +115,25 @@ function nameOrListedKind(listed: WordKind, place: Place): WordKind {
 }
 
 function kindOfUnknown(place: Place): WordKind {
-  const { bare, before, after } = place;
+  const { word, bare, before, after } = place;
   // Alone or beside one other word, it is all or half of a name.
   if (!/ .* /.test(before + after) || isHyphenated(place)) return 'name';
   if (bare.length === 1 || isKnownNamePart(bare)) return 'name';
+  // Notes after a name that has its capitals: Nora Pike allotment, Luis mows lawns.
+  if (!hasUpperCase(word + after)) {
+    if (/^[A-Z]\S* (?:\S+ )?[A-Z]\S\S+ $/.test(before)) return 'unlikely';
+    if (
+      /^[A-Z]\S+ $/.test(before) &&
+      after &&
+      !isSurname(bareForm(after.trim()))
+    )
+      return 'unclear';
+  }
   // A Korean name has room for an English one, and for little else: Likelion Chaewon Lim.
   return holdsKoreanFullName(otherWords(place)) ? 'unclear' : 'name';
 }
 
-function kindOfWord(word: string, before: string, after: string): WordKind {
+function kindOfWord(word: string, before = '', after = ''): WordKind {
   const bare = bareForm(word);
   const place = { word, bare, before, after };
   // An accent shows that Thế and İnç are not the English words.
@@ -142,6 +154,14 @@ function kindOfWord(word: string, before: string, after: string): WordKind {
     : kindOfUnknown(place);
 }
 
+/** MinjiWork and GDSCMinji, but not McDonald or MinJi. */
+function splitAtCapital(word: string): Token[] | null {
+  const tokens = TWO_WORDS_IN_ONE.exec(word)
+    ?.slice(1)
+    .map((text) => ({ text, kind: kindOfWord(text) }));
+  return tokens?.some(({ kind }) => kind !== 'name') ? tokens : null;
+}
+
 export function readAlphabetic(stretch: string): Token[] {
   // Each word is judged by all the others, and no name has so many.
   if (stretch.split(/[-. ]+/).length > MAX_WORDS_IN_A_ROW)
@@ -155,7 +175,9 @@ export function readAlphabetic(stretch: string): Token[] {
     const kind = kindOfWord(word, stretch.slice(0, match.index), after);
     const keepsDot =
       word.length <= LONGEST_ABBREVIATION || after.startsWith(' ');
-    tokens.push({ text: keepsDot ? match[0] : word, kind });
+    const parts = kind === 'name' && splitAtCapital(word);
+    if (parts) tokens.push(...parts);
+    else tokens.push({ text: keepsDot ? match[0] : word, kind });
   }
   return tokens;
 }
