@@ -1,7 +1,6 @@
 import { createStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import type { KnownTemplates } from '@/categories/domain/knownTemplates';
-import { PLACEHOLDER } from '@/categories/domain/template';
+import { PLACEHOLDER, type KnownTemplates } from '@/categories/domain/template';
 import { countNames } from '@/contacts/domain/book/countNames';
 import { isWorthAsking } from '@/extraction/domain/aiRules';
 import {

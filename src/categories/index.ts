@@ -6,7 +6,7 @@ export { FormerTemplates } from './components/FormerTemplates';
 export { NewCategoryButton } from './components/NewCategoryButton';
 export { fitName } from './result/fitName';
 export { ResultPanel } from './result/ResultPanel';
-export type { Category } from './domain/category';
+export { templateOf, type Category, type Target } from './domain/category';
 export { moveCategory, removeCategory } from './domain/savedCategories';
 export {
   useCategories,
@@ -14,4 +14,3 @@ export {
   useChangeCategories,
   useTemplates,
 } from './hooks/useCategories';
-export { templateOf, type Target } from './domain/target';

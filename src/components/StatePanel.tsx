@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 
 interface Props {
-  picture: ReactNode;
+  picture: IconName | ReactElement;
   title: string;
   body?: string;
   children?: ReactNode;
@@ -17,7 +19,9 @@ export function StatePanel({ picture, title, body, children }: Props) {
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow justify-center gap-2 px-7 py-6"
     >
-      <View className="items-center pb-3">{picture}</View>
+      <View className="items-center pb-3">
+        {typeof picture === 'string' ? <IconTile name={picture} /> : picture}
+      </View>
       <AppText
         role="heading"
         aria-level={2}

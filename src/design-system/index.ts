@@ -1,4 +1,2 @@
-export { categoryColor, categoryPalette, theme } from './palette';
-export type { CategoryColor, ThemeColor } from './palette';
-export { typeScale } from './typeScale';
+export * from './theme';
 export { useTypefaces } from './useTypefaces';

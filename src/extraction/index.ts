@@ -3,5 +3,4 @@ export { MethodBadge } from './components/MethodBadge';
 export { NameChoice } from './components/NameChoice';
 export { NameChoices } from './components/NameChoices';
 export { OriginalName } from './components/OriginalName';
-export { describeModels } from './describeModels';
-export { useNameAssistant } from './hooks/useNameAssistant';
+export { describeModels, useNameAssistant } from './models';

@@ -1,4 +1,4 @@
-import type { KnownTemplates } from '@/categories/domain/knownTemplates';
+import type { KnownTemplates } from '@/categories/domain/template';
 import type { ContactWithPhones } from '@/contacts/domain/book/addressBook';
 import { hasOnlyNumber } from '@/extraction/domain/contactRisks';
 import {

@@ -1,6 +1,5 @@
 import { isResultTooLong } from '@/categories/domain/formatName';
-import type { KnownTemplates } from '@/categories/domain/knownTemplates';
-import { PLACEHOLDER } from '@/categories/domain/template';
+import { PLACEHOLDER, type KnownTemplates } from '@/categories/domain/template';
 import { contactRisks, hasOnlyNumber } from '@/extraction/domain/contactRisks';
 import { extractName } from '@/extraction/domain/extractName';
 import { withColumns } from '@/extraction/domain/personReading';

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { askUser } from '@/components/dialog/dialogStore';
-import { IconTile } from '@/components/IconTile';
 import { StatePanel } from '@/components/StatePanel';
 import { t } from '@/strings';
 import type { Category } from '../domain/category';
@@ -51,7 +50,7 @@ export function CategoryList({ onCreate, onOpen, onMove, onDelete }: Props) {
   if (categories.length === 0) {
     return (
       <StatePanel
-        picture={<IconTile name="pricetags-outline" />}
+        picture="pricetags-outline"
         title={t.categories.empty}
         body={t.categories.emptyBody}
       >

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { timestampSchema } from '@/lib/domain/timestampSchema';
-import { findTemplateProblem } from './template';
+import { timestampSchema } from '@/lib/domain/schemas';
+import { findTemplateProblem, PLACEHOLDER } from './template';
 
 const COLOR_COUNT = 12;
 
@@ -27,3 +27,10 @@ export const categorySchema = v.object({
 });
 
 export type Category = v.InferOutput<typeof categorySchema>;
+
+/** The format that a batch gives its people. Null is "No label". */
+export type Target = Category | null;
+
+export function templateOf(target: Target): string {
+  return target?.template ?? PLACEHOLDER;
+}

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { categoryPalette } from '@/design-system/palette';
+import { categoryPalette } from '@/design-system/theme';
 import { cleanText } from '@/lib/domain/cleanText';
 import { editor as en } from '@/strings/en/editor';
 import { editor as ko } from '@/strings/ko/editor';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { lenientList } from '@/lib/domain/lenientList';
+import { lenientList } from '@/lib/domain/schemas';
 import { categorySchema, templateSchema, type Category } from './category';
 
 const MAX_FORMER_TEMPLATES = 50;

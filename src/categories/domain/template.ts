@@ -51,3 +51,9 @@ export function findTemplateProblem(template: string): TemplateProblem | null {
     ? 'templateTooLong'
     : null;
 }
+
+/** The templates whose labels come off. Only contacts are matched against former ones. */
+export interface KnownTemplates {
+  current: readonly string[];
+  former: readonly string[];
+}

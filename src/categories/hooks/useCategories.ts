@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Category } from '../domain/category';
-import type { KnownTemplates } from '../domain/knownTemplates';
+import type { KnownTemplates } from '../domain/template';
 import type { SavedCategories } from '../domain/savedCategories';
 import { storedCategories } from '../storedCategories';
 

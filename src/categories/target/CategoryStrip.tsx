@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
-import type { Target } from '../domain/target';
+import type { Target } from '../domain/category';
 import { TargetLine } from './TargetLine';
 import { TargetSheet } from './TargetSheet';
 

@@ -4,7 +4,7 @@ import { ColorDot } from '@/components/ColorDot';
 import { Icon, type IconName } from '@/components/Icon';
 import { categoryColor, theme } from '@/design-system';
 import { t } from '@/strings';
-import type { Target } from '../domain/target';
+import type { Target } from '../domain/category';
 import { templateToShow } from '../templateToShow';
 
 const NO_COLOR = {

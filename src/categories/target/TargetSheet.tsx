@@ -2,7 +2,7 @@ import { FlatList } from 'react-native';
 import { Sheet } from '@/components/Sheet';
 import { Tappable } from '@/components/Tappable';
 import { t } from '@/strings';
-import type { Target } from '../domain/target';
+import type { Target } from '../domain/category';
 import { useCategories } from '../hooks/useCategories';
 import { TargetLine } from './TargetLine';
 

@@ -1,5 +1,4 @@
 import { Button } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
 import { StatePanel } from '@/components/StatePanel';
 import { t } from '@/strings';
 import { openSystemSettings } from './access';
@@ -7,7 +6,7 @@ import { openSystemSettings } from './access';
 export function AccessDeniedPanel() {
   return (
     <StatePanel
-      picture={<IconTile name="people-outline" />}
+      picture="people-outline"
       title={t.contacts.deniedTitle}
       body={t.contacts.deniedBody}
     >

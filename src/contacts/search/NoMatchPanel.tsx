@@ -1,11 +1,10 @@
-import { IconTile } from '@/components/IconTile';
 import { StatePanel } from '@/components/StatePanel';
 import { t } from '@/strings';
 
 export function NoMatchPanel() {
   return (
     <StatePanel
-      picture={<IconTile name="search" />}
+      picture="search"
       title={t.contacts.noMatch}
       body={t.contacts.noMatchBody}
     />

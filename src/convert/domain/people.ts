@@ -1,4 +1,4 @@
-import type { KnownTemplates } from '@/categories/domain/knownTemplates';
+import type { KnownTemplates } from '@/categories/domain/template';
 import { withColumns } from '@/extraction/domain/personReading';
 import {
   decideName,

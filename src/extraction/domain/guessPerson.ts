@@ -1,5 +1,8 @@
-import type { KnownTemplates } from '@/categories/domain/knownTemplates';
-import { cleanTemplate, PLACEHOLDER } from '@/categories/domain/template';
+import {
+  cleanTemplate,
+  PLACEHOLDER,
+  type KnownTemplates,
+} from '@/categories/domain/template';
 import { oncePerList, type Span } from './findLabels';
 import { cutsIntoName, isDoubtfulCut } from './isDoubtfulCut';
 import { arePlainName, isPlainName } from './isPlainName';

@@ -1,6 +1,8 @@
 import { formatName } from '@/categories/domain/formatName';
-import type { KnownTemplates } from '@/categories/domain/knownTemplates';
-import { splitTemplate } from '@/categories/domain/template';
+import {
+  splitTemplate,
+  type KnownTemplates,
+} from '@/categories/domain/template';
 import { extractName } from './extractName';
 import { findLabels, type LabelCut, type Span } from './findLabels';
 import { keyOf, placeOf, splitPieces, type Piece } from './splitPieces';

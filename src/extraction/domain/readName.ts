@@ -1,4 +1,4 @@
-import type { KnownTemplates } from '@/categories/domain/knownTemplates';
+import type { KnownTemplates } from '@/categories/domain/template';
 import type { ContactSummary } from '@/contacts/domain/book/addressBook';
 import { cleanText } from '@/lib/domain/cleanText';
 import {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { useCategories } from '@/categories';
-import { IconTile } from '@/components/IconTile';
 import { StatePanel } from '@/components/StatePanel';
 import { TextButton } from '@/components/TextButton';
 import { t } from '@/strings';
@@ -21,7 +20,7 @@ export function HistoryList({ events }: { events: HistoryEvent[] }) {
   if (events.length === 0) {
     return (
       <StatePanel
-        picture={<IconTile name="time-outline" />}
+        picture="time-outline"
         title={t.history.empty}
         body={t.history.emptyBody}
       />

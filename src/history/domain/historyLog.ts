@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { colorIndexSchema } from '@/categories/domain/category';
-import { lenientList } from '@/lib/domain/lenientList';
-import { timestampSchema } from '@/lib/domain/timestampSchema';
+import { lenientList, timestampSchema } from '@/lib/domain/schemas';
 
 export const MAX_HISTORY_ENTRIES = 100;
 

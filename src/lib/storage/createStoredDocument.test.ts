@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
-import { lenientList } from '../domain/lenientList';
+import { lenientList } from '../domain/schemas';
 import { queryClient } from '../queryClient';
 import { createStoredDocument } from './createStoredDocument';
 import { StorageError } from './StorageError';

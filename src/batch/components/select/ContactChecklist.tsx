@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { templateOf, type Target } from '@/categories';
-import { IconTile } from '@/components/IconTile';
 import { StatePanel } from '@/components/StatePanel';
 import {
   ContactSearchField,
@@ -68,7 +67,7 @@ export function ContactChecklist({
   const nobody =
     contacts.length === 0 ? (
       <StatePanel
-        picture={<IconTile name="people-outline" />}
+        picture="people-outline"
         title={t.batch.empty}
         body={t.batch.emptyBody}
       />

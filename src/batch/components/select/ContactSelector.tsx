@@ -1,7 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import type { Target } from '@/categories';
 import { Button } from '@/components/Button';
-import { IconTile } from '@/components/IconTile';
 import { StatePanel } from '@/components/StatePanel';
 import { AccessDeniedPanel, useContactList } from '@/contacts';
 import { theme } from '@/design-system';
@@ -19,10 +18,7 @@ export function ContactSelector(props: Props) {
 
   if (!data && isError) {
     return (
-      <StatePanel
-        picture={<IconTile name="alert-circle-outline" />}
-        title={t.batch.loadFailed}
-      >
+      <StatePanel picture="alert-circle-outline" title={t.batch.loadFailed}>
         <Button label={t.batch.tryAgain} onPress={refetch} />
       </StatePanel>
     );

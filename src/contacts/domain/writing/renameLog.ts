@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { groupInto } from '@/lib/domain/groupInto';
-import { lenientList } from '@/lib/domain/lenientList';
-import { timestampSchema } from '@/lib/domain/timestampSchema';
+import { lenientList, timestampSchema } from '@/lib/domain/schemas';
 import { storedNameSchema } from '../book/storedName';
 import { cluesSchema } from './upgradeRenameLog';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { groupInto } from '@/lib/domain/groupInto';
-import { lenientList } from '@/lib/domain/lenientList';
+import { lenientList } from '@/lib/domain/schemas';
 import { storedNameSchema } from '../book/storedName';
 
 const renamedRowSchema = v.object({

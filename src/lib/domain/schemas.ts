@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-/** A stored list in which a bad entry is skipped and its neighbours are kept. */
+/** A stored list in which a bad entry is skipped and its neighbors are kept. */
 export function lenientList<Entry extends v.GenericSchema>(entry: Entry) {
   return v.pipe(
     v.fallback(v.array(v.unknown()), []),
@@ -12,3 +12,8 @@ export function lenientList<Entry extends v.GenericSchema>(entry: Entry) {
     ),
   );
 }
+
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.check((text) => !Number.isNaN(Date.parse(text))),
+);

@@ -5,9 +5,9 @@ import {
   storedSettings,
   useSettings,
 } from '@/settings';
-import { findDeviceModel } from '../api';
-import { createCloudModel, readCloudSettings } from '../cloudModel';
-import { createNameAssistant } from '../domain/createNameAssistant';
+import { findDeviceModel } from './api';
+import { createCloudModel, readCloudSettings } from './cloudModel';
+import { createNameAssistant } from './domain/createNameAssistant';
 
 /**
  * Starts an assistant for one pick or one batch, which then counts its own
@@ -25,4 +25,12 @@ export function useNameAssistant() {
       cloud && createCloudModel(cloud, readCloudKey, noteKeyVerdict),
     );
   }, [aiMode]);
+}
+
+export function describeModels() {
+  const cloud = readCloudSettings();
+  return {
+    hasDeviceModel: findDeviceModel() !== null,
+    cloudHost: cloud && new URL(cloud.endpoint).host,
+  };
 }

@@ -1,5 +1,0 @@
-/** The templates whose labels come off. Only contacts are matched against former ones. */
-export interface KnownTemplates {
-  current: readonly string[];
-  former: readonly string[];
-}

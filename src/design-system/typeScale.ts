@@ -1,3 +1,0 @@
-import tokens from './tokens.json';
-
-export const typeScale = tokens.type;
