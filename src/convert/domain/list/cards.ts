@@ -62,10 +62,9 @@ function splitCards(fields: Field[], isVCard: boolean, clues: Clues) {
     const { line, label } = field;
     const [open, above] = [cards.at(-1), fields[at - 1]?.line ?? line];
     const isName = namesPerson(clues.heading(label));
-    const hasEnded =
-      (hasBlocks && above.block !== line.block) ||
-      line.index > above.index + 2 ||
-      (isName && labelsOf(open?.slice(-MAX_LABELS)).includes(label));
+    const isApart = hasBlocks && above.block !== line.block;
+    const recurs = isName && labelsOf(open?.slice(-MAX_LABELS)).includes(label);
+    const hasEnded = isApart || recurs || line.index > above.index + 2;
     if (label === fields[0]?.label || (hasEnded && !isVCard))
       cards.push([field]);
     else open?.push(field);

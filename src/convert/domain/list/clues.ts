@@ -20,6 +20,7 @@ export interface Name {
   isLikely: boolean;
   isSure: boolean;
   isFull: boolean;
+  hasKnownPart: boolean;
   /** No label stands beside it but a saved one. */
   isPlain: boolean;
 }
@@ -28,6 +29,7 @@ const FULL_NAME_BONUS = 0.3;
 const MAX_NAME_LENGTH = 80;
 // Only a short particle, such as "van", is written so in a name.
 const LOWER_CASE_WORD = /(?:^| )[a-zß-ÿа-я]+$| (?!dell|bint)[a-zß-ÿ]{4,} /;
+const AFTER_INVERTED_NAME = /(?<=^\S+, \S+) .*/;
 const LETTER_OR_TIME = /^.?$|\d:\d\d/;
 const NINE_DIGITS = /(?:[\d０-９][^\w:가-힣]{0,3}){9}/;
 const STUDENT_ID = /^(?:19|20)\d{8}$/;
@@ -44,7 +46,7 @@ function scoreName(name: string): number {
     return child ? scoreName(child) : POSSIBLE;
   }
   // 한 학기 and "Post unfilled" are not written as names are.
-  const score = nameLikeness(name);
+  const score = nameLikeness(name.replace(AFTER_INVERTED_NAME, ''));
   if (/^[가-힣]+ [가-힣]+$/.test(name)) return Math.min(score, POSSIBLE);
   if (score < SURE && readHeading(name).isBare) return 0;
   const isKnown = score >= (name.includes(' ') ? SURE : LIKELY);
@@ -65,6 +67,7 @@ function readName(text: string, unlabeled: string): Name {
     isLikely: score >= LIKELY,
     isSure: score >= SURE,
     isFull,
+    hasKnownPart: score > (isFull ? LIKELY : POSSIBLE),
     isPlain,
   };
 }
@@ -72,11 +75,10 @@ function readName(text: string, unlabeled: string): Name {
 export const NO_NAME = readName('', '');
 
 function remembered<T>(read: (text: string) => T) {
-  const answers = new Map<string, { answer: T }>();
+  const answers = new Map<string, T>();
   return (text: string) => {
-    const known = answers.get(text) ?? { answer: read(text) };
-    answers.set(text, known);
-    return known.answer;
+    if (!answers.has(text)) answers.set(text, read(text));
+    return answers.get(text) as T;
   };
 }
 

@@ -19,7 +19,6 @@ export interface Subject {
 }
 
 const MIN_NAME_WEIGHT = 0.3;
-const MIN_DIFFERENT_SHARE = 0.6;
 const EAST_ASIAN = /^[가-힣぀-ヿ一-鿿々]+$/;
 
 /** Joins given names and a family name, which comes last of the parts, in the name's own order. */
@@ -65,7 +64,7 @@ function findNameParts(name: Column, columns: Column[]): Column[] {
 function findNameHalves(name: Column, columns: Column[]): Column[] {
   const isHalf = ({ samples }: Column) =>
     most(samples, ({ isPossible, isFull }) => isPossible && !isFull) &&
-    new Set(samples).size > samples.length * MIN_DIFFERENT_SHARE;
+    most(samples, (one) => samples.indexOf(one) === samples.lastIndexOf(one));
   const isKorean = most(name.samples, ({ text }) => hasHangul(text));
   const family = columns.find((one) =>
     isKorean
@@ -117,9 +116,7 @@ export function findSubjects(columns: Column[], clues: Clues): Subject[] {
   const owned = groupInto(numbers, (one) => findOwner(one, names, numbers));
 
   const listed = names.filter(({ owner }) => owner !== 'stranger');
-  const first =
-    listed.find((name) => owned.has(name)) ??
-    best(listed, (name) => (name.owner ? -1 : rankName(name)));
+  const first = listed.find((name) => owned.has(name)) ?? listed[0];
   const isLikeFirst = ({ text, owner, kind }: Column) =>
     text === first?.text || (owner && first?.owner && kind === first.kind);
   // A class list may give no number but a parent's.

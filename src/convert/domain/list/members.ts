@@ -1,13 +1,14 @@
 import { groupInto } from '@/lib/domain/groupInto';
 import { hasHangul } from './clues';
-import { hasRepeats, isFramed, most, type Entry } from './records';
+import { hasRepeats, isFramed, mean, most, type Entry } from './records';
 import { speaksOfList } from './sentences';
 
 const SIGNS = ['isFull', 'isPossible'] as const;
 const MAX_STRAYS = 2;
+const NEARLY_ALL = 0.75;
 const HEADING = /:$|^[#[<【]|^\*\S/;
-// A line of a chat that has no stamps.
-const TALK = /^[^\t:,]+: [^\d ]+ \D/;
+// Among people with numbers: a line of a chat that has no stamps, `Date: 12 June`, `NO GAME`.
+const REMARK = /^[^\t:,]+: [^\d ]+ \D|^\S+ ?: \d\d?(?:월|[ /])|\d - [A-Z ]+$/;
 
 /** List numbers are all one kind of mark, and so are the bullets of one depth. */
 function markOf({ shape, line: { mark } }: Entry): string {
@@ -40,12 +41,20 @@ function holdsName(entry: Entry, sign: 'isFull' | 'isPossible') {
 
 const isClear = (one: Entry) => isFramed(one) || one.phone || one.name.isSure;
 
+/** Kit, groceries and agendas read like rare names, but have times, or items that can be no name. */
+function mayBePeople(group: Entry[]): boolean {
+  if (!group[1] || group.some(isClear)) return group.length > 1;
+  const [, ...names] = group.flatMap(({ name }) => (name.text ? name : []));
+  if (mean(names, (one) => !one.hasKnownPart) < NEARLY_ALL) return true;
+  if (most(group, ({ line }) => /^\d\d?:\d\d/.test(line.text))) return false;
+  const areFull = mean(names, (one) => one.isFull) >= NEARLY_ALL;
+  return areFull || names.every((one) => one.isPossible);
+}
+
 /** The records that repeat a shape and mostly hold names. A weaker sign counts only where there is no clearer one. */
 function findRepeating(entries: Entry[]): Entry[] {
   const framed = entries.filter(isFramed);
-  const loose = entries.filter(
-    (one) => one.shape === 'sentence' || (one.name.text && !isFramed(one)),
-  );
+  const loose = entries.filter((one) => !isFramed(one));
   let section = 0;
   const marked = groupInto(loose, (entry) => {
     if (!/[-1]/.test(markOf(entry))) section += 1;
@@ -63,7 +72,7 @@ function findRepeating(entries: Entry[]): Entry[] {
 
   const lists = SIGNS.flatMap((sign) => {
     const isList = (group: Entry[]) =>
-      group[1] && most(group, (one) => holdsName(one, sign));
+      mayBePeople(group) && most(group, (one) => holdsName(one, sign));
     return shapes.map((groups) => groups.filter(isList).flat());
   });
   const clear = [...lists, framed].find((list) => list.some(isClear));
@@ -83,21 +92,23 @@ function findAlike(entries: Entry[], repeating: Set<Entry>): Entry[] {
   const areBare = most(list, (one) => !one.phone && !hasCompany(one));
   const areDense = hasRepeats(list, ({ line }) => line.block);
   const full = groupInto(list, (one) => one.name.isFull && layoutOf(one));
+  const isLaidOutAlike = (entry: Entry) => full.get(layoutOf(entry))?.[1];
 
   function mayBeHeading(entry: Entry, above?: Entry, below?: Entry): boolean {
     if (HEADING.test(entry.line.source) || (entry.hasLead && !areBare))
       return true;
     if (above?.name.text && touches(above, entry)) return false;
-    return touches(entry, below) ? !areBare : areDense;
+    const isUnlike = areFull && !entry.cells[1] && !isLaidOutAlike(entry);
+    return isUnlike || (touches(entry, below) ? !areBare : areDense);
   }
 
   return entries.filter((entry, at) => {
     const { name, phone, shape, line, cells } = entry;
     if (phone) return isFramed(entry) ? name.text : name.weight > 0;
-    const talks = shape === 'line' && !entry.hasLead && TALK.test(line.text);
-    if (shape === 'sentence' || (talks && !areBare)) return false;
+    const isNote = shape === 'line' && !entry.hasLead && REMARK.test(line.text);
+    if (shape === 'sentence' || (isNote && !areBare)) return false;
     // `24 박찬` is too short to be sure, but is laid out as full names are.
-    if (cells[1] && full.get(layoutOf(entry))?.[1]) return name.weight > 0;
+    if (cells[1] && isLaidOutAlike(entry)) return name.weight > 0;
 
     const isVouchedFor = !areBare && hasCompany(entry) && repeating.has(entry);
     const isApart = mayBeHeading(entry, entries[at - 1], entries[at + 1]);
@@ -128,9 +139,8 @@ function withoutAsides(entries: Entry[]): Entry[] {
   const [earlier, signOff, last] = entries.slice(-3);
   const isSigned = signOff?.shape === 'sentence' && !touches(earlier, signOff);
   const writer = isSigned && last?.shape === 'line' && !last.line.mark && last;
-  return entries
-    .filter((one) => one !== writer && !one.isDoubtful)
-    .filter((one) => isFramed(one) || !speaksOfList(one.line.text));
+  const rest = entries.filter((one) => one !== writer && !one.isDoubtful);
+  return rest.filter((one) => isFramed(one) || !speaksOfList(one.line.text));
 }
 
 /** Stage 4: the records that fit the list. */

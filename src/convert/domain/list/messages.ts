@@ -6,19 +6,20 @@ import type { Entry, Line } from './records';
 import { passesNumberOn, speaksOfSelf } from './sentences';
 import { readLines } from './stacks';
 
-const AT_A_PLACE = /\b(?:from|in|at|near) [A-Z]/;
+const PLACE_OR_NUMBER_FIRST = /\b(?:from|in|at|near) [A-Z]|^[\d ()+.-]{9}/;
 const CORRECTION = /typo|meant|wrong|correct|oops|잘못|오타|수정|정정|아니/i;
 
 /** A number is the sender's, unless the message names someone. */
-function findOwner(entry: Entry, sender: Entry): Entry {
+function findOwner(entry: Entry, sender: Entry, isOnly: boolean): Entry {
   const { name, line, lines, phone, cells, shape } = entry;
   const isOther = !sender.name.text.includes(name.text);
   if (isOther ? entry.isIntroduced : name.isFull) return entry;
 
   const isOwn = lines.some(({ text }) => speaksOfSelf(text));
   const rest = line.text.replace(name.text, '').replace(/\([^(\d]*\)/, '');
-  // A place may stand before the number, a greeting after it, and anything on the line below.
-  const isLoose = AT_A_PLACE.test(line.text) || cells[0]?.role === 'number';
+  // A place or a greeting may stand beside the number, and anything on the line below.
+  const isUnknown = isOnly && sender.name.isLikely && !name.hasKnownPart;
+  const isLoose = isUnknown || PLACE_OR_NUMBER_FIRST.test(line.text);
   const isBelow = lines.some(({ index }) => index < line.index);
   const mayBeAside = name.isSure ? isOwn && shape === 'sentence' : isLoose;
   if (name.isSure || (name.isFull && !isOwn && !rest.startsWith('!')))
@@ -37,11 +38,13 @@ function findOwner(entry: Entry, sender: Entry): Entry {
 /** The records of a chat: the lists that were sent, and whoever gave a number or their name. */
 export function readMessages(lines: Line[], clues: Clues): Entry[] {
   const ownNames = new Map<string, Entry>();
+  const bySender = groupInto(lines, (one) => /\d/.test(one.text) && one.sender);
   const lastNumbers = new Map<string, Entry>();
 
   function readNumber(entry: Entry, account: string): Entry {
     const sender = ownNames.get(account)?.name.text ?? account;
-    const owner = findOwner(entry, readPerson(sender, entry.line, clues));
+    const from = readPerson(sender, entry.line, clues);
+    const owner = findOwner(entry, from, !bySender.get(account)?.[1]);
     // Of one person's two numbers, the second counts only if it mends the first.
     const key = `${account}\n${owner.name.text}`;
     const last = lastNumbers.get(key) ?? owner;
@@ -75,9 +78,8 @@ export function readMessages(lines: Line[], clues: Clues): Entry[] {
   });
 
   // Where most messages give a name and none a number or a list, names were asked for.
-  const isRollCall =
-    found.length > Math.max(1, messages.length / 2) &&
-    found.every(({ phone, line }) => !phone && !line.mark);
-  if (isRollCall) for (const entry of found) entry.isDoubtful = false;
+  const areMany = found.length > Math.max(1, messages.length / 2);
+  const areBare = found.every(({ phone, line }) => !phone && !line.mark);
+  if (areMany && areBare) for (const entry of found) entry.isDoubtful = false;
   return found.map((entry) => ({ ...entry, shape: 'message', hasLead: false }));
 }

@@ -1,10 +1,7 @@
 import { nameLikeness } from '@/extraction/domain/nameLikeness';
 import { cleanText } from '@/lib/domain/cleanText';
-import {
-  incompleteNumber,
-  withAsciiSigns,
-  type PhoneNumber,
-} from '@/lib/domain/phoneNumber';
+import { incompleteNumber, withAsciiSigns } from '@/lib/domain/phoneNumber';
+import type { PhoneNumber } from '@/lib/domain/phoneNumber';
 import { hasHangul, hasLetter, NO_NAME, type Clues, type Name } from './clues';
 import { PARENT_LABEL, rankNumber } from './headings';
 import { best, most } from './records';
@@ -43,7 +40,7 @@ const NUMBER_INSIDE = [
   /.+(?= \d)/, // Without the last.
 ];
 const PHONE_LABEL = anyOf('gi', [
-  /\b(?:(?:tele|cell ?)?phone|tel|ph|mobile|mob|cell|home|work|office|direct|fax|whatsapp|n[uú]m(?:[bm]er|[eé]ro)|h\.?p)(?: (?:number|no|phone))?(?=[\s.:)\]#-]{0,4}\(?\x01)/,
+  /\b(?:(?:tele|cell ?)?phone|t[eé]l(?:[eé](?:f|ph)o+n[eo]?)?|ph|m[oó][bv]ile?|mob|cell|home|work|office|direct|fax|whatsapp|n[uú]m(?:[bm]er|[eé]ro)|h\.?p)(?: (?:number|no|phone))?(?=[\s.:)\]#-]{0,4}\(?\x01)/,
   /(?<![가-힣])(?:연락처|(?:휴대|집 ?)?전화(?:번호)?|(?:휴대|핸드)?폰(?: ?번호)?|팩스|직통)(?=[\s.:)\]#-]{0,4}\(?\x01)/,
   // One letter, unless it is the initial in "Brooke T:".
   /\b[mtcpowhf](?:(?<!^[a-z]{1,20} .) ?[:)]|(?<=(?:^|[\d\x01|/,] {1,3}).)\.?)(?=\s{0,3}\(?\x01)/,
@@ -63,7 +60,7 @@ const DETAIL = new RegExp(
 
 // What belongs to a name although it looks like a separator.
 const INSIDE_NAME = anyOf('g', [
-  /, (?:[JS]r|II|III|IV|Ph\.?D|M\.?D|Esq)\b\.?|\b[sd]\/o\b/,
+  /, (?:[JS]r|II|III|IV)\b\.?|\b[sd]\/o\b/,
   /(?<=^[A-Za-z]{1,20} )\([A-Z][a-z]+\)(?= [A-Z])/, // Bob (Rob) Pike
   /(?<=[가-힣] ?)\((?:[모부맘A-C]|엄마|아빠|어머[니님]|아버[지님])\)/,
   /(?<![가-힣])[가-힣](?: {2,6}[가-힣](?![가-힣])){1,2}/, // 채   훈
@@ -71,7 +68,8 @@ const INSIDE_NAME = anyOf('g', [
 const SEPARATOR = anyOf('g', [
   /[\t,;|:=!?~()[\]<>【】「」、。·•→]| {3,}| -+|-+ |\.{2,}| \/|\/ | (?=@)/,
   /(?<=[a-z]{4}|[가-힣])\. | \d{1,3}[.)](?!\d)/, // A sentence ends, or the next item begins.
-  / (?:and|und|et|[&+]|vs?\.?|VS|및|그리고) /,
+  / (?:and|und|et|[&+]|vs?\.?|VS|및|그리고) |^[아네넵앗참] (?=[가-힣]{2})/,
+  / [a-z](?= \x01)(?<=[A-Z]\S+ [A-Z]\S+ .)| in (?=[a-z]{3,5}s\b|[a-z]{7})/, // Anh Trinh m 0491…, Dave in accounts
   PARENT_LABEL,
 ]);
 const PART =
@@ -92,9 +90,8 @@ function maskNumbers(text: string, clues: Clues): string {
   return text.replace(DIGITS, (digits) => {
     const matches = NUMBER_INSIDE.map((pattern) => pattern.exec(digits));
     const tries = matches.filter((match) => !!match);
-    const whole = tries.filter(([one]) => one === digits || !one.includes(' '));
     const found =
-      tries.find((one) => numberIn(one)?.isComplete) ?? whole.find(numberIn);
+      tries.find((one) => numberIn(one)?.isComplete) ?? tries.find(numberIn);
     if (!found) return digits;
     return maskNumbers(digits.replace(found[0], asNumber), clues);
   });

@@ -15,6 +15,7 @@ const LINES_ABOVE_NUMBER = 6;
 // A sheet's row costs about the same to read, however long its answers are.
 const ROW_LENGTH = 20;
 const PARAGRAPH_LENGTH = 90;
+const SPACED_HEADER = /(?:name|employee) \w{4,}(?<!mail) (?:phone|cell|mob)/i;
 const FIRST_WORD = /^([A-Za-z]{3,})\.?(?: [A-Z])? (?=\S+ \S)/;
 const LAST_WORD = /(?<=\S [A-Z]\S{2,}) ([A-Za-z]{3,})$/;
 
@@ -50,7 +51,7 @@ function guessPeople(entries: Entry[]): Entry[] {
     return phone && (isInProse ? name.isSure : name.isLikely);
   });
   const named = entries.filter(({ name, shape, line }) =>
-    shape === 'run'
+    shape === 'run' || line.text.includes(`${name.text} <`)
       ? name.isLikely
       : shape === 'line' && name.isSure && name.isPlain && !line.mark,
   );
@@ -59,21 +60,22 @@ function guessPeople(entries: Entry[]): Entry[] {
 
 /**
  * In `Nora Pike Goalie`, only a space parts a column from the name. If most
- * names are whole without such a word, gives the members, less words that repeat.
+ * names are whole without such a word, gives the members, less words that repeat or have a heading.
  */
-function findSpacedColumn(members: Entry[], clues: Clues) {
+function findSpacedColumn(members: Entry[], above: string, clues: Clues) {
   const names = members.flatMap((one) => (isFramed(one) ? [] : one.name));
-  const hasSurname = ({ text, isFull }: Name) =>
-    isFull && !clues.name(text.replace(/.* /, '')).isLikely;
+  const isWhole = ({ text }: Name) =>
+    text.includes(',') || !clues.name(text.replace(/.* /, '')).isLikely;
 
   for (const edge of [FIRST_WORD, LAST_WORD]) {
     const wordOf = ({ text }: Name) => edge.exec(text)?.[1]?.toLowerCase();
     const long = names.filter((one) => one.bare === one.text && wordOf(one));
-    if (long.length <= Math.max(1, members.length / 2)) continue;
+    const isHeaded = edge === LAST_WORD && SPACED_HEADER.test(above);
+    if (!isHeaded && long.length <= Math.max(1, members.length / 2)) continue;
     if (long.some((name) => isKnownNamePart(wordOf(name) ?? ''))) continue;
     const cut = (name: Name) =>
       long.includes(name) ? clues.name(name.text.replace(edge, '')) : name;
-    if (hasRepeats(long, wordOf) && most(long.map(cut), hasSurname))
+    if ((isHeaded || hasRepeats(long, wordOf)) && most(long.map(cut), isWhole))
       return members.map((one) => ({ ...one, name: cut(one.name) }));
     if (most(long, (name) => cut(name).isSure)) return members;
   }
@@ -123,7 +125,8 @@ export function readPeople(lines: Line[], clues: Clues): Entry[] {
   if (isShort && !isProse && only.name.weight > 0) return entries;
 
   const members = findMembers(entries);
-  const spaced = findSpacedColumn([...members], clues);
+  const above = entries[entries.findIndex((one) => members.has(one)) - 1];
+  const spaced = findSpacedColumn([...members], above?.line.text ?? '', clues);
   const unsure = members.size > 0 ? spaced : guessPeople(entries);
   const guesses = unsure?.map((one): Entry => ({ ...one, guess: 'noShape' }));
   return withoutRepeats(guesses ?? withGuesses(entries, members));

@@ -15,9 +15,8 @@ export const weighColumn = (names: Name[]) =>
 /** A label beside the name stays in it, but as a column of its own that the user can move. */
 function nameCells({ text, bare, isPlain }: Name): Cell[] {
   const name = (!isPlain && bare) || text;
-  const [before = [], after = []] = text
-    .split(name)
-    .map((label) => label.split(' ').filter(Boolean));
+  const sides = text.split(name).map((side) => side.match(/\S+/g) ?? []);
+  const [before = [], after = []] = sides;
   return [...before, name, ...after].map((piece, at) => {
     return { column: `name ${at - before.length}`, text: piece, role: 'name' };
   });
@@ -29,14 +28,18 @@ function placesOf({ parts, isInRun }: Item) {
   const end = parts.findIndex(({ phone }) => phone);
   const leading = end < 0 ? words : parts.slice(0, end).filter(isWords);
   const hasSureName = words.some(({ name }) => name.isSure);
+  const isNameNext = leading[1]?.name.isPossible;
   function rank({ gap, kind, name }: Part, at: number): number {
     // A parent answers a child's phone.
     if (PARENT_LABEL.test(gap) && leading[at] && end > 0) return 4;
-    const isLabel = words[at + 1]?.gap.includes(':');
-    if ((isLabel && isInRun) || !leading[at] || /[([]/.test(gap)) return -2;
+    const next = words[at + 1]?.gap ?? '';
+    const isLabel = next.includes(':');
+    const isLead = isLabel || (next === ' - ' && !name.isLikely && isNameNext);
+    if ((isLead && isInRun) || !leading[at] || /[([]/.test(gap)) return -2;
     if (kind === 'introduction') return 2;
+    if (at > 0 || (isLabel && !name.isLikely)) return 0;
     // Dave outweighs Morgan Stanley, though not a name that is sure.
-    return at > 0 ? 0 : name.isLikely && !isLabel && !hasSureName ? 2 : 1;
+    return name.isLikely && !isLabel && !hasSureName ? 2 : 1;
   }
   return words.map((part, at) => {
     return { part, rank: rank(part, at), place: `${at} of ${leading.length}` };

@@ -51,8 +51,8 @@ export function unread(lines: Line[], entries: Entry[]): Line[] {
   return lines.filter((line) => !read.has(line));
 }
 
-export const mean = <T>(items: readonly T[], valueOf: (item: T) => number) =>
-  items.reduce((sum, item) => sum + valueOf(item), 0) / (items.length || 1);
+export const mean = <T>(items: T[], valueOf: (item: T) => number | boolean) =>
+  items.reduce((sum, one) => sum + +valueOf(one), 0) / (items.length || 1);
 
 export const most = <T>(items: readonly T[], holds: (item: T) => unknown) =>
   items.filter(holds).length > items.length / 2;

@@ -14,6 +14,8 @@ function yearOf({ text, heading = '', role }: Cell): string | null {
   return STUDENT_NUMBER.exec(text)?.[1] ?? (isShort ? text.slice(0, 2) : null);
 }
 
+const shortened = (cell: Cell) => yearOf(cell) ?? cell.text;
+
 /** Namesakes are told apart by their numbers, and failing that by their order. */
 function withKeys(people: Omit<ListedPerson, 'key'>[]): ListedPerson[] {
   return people.map((person) => {
@@ -46,9 +48,6 @@ export function applyRoles(
     const heading = cell.heading || null;
     return { id, heading, sample: cell.text, year, role: roleOf(cell) };
   });
-  const years = new Set(columns.filter(({ year }) => year).map(({ id }) => id));
-  const shortened = (cell: Cell) =>
-    (years.has(cell.column) && yearOf(cell)) || cell.text;
 
   const people = entries.map(({ name, phone, cells, line, guess = null }) => {
     const having = (role: ColumnRole) =>

@@ -11,15 +11,14 @@ export interface Item {
 }
 
 /** A line, with the people that it holds if it is a run. */
-interface SplitLine extends Item {
-  people: (Item & { name: Name })[];
-}
+type SplitLine = Item & { people: (Item & { name: Name })[] };
 
 const NEXT_PERSON = /[\t,;、·•/|&@]| {3}|^ [\w+.가-힣]+ $|\d[.)]|[)>] +$/;
 const EMERGENCY = /^(?:emergency|ice\b|비상|긴급)/i;
 const AND = /^ (?:and|&) $/;
 const MIN_SHARE_OF_NAMES = 0.7;
 
+const isOfPerson = ({ name, phone }: Part) => name.weight > 0 || phone;
 const hasNumber = ({ parts }: Item) => parts.some(({ phone }) => phone);
 
 function splitPeople(parts: Part[]): Part[][] {
@@ -30,10 +29,11 @@ function splitPeople(parts: Part[]): Part[][] {
   for (const part of parts) {
     const open = people.at(-1);
     const bracket = part.gap.match(/[()]/g)?.at(-1);
-    if (bracket) isAside = bracket === '(';
+    if (bracket) isAside = bracket === '(' && !!open?.some(isOfPerson);
     if (open && EMERGENCY.test(part.text)) isAside = true;
     const followsNumber = numbers.length > 1 && open?.at(-1)?.phone;
-    const isParted = followsNumber || NEXT_PERSON.test(part.gap);
+    const isPair = !numbers[0] && part.name.isSure && open?.at(-1)?.name.isSure;
+    const isParted = followsNumber || isPair || NEXT_PERSON.test(part.gap);
     const isName = isWords(part) && isParted && !isAside;
     const opensPerson = numbersLead ? part.phone : isName;
     if (open && !opensPerson) open.push(part);
@@ -45,13 +45,12 @@ function splitPeople(parts: Part[]): Part[][] {
 /** Whether lines that split alike hold several people each, and not one person's fields. */
 function areRuns(lines: SplitLine[], isAmongRuns: boolean): boolean {
   const names = lines.flatMap(({ people }) => people.map(({ name }) => name));
-  const share = mean(names, ({ isPossible }) => Number(isPossible));
   const full = names.filter(({ isFull }) => isFull);
   // Towns and teams follow a full name on every line, and few of them read like one.
   const leaders = lines.filter(({ people }) => people[0]?.name.isFull);
   if (leaders.length > 1 && full.length <= names.length / 2) return false;
-  if (share < MIN_SHARE_OF_NAMES) return false;
-  if (isAmongRuns) return true;
+  if (mean(names, (one) => one.isPossible) < MIN_SHARE_OF_NAMES) return false;
+  if (isAmongRuns && !lines[0]?.line.text.includes('|')) return true;
 
   const areLong = names.length > lines.length * 2;
   if (!most(lines, hasNumber)) return areLong || full.length === names.length;
@@ -74,8 +73,9 @@ function rejoin(parts: Part[], clues: Clues, joins: Joins): Part[] {
   return joined;
 }
 
-const isInverted = (before: Part | undefined, part: Part, clues: Clues) =>
-  part.gap === ', ' && clues.name(`${before?.text}, ${part.text}`).isPlain;
+const isInverted = (before: Part | undefined, part: Part, { name }: Clues) =>
+  part.gap === ', ' &&
+  name(`${before?.text}, ${part.text.split(' ')[0]}`).isPlain;
 
 /** `Nora & Owen Pike` is one name, and so may `Pike, Nora` be. */
 export function rejoinName(parts: Part[], clues: Clues, mayInvert = true) {
@@ -116,9 +116,8 @@ export function splitItems(lines: Line[], clues: Clues): Item[] {
     part.name.isLikely && isInverted(parts[at - 1], part, clues);
   const opensWithSurname = ({ parts: [first, second] }: Item) =>
     !first?.name.isLikely && second?.gap === ', ';
-  const inverts =
-    items.slice(1).every(opensWithSurname) ||
-    items.some(({ parts }) => parts.some(isGivenName));
+  const hasGivenName = items.some(({ parts }) => parts.some(isGivenName));
+  const inverts = hasGivenName || items.slice(1).every(opensWithSurname);
   for (const one of items) one.parts = rejoinName(one.parts, clues, inverts);
   return items;
 }

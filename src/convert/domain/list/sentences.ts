@@ -9,7 +9,7 @@ export const [POSSIBLE, LIKELY, SURE] = [0.4, 0.6, 0.8];
 const ENGLISH =
   "the|is|are|was|am|for|with|your?|we|our|i['’](?:m|ll|ve|d)|im|it['’]?s|it|this|that|please|pls|thanks?|thx|hi|hiya|hello|hey|dear|welcome|regards|sincerely|cheers|t?here|have|has|not|but|if|at|from|all|everyone|sorry|mines?|me|yes|yep|yeah|okay|sure|same|too|just|call|text|ring|ask|add|contact|will do|(?:mon|tues|wednes|thurs|fri|satur)day";
 const KOREAN =
-  '[가-힣](?:니다|요|요일|죠|[한온간된린는했있없었았이]다|에게|한테)(?![가-힣])';
+  '[가-힣](?:니다|십시오|요|요일|죠|[한온간된린는했있없었았이]다|에게|한테)(?![가-힣])|^저는 ';
 const WORD = `(?:^|\\s)(?:${ENGLISH})(?:['’]s)?(?![^ ,.!?])`;
 const SENTENCE = new RegExp(`${WORD}|${KOREAN}|[でま]す|ください`, 'i');
 const SENTENCE_WORDS = new RegExp(WORD, 'gi');
@@ -31,16 +31,17 @@ const PARTICLE =
 const BEFORE_OWNER =
   /(?:\b(?:i['’]?m|i am|this is|it['’]?s|name is|name['’]s|add)|저는|이름은) $/i;
 const AFTER_OWNER =
-  /^(?: here\b|['’]s (?:number|cell|mobile|phone|is)| ?(?:입니다|이에요|[예에]요|이?라고|이고|이구요|인데|です)|[님씨]? (?:전화)?번호)/;
+  /^(?: here\b|['’]s (?:number|cell|mobile|phone|is)| ?(?:입니다|이에요|[예에]요|이?라고|이고|이구?요|인데|です)|[님씨]? (?:전화)?번호)/;
 
 const FIRST_PERSON =
-  /\b(?:my (?:new )?(?:num|no\b|cell|mob|phone)|(?:mine|me|i)\b)|(?:^|\s)(?:[제내] ?(?:[꺼거것건]|번호|연락처)|(?:[저나][는도요]?|[전난]|여기)(?![가-힣]))/i;
+  /\b(?:my (?:new )?(?:num|no\b|cell|mob|phone)|(?:me?ine|me|i)\b)|(?:^|\s)(?:[제내] ?(?:[꺼거것건]|번호|연락처)|(?:[저나][는도요]?|[전난]|여기)(?![가-힣]))|[我私]/i;
 // A mail's header, and whom to ask, have names and numbers but are about the list.
 const ABOUT_THE_LIST =
-  /^(?:from|to|b?cc|subject|보낸 ?사람|받는 ?사람|참조|제목) ?:|^[^가-힣]{0,3}(?:문의(?:처|는|사항)?|작성자)(?![가-힣])|\b(?:questions|queries|enquiries)\b/i;
+  /^(?:from|to|b?cc|subject|venue|location|where|장소|위치|보낸 ?사람|받는 ?사람|참조|제목) ?:|^[^가-힣]{0,3}(?:문의(?:처|는|사항)?|작성자)(?![가-힣])|^(?:[^\d ]+ ){2,9}[\d-]+ ?번?으?로 (?:문자|연락|전화|문의)|\b(?:questions|queries|enquiries)\b/i;
 
 const SOMEONE_ELSES = [
-  /\b(?:his|her|their|the \w+|(?!here|that|it)\w+['’]s) (?:number|phone|cell|is(?! [a-z]{3}))\b/i,
+  /\b(?:his|her|their|the \w+|(?!here|that|it)\w+['’]s) (?:number|phone|cell|is(?! [a-z]{3}))\b(?!\D*[?.!] (?:I|mine)\b)/i,
+  /\d{4} ?\?|누구|\bwho(?:se| is|['’]s th)/i,
   /(?:\b(?:the \w+|him|her|them)(?: on| at)?(?= )|\bis on|\bhers|your number|[가-힣][^\s요다폰화뀐할단인제내새!.,~] (?:전화)?번호는?)[:?]? \(?\d\d/i,
 ];
 // "reach Dave at 202…" and 최지훈은 010…

@@ -101,8 +101,7 @@ function readOnly(stack: Stack, entries: Entry[]): Entry[] {
 
   const [owner] = readRepeated([stack]);
   if (!owner) return [];
-  const isPeer = ({ name, phone }: Entry) =>
-    name.isPlain && (phone ? name.isPossible : name.isSure);
+  const isPeer = ({ name }: Entry) => name.isPlain && name.isSure;
   const block = entries.filter(({ line }) => line.block === owner.line.block);
   const peer = block.findLast((one) => one.name !== owner.name && isPeer(one));
   if (peer && peer.line.index < owner.line.index) return [];

@@ -39,11 +39,9 @@ function splitCells(row: string, delimiter: string): string[] {
 
 function isKnownHeader(cells: string[], isOnTop: boolean, clues: Clues) {
   const headings = cells.filter(hasLetter).map(clues.heading);
-  const known = headings.filter(({ kind }) => kind);
-  const isTelling = (one: Heading) =>
-    namesPerson(one) || (one.kind === 'phone' && !DETAIL.test(one.text));
-  const fewest = known.some(({ isBare }) => isBare) ? 2 : 3;
-  if (!known.some(isTelling) || headings.length < fewest) return false;
+  const known = headings.filter(({ kind, text }) => kind && !DETAIL.test(text));
+  const isTelling = (one: Heading) => namesPerson(one) || one.kind === 'phone';
+  if (!known.some(isTelling) || headings.length < 2) return false;
   // "Parent" alone may be what the person beside it is.
   const isVague = known.every(({ kind }) => kind === 'member');
   const sign = isVague ? 'isLikely' : 'isSure';
@@ -57,8 +55,7 @@ function lacksWhatRowsHave({ cells }: Row, rows: Row[], clues: Clues): boolean {
   const below = (at: number) =>
     rows.slice(0, MAX_SAMPLES).map((row) => clues.name(row.cells[at] ?? ''));
   const isLikeRows = (top: string, at: number) =>
-    DETAIL.test(top) ||
-    (clues.name(top).isLikely && most(below(at), (one) => one.isPossible));
+    DETAIL.test(top) || clues.name(top).isLikely;
   const lacks = (top: string, at: number) =>
     top && most(below(at), (one) => one.isFull || DETAIL.test(one.text));
   return rows.length > 1 && !cells.some(isLikeRows) && cells.some(lacks);
@@ -68,15 +65,22 @@ function lacksWhatRowsHave({ cells }: Row, rows: Row[], clues: Clues): boolean {
 function turnUpright(rows: Row[], clues: Clues): Row[] {
   const [top] = rows;
   if (!top?.cells.every(hasLetter) || rows.length > MAX_SAMPLES) return rows;
-  const side = rows.map(({ cells }) => cells[0] ?? '');
-  const isOnItsSide =
-    isKnownHeader([...new Set(side)], false, clues) ||
-    rows.some(({ cells }) => cells.every(clues.number));
-  if (!isOnItsSide || isKnownHeader(top.cells, true, clues)) return rows;
+  const side = [...new Set(rows.map(({ cells }) => cells[0] ?? ''))];
+  const hasNumberRow = rows.some(({ cells }) => cells.every(clues.number));
+  const isTurned = hasNumberRow || isKnownHeader(side, false, clues);
+  if (!isTurned || isKnownHeader(top.cells, true, clues)) return rows;
   const lines = rows.map(({ line }) => line);
   const column = (at: number) => rows.map(({ cells }) => cells[at] ?? '');
   return top.cells.map((_, at) => ({ ...top, lines, cells: column(at) }));
 }
+
+const isSubheader = ({ cells }: Row, { heading, name }: Clues) =>
+  cells.some((cell) => heading(cell).isBare) &&
+  !cells.some((cell) => DETAIL.test(cell) || name(cell).isLikely);
+
+/** A merged heading also stands over the empty cells after it. */
+const under = (top: Row) => (cell: string, at: number) =>
+  `${top.cells.slice(0, at + 1).findLast(Boolean) ?? ''} ${cell}`.trim();
 
 /** Each header begins a table of its own. */
 function splitTables(rows: Row[], clues: Clues): Table[] {
@@ -85,9 +89,12 @@ function splitTables(rows: Row[], clues: Clues): Table[] {
   for (const row of rows) {
     const isOnTop = tables.length === 1;
     const isTitle = isOnTop && !top.rows[0] && !row.cells.filter(Boolean)[1];
-    if (isKnownHeader(row.cells, isOnTop, clues))
+    const { header, rows: body } = tables.at(-1) ?? top;
+    if (header?.cells.includes('') && !body[0] && isSubheader(row, clues))
+      header.cells = row.cells.map(under(header));
+    else if (isKnownHeader(row.cells, isOnTop, clues))
       tables.push({ header: row, rows: [] });
-    else if (!isTitle) tables.at(-1)?.rows.push(row);
+    else if (!isTitle) body.push(row);
   }
   if (top.rows[0] && lacksWhatRowsHave(top.rows[0], top.rows.slice(1), clues))
     top.header = top.rows.shift();
@@ -158,7 +165,8 @@ function readTable({ header, rows }: Table, delimiter: string, clues: Clues) {
 export function readTables(lines: Line[], clues: Clues): Entry[] {
   for (const delimiter of DELIMITERS) {
     const all = lines.flatMap((line) => {
-      const cells = splitCells(line.mark + line.text, delimiter);
+      const row = line.mark + line.text.replace(/^\||\|$/g, '');
+      const cells = splitCells(row, delimiter);
       return cells.length > 1 ? { line, lines: [line], cells } : [];
     });
     const entries = splitTables(turnUpright(all, clues), clues)

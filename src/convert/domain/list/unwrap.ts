@@ -35,7 +35,8 @@ const CSV_MESSAGE = atStart(`(?:${STAMP},"([^"]*)",|Date,User.*)`);
 const TABBED_MESSAGE = atStart(`${STAMP}\t([^\t]*)\t(?=([^\t]*)$)`);
 // Slack, Discord, Telegram, Webex and Teams put the sender on a line above the message.
 const SENDER_LINES = [
-  String.raw`(?!${STAMP}$)([^\t:]{1,60}?)(?: [—–-]|[,:])?(?: {1,4}|(?=\[))${STAMP}:?$`,
+  String.raw`(?!${STAMP}$)([^\t:]{1,60}?)(?: [—–-]|[,:])?(?: {1,4}|(?=\[))${STAMP}(?::|,? \(?(?:[Ee]dited|..됨)\)?)?$`,
+  String.raw`(?:From|보낸 ?사람) ?: ?([\d ()+-]{9,20})$`,
   String.raw`(?=\[)${STAMP} ([^\t:\d]{1,60})$`,
 ].map(atStart);
 const STAMP_UNDER_SENDER = new RegExp(
@@ -67,9 +68,8 @@ function splitRows(pasted: string): string[] {
 
 /** Unlike a sheet, a chat has no header, and words and numbers share its last column. */
 function isTabbedChat(rows: string[]): boolean {
-  const messages = rows
-    .filter((row) => /\t[^\t]+\t/.test(row))
-    .map((row) => TABBED_MESSAGE.exec(row)?.[2]);
+  const tabbed = rows.filter((row) => /\t[^\t]+\t/.test(row));
+  const messages = tabbed.map((row) => TABBED_MESSAGE.exec(row)?.[2]);
   const said = messages.join();
   return messages.every(Boolean) && hasLetter(said) && mayHoldNumber(said);
 }
