@@ -30,6 +30,7 @@ const MAX_NAME_LENGTH = 80;
 // Only a short particle, such as "van", is written so in a name.
 const LOWER_CASE_WORD = /(?:^| )[a-zß-ÿа-я]+$| (?!dell|bint)[a-zß-ÿ]{4,} /;
 const AFTER_INVERTED_NAME = /(?<=^\S+, \S+) .*/;
+const SURNAME_CAPITALS = /(?<=^\S+[a-z] [A-Z])[A-Z]{4,}$/;
 const LETTER_OR_TIME = /^.?$|\d:\d\d/;
 const NINE_DIGITS = /(?:[\d０-９][^\w:가-힣]{0,3}){9}/;
 const STUDENT_ID = /^(?:19|20)\d{8}$/;
@@ -45,8 +46,9 @@ function scoreName(name: string): number {
     const child = name.slice(0, last.start).replace(/(?:['’]s)?[ (]*$/, '');
     return child ? scoreName(child) : POSSIBLE;
   }
+  const usual = name.replace(SURNAME_CAPITALS, (rest) => rest.toLowerCase());
+  const score = nameLikeness(usual.replace(AFTER_INVERTED_NAME, ''));
   // 한 학기 and "Post unfilled" are not written as names are.
-  const score = nameLikeness(name.replace(AFTER_INVERTED_NAME, ''));
   if (/^[가-힣]+ [가-힣]+$/.test(name)) return Math.min(score, POSSIBLE);
   if (score < SURE && readHeading(name).isBare) return 0;
   const isKnown = score >= (name.includes(' ') ? SURE : LIKELY);

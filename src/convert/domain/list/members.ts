@@ -3,7 +3,6 @@ import { hasHangul } from './clues';
 import { hasRepeats, isFramed, mean, most, type Entry } from './records';
 import { speaksOfList } from './sentences';
 
-const SIGNS = ['isFull', 'isPossible'] as const;
 const MAX_STRAYS = 2;
 const NEARLY_ALL = 0.75;
 const HEADING = /:$|^[#[<【]|^\*\S/;
@@ -70,7 +69,7 @@ function findRepeating(entries: Entry[]): Entry[] {
     sure.length > 1 ? [listed.filter(({ name }) => name.isFull)] : [],
   ];
 
-  const lists = SIGNS.flatMap((sign) => {
+  const lists = (['isFull', 'isPossible'] as const).flatMap((sign) => {
     const isList = (group: Entry[]) =>
       mayBePeople(group) && most(group, (one) => holdsName(one, sign));
     return shapes.map((groups) => groups.filter(isList).flat());
@@ -90,6 +89,7 @@ function findAlike(entries: Entry[], repeating: Set<Entry>): Entry[] {
   const list = [...repeating].filter(({ name }) => name.isPossible);
   const areFull = most(list, ({ name }) => name.isFull);
   const areBare = most(list, (one) => !one.phone && !hasCompany(one));
+  const allHaveNumbers = list[1] && list.slice(1).every((one) => one.phone);
   const areDense = hasRepeats(list, ({ line }) => line.block);
   const full = groupInto(list, (one) => one.name.isFull && layoutOf(one));
   const isLaidOutAlike = (entry: Entry) => full.get(layoutOf(entry))?.[1];
@@ -107,6 +107,7 @@ function findAlike(entries: Entry[], repeating: Set<Entry>): Entry[] {
     if (phone) return isFramed(entry) ? name.text : name.weight > 0;
     const isNote = shape === 'line' && !entry.hasLead && REMARK.test(line.text);
     if (shape === 'sentence' || (isNote && !areBare)) return false;
+    if (allHaveNumbers && at === 0 && entry.hasLead && !line.mark) return false;
     // `24 박찬` is too short to be sure, but is laid out as full names are.
     if (cells[1] && isLaidOutAlike(entry)) return name.weight > 0;
 

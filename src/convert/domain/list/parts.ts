@@ -160,11 +160,10 @@ export function splitParts(line: string, clues: Clues): Part[] {
 
 export const isWords = ({ kind }: Part) => kind !== 'detail';
 
-export const findNumber = (parts: Part[]) =>
-  best(
-    parts.filter(({ phone, gap }) => phone && !FAX.test(gap)),
-    ({ phone, gap }) => rankNumber(gap, phone),
-  );
+export function findNumber(parts: Part[]) {
+  const numbers = parts.filter(({ phone, gap }) => phone && !FAX.test(gap));
+  return best(numbers, ({ phone, gap }) => rankNumber(gap, phone));
+}
 
 /** The number in a cell, which a sheet may have written as an amount. Digits that are none, such as 1.02E+09, stay to be mended. */
 export function readNumberCell(text: string, clues: Clues): PhoneNumber | null {

@@ -37,10 +37,10 @@ const FIRST_PERSON =
   /\b(?:my (?:new )?(?:num|no\b|cell|mob|phone)|(?:me?ine|me|i)\b)|(?:^|\s)(?:[제내] ?(?:[꺼거것건]|번호|연락처)|(?:[저나][는도요]?|[전난]|여기)(?![가-힣]))|[我私]/i;
 // A mail's header, and whom to ask, have names and numbers but are about the list.
 const ABOUT_THE_LIST =
-  /^(?:from|to|b?cc|subject|venue|location|where|장소|위치|보낸 ?사람|받는 ?사람|참조|제목) ?:|^[^가-힣]{0,3}(?:문의(?:처|는|사항)?|작성자)(?![가-힣])|^(?:[^\d ]+ ){2,9}[\d-]+ ?번?으?로 (?:문자|연락|전화|문의)|\b(?:questions|queries|enquiries)\b/i;
+  /^(?:from|to|b?cc|subject|venue|location|where|장소|위치|보낸 ?사람|받는 ?사람|참조|제목) ?:|^[^가-힣]{0,3}(?:문의(?:처|는|사항)?|작성자)(?![가-힣])|^(?:[^\d ]{1,20} ){2,9}[\d-]{9,13} ?번?으?로 (?:문자|연락|전화|문의)|\b(?:questions|queries|enquiries)\b/i;
 
 const SOMEONE_ELSES = [
-  /\b(?:his|her|their|the \w+|(?!here|that|it)\w+['’]s) (?:number|phone|cell|is(?! [a-z]{3}))\b(?!\D*[?.!] (?:I|mine)\b)/i,
+  /\b(?:his|her|their|the \w+|(?!here|that|it)\w+['’]s) (?:number|phone|cell|is(?! [a-z]{3}))\b(?!\D{0,80}[?.!] (?:I|mine)\b)/i,
   /\d{4} ?\?|누구|\bwho(?:se| is|['’]s th)/i,
   /(?:\b(?:the \w+|him|her|them)(?: on| at)?(?= )|\bis on|\bhers|your number|[가-힣][^\s요다폰화뀐할단인제내새!.,~] (?:전화)?번호는?)[:?]? \(?\d\d/i,
 ];

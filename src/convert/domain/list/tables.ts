@@ -104,9 +104,8 @@ function splitTables(rows: Row[], clues: Clues): Table[] {
 function readRow(row: Row, subject: Subject, columns: Column[], clues: Clues) {
   const textOf = (column?: Column) => (column && row.cells[column.at]) ?? '';
   const phoneIn = (column?: Column) => readNumberCell(textOf(column), clues);
-  const number = best(subject.numbers, (one) =>
-    phoneIn(one) ? rankNumber(one.text) : -Infinity,
-  );
+  const filled = subject.numbers.filter(phoneIn);
+  const number = best(filled, (one) => rankNumber(one.text));
   const cells = columns.slice(0, row.cells.length).map((one): Cell => {
     const other = one === number ? 'number' : 'leftOut';
     const role = subject.names.includes(one) ? 'name' : other;
