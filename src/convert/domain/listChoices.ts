@@ -1,6 +1,6 @@
 import type { NameReading } from '@/extraction/domain/readName';
 import { hasLetter } from './list/clues';
-import type { ColumnRole } from './list/readList';
+import type { ColumnRole } from './list/pastedList';
 import type { PeopleList } from './people';
 import { isCorrection } from './compareTexts';
 

@@ -6,7 +6,8 @@ import {
   type NameReading,
 } from '@/extraction/domain/readName';
 import { countCharacters } from '@/lib/domain/cleanText';
-import { readList, type ListedPerson, type PastedList } from './list/readList';
+import type { ListedPerson, PastedList } from './list/pastedList';
+import { readList } from './list/readList';
 import type { ListChoices, RowChoice } from './listChoices';
 
 export const MAX_NAME_LENGTH = 1000;

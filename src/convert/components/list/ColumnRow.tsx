@@ -8,7 +8,7 @@ import { Tappable } from '@/components/Tappable';
 import { NameChoice } from '@/extraction';
 import { t } from '@/strings';
 import { useConverter } from '../../converter';
-import type { ColumnRole, ListColumn } from '../../domain/list/readList';
+import type { ColumnRole, ListColumn } from '../../domain/list/pastedList';
 import { excerpt } from '../../listWords';
 
 const ROLES = ['name', 'number', 'before', 'after', 'leftOut'] as const;

@@ -169,7 +169,7 @@ export function findMembers(entries: Entry[]): Set<Entry> {
     if (shape === 'sentence') return isAmong;
     const asIfStacked = { ...entry, lines: [line, line] };
     if (![entry, asIfStacked].some((one) => usual.has(looksOf(one))))
-      return isStrong && (isAmong || (isBeside && !hasLead));
+      return isStrong && (isAmong || (isBeside && !hasLead && name.isPlain));
     const goesOn = markOf(entry) && (isStrong || name.isFull === areFull);
     return isAmong || isBeside || goesOn;
   }

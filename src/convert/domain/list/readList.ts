@@ -10,8 +10,6 @@ import { applyRoles } from './roles';
 import { isSentence } from './sentences';
 import { unwrap } from './unwrap';
 
-export type * from './pastedList';
-
 export const MAX_LIST_PEOPLE = 200;
 export const MAX_LIST_LENGTH = 1_000_000;
 

@@ -35,9 +35,13 @@ const AFTER_OWNER =
 
 const FIRST_PERSON =
   /\b(?:my (?:new )?(?:num|no\b|cell|mob|phone)|(?:me?ine|me|i)\b)|(?:^|\s)(?:[제내] ?(?:[꺼거것건]|번호|연락처)|(?:[저나][는도요]?|[전난]|여기)(?![가-힣]))|[我私]/i;
-// A mail's header, and whom to ask, have names and numbers but are about the list.
-const ABOUT_THE_LIST =
-  /^(?:from|to|b?cc|subject|venue|location|where|장소|위치|보낸 ?사람|받는 ?사람|참조|제목) ?:|^[^가-힣]{0,3}(?:문의(?:처|는|사항)?|작성자)(?![가-힣])|^(?:[^\d ]{1,20} ){2,9}[\d-]{9,13} ?번?으?로 (?:문자|연락|전화|문의)|\b(?:questions|queries|enquiries)\b/i;
+// These read like people, but are about the list: a mail's header, whom to ask, "Table 1, Table 2".
+const ABOUT_THE_LIST = [
+  /^(?:from|to|b?cc|subject|venue|location|where|장소|위치|보낸 ?사람|받는 ?사람|참조|제목) ?:/i,
+  /^[^가-힣]{0,3}(?:문의(?:처|는|사항)?|작성자)(?![가-힣])|\b(?:questions|queries|enquiries)\b/i,
+  /^(?:[^\d ]{1,20} ){2,9}[\d-]{9,13} ?번?으?로 (?:문자|연락|전화|문의)/,
+  /^(\D{2,20}) [A1]\t\1 [B2]\b/,
+];
 
 const SOMEONE_ELSES = [
   /\b(?:his|her|their|the \w+|(?!here|that|it)\w+['’]s) (?:number|phone|cell|is(?! [a-z]{3}))\b(?!\D{0,80}[?.!] (?:I|mine)\b)/i,
@@ -66,7 +70,8 @@ export function passesNumberOn(text: string, sender: string): boolean {
 export const maskAs = (sign: string) => (text: string) =>
   sign.repeat(text.length);
 export const speaksOfSelf = (text: string) => FIRST_PERSON.test(text);
-export const speaksOfList = (text: string) => ABOUT_THE_LIST.test(text);
+export const speaksOfList = (text: string) =>
+  ABOUT_THE_LIST.some((sign) => sign.test(text));
 
 export function isSentence(text: string): boolean {
   const words = text.toLowerCase().split(' ', MAX_NAME_WORDS + 1);

@@ -54,7 +54,7 @@ function isKnownHeader(cells: string[], isOnTop: boolean, clues: Clues) {
 function lacksWhatRowsHave({ cells }: Row, rows: Row[], clues: Clues): boolean {
   const below = (at: number) =>
     rows.slice(0, MAX_SAMPLES).map((row) => clues.name(row.cells[at] ?? ''));
-  const isLikeRows = (top: string, at: number) =>
+  const isLikeRows = (top: string) =>
     DETAIL.test(top) || clues.name(top).isLikely;
   const lacks = (top: string, at: number) =>
     top && most(below(at), (one) => one.isFull || DETAIL.test(one.text));
