@@ -286,8 +286,10 @@ export function createPreview(
 }
 
 /** Code is slow on its first run, so Select has it run on a few contacts while the user is still choosing. */
-export function warmUpPreview(contacts: BatchPeople['contacts']): void {
-  const templates = { current: [], former: [] };
+export function warmUpPreview(
+  contacts: BatchPeople['contacts'],
+  templates: KnownTemplates,
+): void {
   createPreview(
     { contacts, selected: contacts.slice(0, 20) },
     { template: PLACEHOLDER, templates, region: null, assistant: null },

@@ -19,7 +19,7 @@ interface Props {
   onSaved: (category: Category) => void;
 }
 
-/** Holds what is typed. The two inputs show a key at once, and the rest of the form follows. */
+/** Holds what is typed. A key shows at once in its own input, and the rest of the form follows. */
 export function CategoryForm({ existing, shapeIndex = 0, onSaved }: Props) {
   const [name, setName] = useState(existing?.name ?? '');
   const [template, setTemplate] = useState(() =>
@@ -34,11 +34,14 @@ export function CategoryForm({ existing, shapeIndex = 0, onSaved }: Props) {
     latest.current = typed;
   });
 
+  const followed = useDeferredValue(typed);
+  const texts = textsOf(typeof template === 'string' ? typed : followed);
+
   return (
-    <TypedTexts value={textsOf(typed)}>
+    <TypedTexts value={{ ...texts, name }}>
       <CategoryFormBody
         existing={existing}
-        typed={useDeferredValue(typed)}
+        typed={followed}
         latest={latest}
         onName={setName}
         onTemplate={setTemplate}

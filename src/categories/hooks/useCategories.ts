@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { oncePerObject } from '@/lib/domain/oncePerObject';
 import type { Category } from '../domain/category';
 import type { KnownTemplates } from '../domain/template';
 import type { SavedCategories } from '../domain/savedCategories';
@@ -17,15 +17,14 @@ export function useCategoriesLoaded(): boolean {
   return useSaved() !== NONE;
 }
 
+// The rules compile each list of templates once, so every screen gets the same lists.
+const templatesOf = oncePerObject((saved: SavedCategories) => ({
+  current: saved.categories.map(({ template }) => template),
+  former: saved.formerTemplates,
+}));
+
 export function useTemplates(): KnownTemplates {
-  const saved = useSaved();
-  return useMemo(
-    () => ({
-      current: saved.categories.map(({ template }) => template),
-      former: saved.formerTemplates,
-    }),
-    [saved],
-  );
+  return templatesOf(useSaved());
 }
 
 export function useChangeCategories() {

@@ -46,12 +46,8 @@ export function readBook(): SampleBook {
   if (last?.text !== text) {
     const stored: { access: ContactsAccess; contacts: SampleContact[] } =
       JSON.parse(text);
-    const book = {
-      ...stored,
-      contacts: new Map(
-        stored.contacts.map((contact) => [contact.id, contact]),
-      ),
-    };
+    const book: SampleBook = { ...stored, contacts: new Map() };
+    for (const one of stored.contacts) book.contacts.set(one.id, one);
     readChanges().forEach((change) => apply(book, change));
     last = { text, book };
   }

@@ -4,6 +4,7 @@ import {
   type TemplateLabel,
 } from '@/categories/domain/template';
 import { escapePattern } from '@/lib/domain/foldText';
+import { oncePerObject } from '@/lib/domain/oncePerObject';
 
 export interface Span {
   start: number;
@@ -57,19 +58,7 @@ function compile(template: string): Label[] {
   return [{ prefix, suffix, length, characters, before, after }];
 }
 
-/** Remembers what `build` made of each list of templates, since every keystroke needs it. */
-export function oncePerList<Built>(
-  build: (templates: readonly string[]) => Built,
-) {
-  const built = new WeakMap<readonly string[], Built>();
-  return (templates: readonly string[]) => {
-    const result = built.get(templates) ?? build(templates);
-    built.set(templates, result);
-    return result;
-  };
-}
-
-const labelsOf = oncePerList((templates) =>
+const labelsOf = oncePerObject((templates: readonly string[]) =>
   templates.flatMap(compile).sort((a, b) => b.length - a.length),
 );
 

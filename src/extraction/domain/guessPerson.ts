@@ -3,7 +3,8 @@ import {
   PLACEHOLDER,
   type KnownTemplates,
 } from '@/categories/domain/template';
-import { oncePerList, type Span } from './findLabels';
+import { oncePerObject } from '@/lib/domain/oncePerObject';
+import type { Span } from './findLabels';
 import { cutsIntoName, isDoubtfulCut } from './isDoubtfulCut';
 import { arePlainName, isPlainName } from './isPlainName';
 import { nameLikeness } from './nameLikeness';
@@ -40,7 +41,7 @@ function patternsOf(label: string): string[] {
   return [...phrase, ...words.filter(isTelling)];
 }
 
-const ownWordsOf = oncePerList((templates) => {
+const ownWordsOf = oncePerObject((templates: readonly string[]) => {
   const patterns = templates
     .flatMap((template) => cleanTemplate(template).split(PLACEHOLDER))
     .flatMap(patternsOf)

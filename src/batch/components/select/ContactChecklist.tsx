@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { templateOf, type Target } from '@/categories';
+import { templateOf, useTemplates, type Target } from '@/categories';
 import { StatePanel } from '@/components/StatePanel';
 import {
   ContactSearchField,
@@ -35,6 +35,7 @@ export function ContactChecklist({
   target,
   onPreview,
 }: Props) {
+  const templates = useTemplates();
   const search = useContactSearch(contacts);
   const selection = useSelection(contacts);
   // Those who were selected when it opened, so that one deselected by mistake stays in view.
@@ -60,9 +61,12 @@ export function ContactChecklist({
   }, [query, review]);
 
   useEffect(() => {
-    const timer = setTimeout(() => warmUpPreview(contacts), WARM_UP_MS);
+    const timer = setTimeout(
+      () => warmUpPreview(contacts, templates),
+      WARM_UP_MS,
+    );
     return () => clearTimeout(timer);
-  }, [contacts]);
+  }, [contacts, templates]);
 
   const nobody =
     contacts.length === 0 ? (
