@@ -5,6 +5,8 @@ import { TEST_PORT } from './scripts/port';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  // Most of a test's time is spent waiting for the page.
+  workers: '75%',
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${TEST_PORT}`,
