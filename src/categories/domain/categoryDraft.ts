@@ -6,7 +6,12 @@ export const MAX_CATEGORY_NAME_LENGTH = 30;
 
 // The palette runs round the color wheel, so its neighbors look alike.
 const COLORS_FAR_APART = [6, 1, 4, 9, 2, 7, 0, 5, 8, 3, 11, 10];
-const OUTER_SEPARATORS = /^[ /\\_|:·／＿｜–—-]+|[ /\\_|:·／＿｜–—-]+$/g;
+const SEPARATOR = String.raw`[ /\\_|:·／＿｜–—-]`;
+// Looking behind keeps a long run of them from being scanned again at each one.
+const OUTER_SEPARATORS = new RegExp(
+  `^${SEPARATOR}+|(?<!${SEPARATOR})${SEPARATOR}+$`,
+  'g',
+);
 const OUTER_PARENTHESES = /^\(([^()]*)\)$/;
 
 export type CategoryDraft = Pick<Category, 'name' | 'template' | 'colorIndex'>;
