@@ -4,7 +4,7 @@ import {
   QueryClient,
 } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { StorageError } from './storage/StorageError';
+import { throwUnlessStorageError } from './storage/StorageError';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -13,9 +13,7 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       gcTime: 0,
       // `mutate` would hide a fault. Thrown here, it becomes an unhandled rejection.
-      onError(error) {
-        if (!(error instanceof StorageError)) throw error;
-      },
+      onError: throwUnlessStorageError,
     },
   },
 });

@@ -18,6 +18,7 @@ import {
 import { foldText } from '@/lib/domain/foldText';
 import { groupInto } from '@/lib/domain/groupInto';
 import { createNumberIndex } from '@/lib/domain/phoneNumber';
+import { hasLetter } from '@/lib/domain/cleanText';
 import type { Candidate, Candidates } from './batchRow';
 
 const HANGUL_NAME = /^[가-힣 ]+$/;
@@ -54,7 +55,7 @@ function listedNamesOf(person: PersonReading): string[] {
 function holdsAsWords(text: string, name: string): boolean {
   const at = text.indexOf(name);
   const neighbors = text.charAt(at - 1) + text.charAt(at + name.length);
-  return at >= 0 && !/\p{L}/u.test(neighbors);
+  return at >= 0 && !hasLetter(neighbors);
 }
 
 function compare(

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { cleanText } from '@/lib/domain/cleanText';
 import { newId } from '@/lib/newId';
-import { StorageError } from '@/lib/storage/StorageError';
+import { throwUnlessStorageError } from '@/lib/storage/StorageError';
 import { useSingleFlight } from '@/lib/useSingleFlight';
 import { storedCategories } from '../storedCategories';
 import type { CategoryDraft } from '../domain/categoryDraft';
@@ -20,12 +20,10 @@ async function saveCategory(draft: CategoryDraft, existing?: Category) {
     createdAt: existing?.createdAt ?? now,
     updatedAt: now,
   };
-  try {
-    await storedCategories.update((saved) => putCategory(saved, category));
-  } catch (error) {
-    // The user has been told, and has the category until the app closes.
-    if (!(error instanceof StorageError)) throw error;
-  }
+  // If storage fails, the user is told, and has the category until the app closes.
+  await storedCategories
+    .update((saved) => putCategory(saved, category))
+    .catch(throwUnlessStorageError);
   return category;
 }
 

@@ -1,5 +1,5 @@
 import type { NameReading } from '@/extraction/domain/readName';
-import { hasLetter } from './list/clues';
+import { hasLetter } from '@/lib/domain/cleanText';
 import type { ColumnRole } from './list/pastedList';
 import type { PeopleList } from './people';
 import { isCorrection } from './compareTexts';

@@ -1,4 +1,4 @@
-import { cleanText, countCharacters } from '@/lib/domain/cleanText';
+import { cleanText, countCharacters, hasLetter } from '@/lib/domain/cleanText';
 import { isPlainName } from './isPlainName';
 import type { NameReading } from './readName';
 
@@ -31,7 +31,7 @@ export function isWorthAsking({
     method === 'none' &&
     concern === 'notPlain' &&
     SEPARATOR.test(original) &&
-    /\p{L}/u.test(original) &&
+    hasLetter(original) &&
     !PHONE_NUMBER.test(original) &&
     !EMAIL_SIGN.test(original)
   );

@@ -1,4 +1,5 @@
 import type { ContactSummary } from '@/contacts/domain/book/addressBook';
+import { hasLetter } from '@/lib/domain/cleanText';
 import type { Concern } from './readName';
 
 /** Why a batch row starts off, and why Save asks first. */
@@ -17,5 +18,5 @@ export function hasOnlyNumber({
   displayName,
   hasNameParts,
 }: ContactSummary): boolean {
-  return !hasNameParts && !/\p{L}/u.test(displayName);
+  return !hasNameParts && !hasLetter(displayName);
 }

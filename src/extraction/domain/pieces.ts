@@ -3,6 +3,7 @@ import {
   splitTemplate,
   type KnownTemplates,
 } from '@/categories/domain/template';
+import { hasLetter } from '@/lib/domain/cleanText';
 import { extractName } from './extractName';
 import { findLabels, type LabelCut, type Span } from './findLabels';
 import { keyOf, placeOf, splitPieces, type Piece } from './splitPieces';
@@ -53,7 +54,7 @@ function indexOfName(text: string, name: string): number {
 
 /** With {name}님 saved, the 님 of 부장님 is still part of the title. */
 const cutsTitle = (text: string, at: number) =>
-  /\p{L}/u.test(text.charAt(at)) &&
+  hasLetter(text.charAt(at)) &&
   readWords(text).some(
     (word) => isTitle(word) && word.start < at && at <= word.end,
   );

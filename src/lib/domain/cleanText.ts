@@ -23,3 +23,5 @@ export function cleanText(text: string): string {
 export function countCharacters(text: string): number {
   return text.replace(SURROGATE_PAIRS, '.').length;
 }
+
+export const hasLetter = (text: string) => /\p{L}/u.test(text);

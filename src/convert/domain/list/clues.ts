@@ -4,6 +4,7 @@ import { isFullName, nameLikeness } from '@/extraction/domain/nameLikeness';
 import { suggestName } from '@/extraction/domain/suggestName';
 import { readWords } from '@/extraction/domain/words/readWords';
 import { readPhoneNumber } from '@/lib/domain/phoneNumber';
+import { hasLetter } from '@/lib/domain/cleanText';
 import { readHeading } from './headings';
 import type { ListSettings } from './pastedList';
 import { isSentence, LIKELY, POSSIBLE, SURE } from './sentences';
@@ -35,7 +36,6 @@ const LETTER_OR_TIME = /^.?$|\d:\d\d/;
 const NINE_DIGITS = /(?:[\d０-９][^\w:가-힣]{0,3}){9}/;
 const STUDENT_ID = /^(?:19|20)\d{8}$/;
 
-export const hasLetter = (text: string) => /\p{L}/u.test(text);
 export const hasHangul = (text: string) => /[가-힣]/.test(text);
 export const mayHoldNumber = (text: string) => NINE_DIGITS.test(text);
 

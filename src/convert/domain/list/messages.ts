@@ -1,5 +1,6 @@
 import { groupInto } from '@/lib/domain/groupInto';
-import { hasLetter, type Clues } from './clues';
+import { hasLetter } from '@/lib/domain/cleanText';
+import { type Clues } from './clues';
 import { findMembers } from './members';
 import { readPerson } from './places';
 import type { Entry, Line } from './records';

@@ -1,8 +1,8 @@
 import { nameLikeness } from '@/extraction/domain/nameLikeness';
-import { cleanText } from '@/lib/domain/cleanText';
+import { cleanText, hasLetter } from '@/lib/domain/cleanText';
 import { incompleteNumber, withAsciiSigns } from '@/lib/domain/phoneNumber';
 import type { PhoneNumber } from '@/lib/domain/phoneNumber';
-import { hasHangul, hasLetter, NO_NAME, type Clues, type Name } from './clues';
+import { hasHangul, NO_NAME, type Clues, type Name } from './clues';
 import { PARENT_LABEL, rankNumber } from './headings';
 import { best, most } from './records';
 import { findMentions, isSentence, maskAs } from './sentences';

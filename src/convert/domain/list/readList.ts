@@ -1,7 +1,7 @@
 import { isPlainName } from '@/extraction/domain/isPlainName';
 import { suggestName } from '@/extraction/domain/suggestName';
-import { cleanText } from '@/lib/domain/cleanText';
-import { createClues, hasLetter, type Clues } from './clues';
+import { cleanText, hasLetter } from '@/lib/domain/cleanText';
+import { createClues, type Clues } from './clues';
 import type { ListSettings, PastedList } from './pastedList';
 import { readPeople } from './people';
 import { readPerson } from './places';

@@ -1,5 +1,6 @@
 import { groupInto } from '@/lib/domain/groupInto';
-import { hasLetter, NO_NAME, type Clues } from './clues';
+import { hasLetter } from '@/lib/domain/cleanText';
+import { NO_NAME, type Clues } from './clues';
 import { rankNumber } from './headings';
 import { FIRST_PLACE_BONUS, readItems } from './places';
 import { best, inOrder, mean, most, unread } from './records';

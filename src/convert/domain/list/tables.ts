@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { cleanText } from '@/lib/domain/cleanText';
-import { hasLetter, NO_NAME, type Clues } from './clues';
+import { cleanText, hasLetter } from '@/lib/domain/cleanText';
+import { NO_NAME, type Clues } from './clues';
 import { findSubjects, joinName, type Column, type Subject } from './columns';
 import { namesPerson, rankNumber, type Heading } from './headings';
 import { readNumberCell } from './parts';

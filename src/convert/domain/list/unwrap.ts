@@ -1,6 +1,6 @@
-import { cleanText } from '@/lib/domain/cleanText';
+import { cleanText, hasLetter } from '@/lib/domain/cleanText';
 import { withAsciiSigns } from '@/lib/domain/phoneNumber';
-import { hasLetter, mayHoldNumber } from './clues';
+import { mayHoldNumber } from './clues';
 import { most, type Line } from './records';
 
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
