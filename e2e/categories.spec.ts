@@ -207,6 +207,20 @@ test('a swipe with a mouse is no tap', async ({ page }) => {
   await expect(page.getByTestId('category-name')).toHaveCount(0);
 });
 
+test('the template is written with the key that changes the name, so never under the cursor', async ({
+  page,
+}) => {
+  await open(page);
+  await tap(page, 'tab-categories', 'new-category', 'category-name');
+  const template = await page
+    .getByTestId('category-template')
+    .evaluate((input: HTMLInputElement) => {
+      document.execCommand('insertText', false, 'Band');
+      return input.value;
+    });
+  expect(template).toBe('Band/{name}');
+});
+
 test('the insert button puts {name} at the cursor', async ({ page }) => {
   await open(page);
   await tap(page, 'tab-categories', 'new-category', 'category-template');

@@ -19,7 +19,7 @@ interface Props {
   onSaved: (category: Category) => void;
 }
 
-/** Holds what is typed. A key shows at once in its own input, and the rest of the form follows. */
+/** Holds what is typed. Both inputs show a key at once, or one could change under the cursor. The rest follows. */
 export function CategoryForm({ existing, shapeIndex = 0, onSaved }: Props) {
   const [name, setName] = useState(existing?.name ?? '');
   const [template, setTemplate] = useState(() =>
@@ -34,14 +34,11 @@ export function CategoryForm({ existing, shapeIndex = 0, onSaved }: Props) {
     latest.current = typed;
   });
 
-  const followed = useDeferredValue(typed);
-  const texts = textsOf(typeof template === 'string' ? typed : followed);
-
   return (
-    <TypedTexts value={{ ...texts, name }}>
+    <TypedTexts value={textsOf(typed)}>
       <CategoryFormBody
         existing={existing}
-        typed={followed}
+        typed={useDeferredValue(typed)}
         latest={latest}
         onName={setName}
         onTemplate={setTemplate}
