@@ -1,49 +1,92 @@
-import {
-  useDeferredValue,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { useRef } from 'react';
+import { ScrollView, View, type TextInput } from 'react-native';
+import { Button } from '@/components/Button';
+import { LabelledField } from '@/components/LabelledField';
+import { StickyFooter } from '@/components/StickyFooter';
+import { StoreInput } from '@/components/StoreInput';
+import { cleanText, countCharacters } from '@/lib/domain/cleanText';
 import { t } from '@/strings';
-import type { Category } from '../domain/category';
-import { findShape, textsOf } from '../domain/categoryDraft';
-import { templateToShow } from '../templateToShow';
-import { CategoryFormBody } from './CategoryFormBody';
-import { TypedTexts } from './TypedInput';
+import { MAX_CATEGORY_NAME_LENGTH } from '../domain/categoryDraft';
+import {
+  useCategoryForm,
+  type CategoryFormOptions,
+} from '../hooks/useCategoryForm';
+import { ColorPicker } from './ColorPicker';
+import { SamplePanel } from './SamplePanel';
+import { ShapePicker } from './ShapePicker';
+import { TemplateField } from './TemplateField';
 
-interface Props {
-  existing: Category | undefined;
-  /** The shape that a new category starts with. */
-  shapeIndex?: number;
-  onSaved: (category: Category) => void;
-}
+export function CategoryForm(options: CategoryFormOptions) {
+  const { typed, draft, shape, setColorIndex, errorOf, submit } =
+    useCategoryForm(options);
+  const { name, template, colorIndex } = draft;
+  const templateInput = useRef<TextInput>(null);
+  const page = useRef<ScrollView>(null);
+  const fieldTops = useRef({ name: 0, template: 0 });
 
-/** Holds what is typed. Both inputs show a key at once, or one could change under the cursor. The rest follows. */
-export function CategoryForm({ existing, shapeIndex = 0, onSaved }: Props) {
-  const [name, setName] = useState(existing?.name ?? '');
-  const [template, setTemplate] = useState(() =>
-    existing
-      ? (findShape(existing, t.editor.shapes) ??
-        templateToShow(existing.template))
-      : (t.editor.shapes[shapeIndex] ?? ''),
-  );
-  const typed = useMemo(() => ({ name, template }), [name, template]);
-  const latest = useRef(typed);
-  useLayoutEffect(() => {
-    latest.current = typed;
-  });
+  function saveOrShowFault() {
+    const faulty = submit();
+    if (faulty) page.current?.scrollTo({ y: fieldTops.current[faulty] });
+  }
 
   return (
-    <TypedTexts value={textsOf(typed)}>
-      <CategoryFormBody
-        existing={existing}
-        typed={useDeferredValue(typed)}
-        latest={latest}
-        onName={setName}
-        onTemplate={setTemplate}
-        onSaved={onSaved}
-      />
-    </TypedTexts>
+    <>
+      <ScrollView
+        ref={page}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="px-4 py-3"
+      >
+        <SamplePanel template={template} colorIndex={colorIndex} />
+        <View
+          onLayout={({ nativeEvent }) =>
+            (fieldTops.current.name = nativeEvent.layout.y)
+          }
+        >
+          <LabelledField
+            label={t.editor.name}
+            counter={`${countCharacters(cleanText(name))}/${MAX_CATEGORY_NAME_LENGTH}`}
+            error={errorOf('name')}
+          >
+            <StoreInput
+              testID="category-name"
+              aria-label={t.editor.name}
+              store={typed}
+              textOf={(now) => now.name}
+              autoFocus={!options.existing}
+              placeholder={shape && t.editor.namePlaceholder(shape.example)}
+              onChangeText={(text) => typed.setState({ name: text })}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => templateInput.current?.focus()}
+            />
+          </LabelledField>
+        </View>
+        <View
+          onLayout={({ nativeEvent }) =>
+            (fieldTops.current.template = nativeEvent.layout.y)
+          }
+        >
+          <TemplateField
+            inputRef={templateInput}
+            typed={typed}
+            template={template}
+            error={errorOf('template')}
+          />
+        </View>
+        <ShapePicker
+          selected={shape}
+          onSelect={(chosen) => typed.setState({ template: chosen })}
+        />
+        <ColorPicker selected={colorIndex} onSelect={setColorIndex} />
+      </ScrollView>
+      <StickyFooter>
+        <Button
+          testID="category-save"
+          className="flex-1"
+          label={t.common.save}
+          onPress={saveOrShowFault}
+        />
+      </StickyFooter>
+    </>
   );
 }

@@ -1,31 +1,35 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
+import type { StoreApi } from 'zustand';
 import { LabelledField } from '@/components/LabelledField';
 import { Pill } from '@/components/Pill';
 import { selectRange } from '@/components/selectRange';
+import { StoreInput } from '@/components/StoreInput';
 import { Tappable } from '@/components/Tappable';
 import { countCharacters } from '@/lib/domain/cleanText';
 import { t } from '@/strings';
+import { textsOf, type TypedCategory } from '../domain/categoryDraft';
 import {
   cleanTemplate,
   findOtherBraces,
   hasPlaceholder,
   MAX_TEMPLATE_LENGTH,
 } from '../domain/template';
-import { TypedInput } from './TypedInput';
 
 interface Props {
   inputRef: RefObject<TextInput | null>;
+  typed: StoreApi<TypedCategory>;
+  /** May be a key behind what is typed. */
   template: string;
   error: string | null;
-  onChange: (template: string) => void;
 }
 
-export function TemplateField({ inputRef, template, error, onChange }: Props) {
+export function TemplateField({ inputRef, typed, template, error }: Props) {
   const { placeholder } = t.editor;
   const otherBraces = findOtherBraces(template);
   const selection = useRef<{ start: number; end: number } | null>(null);
   const [insertion, setInsertion] = useState<{ end: number } | null>(null);
+  const change = (text: string) => typed.setState({ template: text });
 
   useEffect(() => {
     if (!insertion) return;
@@ -34,11 +38,9 @@ export function TemplateField({ inputRef, template, error, onChange }: Props) {
   }, [insertion, inputRef]);
 
   function insertPlaceholder() {
-    const { start, end } = selection.current ?? {
-      start: template.length,
-      end: template.length,
-    };
-    onChange(template.slice(0, start) + placeholder + template.slice(end));
+    const text = textsOf(typed.getState()).template;
+    const { start = text.length, end = text.length } = selection.current ?? {};
+    change(text.slice(0, start) + placeholder + text.slice(end));
     setInsertion({ end: start + placeholder.length });
   }
 
@@ -62,11 +64,13 @@ export function TemplateField({ inputRef, template, error, onChange }: Props) {
         )
       }
     >
-      <TypedInput
+      <StoreInput
         ref={inputRef}
-        field="template"
         testID="category-template"
-        onChangeText={onChange}
+        aria-label={t.editor.template}
+        store={typed}
+        textOf={(now) => textsOf(now).template}
+        onChangeText={change}
         onSelectionChange={({ nativeEvent }) =>
           (selection.current = nativeEvent.selection)
         }

@@ -1,4 +1,6 @@
-import { useEffect, useState, type RefObject } from 'react';
+import { startTransition, useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import {
   discardQuestion,
   useLeaveQuestion,
@@ -6,6 +8,7 @@ import {
 import { t } from '@/strings';
 import {
   findDraftProblems,
+  findShape,
   MAX_CATEGORY_NAME_LENGTH,
   nextColorIndex,
   textsOf,
@@ -13,6 +16,7 @@ import {
 } from '../domain/categoryDraft';
 import type { Category } from '../domain/category';
 import { MAX_TEMPLATE_LENGTH } from '../domain/template';
+import { templateToShow } from '../templateToShow';
 import { useCategories } from './useCategories';
 import { useSaveCategory } from './useSaveCategory';
 
@@ -29,18 +33,32 @@ const UNFINISHED = ['nameEmpty', 'nameTaken', 'noPlaceholder', 'noLabel'];
 
 export interface CategoryFormOptions {
   existing: Category | undefined;
-  /** May be a key behind `latest`. */
-  typed: TypedCategory;
-  latest: RefObject<TypedCategory>;
+  /** The shape that a new category starts with. */
+  shapeIndex?: number;
   onSaved: (category: Category) => void;
 }
 
 export function useCategoryForm({
   existing,
-  typed,
-  latest,
+  shapeIndex = 0,
   onSaved,
 }: CategoryFormOptions) {
+  const [typed] = useState(() =>
+    createStore<TypedCategory>(() => ({
+      name: existing?.name ?? '',
+      template: existing
+        ? (findShape(existing, t.editor.shapes) ??
+          templateToShow(existing.template))
+        : (t.editor.shapes[shapeIndex] ?? ''),
+    })),
+  );
+  // Only notes and the sample may lag behind a key. An input that did would change under the cursor.
+  const [shown, setShown] = useState(typed.getState);
+  useEffect(
+    () => typed.subscribe((now) => startTransition(() => setShown(now))),
+    [typed],
+  );
+
   const categories = useCategories();
   // As the form found them: while it saves, the list already holds its own category.
   const [others] = useState(() =>
@@ -52,13 +70,11 @@ export function useCategoryForm({
   const [triedSaving, setTriedSaving] = useState(false);
   const { save, saved } = useSaveCategory(existing);
 
-  const draft = { ...textsOf(typed), colorIndex };
+  const draftOf = (state: TypedCategory) => ({ ...textsOf(state), colorIndex });
+  const draft = draftOf(shown);
   const [initial] = useState(draft);
   const problems = findDraftProblems(draft, others);
-  const isChanged =
-    draft.name !== initial.name ||
-    draft.template !== initial.template ||
-    draft.colorIndex !== initial.colorIndex;
+  const isChanged = useStore(typed, (now) => !shallow(draftOf(now), initial));
 
   useLeaveQuestion(isChanged && !saved ? discardQuestion : null);
 
@@ -68,7 +84,9 @@ export function useCategoryForm({
   }, [saved, onSaved]);
 
   return {
+    typed,
     draft,
+    shape: typeof shown.template === 'string' ? undefined : shown.template,
     setColorIndex,
     errorOf(field: keyof typeof problems): string | null {
       const problem = problems[field];
@@ -79,7 +97,7 @@ export function useCategoryForm({
     /** Saves, or else gives the first field that is at fault. */
     submit() {
       setTriedSaving(true);
-      const finished = { ...textsOf(latest.current), colorIndex };
+      const finished = draftOf(typed.getState());
       const { name, template } = findDraftProblems(finished, others);
       if (name || template) return name ? 'name' : 'template';
       void save(finished);
