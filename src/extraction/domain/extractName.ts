@@ -19,6 +19,9 @@ interface Cut extends LabelCut {
 
 export const NO_TEMPLATES: readonly string[] = [];
 
+// Without its title, the contact 김 대표 or 큰언니 would be only 김 or 큰.
+const LONE_SYLLABLE = /(?:^|[^가-힣])[가-힣]$/;
+
 const isSafe = (cut: Cut) => !cut.doubtful;
 
 /** Takes every label off the text. A doubtful cut is made only as a contact's first. */
@@ -32,15 +35,21 @@ export function extractName(
   const former = source === 'contact' ? formerTemplates : NO_TEMPLATES;
   const textOf = ({ start, end }: Span) => text.slice(start, end);
 
+  const isDoubtful = (span: Span, cut: LabelCut) =>
+    isDoubtfulCut(text, span, cut) ||
+    (source === 'contact' &&
+      /^ ?[가-힣]/.test(cut.label.suffix) &&
+      LONE_SYLLABLE.test(text.substring(cut.end - 2, cut.end)));
+
   const cutsOf = (span: Span): Cut[] =>
     [
       ...findLabels(text, span, templates).map((cut) => ({
         ...cut,
-        doubtful: isDoubtfulCut(text, span, cut),
+        doubtful: isDoubtful(span, cut),
       })),
       ...findLabels(text, span, former).map((cut) => ({
         ...cut,
-        doubtful: isDoubtfulCut(text, span, cut) || isPlainName(textOf(span)),
+        doubtful: isDoubtful(span, cut) || isPlainName(textOf(span)),
       })),
     ].sort(
       (a, b) =>

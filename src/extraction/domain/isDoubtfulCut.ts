@@ -25,9 +25,9 @@ function splitsUnspacedName(label: Word, name: Word, joined: string): boolean {
   const { rate } = name.script;
   const words = readWords(joined);
   const standsApart = words.some(({ text }) => text === label.text);
-  // 도운스|님 and 장모|님 are cuts inside a title.
+  // 도운스|님, 장모|님 and 사촌|언니 are cuts inside a title.
   if (!standsApart && words.some(isPersonWord)) return true;
-  if (isPersonWord(name) && label.text === '님') return true;
+  if (isPersonWord(name) && isPersonWord(label)) return true;
   // 형 is the one honorific that many names end in.
   if (standsApart && isPersonWord(label) && label.text !== '형') return false;
 

@@ -123,6 +123,24 @@ test.each([
   },
 );
 
+test.each([
+  ['{name} 대표', '김 대표', '김'],
+  ['{name} 대표', '한빛 김 대표', '한빛 김'],
+  ['{name}쌤', '김쌤', '김'],
+  ['{name}언니', '큰언니', '큰'],
+])(
+  '%s does not leave the contact %s one syllable unasked, but typed text loses it',
+  (template, text, cut) => {
+    expect(read(text, [template])).toMatchObject({
+      name: text,
+      concern: 'doubtfulCut',
+      suggestion: null,
+    });
+    const typed = readTypedName(text, { current: [template], former: [] });
+    expect(typed.name).toBe(cut);
+  },
+);
+
 test('a former label that may be a surname is offered off, and never suggested', () => {
   const reading = read('Anna Reed Voss', [], ['{name} Voss']);
   expect(reading.suggestion).toBeNull();

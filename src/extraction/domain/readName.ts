@@ -38,11 +38,12 @@ export interface NameReading extends JudgedName {
 export function readStoredName(
   original: string,
   templates: KnownTemplates,
+  source: 'typed' | 'contact' = 'contact',
 ): NameReading {
   const { name: extracted, doubt } = extractName(
     original,
     templates.current,
-    'contact',
+    source,
     templates.former,
   );
   const whole = doubt?.whole ?? extracted;
@@ -69,7 +70,7 @@ export function readStoredName(
 export const readTypedName = (
   cleanedText: string,
   { current }: KnownTemplates,
-) => readStoredName(cleanedText, { current, former: NO_TEMPLATES });
+) => readStoredName(cleanedText, { current, former: NO_TEMPLATES }, 'typed');
 
 export function readContactName(
   { displayName, hasNameParts }: ContactSummary,

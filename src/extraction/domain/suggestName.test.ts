@@ -31,6 +31,7 @@ test.each([
   ['Quilters - Emma Stone', 'Emma Stone'],
   ['사진부장한나', '장한나'],
   ['Kevin Law School', 'Kevin'],
+  ['Jake High School', 'Jake'],
   ['Emma Walsh (mom of Liam)', 'Emma Walsh'],
   ['Minji Kim (Jenny)', 'Minji Kim'],
   ['篮球队李志强', '李志强'],
@@ -69,6 +70,10 @@ test.each([
   '小明妈妈',
   'Minji sister',
   'Max babysitter',
+  'Liam Daycare',
+  'Noah Pediatrician',
+  '지우 유치원',
+  '정우 태권도 관장님',
 ])('%s is not turned into someone else', (stored) => {
   expect(suggestName(stored)).toBeNull();
 });
@@ -97,6 +102,13 @@ test.each([
 ])('%s loses no word that could belong to the name', (stored) => {
   expect(suggestName(stored)).toBeNull();
 });
+
+test.each(['한빛 김부장', '태영 최과장', '한솔 이 대리'])(
+  'the firm and the surname of %s make no name',
+  (stored) => {
+    expect(suggestName(stored)).toBeNull();
+  },
+);
 
 test.each([
   ['Dave - Morgan Stanley', 'Dave', 'Morgan Stanley'],

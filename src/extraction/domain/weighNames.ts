@@ -23,13 +23,20 @@ const MAX_WORDS = 24;
 const BRACKET_PENALTY = 1.5;
 const CLOSE_BY = /^,? ?$/;
 const LONG_RUN = /,| .* .* /;
-const TEACHER = /^(?:선생|쌤|teacher|coach|tutor)$/i;
+const TEACHER = /^(?:선생|쌤|관장|사범|teacher|coach|tutor)$/i;
+const CHILD_CARE =
+  /(?:어린이집|유치원|daycare|preschool|kindergarten|pa?ediatrician)$/i;
+const ENDS_IN_LONE_SYLLABLE = /[가-힣]{2} [가-힣]$/;
 
 /** `following` holds the words between this name and the next. */
 function findRelation(text: string, run: NameRun, following: readonly Word[]) {
   const [first, second] = following;
   // "Emma Walsh (mom of Liam)" is Emma Walsh herself.
   if (second?.text === 'of') return undefined;
+  const isGivenName = () => !run.script.rate(run.text).isFull;
+  // "Liam Daycare" is where Liam goes.
+  if (following.some((word) => CHILD_CARE.test(word.text)) && isGivenName())
+    return following.at(-1);
   const isRelated =
     following.some(({ kind }) => kind === 'relative') ||
     // 민지 친구 is her friend, while 민지 대학 친구 and 민지(친구) are the user's.
@@ -38,7 +45,7 @@ function findRelation(text: string, run: NameRun, following: readonly Word[]) {
     // 민지 피아노 선생님 is most likely her teacher.
     (first?.kind === 'label' &&
       TEACHER.test(second?.text ?? '') &&
-      !run.script.rate(run.text).isFull);
+      isGivenName());
   return isRelated ? following.filter(isPersonWord).pop() : undefined;
 }
 
@@ -64,6 +71,8 @@ function scoreInPlace(
   if (after?.kind === 'business' && text[run.end] !== ',') return 0;
   // Nothing shows where the name ends in "Tom Reed Oak Hill School".
   if (isNoun(after) && LONG_RUN.test(run.text)) return 0;
+  // In 한빛 김부장, the surname goes with the title.
+  if (isTitle(after) && ENDS_IN_LONE_SYLLABLE.test(run.text)) return 0;
   // The 정 of 정 과장 would tell nobody who it is.
   if (alone >= SCORE.wholeName || run.text.length === 1) return alone;
   if (isTitle(before) || isTitle(after)) return alone + 1;

@@ -96,7 +96,7 @@ export const OFTEN_NAMES = vocabularyOf({
     pm pl pd ta ra`,
   companion: 'cousin sister',
   label: `church temple hall camp bar bank law art house english french german apple piano jazz london paris berlin
-    oxford charity job meta stanford yale mit sk lg kt cj gs pt it ai the ee ui uk usa`,
+    oxford high middle charity job meta stanford yale mit sk lg kt cj gs pt it ai the ee ui uk usa`,
 });
 
 /** Labels that are a surname to a few: Anna Sales. */
