@@ -16,6 +16,7 @@ export function previewOf(
     templates: current = TEMPLATES,
     former = [],
     target = current[0],
+    unlabeled,
     extract,
   } = {},
 ) {
@@ -38,6 +39,7 @@ export function previewOf(
     {
       template: target,
       templates,
+      unlabeled,
       region: 'KR',
       assistant:
         extract && createNameAssistant(async () => 'device', { extract }, null),

@@ -11,6 +11,7 @@ const templates = [
   '{name}님',
   '[{name}]',
 ];
+const targets = ['{name}', ...templates];
 const person = fc.constantFrom(
   '김민지',
   '김태형',
@@ -99,7 +100,7 @@ const STEPS = {
     );
     preview.edit(at, formatWithPieces(preview.naming.template, slot));
   },
-  retarget: (preview, _, n) => preview.retarget(pick(templates, n)),
+  retarget: (preview, _, n) => preview.retarget(pick(targets, n)),
 };
 const steps = fc.array(
   fc.tuple(fc.constantFrom(...Object.keys(STEPS)), fc.nat(9), fc.nat(9)),
@@ -116,7 +117,13 @@ function tapped(contacts, listed, target, taps) {
 function expectQuietSecondRun(contacts, listed, firstTarget, taps) {
   const first = tapped(contacts, listed, firstTarget, taps);
   const target = first.naming.template;
-  const second = previewOf(first.bookAfter(), { listed, templates, target });
+  const written = first.includedRows().map(({ newName }) => newName);
+  const second = previewOf(first.bookAfter(), {
+    listed,
+    templates,
+    target,
+    unlabeled: target === '{name}' ? written : [],
+  });
   const again = () =>
     second
       .rows()
@@ -139,7 +146,7 @@ test.each([
       fc.property(
         book,
         listed,
-        fc.constantFrom(...templates),
+        fc.constantFrom(...targets),
         steps,
         expectQuietSecondRun,
       ),
@@ -154,7 +161,7 @@ test('whatever is tapped, every letter of a name stays in it or is struck out', 
   fc.assert(
     fc.property(
       book,
-      fc.constantFrom('{name}', ...templates),
+      fc.constantFrom(...targets),
       noEdits,
       (contacts, target, taps) => {
         for (const row of tapped(contacts, undefined, target, taps).rows()) {

@@ -93,7 +93,9 @@ test('trying other targets and coming back leaves hand edits as they were typed'
   const edits = ['Club/Tom Reed (Work)', 'Club/류하은 회장'];
   const preview = previewOf(['Tom Reed', '류하은']);
   edits.forEach((text, at) => preview.edit(at, text));
-  ['{name} (Work)', '{name}님', 'Club/{name}'].forEach(preview.retarget);
+  ['{name} (Work)', '{name}님', 'Club/{name}'].forEach((to) =>
+    preview.retarget(to),
+  );
   expect(preview.applied()).toEqual(edits);
 });
 

@@ -14,6 +14,7 @@ import { readPhoneNumber } from '@/lib/domain/phoneNumber';
 import type {
   BatchPeople,
   BatchRow,
+  Naming,
   RowInput,
   RowPiece,
   RowStatus,
@@ -22,13 +23,14 @@ import type {
 import { createCandidateFinder } from './domain/findCandidates';
 import { isUndecided, markIncluded } from './domain/inclusion';
 import { matchRows, wayOfSwitch } from './domain/matchRows';
-import { nameRow, withTyped, type Naming } from './domain/nameRow';
+import { nameRow, withTyped } from './domain/nameRow';
 import { canBeKept, pillKeyOf } from './domain/pills';
 import { choiceOf, type Shortcut } from './domain/shortcuts';
 
 interface Setting {
   template: string;
   templates: KnownTemplates;
+  unlabeled?: readonly string[];
   region: string | null;
   assistant: NameAssistant | null;
 }
@@ -67,14 +69,14 @@ export type Preview = ReturnType<typeof createPreview>;
  */
 export function createPreview(
   batch: BatchPeople,
-  { template, templates, region, assistant }: Setting,
+  { template, templates, unlabeled = [], region, assistant }: Setting,
 ) {
   const nameCounts = countNames(batch.contacts);
   const list = 'people' in batch ? batch : { contacts: [], people: [] };
   const findCandidates = createCandidateFinder(list, templates, region);
 
   const keptPills = new Map<string, boolean>();
-  const naming: Naming = { template, templates, keptPills };
+  const naming: Naming = { template, templates, unlabeled, keptPills };
   /** The row that has the keyboard. Nothing renders it. */
   const focus: { index: number | null } = { index: null };
   const store = createStore<PreviewState>(() => ({
@@ -111,7 +113,7 @@ export function createPreview(
     named: readonly BatchRow[] = [],
   ) {
     show(
-      matchRows(inputs, naming.template).map((input, index) => {
+      matchRows(inputs, naming).map((input, index) => {
         const row = named[index];
         return row && input === row ? row : nameRow(input, naming);
       }),
@@ -262,8 +264,9 @@ export function createPreview(
           },
       ),
 
-    retarget(to: string) {
+    retarget(to: string, unlabeledNow: readonly string[] = []) {
       naming.template = to;
+      naming.unlabeled = unlabeledNow;
       store.setState({ strips: [], statuses: [] });
       derive(store.getState().rows);
     },

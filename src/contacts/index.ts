@@ -27,6 +27,7 @@ export {
   forgetRenames,
   onContactsWritten,
   readRecords,
+  readUnlabeledNames,
   runRenames,
   settleRenames,
 } from './writing/changes';

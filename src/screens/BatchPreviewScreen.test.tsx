@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { phone } from '../../test/fakeExpoContacts';
-import { launch, tap, type, wait } from '../../test/phoneApp';
+import { launch, restart, tap, type, wait } from '../../test/phoneApp';
 
 const givenNames = () =>
   [...phone.people.values()].map(({ rows }) => rows[0].givenName);
@@ -88,6 +88,37 @@ test('what comes off is struck out, and a pill keeps it, also under "No label"',
   expect(textsOf('struck')).toEqual(['Club/']);
   await tap('apply');
   expect(givenNames()).toEqual(['Tom Reed (Work)']);
+});
+
+test.each([
+  ['Select', [], ['preview']],
+  ['Preview', ['preview'], []],
+])(
+  '"No label", chosen again in %s, leaves what it kept until that is tapped off',
+  async (_, before, after) => {
+    async function openWithNoLabel() {
+      await tap('batch-convert', 'select-all', ...before, 'category-strip');
+      await flip('radio', /No label/);
+      await tap(...after);
+    }
+    await launch({ names: ['Club/Tom Reed (Work)'] });
+    await openWithNoLabel();
+    await tap(/^\(Work\) ?1/, 'apply');
+    await restart();
+    await openWithNoLabel();
+    expect(screen.getByText('No changes')).toBeOnTheScreen();
+    await tap('piece', 'apply');
+    expect(givenNames()).toEqual(['Tom Reed']);
+  },
+);
+
+test('suggestions can be taken back after a change of category', async () => {
+  await launch({ names: ['양준오 대리'] });
+  await tap('batch-convert', 'select-all', 'preview', 'use-suggestions');
+  await tap('category-strip');
+  await flip('radio', /Work/);
+  await tap('Undo suggested names');
+  expect(newNames()).toEqual(['양준오 대리 (Work)']);
 });
 
 test("a tap on an old name offers that row's own pieces", async () => {

@@ -2,6 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { BatchProgress, BatchSummary, PreviewEditor, useBatch } from '@/batch';
 import { CategoryStrip, templateOf, type Target } from '@/categories';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { readUnlabeledNames } from '@/contacts';
 import { t } from '@/strings';
 import type { StackScreenProps } from './routes';
 
@@ -9,13 +10,13 @@ export function BatchPreviewScreen({
   navigation,
   route,
 }: StackScreenProps<'BatchPreview'>) {
-  const { batch, target } = route.params;
-  const run = useBatch(batch, target);
+  const { batch, target, unlabeled } = route.params;
+  const run = useBatch(batch, target, unlabeled);
   const { preview, phase } = run;
   const list = 'people' in batch ? batch : null;
 
-  function changeTarget(next: Target) {
-    preview.retarget(templateOf(next));
+  async function changeTarget(next: Target) {
+    preview.retarget(templateOf(next), next ? [] : await readUnlabeledNames());
     // Select follows, so that going back does not bring the old target back.
     for (const { name, key } of navigation.getState().routes)
       if (name === 'BatchSelect' || name === 'BatchPreview')

@@ -1,6 +1,7 @@
 import { ContactSelector } from '@/batch';
 import { CategoryStrip } from '@/categories';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { readUnlabeledNames } from '@/contacts';
 import { t } from '@/strings';
 import type { StackScreenProps } from './routes';
 
@@ -21,9 +22,10 @@ export function BatchSelectScreen({
       />
       <ContactSelector
         target={target}
-        onPreview={(batch) =>
-          navigation.navigate('BatchPreview', { target, batch })
-        }
+        onPreview={async (batch) => {
+          const unlabeled = target ? [] : await readUnlabeledNames();
+          navigation.navigate('BatchPreview', { target, batch, unlabeled });
+        }}
       />
     </ScreenFrame>
   );

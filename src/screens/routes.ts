@@ -18,7 +18,8 @@ export type StackRoutes = {
   /** `example` is the index of the welcome example that was tapped. */
   CategoryEditor: { category?: Category; example?: number } | undefined;
   BatchSelect: { target: Target };
-  BatchPreview: { target: Target; batch: BatchPeople };
+  /** With no target, `unlabeled` has the names that "No label" wrote before. */
+  BatchPreview: { target: Target; batch: BatchPeople; unlabeled?: string[] };
   Settings: undefined;
 };
 

@@ -10,7 +10,9 @@ export type PreviewItem = Section | number;
 
 export function sectionOf(row: RowStatus): Section {
   if (needsLook(row)) return 'look';
-  if (row.blocker !== 'unchanged') return row.blocker ? 'look' : 'ready';
+  // A row that a shortcut settled stays under it, so that it can be taken back.
+  if (row.blocker !== 'unchanged')
+    return row.blocker || row.takenBy?.[0] ? 'look' : 'ready';
   // A new member with an old member's name must be seen before Apply passes over them.
   return row.match?.mayBeSomeoneElse ? 'someoneElse' : 'unchanged';
 }

@@ -1,3 +1,4 @@
+import type { KnownTemplates } from '@/categories/domain/template';
 import type {
   ContactSummary,
   ContactWithPhones,
@@ -18,6 +19,16 @@ export interface SelectedContacts {
 
 /** Who is in a batch, with the address book that they were found in. */
 export type BatchPeople = SelectedContacts | PastedPeople;
+
+/** What holds for the whole batch. */
+export interface Naming {
+  template: string;
+  templates: KnownTemplates;
+  /** Under "No label", the names that it wrote before. They count as in the format. */
+  unlabeled: readonly string[];
+  /** Whether each pill that was tapped is kept. */
+  keptPills: ReadonlyMap<string, boolean>;
+}
 
 /** A contact that a listed person may be. `name` is the part of its name that the listed one would replace. */
 export interface Candidate extends FoundName {

@@ -1,7 +1,14 @@
 import { PLACEHOLDER } from '@/categories/domain/template';
 import type { ContactSummary } from '@/contacts/domain/book/addressBook';
 import { isInFormat } from '@/extraction/domain/pieces';
-import type { Candidate, Candidates, Match, RowInput, WayIn } from './batchRow';
+import type {
+  Candidate,
+  Candidates,
+  Match,
+  Naming,
+  RowInput,
+  WayIn,
+} from './batchRow';
 
 type ListedRow = RowInput & { candidates: Candidates };
 
@@ -22,16 +29,17 @@ const isSameMatch = (a: Match, b?: Match) =>
   a.offered.length === b.offered.length &&
   a.offered.every((way) => b.offered.includes(way));
 
-const isFormatted = (one: Candidate, template: string) =>
+const isFormatted = (one: Candidate, { template, unlabeled }: Naming) =>
   template === PLACEHOLDER
-    ? one.isAsListed && one.name === one.contact.displayName
+    ? (one.isAsListed && one.name === one.contact.displayName) ||
+      unlabeled.includes(one.contact.displayName)
     : isInFormat(one.contact.displayName, template);
 
 /** The contacts that a row may be given unasked, each with the rank of its evidence. */
-function claimsOf(row: ListedRow, template: string) {
+function claimsOf(row: ListedRow, naming: Naming) {
   const { candidates, reading, phone, chosenWay } = row;
   const { owners, namesakes } = candidates;
-  const inFormat = (one: Candidate) => isFormatted(one, template);
+  const inFormat = (one: Candidate) => isFormatted(one, naming);
   const isSame = ({ likeness }: Candidate) => likeness === 'same';
   // False for a contact that shares only one side of Dave - Morgan Stanley.
   const holdsName = (one: Candidate) =>
@@ -73,7 +81,7 @@ function chooseWay(
  */
 export function matchRows(
   rows: readonly RowInput[],
-  template: string,
+  naming: Naming,
 ): RowInput[] {
   // A number that is typed later takes nothing from a row that was pasted with it.
   const listed = rows
@@ -86,7 +94,7 @@ export function matchRows(
   // Contacts go to the strongest evidence first, and then to the user's choices.
   const holders = new Map<ContactSummary, RowInput>();
   const unasked = new Map<RowInput, Candidate>();
-  const claims = listed.flatMap((row) => claimsOf(row, template));
+  const claims = listed.flatMap((row) => claimsOf(row, naming));
   for (const { row, way } of claims.sort((a, b) => a.rank - b.rank)) {
     if (unasked.has(row) || holders.has(way.contact)) continue;
     unasked.set(row, way);
@@ -104,7 +112,7 @@ export function matchRows(
     const listedWith = first && first !== row ? first.reading.whole : null;
     const own = unasked.get(row);
     const sure = { offered: [], isSettled: false, listedWith };
-    if (own && !isFormatted(own, template)) return { ...sure, way: own };
+    if (own && !isFormatted(own, naming)) return { ...sure, way: own };
     if (phone?.isComplete && all.length === 0 && !listedWith)
       return { ...sure, way: 'new' };
     const free = all.filter((one) => (holders.get(one.contact) ?? row) === row);

@@ -1,5 +1,5 @@
 import { isResultTooLong } from '@/categories/domain/formatName';
-import { PLACEHOLDER, type KnownTemplates } from '@/categories/domain/template';
+import { PLACEHOLDER } from '@/categories/domain/template';
 import { contactRisks, hasOnlyNumber } from '@/extraction/domain/contactRisks';
 import { extractName } from '@/extraction/domain/extractName';
 import { withColumns } from '@/extraction/domain/personReading';
@@ -7,21 +7,14 @@ import {
   findPieces,
   formatWithPieces,
   nameInFormat,
+  personIn,
   slotOf,
 } from '@/extraction/domain/pieces';
 import { decideName } from '@/extraction/domain/readName';
 import { cleanText } from '@/lib/domain/cleanText';
-import type { BatchRow, RowInput, RowPiece } from './batchRow';
+import type { BatchRow, Naming, RowInput, RowPiece } from './batchRow';
 import { candidateOf } from './matchRows';
 import { canBeKept, pillKeyOf } from './pills';
-
-/** What holds for the whole batch. */
-export interface Naming {
-  template: string;
-  templates: KnownTemplates;
-  /** Whether each pill that was tapped is kept. */
-  keptPills: ReadonlyMap<string, boolean>;
-}
 
 type PlacedRow = RowInput & Pick<BatchRow, 'contact' | 'isInFormat'>;
 
@@ -106,9 +99,12 @@ function editUnder(target: string, { edit }: RowInput) {
 
 /** Derives a row's new name from what was read and what the user chose. */
 export function nameRow(input: RowInput, naming: Naming): BatchRow {
-  const { template, templates } = naming;
+  const { template, templates, unlabeled } = naming;
   const contact = input.selected ?? candidateOf(input)?.contact ?? null;
-  const person = nameInFormat(contact?.displayName ?? '', template, templates);
+  const stored = contact?.displayName ?? '';
+  const person = unlabeled.includes(stored)
+    ? personIn(stored, templates)
+    : nameInFormat(stored, template, templates);
   const row = { ...input, contact, isInFormat: person !== null };
   const keepsName = row.match?.isSettled ?? row.isInFormat;
   const named = keepsName

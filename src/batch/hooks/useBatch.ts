@@ -34,13 +34,18 @@ type Phase = 'editing' | 'applying' | 'stopped' | 'finished';
 export type BatchRun = ReturnType<typeof useBatch>;
 
 /** A batch from its preview to its summary. A later target reaches the preview through `retarget`. */
-export function useBatch(batch: BatchPeople, category: Target) {
+export function useBatch(
+  batch: BatchPeople,
+  category: Target,
+  unlabeled?: readonly string[],
+) {
   const templates = useTemplates();
   const startAssistant = useNameAssistant();
   const [preview] = useState(() =>
     createPreview(batch, {
       template: templateOf(category),
       templates,
+      unlabeled,
       region: deviceRegion(),
       assistant: startAssistant(),
     }),

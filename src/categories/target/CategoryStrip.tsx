@@ -9,7 +9,7 @@ import { TargetSheet } from './TargetSheet';
 interface Props {
   target: Target;
   /** Left out once the target is settled. */
-  onChange?: (target: Target) => void;
+  onChange?: (target: Target) => void | Promise<void>;
 }
 
 export function CategoryStrip({ target, onChange }: Props) {

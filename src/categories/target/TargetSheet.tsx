@@ -8,7 +8,8 @@ import { TargetLine } from './TargetLine';
 
 interface Props {
   target: Target;
-  onChoose: (target: Target) => void;
+  /** The sheet stays up until this is done, so that Apply cannot come first. */
+  onChoose: (target: Target) => void | Promise<void>;
   onClose: () => void;
 }
 
@@ -30,9 +31,9 @@ export function TargetSheet({ target, onChoose, onClose }: Props) {
             <Tappable
               role="radio"
               aria-checked={isCurrent}
-              onPress={() => {
+              onPress={async () => {
+                if (!isCurrent) await onChoose(option);
                 onClose();
-                if (!isCurrent) onChoose(option);
               }}
             >
               <TargetLine

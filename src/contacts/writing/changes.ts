@@ -6,12 +6,25 @@ import { queryClient } from '@/lib/queryClient';
 import { addressBook } from '../api';
 import { renameContacts, type RenameJob } from '../domain/renameContacts';
 import { undoRenames } from '../domain/undoRenames';
-import { recordsOf, withoutRecords } from '../domain/writing/renameLog';
+import {
+  canUndo,
+  recordsOf,
+  withoutRecords,
+} from '../domain/writing/renameLog';
 import { settleLog } from '../domain/writing/settleLog';
 import { renameLog, storedRenames } from './storedRenames';
 
 export const readRecords = async (groupId: string) =>
   recordsOf(await storedRenames.read(), groupId);
+
+/** The names that "No label" wrote. No format shows that the user chose their pieces, but the record does. */
+export async function readUnlabeledNames(): Promise<string[]> {
+  const { renames } = await storedRenames.read();
+  return renames
+    .flatMap(({ about, records }) => (about?.noLabel ? records : []))
+    .filter(canUndo)
+    .map(({ newName }) => newName);
+}
 
 const readForScreens = async () => ({
   ...(await storedRenames.read()),

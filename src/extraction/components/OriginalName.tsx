@@ -24,7 +24,11 @@ export function OriginalName({
   dropped = spansAround(original, name),
 }: Props) {
   return (
-    <AppText variant="note" tone="inkSoft" className="max-w-full shrink">
+    <AppText
+      variant="note"
+      tone="inkSoft"
+      className="min-w-0 max-w-full shrink"
+    >
       {dropped.flatMap(({ start, end }, index) => [
         original.slice(dropped[index - 1]?.end, start),
         <AppText

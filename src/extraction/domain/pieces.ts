@@ -141,14 +141,18 @@ export function isInFormat(text: string, target: string): boolean {
   );
 }
 
-/** The person inside a text that is in the format, or all of its slot where the app is unsure. */
+/** The person inside cleaned text, or all of it but saved labels where the app is unsure. */
+export function personIn(text: string, templates: KnownTemplates): string {
+  const { suggestion, whole } = readStoredName(text, templates);
+  return suggestion ?? whole;
+}
+
+/** The person inside a text, if it is in the format. */
 export function nameInFormat(
   text: string,
   target: string,
   templates: KnownTemplates,
 ): string | null {
   const slot = isInFormat(text, target) && slotOf(text, target);
-  if (!slot) return null;
-  const { suggestion, whole } = readStoredName(slot, templates);
-  return suggestion ?? whole;
+  return slot ? personIn(slot, templates) : null;
 }

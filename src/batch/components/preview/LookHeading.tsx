@@ -15,7 +15,11 @@ export function LookHeading({ preview }: { preview: Preview }) {
   const rows = useStore(preview.store, ({ statuses }) => statuses);
   const countOpen = (shortcut: Shortcut) =>
     rows.filter((row) => choiceOf(shortcut, row)).length;
-  const [shortcuts] = useState(() => SHORTCUTS.filter(countOpen));
+  const isTaken = (shortcut: Shortcut) =>
+    rows.some(({ takenBy }) => takenBy?.includes(shortcut));
+  const [shortcuts] = useState(() =>
+    SHORTCUTS.filter((one) => countOpen(one) || isTaken(one)),
+  );
   const waiting = rows.filter(needsLook);
   const notPlain = waiting.filter(
     (row) => isUndecided(row) && row.concern === 'notPlain',
@@ -24,7 +28,7 @@ export function LookHeading({ preview }: { preview: Preview }) {
   function buttonOf(shortcut: Shortcut) {
     const words = t.batch.shortcuts[shortcut];
     const open = countOpen(shortcut);
-    if (open === 0 && rows.some(({ takenBy }) => takenBy?.includes(shortcut)))
+    if (open === 0 && isTaken(shortcut))
       return {
         label: words.takeBack,
         icon: 'arrow-undo-outline' as const,

@@ -42,7 +42,7 @@ export function PiecePill({ text, count, isKept, ...button }: Props) {
           >
             {text}
           </AppText>
-          {count !== undefined && ` ${count}`}
+          {count !== undefined && `${/\d$/.test(text) ? ' ·' : ''} ${count}`}
         </AppText>
       </View>
     </Tappable>
