@@ -66,7 +66,6 @@ function findRepeating(entries: Entry[]): Entry[] {
     [framed, listed.filter(({ phone }) => phone), ...marked.values()],
     runs.length > 0 ? [[...runs, ...sure]] : [],
     [loose],
-    sure.length > 1 ? [listed.filter(({ name }) => name.isFull)] : [],
   ];
 
   const lists = (['isFull', 'isPossible'] as const).flatMap((sign) => {
@@ -74,6 +73,7 @@ function findRepeating(entries: Entry[]): Entry[] {
       mayBePeople(group) && most(group, (one) => holdsName(one, sign));
     return shapes.map((groups) => groups.filter(isList).flat());
   });
+  if (sure[1]) lists.push(listed.filter(({ name }) => name.isFull));
   const clear = [...lists, framed].find((list) => list.some(isClear));
   return clear ?? lists.find((list) => list.length > 0) ?? [];
 }
@@ -94,6 +94,12 @@ function findAlike(entries: Entry[], repeating: Set<Entry>): Entry[] {
   const full = groupInto(list, (one) => one.name.isFull && layoutOf(one));
   const isLaidOutAlike = (entry: Entry) => full.get(layoutOf(entry))?.[1];
 
+  // 무하마드 reads like no name, but has the others' bullet or stands between them.
+  const fitsByShapeAlone = (entry: Entry, at: number) =>
+    entry.name.text.length > 2 &&
+    isLaidOutAlike(entry) &&
+    (entry.line.mark || (entries[at - 1]?.phone && entries[at + 1]?.phone));
+
   function mayBeHeading(entry: Entry, above?: Entry, below?: Entry): boolean {
     if (HEADING.test(entry.line.source) || (entry.hasLead && !areBare))
       return true;
@@ -104,7 +110,8 @@ function findAlike(entries: Entry[], repeating: Set<Entry>): Entry[] {
 
   return entries.filter((entry, at) => {
     const { name, phone, shape, line, cells } = entry;
-    if (phone) return isFramed(entry) ? name.text : name.weight > 0;
+    if (phone && isFramed(entry)) return name.text;
+    if (phone) return name.weight > 0 || fitsByShapeAlone(entry, at);
     const isNote = shape === 'line' && !entry.hasLead && REMARK.test(line.text);
     if (shape === 'sentence' || (isNote && !areBare)) return false;
     if (allHaveNumbers && at === 0 && entry.hasLead && !line.mark) return false;

@@ -8,15 +8,40 @@ import { passesNumberOn, speaksOfSelf } from './sentences';
 import { readLines } from './stacks';
 
 const PLACE_OR_NUMBER_FIRST = /\b(?:from|in|at|near) [A-Z]|^[\d ()+.-]{9}/;
+// In Korea, a number that is no mobile is a shop's or an office's.
+const KOREAN_LANDLINE = /^\+82(?!1[016-9])/;
 const CORRECTION = /typo|meant|wrong|correct|oops|잘못|오타|수정|정정|아니/i;
+
+/** `@Nora` says whom a message is for, and not whose the number is. */
+const isMention = ({ name, line }: Entry) =>
+  name.isPossible && line.text.includes(`@${name.text}`);
+
+/** The sender with the message's number, who is only a guess if it may be another's. */
+function asSenders(entry: Entry, sender: Entry, isOwn: boolean): Entry {
+  const { line, phone, cells } = entry;
+  const mayBeAnothers =
+    isMention(entry) || KOREAN_LANDLINE.test(phone?.key ?? '');
+  const isDoubtful =
+    !sender.name.weight ||
+    (mayBeAnothers && !isOwn) ||
+    passesNumberOn(line.text, sender.name.text);
+  const number = cells.filter(({ role }) => role === 'number');
+  return { ...sender, phone, cells: [...sender.cells, ...number], isDoubtful };
+}
 
 /** A number is the sender's, unless the message names someone. */
 function findOwner(entry: Entry, sender: Entry, isOnly: boolean): Entry {
-  const { name, line, lines, phone, cells, shape } = entry;
+  const { name, line, lines, shape } = entry;
   const isOther = !sender.name.text.includes(name.text);
-  if (isOther ? entry.isIntroduced : name.isFull) return entry;
+  if (isOther ? entry.isIntroduced : name.isFull) {
+    // The sender's name shows where that in 박은이에요 ends.
+    const isCut =
+      !isOther && sender.name.isPlain && line.text.includes(sender.name.text);
+    return isCut ? { ...entry, name: sender.name } : entry;
+  }
 
   const isOwn = lines.some(({ text }) => speaksOfSelf(text));
+  if (isOther && isMention(entry)) return asSenders(entry, sender, isOwn);
   const rest = line.text.replace(name.text, '').replace(/\([^(\d]*\)/, '');
   // A place or a greeting may stand beside the number, and anything on the line below.
   const isUnknown = isOnly && sender.name.isLikely && !name.hasKnownPart;
@@ -30,10 +55,7 @@ function findOwner(entry: Entry, sender: Entry, isOnly: boolean): Entry {
   if (standsAlone && isOther && name.isPossible && !isOwn)
     return { ...entry, isDoubtful: !name.isLikely };
 
-  const number = cells.filter(({ role }) => role === 'number');
-  const isDoubtful =
-    !sender.name.weight || passesNumberOn(line.text, sender.name.text);
-  return { ...sender, phone, cells: [...sender.cells, ...number], isDoubtful };
+  return asSenders(entry, sender, isOwn);
 }
 
 /** The records of a chat: the lists that were sent, and whoever gave a number or their name. */

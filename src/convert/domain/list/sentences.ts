@@ -1,5 +1,10 @@
+import { hasBatchim } from 'es-hangul';
 import { nameLikeness } from '@/extraction/domain/nameLikeness';
-import { holdsKoreanFullName } from '@/extraction/domain/words/alphabeticNames';
+import {
+  holdsKoreanFullName,
+  isSurname,
+  isTrailingSurname,
+} from '@/extraction/domain/words/alphabeticNames';
 import { readWords } from '@/extraction/domain/words/readWords';
 
 /** Degrees of `nameLikeness`. */
@@ -17,7 +22,8 @@ const SENTENCE_WORDS = new RegExp(WORD, 'gi');
 const LINKING_WORD = /^[^A-Z]*[A-Z].* (?:to |an |on$)/;
 // Mary Ann Ring, Jin You and Hi Tran are people.
 const TITLE_CASE = /^([A-Z]\S+)(?: [A-Z][a-z]+| IT){1,3}$/;
-const NAME_OPENER = /^(?:Hi|You|Im|The) /;
+const NAME_OPENER =
+  /^(?:Hi|You|Im|The|Me) (?:(?=\S+$)|[^aeiou]{0,3}[aeiouwy]*[^aeiou ]{0,2} )/;
 const MAX_NAME_WORDS = 7;
 const MAX_SENTENCE_LENGTH = 400;
 
@@ -37,7 +43,7 @@ const FIRST_PERSON =
   /\b(?:my (?:new )?(?:num|no\b|cell|mob|phone)|(?:me?ine|me|i)\b)|(?:^|\s)(?:[제내] ?(?:[꺼거것건]|번호|연락처)|(?:[저나][는도요]?|[전난]|여기)(?![가-힣]))|[我私]/i;
 // These read like people, but are about the list: a mail's header, whom to ask, "Table 1, Table 2".
 const ABOUT_THE_LIST = [
-  /^(?:from|to|b?cc|subject|venue|location|where|장소|위치|보낸 ?사람|받는 ?사람|참조|제목) ?:/i,
+  /^(?:from|to|b?cc|subject|venue|location|where|agenda|안건|장소|위치|보낸 ?사람|받는 ?사람|참조|제목) ?:/i,
   /^[^가-힣]{0,3}(?:문의(?:처|는|사항)?|작성자)(?![가-힣])|\b(?:questions|queries|enquiries)\b/i,
   /^(?:[^\d ]{1,20} ){2,9}[\d-]{9,13} ?번?으?로 (?:문자|연락|전화|문의)/,
   /^(\D{2,20}) [A1]\t\1 [B2]\b/,
@@ -73,11 +79,14 @@ export const speaksOfSelf = (text: string) => FIRST_PERSON.test(text);
 export const speaksOfList = (text: string) =>
   ABOUT_THE_LIST.some((sign) => sign.test(text));
 
+const isEasternSurname = (word: string) =>
+  isSurname(word) && !isTrailingSurname(word);
+
 export function isSentence(text: string): boolean {
   const words = text.toLowerCase().split(' ', MAX_NAME_WORDS + 1);
   if (words.length > MAX_NAME_WORDS) return true;
   if (SENTENCE.test(text.replace(TITLE_CASE, '$1')))
-    return !(NAME_OPENER.test(text) && nameLikeness(text) === 1);
+    return !(NAME_OPENER.test(text) && words.slice(1).some(isEasternSurname));
   return LINKING_WORD.test(text) && !holdsKoreanFullName(words);
 }
 
@@ -86,7 +95,10 @@ export function findMentions(sentence: string) {
   if (sentence.length > MAX_SENTENCE_LENGTH) return [];
   const rest = sentence.replace(SENTENCE_WORDS, maskAs('.'));
   return [...rest.matchAll(NAME)].map(({ 0: word, index }) => {
-    const text = word.replace(PARTICLE, '');
+    const stem = word.replace(PARTICLE, '');
+    // After a vowel the ending drops its 이, so that of 김재이에요 is the name's.
+    const endsInI = stem.length === 2 && word[2] === '이' && !hasBatchim(stem);
+    const text = endsInI && word[3] !== '고' ? word.slice(0, 3) : stem;
     const isIntroduced =
       (BEFORE_OWNER.test(sentence.slice(0, index)) && !/['’]s$/.test(word)) ||
       AFTER_OWNER.test(sentence.slice(index + text.length));

@@ -117,8 +117,12 @@ function readRow(row: Row, subject: Subject, columns: Column[], clues: Clues) {
   const phone = phoneIn(number) ?? parts[0]?.phone ?? null;
   const text = joinName(texts.map((all, at) => parts[at]?.name.text || all));
   // The sum of a column of numbers can look like one.
-  const name = TOTAL.test(text) ? NO_NAME : clues.name(text);
-  const { isDoubtful } = subject;
+  const own = TOTAL.test(text) ? NO_NAME : clues.name(text);
+  // Where a parent's cell is empty, the player is a guess.
+  const standIn =
+    !text && phone && row.cells.map(clues.name).find(({ isSure }) => isSure);
+  const name = standIn || own;
+  const isDoubtful = subject.isDoubtful || !!standIn;
   return { ...row, shape: 'row' as const, name, phone, cells, isDoubtful };
 }
 
