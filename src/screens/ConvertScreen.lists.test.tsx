@@ -131,6 +131,45 @@ test('Columns settles whose name it is, for this list only', async () => {
   expect(await copied()).toEqual(['Ava Voss', 'Sam Reed']);
 });
 
+test('a tap on the role that a column already has changes nothing', async () => {
+  await launch();
+  type('First name\tLast name\nNora\tPike\nTom\tReed');
+  await tap('columns', /First name/);
+  fireEvent.press(screen.getAllByText('Name')[1]);
+  await tap('Done');
+  expect(await copied()).toEqual(['Nora Pike', 'Tom Reed']);
+});
+
+test('a column that is chosen as the name takes the number beside it', async () => {
+  await launch();
+  type(
+    [
+      '멘토\t연락처\t멘티\t연락처',
+      '김민지\t010-2345-6701\t박서준\t010-2345-6702',
+      '이하린\t010-2345-6703\t최유나\t010-2345-6704',
+    ].join('\n'),
+  );
+  await tap('columns', /멘티/);
+  fireEvent.press(screen.getAllByText('Name').at(-1));
+  await tap('Done');
+  expect(screen.getAllByTestId('list-row')[0]).toHaveTextContent(
+    /박서준.*6702/,
+  );
+});
+
+test('someone who is deselected stays so when their name is erased and retyped', async () => {
+  await launch();
+  const typeName = (name) =>
+    type(`김민지 010-2345-6701\n${name} 010-2345-6702\n이하린 010-2345-6703`);
+  typeName('박서준');
+  toggle('박서준');
+  for (const name of ['박서', '박', '', '백', '백서', '백서준']) {
+    typeName(name);
+    await wait(250);
+  }
+  expect(await copied()).toEqual(['김민지', '이하린']);
+});
+
 describe('with 박서준 deselected and a suggestion taken', () => {
   beforeEach(async () => {
     await launch({ paste: () => '- 김민지\n- 박서준\n- 23 이하린\n- 최하준' });
@@ -251,6 +290,12 @@ test.each([
   [
     'stays if someone had no number',
     SHEET.replace('+82 10-2345-6702', ''),
+    [],
+    true,
+  ],
+  [
+    'stays if a guess in the middle of it did not get in',
+    'Player\tParent\tPhone\nLiam Reed\tTom Reed\t202-555-0141\nAva Cho\t\t202-555-0142\nMia Pike\tNora Pike\t202-555-0143',
     [],
     true,
   ],

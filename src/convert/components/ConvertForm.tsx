@@ -25,7 +25,12 @@ export function ConvertForm({ onAdd, savedList, footer }: Props) {
     if (!savedList) return;
     // Someone whom the user deselected may be meant for another category.
     const people = decidedPeople(current());
-    if (people.every(({ isSelected, guess }) => isSelected || guess)) type('');
+    if (
+      people.every(
+        ({ isSelected, guess }) => isSelected || (guess && guess !== 'within'),
+      )
+    )
+      type('');
   }, [savedList, current, type]);
 
   const form = (

@@ -1,6 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import type { Category } from '@/categories';
 import { Button } from '@/components/Button';
+import { hideToast } from '@/components/toast/toastStore';
 import { readContactsWithPhones } from '@/contacts';
 import type { PastedPeople } from '@/extraction/domain/personReading';
 import { useSingleFlight } from '@/lib/useSingleFlight';
@@ -29,6 +30,8 @@ export function ResultActions({ onAdd }: { onAdd: AddPeople }) {
   const save = useSaveToContact();
 
   const add = useSingleFlight(async () => {
+    // Its Undo would change the list from under Preview.
+    hideToast();
     const book = await readContactsWithPhones();
     const { single, category } = current();
     const rows = decidedPeople(current());

@@ -13,7 +13,7 @@ export interface RowChoice {
 
 /** The user's corrections to how a list was read. */
 export interface ListChoices {
-  /** By the person's key. */
+  /** By the person's key or, while their name is being retyped, their number's. */
   rows: ReadonlyMap<string, RowChoice>;
   roles: ReadonlyMap<string, ColumnRole>;
   broughtIn: ReadonlySet<string>;
@@ -64,6 +64,11 @@ export function followPeople(
 ): ListChoices {
   const rows = new Map(choices.rows);
   const newcomers = onlyIn(after, before);
+  for (const { key, phone } of newcomers) {
+    const waiting = phone && rows.get(phone.key);
+    if (waiting)
+      rows.set(key, { ...rows.get(key), ...waiting }).delete(phone.key);
+  }
   for (const { key, line, phone, text, reading } of onlyIn(before, after)) {
     const choice = choices.rows.get(key);
     if (!choice) continue;
@@ -74,7 +79,10 @@ export function followPeople(
           ? phone.key === person.phone.key
           : isCorrection(text, person.text)),
     );
-    if (!same) continue;
+    if (!same) {
+      if (phone) rows.set(phone.key, { isSelected: choice.isSelected });
+      continue;
+    }
     const place = namesIn(reading).indexOf(choice.decision ?? '');
     const decision = namesIn(same.reading)[place];
     rows.set(same.key, { ...choice, decision }).delete(key);

@@ -26,6 +26,7 @@ export function ColumnRow({ column, position }: Props) {
 
   function choose(chosen: ColumnRole) {
     setOpen(false);
+    if (chosen === role) return;
     reread(({ roles }) => ({ roles: new Map(roles).set(id, chosen) }));
   }
 

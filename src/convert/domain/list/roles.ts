@@ -27,12 +27,33 @@ function withKeys(people: Omit<ListedPerson, 'key'>[]): ListedPerson[] {
   });
 }
 
+/** A column that is chosen as the name takes the number right beside it, unless a number was chosen too. */
+function withNumberBeside(
+  roles: ReadonlyMap<string, ColumnRole>,
+  entries: Entry[],
+  clues: Clues,
+) {
+  if (!roles.size || [...roles.values()].includes('number')) return roles;
+  const beside = entries
+    .flatMap(({ cells }) =>
+      cells.filter(
+        (_, at) => roles.get(cells[at - 1]?.column ?? '') === 'name',
+      ),
+    )
+    .find(
+      ({ column, text }) =>
+        !roles.has(column) && clues.number(text)?.isComplete,
+    );
+  return beside ? new Map(roles).set(beside.column, 'number') : roles;
+}
+
 /** Stage 5: the people and their columns, with the roles that the user chose in place of those found. */
 export function applyRoles(
   entries: Entry[],
   clues: Clues,
-  roles?: ReadonlyMap<string, ColumnRole>,
+  usersRoles: ReadonlyMap<string, ColumnRole> = new Map(),
 ) {
+  const roles = withNumberBeside(usersRoles, entries, clues);
   const listed = entries.filter(({ guess }) => !guess || guess === 'noShape');
   const filled = listed.flatMap((one) => one.cells).filter(({ text }) => text);
   const byColumn = groupInto(filled, ({ column }) => column);
