@@ -1,3 +1,4 @@
+import { KOREAN_VOCABULARY } from '@/extraction/domain/words/koreanWords';
 import { groupInto } from '@/lib/domain/groupInto';
 import { hasHangul } from './clues';
 import { hasRepeats, isFramed, mean, most, type Entry } from './records';
@@ -42,6 +43,9 @@ const isClear = (one: Entry) => isFramed(one) || one.phone || one.name.isSure;
 
 /** Kit, groceries and agendas read like rare names, but have times, or items that can be no name. */
 function mayBePeople(group: Entry[]): boolean {
+  // One word beside every number is a label, such as a town.
+  if (group.every(({ name }) => name === group[0]?.name && !name.isSure))
+    return false;
   if (!group[1] || group.some(isClear)) return group.length > 1;
   const [, ...names] = group.flatMap(({ name }) => (name.text ? name : []));
   if (mean(names, (one) => !one.hasKnownPart) < NEARLY_ALL) return true;
@@ -84,6 +88,15 @@ const hasCompany = ({ shape, cells, line, name }: Entry) =>
     ? name.isPlain && cells.some(({ text, role }) => text && role !== 'name')
     : shape !== 'line' || (line.mark && !line.text.endsWith(':'));
 
+/** 무하마드, but not 동아리방, which holds a known word. */
+const isUnknownHangul = (text: string) =>
+  /^[가-힣]{3,}$/.test(text) &&
+  [...text].every((_, at) =>
+    [2, 3].every(
+      (length) => !KOREAN_VOCABULARY.has(text.slice(at, at + length)),
+    ),
+  );
+
 /** The entries that read enough like the repeating ones to be people. */
 function findAlike(entries: Entry[], repeating: Set<Entry>): Entry[] {
   const list = [...repeating].filter(({ name }) => name.isPossible);
@@ -94,9 +107,9 @@ function findAlike(entries: Entry[], repeating: Set<Entry>): Entry[] {
   const full = groupInto(list, (one) => one.name.isFull && layoutOf(one));
   const isLaidOutAlike = (entry: Entry) => full.get(layoutOf(entry))?.[1];
 
-  // 무하마드 reads like no name, but has the others' bullet or stands between them.
+  // A foreign name reads like none, but has the others' bullet or stands between them.
   const fitsByShapeAlone = (entry: Entry, at: number) =>
-    entry.name.text.length > 2 &&
+    isUnknownHangul(entry.name.text) &&
     isLaidOutAlike(entry) &&
     (entry.line.mark || (entries[at - 1]?.phone && entries[at + 1]?.phone));
 

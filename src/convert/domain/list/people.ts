@@ -69,18 +69,32 @@ function findSpacedColumn(members: Entry[], above: string, clues: Clues) {
 
   for (const edge of [FIRST_WORD, LAST_WORD]) {
     const wordOf = ({ text }: Name) => edge.exec(text)?.[1]?.toLowerCase();
-    const long = names.filter((one) => one.bare === one.text && wordOf(one));
+    const edged = names.filter(wordOf);
+    const long = edged.filter(({ bare, text }) => bare === text);
     const isHeaded = edge === LAST_WORD && SPACED_HEADER.test(above);
-    if (!isHeaded && long.length <= Math.max(1, members.length / 2)) continue;
+    // Payroll is known to be no name, and speaks against Shipping in its place.
+    const areLabeled =
+      edge === LAST_WORD &&
+      edged.length > names.length / 2 &&
+      most(edged, (one) => !one.isPlain && one.text.startsWith(one.bare));
+    const areMany = long.length > Math.max(1, members.length / 2);
+    if (!isHeaded && !areLabeled && !areMany) continue;
     if (long.some((name) => isKnownNamePart(wordOf(name) ?? ''))) continue;
     const cut = (name: Name) =>
       long.includes(name) ? clues.name(name.text.replace(edge, '')) : name;
     if ((isHeaded || hasRepeats(long, wordOf)) && most(long.map(cut), isWhole))
       return members.map((one) => ({ ...one, name: cut(one.name) }));
-    if (most(long, (name) => cut(name).isSure)) return members;
+    const sign = areLabeled ? 'isFull' : 'isSure';
+    if (most(long, (name) => cut(name)[sign])) return members;
   }
   return null;
 }
+
+/** Police, Fire and Gas leak have numbers too: none is a known name, and only some could be one. */
+const mayBeServices = (members: Entry[]) =>
+  members.every(
+    (one) => one.phone && !isFramed(one) && !one.name.hasKnownPart,
+  ) && new Set(members.map(({ name }) => name.isPossible)).size > 1;
 
 /** The members, and as guesses the likely names that stand outside their list. */
 function withGuesses(entries: Entry[], members: Set<Entry>): Entry[] {
@@ -126,8 +140,10 @@ export function readPeople(lines: Line[], clues: Clues): Entry[] {
 
   const members = findMembers(entries);
   const above = entries[entries.findIndex((one) => members.has(one)) - 1];
-  const spaced = findSpacedColumn([...members], above?.line.text ?? '', clues);
-  const unsure = members.size > 0 ? spaced : guessPeople(entries);
+  const doubted = mayBeServices([...members])
+    ? [...members]
+    : findSpacedColumn([...members], above?.line.text ?? '', clues);
+  const unsure = members.size > 0 ? doubted : guessPeople(entries);
   const guesses = unsure?.map((one): Entry => ({ ...one, guess: 'noShape' }));
   return withoutRepeats(guesses ?? withGuesses(entries, members));
 }

@@ -40,12 +40,14 @@ const AFTER_OWNER =
   /^(?: here\b|['’]s (?:number|cell|mobile|phone|is)| ?(?:입니다|이에요|[예에]요|이?라고|이고|이구?요|인데|です)|[님씨]? (?:전화)?번호)/;
 
 const FIRST_PERSON =
-  /\b(?:my (?:new )?(?:num|no\b|cell|mob|phone)|(?:me?ine|me|i)\b)|(?:^|\s)(?:[제내] ?(?:[꺼거것건]|번호|연락처)|(?:[저나][는도요]?|[전난]|여기)(?![가-힣]))|[我私]/i;
-// These read like people, but are about the list: a mail's header, whom to ask, "Table 1, Table 2".
+  /\b(?:my (?:new )?(?:num|no\b|cell|mob|phone)|(?:me?ine|me|i)\b)|(?:^|\s)(?:[제내] ?(?:[꺼거것건]|번호|연락처)|(?:[저나][는도두]?|[전난]|여기)요?(?![가-힣]))|[我私]/i;
+// These read like people, but are about the list: a mail's header, whom to ask, an example, a dial-in line, "Table 1, Table 2".
 const ABOUT_THE_LIST = [
   /^(?:from|to|b?cc|subject|venue|location|where|agenda|안건|장소|위치|보낸 ?사람|받는 ?사람|참조|제목) ?:/i,
   /^[^가-힣]{0,3}(?:문의(?:처|는|사항)?|작성자)(?![가-힣])|\b(?:questions|queries|enquiries)\b/i,
   /^(?:[^\d ]{1,20} ){2,9}[\d-]{9,13} ?번?으?로 (?:문자|연락|전화|문의)/,
+  /^\(?(?:e\.g\.|(?:ex|example|예시?) ?[):])/i,
+  /^\+[\d ()-]{9,20}(?:,,\S+)? (?:US|United \w+)\b/,
   /^(\D{2,20}) [A1]\t\1 [B2]\b/,
 ];
 
@@ -56,7 +58,7 @@ const SOMEONE_ELSES = [
 ];
 // "reach Dave at 202…" and 최지훈은 010…
 const BEFORE_NUMBER =
-  /\b[A-Z][a-z]+(?=(?: [a-z]+){1,2}:? \(?\d{3})|[가-힣]{3}(?=[은는] \d{3})/;
+  /\b[A-Z][a-z]+(?=(?: [a-z]+){1,2}:? \(?\d{3})|(?<= is )[A-Z][a-z]+(?= \(?\d{3})|[가-힣]{3}(?=[은는꺼] \d{3})/;
 const PERSON_AND_NUMBER =
   /^[a-z가-힣]+?(?<![요다]) ?(?:전화|번호|연락처|\d{3})/i;
 
