@@ -300,6 +300,14 @@ test('200 linked contacts take at most 8 calls each and 1 MB, after 1,000 earlie
   }
 });
 
+test('rows with no name cost no call of their own', async () => {
+  startAndroid([HARIN, {}, {}, {}]);
+  const requests = await everyone();
+  rig.calls = 0;
+  expect(await write(requests)).toEqual(['saved']);
+  expect(rig.calls).toBeLessThanOrEqual(7);
+});
+
 test('with access off, nothing is written and nothing is judged by what the phone answers', async () => {
   startAndroid([HARIN]);
   await renameAll('earlier');
@@ -425,4 +433,27 @@ test('an older record of a deleted contact leaves alone someone added since with
   android.add({ givenName: '밴드부/김하린', phones: ['010-0000-0009'] });
   await undo('g1');
   expect(androidNames()).toEqual([{ givenName: '밴드부/김하린' }]);
+});
+
+test('version 1’s record of a deleted contact leaves a namesake to her own record', async () => {
+  const newName = 'Club/김민지';
+  const ids = startAndroid([{ givenName: newName }], [{ givenName: newName }]);
+  android.rows.shift();
+  const renames = ['김민지 24', '김민지 23'].map((fullName, at) => {
+    const parts = { givenName: fullName };
+    const before = { fullName, parts, firstRow: parts };
+    return { groupId: 'g1', contactId: ids[1 - at], newName, before };
+  });
+  rig.storage.renames = JSON.stringify({ version: 1, renames });
+  await undo('g1');
+  expect(androidNames()).toEqual([{ givenName: '김민지 24' }]);
+});
+
+test('version 2’s record of an addition deletes nothing where two rows have its number', async () => {
+  const row = { givenName: ARA.newName, phones: [ARA.phone] };
+  const [contactId] = startAndroid([row, { ...row, account: 'device' }]);
+  const renames = [{ ...ARA, groupId: 'g1', contactId }];
+  rig.storage.renames = JSON.stringify({ version: 2, renames });
+  expect(await undo('g1')).toMatchObject({ leftAlone: [{ reason: 'unsure' }] });
+  expect(android.rows).toHaveLength(2);
 });

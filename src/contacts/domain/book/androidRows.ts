@@ -113,11 +113,10 @@ export function androidRows(
     const rowLines = new Map(writable.map((line) => [line._id, line]));
     const nameLines = new Map(names.map((line) => [line.raw_contact_id, line]));
     // A sync can move a row to another contact between two queries, and it would pass for nameless.
-    for (const id of where.contact_id ? rowLines.keys() : []) {
-      if (!id || nameLines.has(id)) continue;
-      const ofRow = { raw_contact_id: id, mimetype: NAME };
-      const [moved] = await native.query('data', ['_id'], ofRow);
-      if (moved) throw new Error(REGROUPED);
+    if (where.contact_id && writable.some(({ _id }) => !nameLines.has(_id))) {
+      const now = await native.query('raw_contacts', ['_id'], where);
+      const hasLeft = (row: Line) => now.every(({ _id }) => _id !== row._id);
+      if (writable.some(hasLeft)) throw new Error(REGROUPED);
     }
     const lockedIds = new Set(locked.map((line) => line.raw_contact_id));
     return [...new Set([...rowLines.keys(), ...nameLines.keys()])].map((id) => {

@@ -66,10 +66,11 @@ const mayBeTwoPeople = ([a, b]: Match[], near: Row[]) =>
 
 /** None unless the clues single them out. `near` are the rows of the contacts that the clues lead to. */
 function findRenamed(
-  { newName, rows }: RenameRecord,
+  { newName, rows, order }: RenameRecord,
   clues: Clues,
   near: Row[],
   all: Row[],
+  records: WriteRecord[],
 ) {
   // A sync may have replaced the phone entries.
   const hasEntries =
@@ -91,8 +92,12 @@ function findRenamed(
     // A row that left for a newer contact has only its name to be found by.
     const hasNamesake = clues.namesakes.some((one) => showsAs(one, newName));
     const newestId = hasNamesake ? 0 : Number(clues.contactIds[0]);
+    const renamedEarlier = records
+      .filter((other) => other.newName === newName && other.order < order)
+      .map(({ key }) => key);
     const strays = all
       .filter((row) => row.name.givenName === newName && !near.includes(row))
+      .filter((row) => !renamedEarlier.includes(row.contactId))
       .filter((row) => Number(row.contactId) > newestId && isCandidate(row));
     const mayBeAnothers =
       hasNamesake || (clues.phoneIds ? !hasEntries : near[0]);
@@ -151,10 +156,10 @@ async function matchRecords(
 
     const near = [...new Set(ids)].flatMap((id) => byContact.get(id) ?? []);
     if (!isAddition(record))
-      return findRenamed(record, { ...clues, renamed }, near, all);
+      return findRenamed(record, { ...clues, renamed }, near, all, records);
     // Only in the contact that it joined, as a name and a number are too little to delete by.
-    const row = near.find((other) => hasNumber(other, record.phone));
-    return row ? [{ id: row.id, name: {} }] : [];
+    const [row, rival] = near.filter((one) => hasNumber(one, record.phone));
+    return row && !rival ? [{ id: row.id, name: {} }] : [];
   }
 
   const found = new Map<WriteRecord, WriteRecord['rows']>();
