@@ -165,6 +165,15 @@ test('someone who was renamed again waits until the later change is undone', asy
   expect(givenNames()).toEqual(crowd(2));
 });
 
+test('the report gives a reason once, with the first few of its people', async () => {
+  await launch({ names: crowd(30) });
+  await save();
+  phone.people.clear();
+  await tap('tab-history', 'Undo all', 'confirm');
+  for (const text of ['P0, P1, P2 and 27 more', 'Contact no longer exists'])
+    expect(countOf(text)).toBe(1);
+});
+
 test('a change whose entries have dropped out is folded under Earlier changes, and still undone', async () => {
   await launch({ names: crowd(103) });
   const [first, second, third, ...others] = phone.people.keys();

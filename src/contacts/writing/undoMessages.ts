@@ -1,5 +1,6 @@
 import { askUser } from '@/components/dialog/dialogStore';
 import { showToast } from '@/components/toast/toastStore';
+import { groupInto } from '@/lib/domain/groupInto';
 import { t } from '@/strings';
 import { nameToShow } from '../book/nameToShow';
 import type { UndoReport } from '../domain/undoRenames';
@@ -58,10 +59,12 @@ export function showUndoReport({ undone, leftAlone }: UndoReport): void {
   void askUser({
     title: t.undo.leftAlone(leftAlone.length),
     body: counts ? `${counts}: ${names}` : t.undo.nothingUndone,
-    details: leftAlone.map((record) => ({
-      title: nameOf(record),
-      note: WHY_LEFT_ALONE[record.reason],
-    })),
+    details: [...groupInto(leftAlone, ({ reason }) => reason)].map(
+      ([reason, records]) => ({
+        title: namesOf(records),
+        note: WHY_LEFT_ALONE[reason],
+      }),
+    ),
     confirmLabel: t.common.close,
     cancelLabel: null,
   });
