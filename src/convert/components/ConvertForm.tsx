@@ -25,12 +25,8 @@ export function ConvertForm({ onAdd, savedList, footer }: Props) {
     if (!savedList) return;
     // Someone whom the user deselected may be meant for another category.
     const people = decidedPeople(current());
-    if (
-      people.every(
-        ({ isSelected, guess }) => isSelected || (guess && guess !== 'within'),
-      )
-    )
-      type('');
+    const members = people.filter(({ guess }) => !guess || guess === 'within');
+    if (members.every(({ isSelected }) => isSelected)) type('');
   }, [savedList, current, type]);
 
   const form = (

@@ -16,6 +16,8 @@ interface Props {
 /** Struck out while its piece is coming off, and filled while it is kept. */
 export function PiecePill({ text, count, isKept, ...button }: Props) {
   const tone = isKept ? 'card' : 'brass';
+  // A year would run into its count.
+  const gap = /\d$/.test(text) ? ' · ' : ' ';
   return (
     <Tappable
       aria-pressed={isKept}
@@ -42,7 +44,7 @@ export function PiecePill({ text, count, isKept, ...button }: Props) {
           >
             {text}
           </AppText>
-          {count !== undefined && `${/\d$/.test(text) ? ' ·' : ''} ${count}`}
+          {count !== undefined && gap + count}
         </AppText>
       </View>
     </Tappable>

@@ -1,6 +1,6 @@
 import { groupInto } from '@/lib/domain/groupInto';
 import { hasLetter } from '@/lib/domain/cleanText';
-import { NO_NAME, type Clues, type Name } from './clues';
+import { NO_NAME, type Clues } from './clues';
 import { rankNumber } from './headings';
 import { FIRST_PLACE_BONUS, readItems } from './places';
 import { best, inOrder, mean, most, unread } from './records';
@@ -57,16 +57,12 @@ function findStacks(block: Entry[], lone: Set<Entry>): Stack[] {
   return stacks;
 }
 
-// St Agnes Village Hall holds a name, but few people have four words.
-const isSurePerson = ({ isSure, text }: Name) =>
-  isSure && !/( .*){3}/.test(text);
-
 /** How many lines from its number a name stands. A job or a company may come between, but not another person. */
 function findDistance(stacks: Stack[]): number {
   const nameAt = (distance: number, { words }: Stack) =>
     (words.at(-distance) ?? (words[1] && words[0]))?.name ?? NO_NAME;
   const nearest = DISTANCES.find((distance) =>
-    most(stacks, (stack) => isSurePerson(nameAt(distance, stack))),
+    most(stacks, (stack) => nameAt(distance, stack).isSure),
   );
   const weigh = (distance: number) => (stack: Stack) =>
     nameAt(distance, stack).weight *

@@ -72,7 +72,7 @@ const LABELS = `
 
   old mobile cell phone number landline fax home apartment apt upstairs downstairs personal private temp backup other
   unknown emergency spam scam ex former and not answer info name email address from at of for with via next door floor
-  building bldg unit suite ext extension downtown city county national neighborhood hometown childhood local main
+  building bldg unit suite ext extension downtown city village county national neighborhood hometown childhood local main
   front second primary secondary previous current remote online car lawn hair lashes massage cleaning moving rental
   rent lease parking storage furniture airport flight bus hostel condo hvac wifi internet electricity utilities
   blocked seoul busan korea tokyo japan nyc chicago seattle toronto
