@@ -81,14 +81,17 @@ export const speaksOfSelf = (text: string) => FIRST_PERSON.test(text);
 export const speaksOfList = (text: string) =>
   ABOUT_THE_LIST.some((sign) => sign.test(text));
 
-const isEasternSurname = (word: string) =>
-  isSurname(word) && !isTrailingSurname(word);
+/** The opener is the surname in Im Nayeon, and half of the given name in You Jin Lee. */
+const opensName = (text: string, rest: string[]) =>
+  NAME_OPENER.test(text) &&
+  (nameLikeness(text) === 1 ||
+    rest.some((word) => isSurname(word) && !isTrailingSurname(word)));
 
 export function isSentence(text: string): boolean {
   const words = text.toLowerCase().split(' ', MAX_NAME_WORDS + 1);
   if (words.length > MAX_NAME_WORDS) return true;
   if (SENTENCE.test(text.replace(TITLE_CASE, '$1')))
-    return !(NAME_OPENER.test(text) && words.slice(1).some(isEasternSurname));
+    return !opensName(text, words.slice(1));
   return LINKING_WORD.test(text) && !holdsKoreanFullName(words);
 }
 
